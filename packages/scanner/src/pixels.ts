@@ -1,0 +1,7 @@
+// The small copy of a photo that analysis reads.
+import type { Size } from '@mistake-journal/shared';
+
+/** Upright, opaque RGBA bytes, row by row. */
+export interface Pixels extends Size {
+  data: Uint8Array;
+}

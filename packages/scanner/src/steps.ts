@@ -1,0 +1,10 @@
+// Long work is written as a generator, so that a phone can answer touches between its steps.
+
+export type Steps<Result> = Generator<void, Result, void>;
+
+export function runToEnd<Result>(steps: Steps<Result>): Result {
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
+}

@@ -1,0 +1,29 @@
+// Every limit that the app or the server enforces.
+
+const MEGABYTE = 1024 * 1024;
+
+export const LIMITS = {
+  imagesPerQuestion: 10,
+  imageLongEdge: 2000,
+  jpegQuality: 0.8,
+  coversPerImage: 200,
+  pointsPerCover: 500,
+  tagsPerQuestion: 20,
+  tagLength: 30,
+  textLength: 10_000,
+  detailLength: 100,
+  notebookNameLength: 60,
+  marks: 20,
+  markLabelLength: 30,
+  dailyLimit: 1000,
+  pdfQuestions: 100,
+  sourcePhotoBytes: 60 * MEGABYTE,
+  sourcePhotoPixels: 110_000_000,
+  keptSourceBytes: 200 * MEGABYTE,
+  pagesPerScan: 30,
+  uploadBytes: 8 * MEGABYTE,
+  pushRecords: 500,
+  pushBytes: 5 * MEGABYTE,
+  suggestionCandidates: 30,
+  suggestionsShown: 10,
+} as const;

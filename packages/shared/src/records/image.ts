@@ -1,0 +1,55 @@
+// What a question knows about each of its images.
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { pointSchema, recipeSchema } from './recipe';
+
+export const imagePathSchema = z
+  .string()
+  .regex(/^[\w-][\w.-]{0,99}$/, 'An image path is a plain file name.');
+
+const coverPoints = z.array(pointSchema).min(1).max(LIMITS.pointsPerCover);
+
+/**
+ * Points are fractions of the image. An area is a polygon, because a box stops being one when its
+ * page is cropped again. A stroke's width is a fraction of the image's long edge.
+ */
+export const coverSchema = z.discriminatedUnion('kind', [
+  z.looseObject({ kind: z.literal('area'), points: coverPoints }),
+  z.looseObject({ kind: z.literal('stroke'), points: coverPoints, width: z.number().positive() }),
+]);
+export type Cover = z.infer<typeof coverSchema>;
+
+export const imageInfoSchema = z.looseObject({
+  path: imagePathSchema,
+  role: z.enum(['question', 'answer']),
+  width: z.number().int().positive(),
+  height: z.number().int().positive(),
+  recipe: recipeSchema.optional(),
+  /** The source photo's file name on the device that took it. */
+  source: imagePathSchema.optional(),
+  covers: z
+    .array(coverSchema)
+    .max(LIMITS.coversPerImage, `An image can have at most ${LIMITS.coversPerImage} covers.`)
+    .default([]),
+});
+export type ImageInfo = z.infer<typeof imageInfoSchema>;
+export type ImageRole = ImageInfo['role'];
+
+/** An image as screens show it. Its size is unknown when the question has no entry for it. */
+export type QuestionImage = Pick<ImageInfo, 'path' | 'role' | 'covers'> & Partial<ImageInfo>;
+
+/** A question's images in order, optionally only those of one role. */
+export function imagesOf(
+  question: { imagePaths: string[]; imageInfo?: ImageInfo[] },
+  role?: ImageRole,
+): QuestionImage[] {
+  const images = question.imagePaths.map(
+    (path): QuestionImage =>
+      question.imageInfo?.find((info) => info.path === path) ?? {
+        path,
+        role: 'question',
+        covers: [],
+      },
+  );
+  return role ? images.filter((image) => image.role === role) : images;
+}

@@ -1,0 +1,75 @@
+// A question and its embedded schedule.
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { idSchema, limitedText, syncedFields, timestampSchema } from './fields';
+import { imageInfoSchema, imagePathSchema } from './image';
+
+export const MISTAKE_TYPES = [
+  'careless',
+  'concept',
+  'calculation',
+  'misread',
+  'time',
+  'other',
+] as const;
+export type MistakeType = (typeof MISTAKE_TYPES)[number];
+
+export const MISTAKE_TYPE_LABELS: Record<MistakeType, string> = {
+  careless: 'Careless',
+  concept: 'Concept',
+  calculation: 'Calculation',
+  misread: 'Misread',
+  time: 'Time',
+  other: 'Other',
+};
+
+export const DIFFICULTIES = [1, 2, 3, 4, 5] as const;
+
+export const srsSchema = z.looseObject({
+  dueAt: z.number(),
+  intervalDays: z.number().min(0),
+  ease: z.number(),
+  reps: z.number().int().min(0),
+  lapses: z.number().int().min(0),
+  /** Lets Today count the day's first reviews without reading the logs. */
+  firstReviewedAt: timestampSchema.optional(),
+  lastReviewedAt: timestampSchema.optional(),
+  lastViewedAt: timestampSchema.optional(),
+});
+export type SrsState = z.infer<typeof srsSchema>;
+
+const tooManyImages = `A question can have at most ${LIMITS.imagesPerQuestion} images.`;
+
+const contentFields = {
+  text: limitedText('The question').default(''),
+  imagePaths: z.array(imagePathSchema).max(LIMITS.imagesPerQuestion, tooManyImages).default([]),
+  imageInfo: z.array(imageInfoSchema).max(LIMITS.imagesPerQuestion, tooManyImages).optional(),
+  answer: limitedText('The answer').default(''),
+  subject: limitedText('A subject', LIMITS.detailLength).optional(),
+  chapter: limitedText('A chapter', LIMITS.detailLength).optional(),
+  examRange: limitedText('An exam range', LIMITS.detailLength).optional(),
+  difficulty: z.number().int().min(1).max(5).optional(),
+  mistakeType: z.enum(MISTAKE_TYPES).optional(),
+  tags: z
+    .array(limitedText('A tag', LIMITS.tagLength).min(1))
+    .max(LIMITS.tagsPerQuestion, `A question can have at most ${LIMITS.tagsPerQuestion} tags.`)
+    .default([]),
+  markIds: z.array(idSchema).default([]),
+  notebookIds: z.array(idSchema).default([]),
+  important: z.boolean().default(false),
+  /** Where in a batch of pages the question was picked, both counted from 1. */
+  origin: z.object({ page: z.number().int().min(1), number: z.number().int().min(1) }).optional(),
+};
+
+const hasBody = (content: { text: string; imagePaths: string[] }): boolean =>
+  content.text.trim() !== '' || content.imagePaths.length > 0;
+const bodyMissing = { path: ['text'], message: 'Add some text or at least one image.' };
+
+/** What a learner can edit; forms check their values with this. */
+export const questionContentSchema = z.object(contentFields).refine(hasBody, bodyMissing);
+export type QuestionContent = z.infer<typeof questionContentSchema>;
+
+export const questionSchema = z
+  .looseObject({ ...syncedFields, ...contentFields, createdAt: timestampSchema, srs: srsSchema })
+  .refine((question) => question.deleted || hasBody(question), bodyMissing);
+export type Question = z.infer<typeof questionSchema>;

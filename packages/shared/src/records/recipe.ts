@@ -1,0 +1,38 @@
+// How an image was made from its source photo, so that a scan can be redone.
+import { z } from 'zod';
+
+export const SCAN_FILTERS = ['clean', 'colour', 'bw', 'no-pen', 'original'] as const;
+export type ScanFilter = (typeof SCAN_FILTERS)[number];
+
+export const pointSchema = z.tuple([z.number(), z.number()]);
+export type Point = z.infer<typeof pointSchema>;
+
+/** Top left, top right, bottom right, bottom left. */
+export const quadSchema = z.tuple([pointSchema, pointSchema, pointSchema, pointSchema]);
+export type Quad = z.infer<typeof quadSchema>;
+
+export const rectSchema = z.object({
+  x: z.number(),
+  y: z.number(),
+  width: z.number().positive(),
+  height: z.number().positive(),
+});
+export type Rect = z.infer<typeof rectSchema>;
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export const recipeSchema = z.looseObject({
+  /** The page, in fractions of the upright photo; null keeps the whole photo. */
+  corners: quadSchema.nullable(),
+  /** Degrees clockwise by which a whole photo's text lines slope; the scan undoes them. */
+  skew: z.number().min(-45).max(45).optional(),
+  /** Degrees clockwise, applied after straightening. */
+  rotation: z.literal([0, 90, 180, 270]),
+  filter: z.enum(SCAN_FILTERS),
+  /** The part that is kept, in fractions of the straightened and rotated page. */
+  region: rectSchema.optional(),
+});
+export type Recipe = z.infer<typeof recipeSchema>;
