@@ -1,0 +1,4 @@
+export { examPage, type ExamPage, type ExamPageOptions, type ExamQuestion } from './examPage';
+export { photographed, type Photo, type PhotoOptions } from './photographed';
+export { seededRandom, type Random } from './random';
+export { smallCopy } from './smallCopy';
