@@ -1,2 +1,3 @@
 export * from './pixels';
 export * from './steps';
+export * from './detect/findPage';

@@ -1,0 +1,102 @@
+// The photo at working size, as logarithmic planes: a difference means the same under any light.
+import type { Size } from '@mistake-journal/shared';
+import type { Pixels } from '../pixels';
+import type { Steps } from '../steps';
+
+export const WORKING_EDGE = 256;
+/** Rows between two yields. */
+export const ROWS_PER_STEP = 16;
+
+/** One unit of a plane is a change of about half a percent. */
+export interface Planes extends Size {
+  light: Int16Array;
+  /** `light` with thin dark strokes filled in: the paper without its ink. */
+  ground: Int16Array;
+  /** Yellow to blue, where white paper differs most from a pale desk. */
+  blue: Int16Array;
+  /** Green to red. */
+  red: Int16Array;
+}
+
+/** Keeps sensor noise in the darkest tones from reading as contrast. */
+const BLACK_LIFT = 24;
+
+/** The logarithm of the sum of four bytes. */
+export const LOG_OF_SUM = Int16Array.from({ length: 4 * 255 + 1 }, (_, sum) =>
+  Math.round(200 * Math.log(1 + sum / 4 / BLACK_LIFT)),
+);
+
+export function* readPlanes(small: Pixels): Steps<Planes> {
+  const scale = WORKING_EDGE / Math.max(small.width, small.height);
+  const width = Math.max(1, Math.round(small.width * scale));
+  const height = Math.max(1, Math.round(small.height * scale));
+  const light = new Int16Array(width * height);
+  const blue = new Int16Array(width * height);
+  const red = new Int16Array(width * height);
+  const { data } = small;
+  const log = LOG_OF_SUM;
+  const columns = blockStarts(small.width, width);
+  const rows = blockStarts(small.height, height);
+  const stride = small.width * 4;
+
+  for (let y = 0, at = 0; y < height; y++) {
+    const row = rows[y] * stride;
+    for (let x = 0; x < width; x++, at++) {
+      const top = row + columns[x] * 4;
+      const low = top + stride;
+      const r = data[top] + data[top + 4] + data[low] + data[low + 4];
+      const g = data[top + 1] + data[top + 5] + data[low + 1] + data[low + 5];
+      const b = data[top + 2] + data[top + 6] + data[low + 2] + data[low + 6];
+      light[at] = log[(r + g + g + b) >> 2];
+      blue[at] = log[b] - log[(r + g) >> 1];
+      red[at] = log[r] - log[g];
+    }
+    if (y % ROWS_PER_STEP === 0) yield;
+  }
+  const ground = yield* closeStrokes(light, width, height);
+  return { width, height, light, ground, blue, red };
+}
+
+/** Where each working pixel's 2×2 block of source pixels begins. */
+function blockStarts(from: number, to: number): Int32Array {
+  return Int32Array.from({ length: to }, (_, index) =>
+    Math.max(0, Math.min(from - 2, Math.round(((index + 0.5) * from) / to - 1))),
+  );
+}
+
+/** A 5×5 morphological closing: dilate, then dilate the negative. */
+function* closeStrokes(light: Int16Array, width: number, height: number): Steps<Int16Array> {
+  const across = yield* widenAndTranspose(light, width, height, 1);
+  const negative = yield* widenAndTranspose(across, height, width, -1);
+  const back = yield* widenAndTranspose(negative, width, height, 1);
+  return yield* widenAndTranspose(back, height, width, -1);
+}
+
+/** The largest of five neighbours in a row, times `sign`, written as a column. */
+function* widenAndTranspose(
+  plane: Int16Array,
+  width: number,
+  height: number,
+  sign: number,
+): Steps<Int16Array> {
+  const result = new Int16Array(plane.length);
+  for (let y = 0; y < height; y++) {
+    const last = (y + 1) * width - 1;
+    let previous = plane[y * width];
+    // Each holds the larger of two neighbours, ending one, two and three pixels back.
+    let pair1 = previous;
+    let pair2 = previous;
+    let pair3 = previous;
+    for (let at = y * width, to = y - 2 * height; at <= last + 2; at++, to += height) {
+      const value = at < last ? plane[at] : plane[last];
+      const older = pair1 > pair3 ? pair1 : pair3;
+      if (to >= 0) result[to] = sign * (value > older ? value : older);
+      pair3 = pair2;
+      pair2 = pair1;
+      pair1 = value > previous ? value : previous;
+      previous = value;
+    }
+    if (y % (2 * ROWS_PER_STEP) === 0) yield;
+  }
+  return result;
+}
