@@ -1,3 +1,4 @@
+export * from './api/auth';
 export * from './design/tokens';
 export * from './limits';
 export * from './records/fields';

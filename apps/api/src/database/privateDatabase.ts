@@ -1,0 +1,140 @@
+// The MongoDB that the server runs for itself under DATA_DIR when it is given no MONGODB_URI.
+import { spawn } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import { chmod, mkdir, readFile, realpath, rename, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { fileURLToPath } from 'node:url';
+import { freePort, isListening } from '../utils/ports';
+import { SetupError } from '../utils/SetupError';
+import { mongodProgram } from './program';
+import { asAdmin, prepareReplicaSet, REPLICA_SET, uriOf, type Access } from './replicaSet';
+
+const KEEPER = fileURLToPath(new URL('./keeper.mjs', import.meta.url));
+const HANDOVER_MS = 8000;
+const START_ATTEMPTS = 4;
+const POLL_MS = 50;
+
+export interface PrivateDatabase {
+  uri: string;
+  /** Resolves when the database has ended, whether or not it was asked to. */
+  ended: Promise<unknown>;
+  stop(): Promise<void>;
+}
+
+const filesIn = (dataDir: string) => ({
+  data: join(dataDir, 'database'),
+  access: join(dataDir, 'database.json'),
+  key: join(dataDir, 'database.key'),
+  log: join(dataDir, 'database.log'),
+});
+type Files = ReturnType<typeof filesIn>;
+
+async function readAccess(files: Files): Promise<Access | undefined> {
+  return existsSync(files.access) ? JSON.parse(await readFile(files.access, 'utf8')) : undefined;
+}
+
+async function writeSecret(file: string, text: string): Promise<void> {
+  await writeFile(`${file}.new`, text, { mode: 0o600, flush: true });
+  await rename(`${file}.new`, file);
+}
+
+/** The address of this folder's database, if a server is running it now. */
+export async function runningDatabaseUri(dataDir: string): Promise<string | undefined> {
+  const files = filesIn(dataDir);
+  const access = await readAccess(files);
+  if (!access || !(await isListening(access.port))) return undefined;
+  const uri = uriOf(access);
+  // A copied folder has the same port and password as its original.
+  const isOurs = await asAdmin(uri, async (admin) => {
+    const { parsed } = await admin.command({ getCmdLineOpts: 1 });
+    return parsed.storage.dbPath === (await realpath(files.data));
+  }).catch(() => false);
+  return isOurs ? uri : undefined;
+}
+
+async function mongodArguments(files: Files, port: number): Promise<string[]> {
+  const options = {
+    dbpath: await realpath(files.data),
+    port,
+    bind_ip: '127.0.0.1',
+    replSet: REPLICA_SET,
+    keyFile: files.key,
+    logpath: files.log,
+    oplogSize: 256,
+    wiredTigerCacheSizeGB: 1,
+    // A slow query is logged with its text, which would put questions in the log.
+    slowOpSampleRate: 0,
+  };
+  const parameters = [
+    // An API process killed inside a transaction holds its account for this long.
+    'transactionLifetimeLimitSeconds=5',
+    'shutdownTimeoutMillisForSignaledShutdown=0',
+    'diagnosticDataCollectionEnabled=false',
+  ];
+  return [
+    ...Object.entries(options).map(([name, value]) => `--${name}=${value}`),
+    ...parameters.flatMap((parameter) => ['--setParameter', parameter]),
+    ...['--quiet', '--logappend'],
+    ...(process.platform === 'win32' ? [] : ['--nounixsocket']),
+  ];
+}
+
+async function launch(files: Files, access: Access): Promise<PrivateDatabase | undefined> {
+  const args = [KEEPER, await mongodProgram(), ...(await mongodArguments(files, access.port))];
+  // Detached, so that Ctrl-C reaches only the server, which finishes its requests first.
+  const keeper = spawn(process.execPath, args, {
+    detached: true,
+    stdio: ['pipe', 'ignore', 'ignore'],
+    windowsHide: true,
+  });
+  const ended = once(keeper, 'exit');
+  const stop = async (): Promise<void> => {
+    keeper.stdin.destroy();
+    await ended;
+  };
+  while (!(await isListening(access.port))) {
+    if (keeper.exitCode !== null) return undefined;
+    await sleep(POLL_MS);
+  }
+  try {
+    await writeSecret(files.access, JSON.stringify(access));
+    await prepareReplicaSet(access);
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+  return { uri: uriOf(access), ended, stop };
+}
+
+export async function startPrivateDatabase(dataDir: string): Promise<PrivateDatabase> {
+  const files = filesIn(dataDir);
+  await mkdir(files.data, { recursive: true, mode: 0o700 }).catch((error: Error) => {
+    throw new SetupError(`DATA_DIR cannot be written to (${error.message}).`);
+  });
+
+  // The last server's database may still be closing.
+  const deadline = Date.now() + HANDOVER_MS;
+  while (await runningDatabaseUri(dataDir)) {
+    if (Date.now() > deadline) {
+      throw new SetupError(`Another server is using ${dataDir}. Stop it, or set another DATA_DIR.`);
+    }
+    await sleep(POLL_MS * 4);
+  }
+
+  if (!existsSync(files.key)) await writeSecret(files.key, randomBytes(96).toString('base64'));
+  // MongoDB refuses a key that others can read, as one restored from a backup may be.
+  await chmod(files.key, 0o600);
+  await writeFile(files.log, '', { mode: 0o600 });
+  const last = await readAccess(files);
+  const password = last?.password ?? randomBytes(24).toString('hex');
+
+  for (let attempt = 1; attempt <= START_ATTEMPTS; attempt += 1) {
+    const database = await launch(files, { password, port: await freePort(last?.port) });
+    if (database) return database;
+    await sleep(attempt * 500);
+  }
+  throw new SetupError(`MongoDB did not start. Its log is ${files.log}.`);
+}

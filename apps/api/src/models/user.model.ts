@@ -1,0 +1,29 @@
+// An account: who signs in to it, and the User record that its devices share.
+import type { User } from '@mistake-journal/shared';
+import { model, Schema } from 'mongoose';
+
+export interface UserDocument {
+  /** The `ownerId` of everything that the account holds. */
+  _id: string;
+  /** `apple:<sub>`, `google:<sub>` or `pairing:<name>`. */
+  identity: string;
+  /** The only part that devices see. */
+  profile: User;
+  /** Tokens from an earlier epoch no longer work. */
+  sessionEpoch: number;
+  /** Sessions that were signed out, kept until their last token would have expired. */
+  revokedSessions: { id: string; until: number }[];
+}
+
+const schema = new Schema<UserDocument>(
+  {
+    _id: String,
+    identity: { type: String, required: true, unique: true },
+    profile: { type: Schema.Types.Mixed, required: true },
+    sessionEpoch: { type: Number, default: 0 },
+    revokedSessions: [{ _id: false, id: String, until: Number }],
+  },
+  { versionKey: false },
+);
+
+export const UserModel = model('User', schema);

@@ -1,0 +1,27 @@
+// HTTP for signing in and out.
+import { sessionRequestSchema } from '@mistake-journal/shared';
+import type { Request, Response } from 'express';
+import { parseRequest } from '../../utils/ApiError';
+import { accountOf, sessionOf } from './auth.middleware';
+import { signIn } from './auth.service';
+import { cancelPairingCodes, issuePairingCode } from './pairing.service';
+import { revokeOtherSessions, revokeSession } from './token.service';
+
+export async function createSession(request: Request, response: Response): Promise<void> {
+  response.json(await signIn(parseRequest(sessionRequestSchema, request.body)));
+}
+
+export async function endSession(_request: Request, response: Response): Promise<void> {
+  await revokeSession(sessionOf(response));
+  response.status(204).end();
+}
+
+export async function endOtherSessions(_request: Request, response: Response): Promise<void> {
+  const token = await revokeOtherSessions(sessionOf(response));
+  await cancelPairingCodes(accountOf(response)._id);
+  response.json({ token });
+}
+
+export async function createPairingCode(_request: Request, response: Response): Promise<void> {
+  response.json(await issuePairingCode(accountOf(response)._id));
+}

@@ -1,0 +1,12 @@
+// /auth
+import { Router } from 'express';
+import { jsonBody } from '../../middleware/jsonBody';
+import { signInLimit } from '../../middleware/rateLimits';
+import { createPairingCode, createSession, endOtherSessions, endSession } from './auth.controller';
+import { requireSession } from './auth.middleware';
+
+export const authRoutes = Router()
+  .post('/session', signInLimit, jsonBody(), createSession)
+  .delete('/session', requireSession, endSession)
+  .delete('/other-sessions', requireSession, endOtherSessions)
+  .post('/pairing-code', requireSession, createPairingCode);

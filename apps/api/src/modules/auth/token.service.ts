@@ -1,0 +1,84 @@
+// Issues, checks, renews and revokes session tokens.
+import { createSecretKey, randomBytes, randomUUID, type KeyObject } from 'node:crypto';
+import { DAY } from '@mistake-journal/shared';
+import jwt from 'jsonwebtoken';
+import { DeletedAccountModel } from '../../models/deletedAccount.model';
+import { SecretModel } from '../../models/secret.model';
+import { UserModel, type UserDocument } from '../../models/user.model';
+import { ApiError } from '../../utils/ApiError';
+
+const LIFETIME = 180 * DAY;
+const RENEW_AFTER = DAY;
+
+interface Claims {
+  sub: string;
+  sid: string;
+  epoch: number;
+  iat: number;
+}
+
+export interface Session {
+  id: string;
+  account: UserDocument;
+  /** A fresh token for the same session, once the one presented is a day old. */
+  renewedToken?: string;
+}
+
+let signingKey: KeyObject;
+
+export async function loadSigningKey(): Promise<void> {
+  const secret = await SecretModel.findByIdAndUpdate(
+    'sessions',
+    { $setOnInsert: { value: randomBytes(32).toString('hex') } },
+    { upsert: true, returnDocument: 'after' },
+  );
+  signingKey = createSecretKey(secret.value, 'hex');
+}
+
+export function issueToken(account: UserDocument, sessionId: string = randomUUID()): string {
+  const claims = { sub: account._id, sid: sessionId, epoch: account.sessionEpoch };
+  return jwt.sign(claims, signingKey, { expiresIn: LIFETIME / 1000 });
+}
+
+const signInAgain = () => new ApiError(401, 'unauthorized', 'Sign in to continue.');
+
+function readClaims(token: string): Claims {
+  try {
+    return jwt.verify(token, signingKey, { algorithms: ['HS256'] }) as Claims;
+  } catch {
+    throw signInAgain();
+  }
+}
+
+export async function openSession(token: string): Promise<Session> {
+  const { sub, sid, epoch, iat } = readClaims(token);
+  const account = await UserModel.findById(sub).lean<UserDocument>();
+  if (!account) {
+    // An account that is merely missing, as after a restored backup, must not clear its devices.
+    if (!(await DeletedAccountModel.exists({ _id: sub }))) throw signInAgain();
+    throw new ApiError(401, 'account_deleted', 'This account has been deleted.');
+  }
+  if (epoch < account.sessionEpoch || account.revokedSessions.some(({ id }) => id === sid)) {
+    throw signInAgain();
+  }
+  const isOld = Date.now() - iat * 1000 > RENEW_AFTER;
+  return { id: sid, account, renewedToken: isOld ? issueToken(account, sid) : undefined };
+}
+
+export async function revokeSession({ id, account }: Session): Promise<void> {
+  const now = Date.now();
+  const owner = { _id: account._id };
+  await UserModel.updateOne(owner, { $push: { revokedSessions: { id, until: now + LIFETIME } } });
+  await UserModel.updateOne(owner, { $pull: { revokedSessions: { until: { $lt: now } } } });
+}
+
+/** Ends every session of the account, and returns a token with which this one carries on. */
+export async function revokeOtherSessions({ id, account }: Session): Promise<string> {
+  const updated = await UserModel.findByIdAndUpdate(
+    account._id,
+    { $inc: { sessionEpoch: 1 } },
+    { returnDocument: 'after' },
+  ).lean<UserDocument>();
+  if (!updated) throw signInAgain();
+  return issueToken(updated, id);
+}
