@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { isTimeZone } from '../rules/localDay';
 import { countCharacters } from '../rules/text';
+import { revisionSchema } from './revision';
 
 const END_OF_YEAR_9999 = 253_402_300_799_999;
 
@@ -25,4 +26,5 @@ export const syncedFields = {
   ownerId: z.string().max(64).default(''),
   updatedAt: timestampSchema,
   deleted: z.boolean().default(false),
+  revision: revisionSchema.optional(),
 };

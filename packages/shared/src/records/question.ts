@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { idSchema, limitedText, syncedFields, timestampSchema } from './fields';
 import { imageInfoSchema, imagePathSchema } from './image';
+import { editIdSchema } from './revision';
 
 export const MISTAKE_TYPES = [
   'careless',
@@ -69,7 +70,23 @@ const bodyMissing = { path: ['text'], message: 'Add some text or at least one im
 export const questionContentSchema = z.object(contentFields).refine(hasBody, bodyMissing);
 export type QuestionContent = z.infer<typeof questionContentSchema>;
 
+export const CONTENT_KEYS = Object.keys(contentFields) as (keyof QuestionContent)[];
+
+/** An edit that lost to a later one made without seeing it. */
+const otherVersionSchema = z.object({
+  id: editIdSchema,
+  updatedAt: timestampSchema,
+  content: z.looseObject(contentFields),
+});
+export type OtherVersion = z.infer<typeof otherVersionSchema>;
+
 export const questionSchema = z
-  .looseObject({ ...syncedFields, ...contentFields, createdAt: timestampSchema, srs: srsSchema })
+  .looseObject({
+    ...syncedFields,
+    ...contentFields,
+    createdAt: timestampSchema,
+    srs: srsSchema,
+    otherVersions: z.array(otherVersionSchema).max(LIMITS.otherVersions).optional(),
+  })
   .refine((question) => question.deleted || hasBody(question), bodyMissing);
 export type Question = z.infer<typeof questionSchema>;

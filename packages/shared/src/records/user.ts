@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { idSchema, limitedText, timestampSchema, timeZoneSchema } from './fields';
+import { revisionSchema } from './revision';
 
 export const DEFAULT_SETTINGS = {
   reminderEnabled: false,
@@ -26,5 +27,6 @@ export const userSchema = z.looseObject({
     .max(LIMITS.dailyLimit, dailyLimitRange),
   timezone: timeZoneSchema,
   pushId: z.string().max(256).optional(),
+  revision: revisionSchema.optional(),
 });
 export type User = z.infer<typeof userSchema>;

@@ -1,0 +1,88 @@
+// Works out what a server must write for a push, whatever it stores records in.
+import type { Question } from '../records/question';
+import type { ReviewLog } from '../records/reviewLog';
+import { replayLogs } from '../rules/schedule';
+import type { Admitted } from './admit';
+import { changeKey, type Change } from './contract';
+import { mergeChanges, sayTheSame } from './merge';
+import { sameJson } from './values';
+
+/** One owner's stored records, as they were before the push. */
+export interface StoredRecords {
+  /** By `changeKey`; keys with no record are left out. */
+  find(keys: string[]): Promise<Change[]>;
+  logsOf(questionIds: string[]): Promise<ReviewLog[]>;
+}
+
+const keyOf = ({ kind, record }: Change): string => changeKey(kind, record.id);
+const byKey = (changes: Change[]): Map<string, Change> =>
+  new Map(changes.map((change) => [keyOf(change), change]));
+
+export interface Write {
+  change: Change;
+  isNew: boolean;
+}
+
+/**
+ * The records to write, in the order that devices should pull them. A record is also written when
+ * the sender's copy differs from it, so that the sender pulls the server's and all end up alike.
+ */
+export async function settlePush(admitted: Admitted[], store: StoredRecords): Promise<Write[]> {
+  const stored = byKey(await store.find(admitted.map(({ sent }) => keyOf(sent))));
+  const writes = new Map<string, Change>();
+  for (const { sent, corrected } of admitted) {
+    const key = keyOf(sent);
+    const current = writes.get(key) ?? stored.get(key);
+    const merged = current ? mergeChanges(current, corrected) : corrected;
+    if (!current || !sayTheSame(merged, current) || !sayTheSame(merged, sent)) {
+      writes.set(key, merged);
+    }
+  }
+
+  const written = [...writes.values()];
+  const replaced = [...writes.keys()].flatMap((key) => stored.get(key) ?? []);
+  const regraded = logsAmong([...written, ...replaced]).map(({ questionId }) =>
+    changeKey('questions', questionId),
+  );
+  const unsent = [...new Set(regraded)].filter((key) => !writes.has(key));
+  const regradedQuestions = unsent.length ? await store.find(unsent) : [];
+  const questions = await reschedule(
+    questionsAmong(written),
+    questionsAmong(regradedQuestions),
+    logsAmong(written),
+    store,
+  );
+  return [
+    ...written.filter(({ kind }) => kind !== 'questions'),
+    ...questions.map((record): Change => ({ kind: 'questions', record })),
+  ].map((change) => ({ change, isNew: writes.has(keyOf(change)) && !stored.has(keyOf(change)) }));
+}
+
+/** All of `changed`, and those of `unchanged` whose schedule the new logs move. */
+async function reschedule(
+  changed: Question[],
+  unchanged: Question[],
+  newLogs: ReviewLog[],
+  store: StoredRecords,
+): Promise<Question[]> {
+  const ids = [...changed, ...unchanged].map(({ id }) => id);
+  if (!ids.length) return [];
+  const logs = new Map([...(await store.logsOf(ids)), ...newLogs].map((log) => [log.id, log]));
+  const logsByQuestion = new Map(ids.map((id) => [id, [] as ReviewLog[]]));
+  for (const log of logs.values()) logsByQuestion.get(log.questionId)?.push(log);
+
+  const replayed = (question: Question): Question => ({
+    ...question,
+    srs: replayLogs(question, logsByQuestion.get(question.id) ?? []),
+  });
+  const moved = unchanged.map(replayed).filter(({ srs }, at) => !sameJson(srs, unchanged[at].srs));
+  return [...changed.map(replayed), ...moved];
+}
+
+function logsAmong(changes: Change[]): ReviewLog[] {
+  return changes.flatMap(({ kind, record }) => (kind === 'reviewLogs' ? [record] : []));
+}
+
+function questionsAmong(changes: Change[]): Question[] {
+  return changes.flatMap(({ kind, record }) => (kind === 'questions' ? [record] : []));
+}
