@@ -8,6 +8,8 @@ import { webApp } from './middleware/webApp';
 import { accountRoutes } from './modules/account/account.routes';
 import { authRoutes } from './modules/auth/auth.routes';
 import { healthRoutes } from './modules/health/health.routes';
+import { mediaRoutes } from './modules/media/media.routes';
+import { syncRoutes } from './modules/sync/sync.routes';
 
 export function createApp(webFolder?: string): Express {
   const app = express();
@@ -18,6 +20,8 @@ export function createApp(webFolder?: string): Express {
   app.use('/health', healthRoutes);
   app.use('/auth', authRoutes);
   app.use('/account', accountRoutes);
+  app.use('/sync', syncRoutes);
+  app.use('/media', mediaRoutes);
 
   if (webFolder) app.use(webApp(webFolder));
   app.use(unknownRoute, answerWithError);

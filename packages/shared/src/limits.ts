@@ -22,6 +22,7 @@ export const LIMITS = {
   keptSourceBytes: 200 * MEGABYTE,
   pagesPerScan: 30,
   uploadBytes: 8 * MEGABYTE,
+  uploadPixels: 50_000_000,
   otherVersions: 10,
   pushRecords: 500,
   pushBytes: 5 * MEGABYTE,

@@ -13,6 +13,11 @@ export interface UserDocument {
   sessionEpoch: number;
   /** Sessions that were signed out, kept until their last token would have expired. */
   revokedSessions: { id: string; until: number }[];
+  /** The last stamp given to a record, and the profile's own. Absent until the first write. */
+  stamp?: number;
+  profileStamp?: number;
+  /** The receipt of the last write. */
+  receipt?: string;
 }
 
 const schema = new Schema<UserDocument>(
@@ -22,6 +27,9 @@ const schema = new Schema<UserDocument>(
     profile: { type: Schema.Types.Mixed, required: true },
     sessionEpoch: { type: Number, default: 0 },
     revokedSessions: [{ _id: false, id: String, until: Number }],
+    stamp: Number,
+    profileStamp: Number,
+    receipt: String,
   },
   { versionKey: false },
 );

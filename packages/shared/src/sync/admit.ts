@@ -1,5 +1,5 @@
 // What a server does with a push before merging it: check each record and correct wrong clocks.
-import type { z } from 'zod';
+import { z } from 'zod';
 import { markSchema } from '../records/mark';
 import { notebookSchema } from '../records/notebook';
 import { questionSchema } from '../records/question';
@@ -23,7 +23,8 @@ const SCHEMAS: Record<SyncKind, z.ZodType<SyncRecord>> = {
   reviewLogs: reviewLogSchema,
   notebooks: notebookSchema,
   marks: markSchema,
-  user: userSchema,
+  // Unknown fields are dropped: the profile is read on every request, so it must stay small.
+  user: z.object(userSchema.shape),
 };
 
 export interface Admitted {

@@ -1,0 +1,25 @@
+// Lets only whole JPEGs in.
+import { LIMITS } from '@mistake-journal/shared';
+import sharp from 'sharp';
+import { ApiError } from '../../utils/ApiError';
+
+const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
+
+function refuseAsDamaged(): never {
+  throw new ApiError(400, 'bad_image', 'The JPEG is damaged or cut short.');
+}
+
+export async function checkJpeg(bytes: Buffer): Promise<void> {
+  // Checked first, so that no other format's decoder ever sees an upload.
+  if (!bytes.subarray(0, JPEG_START.length).equals(JPEG_START)) {
+    throw new ApiError(415, 'not_jpeg', 'The file is not a JPEG.');
+  }
+  const image = sharp(bytes, { limitInputPixels: false });
+  const { width, height } = await image.metadata().catch(refuseAsDamaged);
+  if (width * height > LIMITS.uploadPixels) {
+    const limit = LIMITS.uploadPixels / 1e6;
+    throw new ApiError(413, 'too_large', `An image can have at most ${limit} megapixels.`);
+  }
+  // Only decoding finds a missing end; decoding to a thumbnail reads every block for less.
+  await image.resize(32, 32, { fit: 'fill' }).raw().toBuffer().catch(refuseAsDamaged);
+}

@@ -1,0 +1,47 @@
+// Every write to an owner's data: one at a time, all or nothing, with a receipt.
+import { randomBytes } from 'node:crypto';
+import mongoose, { type ClientSession } from 'mongoose';
+import { ReceiptModel } from '../../models/receipt.model';
+import { UserModel, type UserDocument } from '../../models/user.model';
+import { ApiError } from '../../utils/ApiError';
+
+export interface OwnerWrite {
+  account: UserDocument;
+  session: ClientSession;
+}
+
+/** The last write of each owner who has one under way. Waiting here is cheaper than a conflict. */
+const queues = new Map<string, Promise<unknown>>();
+
+function inTurn<Result>(ownerId: string, work: () => Promise<Result>): Promise<Result> {
+  const result = (queues.get(ownerId) ?? Promise.resolve()).then(work, work);
+  const leave = (): boolean => queues.get(ownerId) === result && queues.delete(ownerId);
+  queues.set(ownerId, result);
+  result.then(leave, leave);
+  return result;
+}
+
+/** Resolves with the receipt. `write` runs again if another process got there first. */
+export function writeAsOwner(
+  ownerId: string,
+  write: (context: OwnerWrite) => Promise<void>,
+): Promise<string> {
+  const transact = async (session: ClientSession): Promise<string> => {
+    const receipt = randomBytes(9).toString('base64url');
+    // Writing the account first makes it the lock between API processes.
+    const account = await UserModel.findByIdAndUpdate(ownerId, { receipt }, { session }).lean();
+    if (!account) throw new ApiError(401, 'account_deleted', 'This account has been deleted.');
+    await write({ account, session });
+    await ReceiptModel.insertOne({ _id: receipt, ownerId, issuedAt: new Date() }, { session });
+    return receipt;
+  };
+  const options = { readConcern: 'snapshot', writeConcern: { w: 'majority' } } as const;
+  return inTurn(ownerId, () => mongoose.connection.transaction(transact, options));
+}
+
+export async function knowsReceipts(account: UserDocument, receipts: string[]): Promise<boolean> {
+  const older = [...new Set(receipts)].filter((receipt) => receipt !== account.receipt);
+  if (!older.length) return true;
+  const known = await ReceiptModel.countDocuments({ ownerId: account._id, _id: { $in: older } });
+  return known === older.length;
+}

@@ -1,0 +1,104 @@
+// Takes in a device's changes, and hands out everyone's in the order that they were written.
+import { admitPush, changeKey, countRecords, imagesInUse } from '@mistake-journal/shared';
+import { LIMITS, LIST_KINDS, settlePush } from '@mistake-journal/shared';
+import type { Admitted, Change, ListKind, PullAnswer, PullQuery } from '@mistake-journal/shared';
+import type { PushAnswer, StoredRecords, UncheckedPush } from '@mistake-journal/shared';
+import { UserModel, type UserDocument } from '../../models/user.model';
+import { ApiError } from '../../utils/ApiError';
+import { bringBackImages } from '../media/media.service';
+import { knowsReceipts, writeAsOwner, type OwnerWrite } from './ownerWrite';
+import { findLogs, findRecords, findStamped, writeRecords, type StoredText } from './records';
+
+export const PAGE_RECORDS = 2000;
+const PAGE_CHARACTERS = 2_000_000;
+
+// A new account's only record is its profile, which dates from its creation.
+const lastStampOf = (account: UserDocument): number => account.stamp ?? account.profile.createdAt;
+const profileStampOf = (account: UserDocument): number =>
+  account.profileStamp ?? account.profile.createdAt;
+
+export async function pushChanges(account: UserDocument, push: UncheckedPush): Promise<PushAnswer> {
+  if (countRecords(push) > LIMITS.pushRecords) {
+    throw new ApiError(413, 'too_large', `A push can hold at most ${LIMITS.pushRecords} records.`);
+  }
+  const { admitted, rejected } = admitPush(push, account.profile, Date.now());
+  const receipt = await writeAsOwner(account._id, (write) => store(admitted, write));
+  return { rejected, receipt };
+}
+
+function recordsOf({ account, session }: OwnerWrite): StoredRecords {
+  const profile: Change = { kind: 'user', record: account.profile };
+  return {
+    async find(keys) {
+      const found = await findRecords(account._id, keys, session);
+      return keys.includes(changeKey('user', account._id)) ? [profile, ...found] : found;
+    },
+    logsOf: (questionIds) => findLogs(account._id, questionIds, session),
+  };
+}
+
+/** The stamps are taken under the owner's lock, so they become visible in their own order. */
+async function store(admitted: Admitted[], write: OwnerWrite): Promise<void> {
+  const { account, session } = write;
+  const writes = await settlePush(admitted, recordsOf(write));
+  if (!writes.length) return;
+
+  const firstStamp = Math.max(Date.now(), lastStampOf(account) + 1);
+  const stamp = firstStamp + writes.length - 1;
+  const listed = writes.filter(({ change }) => change.kind !== 'user');
+  const profile = writes.find(({ change }) => change.kind === 'user')?.change.record;
+  const images = listed.flatMap(({ change }) =>
+    change.kind === 'questions' ? imagesInUse(change.record) : [],
+  );
+  await writeRecords(account._id, listed, firstStamp, session);
+  await bringBackImages(images, write);
+  await UserModel.updateOne(
+    { _id: account._id },
+    { stamp, ...(profile && { profile, profileStamp: stamp }) },
+    { session },
+  );
+}
+
+interface Page {
+  records: StoredText[];
+  cursor: number;
+}
+
+async function readPage(ownerId: string, since: number, lastStamp: number): Promise<Page> {
+  if (since >= lastStamp) return { records: [], cursor: since };
+  const found = await findStamped(ownerId, { after: since, upTo: lastStamp, limit: PAGE_RECORDS });
+  let characters = 0;
+  const last = found.findIndex(
+    ({ json }, index) =>
+      (characters += json.length) >= PAGE_CHARACTERS || index === PAGE_RECORDS - 1,
+  );
+  return last < 0
+    ? { records: found, cursor: lastStamp }
+    : { records: found.slice(0, last + 1), cursor: found[last].stamp };
+}
+
+/** A `PullAnswer` as JSON text, into which the stored records are copied unparsed. */
+export async function pullChanges(
+  account: UserDocument,
+  { since, receipts }: PullQuery,
+): Promise<string> {
+  const lastStamp = lastStampOf(account);
+  const isRestored = !(await knowsReceipts(account, receipts));
+  const { records, cursor } = isRestored
+    ? { records: [], cursor: 0 }
+    : await readPage(account._id, since, lastStamp);
+  const profileStamp = profileStampOf(account);
+  const outline: Omit<PullAnswer, ListKind> = {
+    user: since < profileStamp && profileStamp <= cursor ? account.profile : undefined,
+    cursor,
+    hasMore: cursor < lastStamp,
+    serverTime: Date.now(),
+    receipt: account.receipt,
+    restored: isRestored || undefined,
+  };
+  const lists = LIST_KINDS.map((kind) => {
+    const texts = records.filter((record) => record.kind === kind).map(({ json }) => json);
+    return `"${kind}":[${texts.join(',')}]`;
+  });
+  return `{${lists.join(',')},${JSON.stringify(outline).slice(1)}`;
+}
