@@ -1,0 +1,4 @@
+export { expect } from '@playwright/test';
+export * from './accessibility';
+export * from './accounts';
+export * from './fixtures';

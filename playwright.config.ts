@@ -1,0 +1,14 @@
+import { defineConfig } from '@playwright/test';
+import { PHONE } from './e2e/support/chromium';
+
+// Each worker starts a server of its own, and each test has a fresh account on it.
+export default defineConfig({
+  testDir: 'e2e',
+  testMatch: '*/*.spec.ts',
+  fullyParallel: true,
+  workers: 1,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: { ...PHONE, actionTimeout: 30_000, screenshot: 'only-on-failure' },
+});

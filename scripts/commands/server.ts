@@ -1,0 +1,2 @@
+// npm run server
+export { serveApi as default } from '../../apps/api/src/cli/serve';
