@@ -2,7 +2,7 @@
 import { DAY, DEFAULT_SETTINGS, freshSrs, GRADES, MISTAKE_TYPES, replayLogs } from '../src';
 import type { Mark, Notebook, Question, ReviewLog, User } from '../src';
 
-export const A_MORNING = Date.UTC(2027, 2, 10, 9);
+export const A_MORNING = Date.UTC(2025, 2, 10, 9);
 
 let idsMade = 0;
 const idPrefix = Math.random().toString(16).slice(2, 10).padEnd(8, '0');

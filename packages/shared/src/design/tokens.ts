@@ -3,6 +3,7 @@
 export const spacing = { xs: 4, sm: 8, md: 12, gutter: 16, lg: 24, xl: 32 } as const;
 export const radii = { sm: 8, md: 16, lg: 24, round: 999 } as const;
 export const fontSizes = {
+  caption: 12,
   small: 14,
   body: 16,
   subheading: 18,
@@ -28,7 +29,7 @@ export interface ToneColours {
 export interface Palette {
   ground: string;
   /** The two soft lights on the ground. */
-  glow: readonly [string, string];
+  glow: readonly { colour: string; opacity: number }[];
   card: string;
   cardEdge: string;
   /** An opaque surface: sheets, fields and the tab bar. */
@@ -66,7 +67,10 @@ const faces = {
 export const palettes: Record<'light' | 'dark', Palette> = {
   light: {
     ground: '#fcfded',
-    glow: ['rgba(167,139,250,0.34)', 'rgba(245,158,11,0.2)'],
+    glow: [
+      { colour: '#a78bfa', opacity: 0.36 },
+      { colour: '#f59e0b', opacity: 0.22 },
+    ],
     card: 'rgba(255,255,255,0.72)',
     cardEdge: 'rgba(255,255,255,0.95)',
     surface: '#ffffff',
@@ -92,7 +96,10 @@ export const palettes: Record<'light' | 'dark', Palette> = {
   },
   dark: {
     ground: '#171515',
-    glow: ['rgba(124,58,237,0.24)', 'rgba(180,83,9,0.14)'],
+    glow: [
+      { colour: '#7c3aed', opacity: 0.24 },
+      { colour: '#b45309', opacity: 0.14 },
+    ],
     card: 'rgba(255,255,255,0.07)',
     cardEdge: 'rgba(255,255,255,0.1)',
     surface: '#272426',

@@ -1,0 +1,40 @@
+// Something that the learner should know, with the ways forward as its children.
+import type { Tone } from '@mistake-journal/shared';
+import type { LucideIcon } from 'lucide-react-native';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { themedStyles, useTheme } from '../theme/useTheme';
+import { Card } from './Card';
+import { PillRow } from './Chip';
+import { Text } from './Text';
+
+interface Props {
+  message: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+  children?: ReactNode;
+}
+
+export function Banner({ message, tone = 'amber', icon: Icon = Info, children }: Props): ReactNode {
+  const { colours } = useTheme();
+  const styles = useStyles();
+  return (
+    <Card tone={tone} style={styles.banner}>
+      <View style={styles.line}>
+        <Icon size={20} color={colours.tones[tone].ink} />
+        <Text role="alert" aria-live="polite" look="smallStrong" tone={tone} style={styles.message}>
+          {message}
+        </Text>
+      </View>
+      {children ? <PillRow style={styles.actions}>{children}</PillRow> : null}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(({ radii, spacing }) => ({
+  banner: { gap: 0, padding: spacing.md, borderRadius: radii.md },
+  line: { flexDirection: 'row', gap: spacing.sm },
+  message: { flex: 1 },
+  actions: { justifyContent: 'flex-end', marginBottom: -spacing.sm },
+}));

@@ -1,0 +1,74 @@
+// A text field with its label above and its problem below. A multiline one grows with its text.
+import { useState, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { themedStyles, useTheme } from '../theme/useTheme';
+import { Text } from './Text';
+
+export interface FieldProps extends TextInputProps {
+  label: string;
+  /** For a field whose label is drawn elsewhere; it remains the field's name. */
+  hideLabel?: boolean;
+  problem?: string;
+  frameStyle?: StyleProp<ViewStyle>;
+  ref?: Ref<TextInput>;
+}
+
+export function Field(props: FieldProps): ReactNode {
+  const { label, hideLabel, problem, frameStyle, style, onFocus, onBlur, ...rest } = props;
+  const { colours, isDark } = useTheme();
+  const styles = useStyles();
+  const [isFocused, setFocused] = useState(false);
+  return (
+    <View style={[styles.frame, frameStyle]}>
+      {!hideLabel && (
+        <Text look="smallStrong" aria-hidden>
+          {label}
+        </Text>
+      )}
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(problem)}
+        placeholderTextColor={colours.placeholder}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        {...(rest.multiline && { scrollEnabled: false, textAlignVertical: 'top' })}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, isFocused && styles.focused, Boolean(problem) && styles.wrong, style]}
+        {...rest}
+      />
+      <ProblemLine problem={problem} />
+    </View>
+  );
+}
+
+export function ProblemLine({ problem }: { problem?: string }): ReactNode {
+  return problem ? (
+    <Text role="alert" aria-live="polite" look="smallStrong" tone="rose">
+      {problem}
+    </Text>
+  ) : null;
+}
+
+const useStyles = themedStyles(({ colours, fontSizes, radii, spacing, typefaces }) => ({
+  frame: { gap: 6 },
+  input: {
+    minHeight: 48,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+    borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: colours.outline,
+    backgroundColor: colours.surface,
+    color: colours.text,
+    fontFamily: typefaces.reading,
+    fontSize: fontSizes.body,
+  },
+  focused: { borderColor: colours.tones.violet.ink },
+  wrong: { borderColor: colours.tones.rose.ink },
+}));

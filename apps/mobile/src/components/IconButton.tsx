@@ -1,0 +1,61 @@
+// A flat button that is an icon, with its name under it if there is room.
+import type { Tone } from '@mistake-journal/shared';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { themedStyles, useTheme } from '../theme/useTheme';
+import { Tappable, type TappableProps } from './Tappable';
+import { Text } from './Text';
+
+interface Props extends TappableProps {
+  icon: LucideIcon;
+  label: string;
+  /** Shown under the icon: the label itself, or shorter words. */
+  caption?: boolean | string;
+  /** Makes it a toggle. */
+  isOn?: boolean;
+  tone?: Tone;
+  filled?: boolean;
+}
+
+export function IconButton({
+  icon: Icon,
+  label,
+  caption,
+  isOn,
+  tone,
+  filled,
+  style,
+  ...rest
+}: Props): ReactNode {
+  const { colours } = useTheme();
+  const styles = useStyles();
+  const shownTone = tone ?? (isOn ? 'violet' : undefined);
+  const color = shownTone ? colours.tones[shownTone].ink : colours.text;
+  return (
+    <Tappable
+      aria-label={label}
+      {...(isOn !== undefined && { role: 'switch', 'aria-checked': isOn })}
+      style={[styles.button, style]}
+      {...rest}
+    >
+      <Icon size={22} color={color} fill={filled ? color : 'none'} />
+      {caption ? (
+        <Text look="caption" tone={shownTone} centred maxFontSizeMultiplier={1.3}>
+          {caption === true ? label : caption}
+        </Text>
+      ) : null}
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles(({ radii, spacing, touchTarget }) => ({
+  button: {
+    minWidth: touchTarget,
+    minHeight: touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.md,
+  },
+}));

@@ -1,0 +1,73 @@
+// A panel for a short task: at the bottom of a phone, in the middle of a tablet.
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { themedStyles, useIsTablet } from '../theme/useTheme';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Sheet({ title, onClose, footer, children }: Props): ReactNode {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const isTablet = useIsTablet();
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={onClose}
+        style={[StyleSheet.absoluteFill, styles.scrim]}
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.stage, isTablet && styles.centred, { paddingTop: top }]}
+      >
+        <View style={[styles.panel, isTablet ? styles.floating : { paddingBottom: bottom }]}>
+          <View style={styles.header}>
+            <Text look="subheading" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon={X} label="Close" onPress={onClose} />
+          </View>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer ? <View style={styles.content}>{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+    </Overlay>
+  );
+}
+
+const useStyles = themedStyles(({ colours, radii, spacing }) => ({
+  scrim: { backgroundColor: colours.scrim },
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  centred: { justifyContent: 'center' },
+  panel: {
+    width: '100%',
+    maxHeight: '94%',
+    borderTopLeftRadius: radii.lg,
+    borderTopRightRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: colours.cardEdge,
+    backgroundColor: colours.ground,
+  },
+  floating: { maxWidth: 480, borderRadius: radii.lg },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.sm,
+    paddingLeft: spacing.gutter,
+  },
+  title: { flex: 1 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
+}));

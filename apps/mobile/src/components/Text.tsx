@@ -1,0 +1,49 @@
+// The one text component.
+import type { Tone } from '@mistake-journal/shared';
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { themedStyles, useTheme } from '../theme/useTheme';
+
+export type TextLook = keyof ReturnType<typeof useLooks>;
+
+interface Props extends TextProps {
+  look?: TextLook;
+  tone?: Tone | 'soft';
+  centred?: boolean;
+}
+
+const HEADING_LEVELS: Partial<Record<TextLook, number>> = { title: 1, heading: 1, subheading: 2 };
+
+export function Text({ look = 'body', tone, centred, style, ...rest }: Props): ReactNode {
+  const { colours } = useTheme();
+  const looks = useLooks();
+  const color = tone === 'soft' ? colours.textSoft : tone ? colours.tones[tone].ink : colours.text;
+  const level = HEADING_LEVELS[look];
+  return (
+    <NativeText
+      // Headings are large already; doubling them would push the content off a small screen.
+      {...(level && { role: 'heading', 'aria-level': level, maxFontSizeMultiplier: 1.4 })}
+      style={[looks[look], { color }, centred && { textAlign: 'center' }, style]}
+      {...rest}
+    />
+  );
+}
+
+const face = (fontFamily: string, fontSize: number, leading: number): TextStyle => ({
+  fontFamily,
+  fontSize,
+  lineHeight: Math.round(fontSize * leading),
+});
+
+const useLooks = themedStyles(({ typefaces, fontSizes }) => ({
+  hero: face(typefaces.rounded, fontSizes.hero, 1.2),
+  title: face(typefaces.rounded, fontSizes.title, 1.25),
+  heading: face(typefaces.rounded, fontSizes.heading, 1.25),
+  subheading: face(typefaces.rounded, fontSizes.subheading, 1.3),
+  label: face(typefaces.rounded, fontSizes.subheading, 1.25),
+  body: face(typefaces.reading, fontSizes.body, 1.45),
+  strong: face(typefaces.readingBold, fontSizes.body, 1.4),
+  small: face(typefaces.reading, fontSizes.small, 1.4),
+  smallStrong: face(typefaces.readingBold, fontSizes.small, 1.4),
+  caption: face(typefaces.readingBold, fontSizes.caption, 1.35),
+}));

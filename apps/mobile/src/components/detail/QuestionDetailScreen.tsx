@@ -1,0 +1,84 @@
+// One question with everything that is known about it. The answer stays hidden until asked for.
+import { imagesOf, questionTopic, type Question } from '@mistake-journal/shared';
+import { router, useFocusEffect } from 'expo-router';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import FileX from 'lucide-react-native/icons/file-x';
+import Play from 'lucide-react-native/icons/play';
+import Star from 'lucide-react-native/icons/star';
+import { useCallback, useState, type ReactNode } from 'react';
+import { selectQuestion } from '../../features/journal/selectors';
+import { editQuestions, markViewed } from '../../features/questions/questionActions';
+import { showProblem } from '../../lib/toast';
+import { useFocusedSelector } from '../../store/hooks';
+import { Card } from '../Card';
+import { EmptyState } from '../EmptyState';
+import { IconButton } from '../IconButton';
+import { ImageStack } from '../images/ImageStack';
+import { AnswerCard, hasAnswer } from '../question/AnswerCard';
+import { RaisedButton } from '../RaisedButton';
+import { Screen } from '../Screen';
+import { Text } from '../Text';
+import { QuestionActions } from './QuestionActions';
+import { QuestionFacts } from './QuestionFacts';
+
+export function QuestionDetailScreen({ id }: { id: string }): ReactNode {
+  const question = useFocusedSelector((state) => selectQuestion(state, id));
+  if (question) return <Detail key={id} question={question} />;
+  return (
+    <Screen title="Question" leave="back">
+      <EmptyState
+        icon={FileX}
+        title="This question is not here"
+        message="It was deleted, or has not reached this device yet."
+      />
+    </Screen>
+  );
+}
+
+function Detail({ question }: { question: Question }): ReactNode {
+  const { id, important } = question;
+  const [isRevealed, setRevealed] = useState(false);
+  useFocusEffect(useCallback(() => void markViewed(id).catch(showProblem), [id]));
+  return (
+    <Screen
+      title={questionTopic(question) || 'Question'}
+      leave="back"
+      actions={
+        <IconButton
+          icon={Star}
+          label="Important"
+          isOn={important}
+          filled={important}
+          tone={important ? 'amber' : undefined}
+          onPress={() => void editQuestions([id], { important: !important }).catch(showProblem)}
+        />
+      }
+      footer={
+        <RaisedButton label="Review now" icon={Play} onPress={() => router.push('/review')} />
+      }
+    >
+      {question.text ? (
+        <Card>
+          <Text selectable>{question.text}</Text>
+        </Card>
+      ) : null}
+      <ImageStack images={imagesOf(question, 'question')} isCovered={!isRevealed} />
+      <RaisedButton
+        label={isRevealed ? 'Hide answer' : 'Show answer'}
+        icon={isRevealed ? EyeOff : Eye}
+        tone="plain"
+        onPress={() => setRevealed(!isRevealed)}
+      />
+      {isRevealed && (
+        <AnswerCard question={question}>
+          {!hasAnswer(question) && (
+            <Text tone="soft">None written yet. Edit the question to add one.</Text>
+          )}
+        </AnswerCard>
+      )}
+      <QuestionFacts question={question} />
+      <QuestionActions question={question} />
+    </Screen>
+  );
+}

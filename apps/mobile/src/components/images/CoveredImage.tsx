@@ -1,0 +1,78 @@
+// A question's image at its own proportions. Its covers are drawn before the pixels arrive, so
+// what they hide never flashes.
+import type { QuestionImage, Size } from '@mistake-journal/shared';
+import { Image } from 'expo-image';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useImageUri } from '../../features/images/useImageUri';
+import { themedStyles, useTheme } from '../../theme/useTheme';
+import { CoverShapes } from './CoverShapes';
+
+const UNKNOWN_SIZE: Size = { width: 4, height: 3 };
+
+export function sizeOf({ width, height }: QuestionImage): Size | undefined {
+  return width && height ? { width, height } : undefined;
+}
+
+interface Props {
+  image: QuestionImage;
+  isCovered: boolean;
+  /** What a screen reader calls it; leave it out inside a control that has its own name. */
+  label?: string;
+  /** Decodes every pixel, for an image that can be zoomed. */
+  sharp?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+export function CoveredImage({
+  image,
+  isCovered,
+  label,
+  sharp,
+  style,
+  children,
+}: Props): ReactNode {
+  const { colours } = useTheme();
+  const styles = useStyles();
+  const uri = useImageUri(image.path);
+  const [loadedSize, setLoadedSize] = useState(UNKNOWN_SIZE);
+  const size = sizeOf(image) ?? loadedSize;
+  return (
+    <View style={[styles.paper, { aspectRatio: size.width / size.height }, style]}>
+      {uri ? (
+        <Image
+          key={uri}
+          source={{ uri }}
+          alt={label ?? ''}
+          accessibilityLabel={label ?? ''}
+          accessible={Boolean(label)}
+          contentFit="fill"
+          allowDownscaling={!sharp}
+          cachePolicy="memory"
+          draggable={false}
+          onLoad={sizeOf(image) ? undefined : ({ source }) => setLoadedSize(source)}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
+      {isCovered && image.covers.length > 0 && <CoverShapes covers={image.covers} size={size} />}
+      {uri === null && (
+        <View accessible role="img" aria-label="This image has not reached this device yet">
+          <CloudDownload size={24} color={colours.accent} />
+        </View>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  paper: {
+    width: '100%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colours.paper,
+    overflow: 'hidden',
+  },
+}));

@@ -1,0 +1,27 @@
+// What surrounds every screen: the store, the theme, gestures and toasts.
+import { StatusBar } from 'expo-status-bar';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Provider } from 'react-redux';
+import { createStore } from '../../store/createStore';
+import { Themed } from '../../theme/useTheme';
+import { Toasts } from '../Toasts';
+import { SessionGate } from './SessionGate';
+
+export function AppRoot(): ReactNode {
+  const [store] = useState(createStore);
+  return (
+    <GestureHandlerRootView style={styles.fill}>
+      <Provider store={store}>
+        <Themed>
+          <StatusBar style="auto" />
+          <SessionGate />
+          <Toasts />
+        </Themed>
+      </Provider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,22 @@
+// The signed-in screens, and the work that runs behind them while a journal is open.
+import { Stack } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { loadLogs } from '../../features/journal/currentJournal';
+import { useAppDispatch } from '../../store/hooks';
+import { useStackOptions } from './useStackOptions';
+
+/** Apart from the navigator, so that what these hooks watch never redraws the screens. */
+function BackgroundWork(): ReactNode {
+  const dispatch = useAppDispatch();
+  useEffect(() => void dispatch(loadLogs()), [dispatch]);
+  return null;
+}
+
+export function JournalNavigator(): ReactNode {
+  return (
+    <>
+      <Stack screenOptions={useStackOptions()} />
+      <BackgroundWork />
+    </>
+  );
+}

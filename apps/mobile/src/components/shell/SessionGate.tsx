@@ -1,0 +1,46 @@
+// Holds the splash until the journal is open, then shows the signed-in or the signed-out routes.
+import { useFonts } from 'expo-font';
+import { Stack } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
+import { resumeSession } from '../../features/session/session';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { FONT_FILES } from '../../theme/fonts';
+import { TroubleScreen } from './TroubleScreen';
+import { useStackOptions } from './useStackOptions';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function SessionGate(): ReactNode {
+  const dispatch = useAppDispatch();
+  const session = useAppSelector((state) => state.session);
+  const options = useStackOptions();
+  const [areFontsLoaded, fontProblem] = useFonts(FONT_FILES);
+  const isReady = session.stage !== 'starting' && (areFontsLoaded || fontProblem !== null);
+
+  useEffect(() => void dispatch(resumeSession()), [dispatch]);
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  if (session.stage === 'unreadable') {
+    return (
+      <TroubleScreen
+        title="Your journal could not be opened"
+        message={`${session.problem} Nothing in it has been changed.`}
+        onRetry={() => void dispatch(resumeSession())}
+      />
+    );
+  }
+  return (
+    <Stack screenOptions={options}>
+      <Stack.Protected guard={session.stage === 'signedIn'}>
+        <Stack.Screen name="(signed-in)" />
+      </Stack.Protected>
+      <Stack.Protected guard={session.stage !== 'signedIn'}>
+        <Stack.Screen name="(signed-out)/sign-in" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

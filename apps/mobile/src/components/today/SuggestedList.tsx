@@ -1,0 +1,72 @@
+// The questions worth reviewing now, each with its reasons.
+import { questionTitle, type Moment, type Suggestion, type Tone } from '@mistake-journal/shared';
+import { router } from 'expo-router';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { selectQuestion } from '../../features/journal/selectors';
+import { useSuggestions } from '../../features/suggestions/useSuggestions';
+import { useFocusedSelector } from '../../store/hooks';
+import { themedStyles } from '../../theme/useTheme';
+import { Badge } from '../Chip';
+import { IconButton } from '../IconButton';
+import { QuestionCard } from '../question/QuestionCard';
+import { Text } from '../Text';
+
+const REASONS_SHOWN = 3;
+
+function toneOf(reason: string): Tone {
+  if (/miss|overdue/i.test(reason)) return 'rose';
+  return reason === 'Important' ? 'amber' : 'violet';
+}
+
+function SuggestedCard({ suggestion }: { suggestion: Suggestion }): ReactNode {
+  const styles = useStyles();
+  const question = useFocusedSelector((state) => selectQuestion(state, suggestion.questionId));
+  if (!question) return null;
+  return (
+    <View role="listitem">
+      <QuestionCard
+        question={question}
+        onPress={() => router.push(`/question/${question.id}`)}
+        end={
+          <IconButton
+            icon={Play}
+            tone="violet"
+            label={`Review ${questionTitle(question)}`}
+            onPress={() => router.push('/review')}
+            style={styles.review}
+          />
+        }
+      >
+        {suggestion.reasons.slice(0, REASONS_SHOWN).map((reason) => (
+          <Badge key={reason} label={reason} tone={toneOf(reason)} />
+        ))}
+      </QuestionCard>
+    </View>
+  );
+}
+
+export function SuggestedList({ moment }: { moment: Moment }): ReactNode {
+  const styles = useStyles();
+  const suggestions = useSuggestions(moment);
+  if (!suggestions.length) return null;
+  return (
+    <>
+      <Text look="subheading" style={styles.heading}>
+        Suggested
+      </Text>
+      <View role="list" aria-label="Suggested" style={styles.list}>
+        {suggestions.map((suggestion) => (
+          <SuggestedCard key={suggestion.questionId} suggestion={suggestion} />
+        ))}
+      </View>
+    </>
+  );
+}
+
+const useStyles = themedStyles(({ spacing }) => ({
+  heading: { marginTop: spacing.xs },
+  list: { gap: spacing.md },
+  review: { alignSelf: 'stretch', marginLeft: -spacing.sm, marginRight: spacing.xs },
+}));

@@ -1,0 +1,32 @@
+// The home tab: what is due, and what is worth a look.
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useMoment } from '../../features/clock/useMoment';
+import { useToday } from '../../features/today/useToday';
+import { IconButton } from '../IconButton';
+import { Screen } from '../Screen';
+import { DueCard } from './DueCard';
+import { NothingDue } from './NothingDue';
+import { SuggestedList } from './SuggestedList';
+
+const addQuestion = (): void => router.push('/add');
+
+export function TodayScreen(): ReactNode {
+  const moment = useMoment();
+  const today = useToday(moment);
+  const isAnythingDue = today.due.length + today.fresh.length > 0;
+  return (
+    <Screen
+      title="Today"
+      actions={<>{isAnythingDue && <IconButton icon={Plus} label="Add" onPress={addQuestion} />}</>}
+    >
+      {isAnythingDue ? (
+        <DueCard today={today} onStart={() => router.push('/review')} />
+      ) : (
+        <NothingDue today={today} now={moment.now} onAdd={addQuestion} />
+      )}
+      <SuggestedList moment={moment} />
+    </Screen>
+  );
+}

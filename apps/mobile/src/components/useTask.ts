@@ -1,0 +1,31 @@
+// Runs what a button starts, once at a time, and keeps its problem for the screen to show.
+import { useRef, useState } from 'react';
+import { describeProblem } from '../lib/problems';
+
+export interface Task {
+  run(work: () => Promise<unknown>): void;
+  busy: boolean;
+  problem?: string;
+}
+
+export function useTask(): Task {
+  const [state, setState] = useState<Omit<Task, 'run'>>({ busy: false });
+  // State would change too late to stop the second tap of a double tap.
+  const isRunning = useRef(false);
+
+  async function run(work: () => Promise<unknown>): Promise<void> {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    setState({ busy: true });
+    try {
+      await work();
+      setState({ busy: false });
+    } catch (error) {
+      setState({ busy: false, problem: describeProblem(error) });
+    } finally {
+      isRunning.current = false;
+    }
+  }
+
+  return { ...state, run: (work) => void run(work) };
+}

@@ -1,0 +1,34 @@
+// The IndexedDB database behind the web's adapters; localStorage would fill at about 5 MB.
+import { openDB, type DBSchema, type IDBPDatabase } from 'idb';
+
+interface Stores extends DBSchema {
+  values: { key: string; value: string };
+  files: { key: string; value: { blob: Blob; modifiedAt: number } };
+}
+
+let opening: Promise<IDBPDatabase<Stores>> | undefined;
+
+export function browserDatabase(): Promise<IDBPDatabase<Stores>> {
+  opening ??= openDB<Stores>('mistake-journal', 1, {
+    upgrade(database) {
+      database.createObjectStore('values');
+      database.createObjectStore('files');
+    },
+    terminated() {
+      opening = undefined;
+    },
+  }).catch((error: unknown) => {
+    opening = undefined;
+    throw error;
+  });
+  return opening;
+}
+
+export function keyRangeOf(prefix: string): IDBKeyRange {
+  return IDBKeyRange.bound(prefix, `${prefix}\uffff`);
+}
+
+/** Asks the browser not to evict the journal when the disk runs low. It may decline. */
+export function askToPersist(): void {
+  navigator.storage?.persist().catch(() => {});
+}

@@ -1,0 +1,42 @@
+// Which buckets the latest writes changed, so that a browser tab can catch up with the others
+// before it writes.
+import type { KeyValueStore } from '../keyValue.types';
+import { readJson } from '../storedJson';
+
+const WRITES_REMEMBERED = 32;
+
+interface Trail {
+  writes: number;
+  /** The keys of the latest writes, oldest first. */
+  recent: string[][];
+}
+
+export class WriteTrail {
+  private seen: Trail = { writes: 0, recent: [] };
+
+  constructor(
+    private readonly store: KeyValueStore,
+    private readonly key: string,
+  ) {}
+
+  /** Has `reread` take in what others wrote: those keys or, when too far behind, everything. */
+  async catchUp(reread: (keys: string[] | 'all') => Promise<void>): Promise<void> {
+    if (!this.store.isShared) return;
+    const trail = (await readJson<Trail>(this.store, this.key)) ?? { writes: 0, recent: [] };
+    const missed = trail.writes - this.seen.writes;
+    if (missed < 0) throw new Error('This journal was removed in another tab.');
+    if (missed > trail.recent.length) await reread('all');
+    else if (missed > 0) await reread([...new Set(trail.recent.slice(-missed).flat())]);
+    this.seen = trail;
+  }
+
+  /** Stores the pairs together with their mark on the trail. */
+  async write(pairs: [string, string][]): Promise<void> {
+    if (!this.store.isShared) return this.store.setMany(pairs);
+    const recent = [...this.seen.recent, pairs.map(([key]) => key)].slice(-WRITES_REMEMBERED);
+    const trail = { writes: this.seen.writes + 1, recent };
+    await this.store.setMany([...pairs, [this.key, JSON.stringify(trail)]]);
+    this.seen = trail;
+    this.store.announce(this.key);
+  }
+}

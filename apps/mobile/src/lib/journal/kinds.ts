@@ -1,0 +1,31 @@
+// The kinds of record that a journal holds.
+import {
+  markSchema,
+  notebookSchema,
+  questionSchema,
+  reviewLogSchema,
+  userSchema,
+} from '@mistake-journal/shared';
+import type { z } from 'zod';
+
+export const SCHEMAS = {
+  users: userSchema,
+  notebooks: notebookSchema,
+  marks: markSchema,
+  reviewLogs: reviewLogSchema,
+  questions: questionSchema,
+};
+
+export type Kind = keyof typeof SCHEMAS;
+export type Records = { [K in Kind]: z.infer<(typeof SCHEMAS)[K]> };
+
+/** In the order of writing: logs are the truth, so they go before the questions that follow from them. */
+export const KINDS = Object.keys(SCHEMAS) as Kind[];
+
+/** A record carries its own place in the sync queue, so one write stores both. */
+export interface Entry<R> {
+  record: R;
+  unsynced?: boolean;
+}
+
+export type Changes = { [K in Kind]?: Records[K][] };

@@ -1,0 +1,28 @@
+// The Redux store: one slice for each area.
+import { combineReducers, configureStore, type ThunkDispatch } from '@reduxjs/toolkit';
+import type { Store as PlainStore, UnknownAction } from '@reduxjs/toolkit';
+import { journalClosed, journalReducer } from '../features/journal/journalSlice';
+import { sessionReducer } from '../features/session/sessionSlice';
+
+const slices = combineReducers({
+  journal: journalReducer,
+  session: sessionReducer,
+});
+
+export type State = ReturnType<typeof slices>;
+export type Dispatch = ThunkDispatch<State, unknown, UnknownAction>;
+export type Store = PlainStore<State> & { dispatch: Dispatch };
+
+/** Closing a journal resets every slice but the session, so the next account sees nothing of it. */
+function reducer(state: State | undefined, action: UnknownAction): State {
+  return slices(state && journalClosed.match(action) ? { session: state.session } : state, action);
+}
+
+export function createStore(): Store {
+  return configureStore({
+    reducer,
+    // These development checks would walk 100,000 records on every action.
+    middleware: (defaults) => defaults({ immutableCheck: false, serializableCheck: false }),
+    devTools: false,
+  });
+}

@@ -1,0 +1,33 @@
+// Starts the whole app, signed in, on a journal that holds the given records.
+import { aUser, testId } from '@mistake-journal/shared/testing';
+import { renderRouter, screen } from 'expo-router/testing-library';
+import { journalOf } from '../src/features/journal/currentJournal';
+import { KINDS, type Changes } from '../src/lib/journal/kinds';
+import { keyValue } from '../src/lib/keyValue';
+import { writeJson } from '../src/lib/storedJson';
+import { writeToken } from '../src/lib/tokenStore';
+
+/** Stores a fresh account's records, as if an earlier run of the app had. */
+export async function storeJournal(records: Changes = {}) {
+  const id = testId();
+  const journal = await journalOf(id);
+  const all = { ...records, users: [aUser({ ...records.users?.[0], id })] };
+  await journal.transact((transaction) => {
+    for (const kind of KINDS)
+      all[kind]?.forEach((record) => transaction.putEntry(kind, { record }));
+  });
+  await writeToken(id, 'token');
+  await writeJson(keyValue, 'account', { id, serverUrl: 'http://127.0.0.1:9' });
+  return journal;
+}
+
+/** Starts the app on what is stored; call it again to play a restart. */
+export async function startApp(initialUrl = '/') {
+  renderRouter('./app', { initialUrl });
+  await screen.findAllByRole('heading');
+}
+
+export async function launchApp(records: Changes = {}, initialUrl = '/') {
+  await storeJournal(records);
+  await startApp(initialUrl);
+}
