@@ -1,0 +1,63 @@
+// Recognises how a line opens: with a question's number, an option's letter or a part's brackets.
+import type { Blot } from './blots';
+import { centreY, heightOf, widthOf } from './box';
+import type { GlyphShape } from './glyphShape';
+import type { Line } from './lines';
+
+/** "12." and "12)" are numbers; "12" before a wide space is a bare one; "(a)" opens a part. */
+export type Label = 'number' | 'bare-number' | 'option' | 'part';
+
+/** Ideographs and most capitals are wider than this share of their height. */
+const WIDEST_DIGIT = 0.82;
+/** In pixels: in smaller print, two digits may touch. */
+const SMALL_PRINT = 16;
+
+const isNarrow = (glyph: Blot): boolean => widthOf(glyph) <= WIDEST_DIGIT * heightOf(glyph);
+
+function standsLike(digit: Blot, other: Blot): boolean {
+  const slack = Math.max(1, 0.12 * heightOf(digit));
+  return Math.abs(other.top - digit.top) <= slack && Math.abs(other.bottom - digit.bottom) <= slack;
+}
+
+function isDotAfter(digit: Blot, dot: Blot): boolean {
+  const height = heightOf(digit);
+  return (
+    Math.max(heightOf(dot), widthOf(dot)) <= 0.45 * height &&
+    centreY(dot) > digit.bottom - 0.3 * height &&
+    dot.left - digit.right < 0.7 * height
+  );
+}
+
+export function labelOf(
+  { glyphs, size }: Line,
+  shapeOf: (glyph: Blot) => GlyphShape,
+): Label | null {
+  const [first] = glyphs;
+  const height = heightOf(first);
+  if (glyphs.length < 2 || height < 0.55 * size || height > 1.6 * size) return null;
+  const shape = shapeOf(first);
+  if (shape === 'open-bracket') return 'part';
+  if (shape === 'close-bracket') return null;
+  const isPair =
+    height < SMALL_PRINT && widthOf(first) > 1.12 * height && widthOf(first) < 1.55 * height;
+  if (shape === 'other' && !isNarrow(first) && !isPair) return null;
+
+  let count = 1;
+  for (; shape === 'other' && count < Math.min(3, glyphs.length); count++) {
+    const glyph = glyphs[count];
+    const isClose = glyph.left - glyphs[count - 1].right < 0.45 * height;
+    if (!isClose || !isNarrow(glyph) || !standsLike(first, glyph)) break;
+  }
+  const [last, next, following] = glyphs.slice(count - 1);
+  if (!next) return null;
+  const isSpaced = next.left - last.right > 0.75 * height;
+  const isClosed = isDotAfter(last, next) || (!isSpaced && shapeOf(next) === 'close-bracket');
+  if (shape === 'option-letter') return isClosed || isSpaced ? 'option' : null;
+  if (!isClosed) return isSpaced && count < 3 ? 'bare-number' : null;
+  if (!following) return null;
+  const isDecimal =
+    following.left - next.right < 0.33 * height &&
+    isNarrow(following) &&
+    standsLike(last, following);
+  return isDecimal ? null : 'number';
+}

@@ -1,0 +1,103 @@
+// Turns a page's pixels into what layout analysis works with: labelled lines and loose marks.
+import type { Pixels } from '../pixels';
+import type { Steps } from '../steps';
+import { findInk, type Blot } from './blots';
+import { heightOf, holds, quantile, widthOf, type Box } from './box';
+import { shapeOf } from './glyphShape';
+import { labelOf, type Label } from './labels';
+import { findLines, letterHeight, lineOf, type Line } from './lines';
+
+export interface TextLine extends Line {
+  label: Label | null;
+  isPrinted: boolean;
+}
+
+/** Some or all of a page's ink. */
+export interface Section {
+  lines: TextLine[];
+  /** Ink outside the lines: figures, fraction bars, ticks and large handwriting. */
+  marks: Box[];
+}
+
+export const isNumbered = ({ label }: TextLine): boolean =>
+  label === 'number' || label === 'bare-number';
+
+export const onSameRow = (a: Line, b: Line): boolean =>
+  Math.abs(a.startY - b.startY) < 0.7 * Math.max(a.size, b.size);
+
+const isEven = (line: Line, evenness: number): boolean =>
+  line.glyphs.length >= 4 && widthOf(line) >= 3 * line.size && line.evenness >= evenness;
+
+/** Joins each number that stands far out in the margin to the text that it introduces. */
+function* joinNumbers(lines: Line[], labelFor: (line: Line) => Label | null): Steps<Line[]> {
+  const joined = new Set(lines);
+  for (const number of lines) {
+    const { glyphs, size } = number;
+    if (glyphs.length > 4 || widthOf(number) > 2.6 * size || !joined.has(number)) continue;
+    yield;
+    // The lines are in order from left to right, so this finds the nearest.
+    const text = lines.find(
+      (line) => line.left >= number.right && Math.abs(line.startY - number.startY) < 0.5 * size,
+    );
+    if (!text || !joined.has(text) || text.left - number.right > 4.5 * size) continue;
+    const isHairline = widthOf(number) < 0.2 * size;
+    if (isHairline || size > 1.35 * text.size || size < 0.55 * text.size) continue;
+    const whole = lineOf([...glyphs, ...text.glyphs]);
+    if (!labelFor(whole)) continue;
+    joined.delete(number);
+    joined.delete(text);
+    joined.add(whole);
+  }
+  return [...joined];
+}
+
+/** Page edges, column rules and frames, which belong to no question. */
+function isFurniture(mark: Blot, page: Pixels, size: number): boolean {
+  const [width, height] = [widthOf(mark), heightOf(mark)];
+  const atBorder =
+    mark.left <= 1 ||
+    mark.top <= 1 ||
+    mark.right >= page.width - 1 ||
+    mark.bottom >= page.height - 1;
+  const [length, breadth] = [Math.max(width, height), Math.min(width, height)];
+  if (atBorder && length > 6 * size) return true;
+  if (width > 0.6 * page.width && height > 0.6 * page.height) return true;
+  return (
+    length > 12 * size && breadth < 0.12 * length && (height > width || width > 0.5 * page.width)
+  );
+}
+
+/** `size` is the height of the page's printed capitals, the unit of every distance in a layout. */
+export function* readPage(page: Pixels): Steps<{ whole: Section; size: number }> {
+  const { marks, cores, flip } = yield* findInk(page);
+  yield;
+  const guess = letterHeight(cores, Math.max(page.width, page.height));
+  const labelFor = (line: Line): Label | null =>
+    labelOf(line, (glyph) => shapeOf(page, flip, glyph));
+  const found = yield* joinNumbers(yield* findLines(cores, guess), labelFor);
+  const even = found.filter((line) => isEven(line, 0.6));
+  const size =
+    quantile(
+      even,
+      0.5,
+      (line) => line.size,
+      (line) => line.glyphs.length,
+    ) || guess;
+
+  const lines: TextLine[] = [];
+  for (const line of found) {
+    if (lines.length % 10 === 0) yield;
+    const scale = line.size / size;
+    const isPrinted = scale > 0.5 && isEven(line, scale < 1.25 ? 0.4 : 0.7);
+    lines.push({ ...line, isPrinted, label: scale < 2 ? labelFor(line) : null });
+  }
+  const loose: Box[] = [];
+  for (let index = 0; index < marks.length; index++) {
+    if (index % 100 === 0) yield;
+    const mark = marks[index];
+    const isInLine = (line: Line): boolean =>
+      line.top - 3 <= mark.top && line.bottom + 3 >= mark.bottom && holds(line, mark);
+    if (!isFurniture(mark, page, size) && !lines.some(isInLine)) loose.push(mark);
+  }
+  return { whole: { lines, marks: loose }, size };
+}
