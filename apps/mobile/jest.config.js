@@ -5,6 +5,7 @@ const project = (platform) => {
   const { watchPlugins: _, ...options } = preset;
   return {
     ...options,
+    displayName: platform,
     roots: ['<rootDir>/app', '<rootDir>/src', '<rootDir>/test'],
     testMatch: ['**/*.test.ts?(x)'],
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
