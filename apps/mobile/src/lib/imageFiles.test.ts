@@ -1,0 +1,32 @@
+import { File, Paths } from 'expo-file-system';
+import { imageFilesOf } from './imageFiles';
+
+const bytes = Uint8Array.from([0xff, 0xd8, 0xff, 0xd9]);
+
+test('an image is stored in the document folder, for its account alone', async () => {
+  const files = imageFilesOf('ada');
+  await files.write('images', 'a.jpg', bytes);
+  expect(await files.read('images', 'a.jpg')).toEqual(bytes);
+  expect(await files.uri('images', 'a.jpg')).toContain(Paths.document.uri);
+  expect(await files.list('images')).toMatchObject([{ name: 'a.jpg', size: 4 }]);
+  expect(await imageFilesOf('ben').read('images', 'a.jpg')).toBeNull();
+  await files.removeAll();
+  expect(await files.uri('images', 'a.jpg')).toBeNull();
+});
+
+test('a picked photo outlives the picker’s cache', async () => {
+  const picked = new File(Paths.cache, 'picked.jpg');
+  picked.write(bytes);
+  const files = imageFilesOf('cy');
+  await files.adopt('sources', 'b.jpg', picked.uri);
+  picked.delete();
+  expect(await files.read('sources', 'b.jpg')).toEqual(bytes);
+});
+
+test('a copy that fails leaves no file', async () => {
+  const files = imageFilesOf('di');
+  await expect(
+    files.adopt('sources', 'c.jpg', new File(Paths.cache, 'gone.jpg').uri),
+  ).rejects.toThrow();
+  expect(await files.list('sources')).toEqual([]);
+});

@@ -1,0 +1,27 @@
+import { expect, test } from 'vitest';
+import { aQuestion } from '../../testing';
+import { questionTitle } from './questionLabels';
+import { distinctNames, knownSpelling } from './text';
+
+test('names that differ only in case or spacing are one, in their commonest spelling', () => {
+  const names = [
+    'Physics',
+    'further maths',
+    'Further Maths',
+    ' Further  maths',
+    'Further Maths',
+    undefined,
+    ' ',
+  ];
+  expect(distinctNames(names)).toEqual(['Further Maths', 'Physics']);
+  expect(knownSpelling('MOCK2 ', ['Mock 2'])).toBe('Mock 2');
+  expect(knownSpelling(' Mock  3', ['Mock 2'])).toBe('Mock 3');
+});
+
+test.each([
+  [{ text: '  Solve\nfor x ' }, 'Solve for x'],
+  [{ text: '', examRange: 'Mock 2', origin: { page: 1, number: 3 } }, 'Mock 2 · page 1 · 3'],
+  [{ text: '(copy)', examRange: 'Mock 2' }, 'Mock 2 · Photo question (copy)'],
+])('%j is listed as %j', (fields, title) => {
+  expect(questionTitle(aQuestion(fields))).toBe(title);
+});
