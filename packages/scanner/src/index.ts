@@ -3,3 +3,17 @@ export * from './steps';
 export * from './detect/findPage';
 export { findLayout, LAYOUT_LONG_EDGE, questionAt, type PageLayout } from './text/findLayout';
 export { findSkew, SKEW_LONG_EDGE } from './text/findSkew';
+export * from './geometry/covers';
+export * from './geometry/finding';
+export type { Photo } from './geometry/proportions';
+export {
+  WHOLE_PHOTO,
+  WHOLE_QUAD,
+  carryPoint,
+  carryRect,
+  outputSize,
+  turnedClockwise,
+  type Framing,
+} from './geometry/view';
+export * from './photo/photoError';
+export * from './photo/photoInput';

@@ -1,0 +1,55 @@
+// Scans or adjusts an image that is saved already. The saved file is never changed or removed.
+import { carryCovers } from '@mistake-journal/scanner';
+import type { QuestionImage, Recipe } from '@mistake-journal/shared';
+import type { ImageFiles } from '../imageFiles.types';
+import { withScanner } from './jobs';
+import { PLAIN_PHOTO, saveScans, type Scan } from './scans';
+import { inputOf, storePhoto, type Source } from './sources';
+
+/** What the crop editor starts from. */
+export interface Adjustment {
+  image: QuestionImage;
+  source: Source;
+  /** The recipe that makes the image, as it is now, from the source. */
+  recipe: Recipe;
+}
+
+const NAME = 'This image';
+
+async function startingPoint(files: ImageFiles, { path, source, recipe }: QuestionImage) {
+  if (source && recipe && (await files.uri('sources', source))) {
+    return { stored: { path: source, name: NAME }, recipe };
+  }
+  const uri = await files.uri('images', path);
+  if (!uri) throw new Error('This image is not on this device yet. Connect, then try again.');
+  return { stored: await storePhoto(files, { uri, name: NAME }), recipe: PLAIN_PHOTO };
+}
+
+/** Starts from the source photo while this device has it, and otherwise from the saved image. */
+export async function beginAdjusting(files: ImageFiles, image: QuestionImage): Promise<Adjustment> {
+  const { stored, recipe } = await startingPoint(files, image);
+  const { photo } = await withScanner(
+    async (scanner) => scanner.measure(await inputOf(files, stored)),
+    { isUrgent: true },
+  );
+  return { image, recipe, source: { ...stored, ...photo } };
+}
+
+/**
+ * Saves the image under a new path, with its role and its covers. Where No pen newly takes the
+ * correction off a question, the colour version follows as an answer photo.
+ */
+export async function finishAdjusting(
+  files: ImageFiles,
+  { image, source, recipe: before }: Adjustment,
+  recipe: Recipe,
+): Promise<Scan[]> {
+  const losesPen =
+    image.role === 'question' && recipe.filter === 'no-pen' && before.filter !== 'no-pen';
+  const recipes: Recipe[] = losesPen ? [recipe, { ...recipe, filter: 'colour' }] : [recipe];
+  const [adjusted, ...answers] = await saveScans(files, source, recipes);
+  return [
+    { ...adjusted, role: image.role, covers: carryCovers(image.covers, source, before, recipe) },
+    ...answers.map((answer): Scan => ({ ...answer, role: 'answer' })),
+  ];
+}

@@ -1,0 +1,7 @@
+// Everything that the app does with pixels goes through here, and through one queue.
+export * from './adjust';
+export * from './lastFilter';
+export * from './previews';
+export { JobDropped } from './queue';
+export * from './scans';
+export { storePhoto, trimSources, type Source, type StoredPhoto } from './sources';

@@ -1,0 +1,17 @@
+// The app's one image queue.
+import type { Scanner } from '@mistake-journal/scanner/engine';
+import { engine } from './engine';
+import { createQueue, type JobOptions } from './queue';
+
+/** Long enough to drag a corner without the photo being decoded again. */
+const KEEP_DECODED_MS = 15_000;
+
+const enqueue = createQueue(() => engine().release(), KEEP_DECODED_MS);
+
+/** Gives the work the scanner to itself, once the jobs before it are done. */
+export function withScanner<Result>(
+  work: (scanner: Scanner) => Promise<Result>,
+  options?: JobOptions,
+): Promise<Result> {
+  return enqueue(() => work(engine()), options);
+}

@@ -1,0 +1,19 @@
+// The scanner's web worker, bundled by scripts/prepare-web.mjs.
+import { PhotoError } from '@mistake-journal/scanner';
+import { createScanner } from '@mistake-journal/scanner/engine';
+import { createBrowserHost } from './browserHost';
+import type { JobReply, JobRequest } from './messages';
+
+const ready = createBrowserHost().then(createScanner);
+
+async function answer({ job, args }: JobRequest): Promise<JobReply> {
+  try {
+    const scanner = await ready;
+    return { result: await Reflect.apply(scanner[job], scanner, args) };
+  } catch (error) {
+    if (!(error instanceof PhotoError)) return { failure: String(error) };
+    return { refusal: { fileName: error.fileName, problem: error.problem } };
+  }
+}
+
+self.onmessage = async ({ data }: MessageEvent<JobRequest>) => self.postMessage(await answer(data));

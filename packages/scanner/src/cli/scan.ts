@@ -1,0 +1,58 @@
+// `npm run scan`: the app's own scanner on photo files, one JSON line for each.
+import { realpath } from 'node:fs/promises';
+import { parseArgs } from 'node:util';
+import { SCAN_FILTERS } from '@mistake-journal/shared';
+import { createScanner } from '../engine';
+import { createNodeHost } from './nodeHost';
+import { scanFile } from './scanFile';
+
+const USAGE = `Usage: npm run -s scan -- [--filter F] [--whole] [--detect-only] [--out DIR] PHOTO…
+  --filter F     ${SCAN_FILTERS.join(', ')} (default: clean)
+  --whole        keep the whole photo: no detection, no levelling
+  --detect-only  print the corners and write nothing
+  --out DIR      where DIR/<photo's base name>.jpg goes (default: scans)`;
+
+const messageOf = (error: unknown) => (error instanceof Error ? error.message : String(error));
+
+function readArguments() {
+  try {
+    const { values, positionals: files } = parseArgs({
+      allowPositionals: true,
+      options: {
+        filter: { type: 'string', default: 'clean' },
+        whole: { type: 'boolean', default: false },
+        'detect-only': { type: 'boolean', default: false },
+        out: { type: 'string', default: 'scans' },
+      },
+    });
+    const filter = SCAN_FILTERS.find((known) => known === values.filter);
+    if (!filter) throw new Error(`There is no filter “${values.filter}”.`);
+    if (files.length === 0) throw new Error('Name at least one photo.');
+    return {
+      files,
+      filter,
+      whole: values.whole,
+      detectOnly: values['detect-only'],
+      out: values.out,
+    };
+  } catch (error) {
+    console.error(`${messageOf(error)}\n${USAGE}`);
+    return process.exit(2);
+  }
+}
+
+const { files, ...options } = readArguments();
+const taken = new Set(await Promise.all(files.map((file) => realpath(file).catch(() => file))));
+const scanner = createScanner(await createNodeHost());
+
+for (const file of files) {
+  try {
+    console.log(
+      JSON.stringify({ file, ...(await scanFile(scanner, file, { ...options, taken })) }),
+    );
+  } catch (error) {
+    console.log(JSON.stringify({ file, error: messageOf(error) }));
+    process.exitCode = 1;
+  }
+  await scanner.release();
+}

@@ -1,0 +1,74 @@
+// Scans one photo file the way the app does.
+import { mkdir, realpath, writeFile } from 'node:fs/promises';
+import { basename, join, parse } from 'node:path';
+import type { Quad, ScanFilter } from '@mistake-journal/shared';
+import type { Scanner } from '../engine';
+import { suggestedFraming, type Finding } from '../geometry/finding';
+import { squareToRect, transformQuad } from '../geometry/matrix';
+import { WHOLE_PHOTO } from '../geometry/view';
+
+export interface ScanOptions {
+  filter: ScanFilter;
+  whole: boolean;
+  detectOnly: boolean;
+  out: string;
+  /** The real paths of files that a result must not replace: the photos, and earlier results. */
+  taken: Set<string>;
+}
+
+export interface ScanReport {
+  /** In pixels of the upright photo. */
+  corners: Quad | null;
+  detectMs: number;
+  totalMs: number;
+}
+
+const NOTHING_FOUND: Finding = { corners: null, skew: 0 };
+const toTenths = (value: number) => Math.round(value * 10) / 10;
+
+/** A name that is taken gets a number, and a note on the error stream. */
+async function claim(file: string, { out, taken }: ScanOptions): Promise<string> {
+  await mkdir(out, { recursive: true });
+  const stem = join(await realpath(out), parse(file).name);
+  let path = `${stem}.jpg`;
+  for (let number = 2; taken.has(path); number++) path = `${stem}-${number}.jpg`;
+  if (path !== `${stem}.jpg`) console.error(`${file} → ${path}`);
+  taken.add(path);
+  return path;
+}
+
+export async function scanFile(
+  scanner: Scanner,
+  file: string,
+  options: ScanOptions,
+): Promise<ScanReport> {
+  const { filter, whole, detectOnly } = options;
+  const started = performance.now();
+  const input = { uri: file, name: basename(file) };
+  const { photo, slices } = await scanner.measure(input);
+
+  const detectStarted = performance.now();
+  const finding = whole || slices.length > 0 ? NOTHING_FOUND : await scanner.find(input);
+  const detectMs = performance.now() - detectStarted;
+
+  if (!detectOnly && slices.length === 0) {
+    const { bytes } = await scanner.render(input, { ...suggestedFraming(finding), filter });
+    await writeFile(await claim(file, options), bytes);
+  } else if (!detectOnly) {
+    const parts = [];
+    for (const part of slices) parts.push(await scanner.slice(input, part));
+    for (const part of parts) {
+      const uri = await claim(file, options);
+      await writeFile(uri, part.bytes);
+      const { bytes } = await scanner.render({ ...input, uri }, { ...WHOLE_PHOTO, filter });
+      await writeFile(uri, bytes);
+    }
+  }
+
+  const corners = finding.corners && transformQuad(squareToRect(photo), finding.corners);
+  return {
+    corners: corners && (corners.map((corner) => corner.map(toTenths)) as Quad),
+    detectMs: toTenths(detectMs),
+    totalMs: toTenths(performance.now() - started),
+  };
+}

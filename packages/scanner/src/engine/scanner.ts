@@ -1,0 +1,147 @@
+// The scanner's jobs. They take and return plain data, so that they can cross to a worker, and must
+// be called one at a time. The last photo stays decoded until another is needed.
+import { LIMITS, type Cover, type Recipe, type Rect, type Size } from '@mistake-journal/shared';
+import { DETECTION_LONG_EDGE, findPage } from '../detect/findPage';
+import type { Finding } from '../geometry/finding';
+import { chain } from '../geometry/matrix';
+import type { Photo } from '../geometry/proportions';
+import { slicesOf } from '../geometry/slices';
+import {
+  WHOLE_PHOTO,
+  between,
+  fitWithin,
+  longEdgeOf,
+  viewOf,
+  type Framing,
+  type View,
+} from '../geometry/view';
+import { LIGHTING_LONG_EDGE, measureLighting, type Lighting } from '../light/lighting';
+import { PhotoError } from '../photo/photoError';
+import type { PhotoInput } from '../photo/photoInput';
+import type { Pixels } from '../pixels';
+import { LAYOUT_LONG_EDGE, findLayout, type PageLayout } from '../text/findLayout';
+import { SKEW_LONG_EDGE, findSkew } from '../text/findSkew';
+import type { Host } from './host';
+import { openPhoto, type OpenPhoto } from './openPhoto';
+import { createPainter, type Scene } from './painter';
+import { disposing } from './skia';
+
+export interface Jpeg extends Size {
+  bytes: Uint8Array;
+}
+
+export interface RenderOptions {
+  longEdge?: number;
+  /** Painted into the pixels. */
+  covers?: Cover[];
+}
+
+export interface Scanner {
+  /** A photo's upright size and, for a very long screenshot, the parts to cut it into. */
+  measure(input: PhotoInput): Promise<{ photo: Photo; slices: Rect[] }>;
+  /** One of those parts, as a photo of its own. */
+  slice(input: PhotoInput, part: Rect): Promise<Jpeg>;
+  find(input: PhotoInput): Promise<Finding>;
+  render(input: PhotoInput, recipe: Recipe, options?: RenderOptions): Promise<Jpeg>;
+  /** The blocks of text on the page, in fractions of it. */
+  layout(input: PhotoInput, framing: Framing): Promise<PageLayout>;
+  /** Frees the decoded photo. */
+  release(): Promise<void>;
+}
+
+/** A slice is encoded again when it is scanned, so it loses as little as it can now. */
+const SLICE_QUALITY = 0.97;
+
+export function createScanner(host: Host): Scanner {
+  const paint = createPainter(host.Skia);
+  let current: { uri: string; open: OpenPhoto } | null = null;
+  let measured: { corners: string; lighting: Lighting } | null = null;
+
+  async function release() {
+    current?.open.close();
+    current = null;
+    measured = null;
+  }
+
+  async function opened(input: PhotoInput): Promise<OpenPhoto> {
+    if (current?.uri === input.uri) return current.open;
+    await release();
+    current = { uri: input.uri, open: await openPhoto(host, input) };
+    return current.open;
+  }
+
+  async function sceneOf(open: OpenPhoto, view: View, longEdge: number): Promise<Scene> {
+    const size = fitWithin(view.size, longEdge);
+    const scale = longEdgeOf(size) / longEdgeOf(view.size);
+    const copy = await open.copyAt(scale);
+    const toImage = chain(view.toPhoto, copy.toImage);
+    return { size, image: copy.image, toImage, shrink: copy.scale / scale };
+  }
+
+  async function smallCopy(open: OpenPhoto, framing: Framing, longEdge: number): Promise<Pixels> {
+    const scene = await sceneOf(open, viewOf(open.photo, framing), longEdge);
+    const data = await disposing((keep) => host.toPixels(paint(scene, keep), scene.size));
+    return { ...scene.size, data };
+  }
+
+  async function encode(scene: Scene, quality: number): Promise<Jpeg> {
+    const bytes = await disposing((keep) => host.toJpeg(paint(scene, keep), scene.size, quality));
+    return { ...scene.size, bytes };
+  }
+
+  /** Light is measured over the whole page, so that every box cut from it comes out alike. */
+  async function cleanUpOf(open: OpenPhoto, recipe: Recipe, view: View): Promise<Scene['cleanUp']> {
+    if (recipe.filter === 'original') return undefined;
+    const page: Framing = { corners: recipe.corners, rotation: 0 };
+    const corners = JSON.stringify(recipe.corners);
+    if (measured?.corners !== corners) {
+      const small = await smallCopy(open, page, LIGHTING_LONG_EDGE);
+      measured = { corners, lighting: await host.run(measureLighting(small)) };
+    }
+    const toPage = between(view, viewOf(open.photo, page));
+    return { filter: recipe.filter, lighting: measured.lighting, toPage };
+  }
+
+  return {
+    release,
+
+    async measure(input) {
+      const { photo } = await opened(input);
+      const slices = slicesOf(photo);
+      if (slices.length > LIMITS.pagesPerScan) throw new PhotoError(input.name, 'too-long');
+      return { photo, slices };
+    },
+
+    slice: (input, part) =>
+      disposing(async (keep) => {
+        const { image, toImage, scale } = await (await opened(input)).cut(part);
+        const size = fitWithin(part, longEdgeOf(part) * scale);
+        return encode({ size, image: keep(image), toImage, shrink: 1 }, SLICE_QUALITY);
+      }),
+
+    async find(input) {
+      const open = await opened(input);
+      const corners = await host.run(
+        findPage(await smallCopy(open, WHOLE_PHOTO, DETECTION_LONG_EDGE)),
+      );
+      if (corners) return { corners, skew: 0 };
+      return {
+        corners,
+        skew: await host.run(findSkew(await smallCopy(open, WHOLE_PHOTO, SKEW_LONG_EDGE))),
+      };
+    },
+
+    async render(input, recipe, { longEdge = LIMITS.imageLongEdge, covers } = {}) {
+      const open = await opened(input);
+      const view = viewOf(open.photo, recipe);
+      const cleanUp = await cleanUpOf(open, recipe, view);
+      const whiteOutside = !recipe.corners && Boolean(recipe.skew);
+      const scene = await sceneOf(open, view, longEdge);
+      return encode({ ...scene, cleanUp, whiteOutside, covers }, LIMITS.jpegQuality);
+    },
+
+    async layout(input, framing) {
+      return host.run(findLayout(await smallCopy(await opened(input), framing, LAYOUT_LONG_EDGE)));
+    },
+  };
+}

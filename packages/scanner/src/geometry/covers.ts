@@ -1,0 +1,49 @@
+// Keeps covers on the same pixels when an image is turned, cropped again or cut from a page.
+import type { Cover, Point, Rect, Size } from '@mistake-journal/shared';
+import { boundsOf, chain, distance, invert, squareToRect, transform, type Matrix } from './matrix';
+import type { Photo } from './proportions';
+import { WHOLE_PHOTO, between, longEdgeOf, viewOf, type Framing } from './view';
+
+/** The most that the map stretches any direction at these points, so a stroke never thins. */
+function stretchAt(points: Point[], map: Matrix, from: Size, to: Size): number {
+  const inPixels = chain(invert(squareToRect(from)), map, squareToRect(to));
+  const stretches = points.flatMap((point) => {
+    const [x, y] = transform(squareToRect(from), point);
+    const origin = transform(inPixels, [x, y]);
+    return [
+      distance(origin, transform(inPixels, [x + 1, y])),
+      distance(origin, transform(inPixels, [x, y + 1])),
+    ];
+  });
+  return Math.max(...stretches);
+}
+
+function reachesInto(cover: Cover, size: Size): boolean {
+  const reach = cover.kind === 'stroke' ? (cover.width * longEdgeOf(size)) / 2 : 0;
+  const { x, y, width, height } = boundsOf(cover.points);
+  const [reachX, reachY] = [reach / size.width, reach / size.height];
+  return x - reachX < 1 && x + width + reachX > 0 && y - reachY < 1 && y + height + reachY > 0;
+}
+
+/**
+ * Moves covers from one image of a photo to another. One that is partly outside stays whole, so
+ * its points may lie beyond 0 and 1; one that is wholly outside is dropped.
+ */
+export function carryCovers(covers: Cover[], photo: Photo, from: Framing, to: Framing): Cover[] {
+  const [before, after] = [viewOf(photo, from), viewOf(photo, to)];
+  const map = between(before, after);
+  return covers
+    .map((cover): Cover => {
+      const points = cover.points.map((point) => transform(map, point));
+      if (cover.kind === 'area') return { ...cover, points };
+      const pixels = cover.width * longEdgeOf(before.size);
+      const stretch = stretchAt(cover.points, map, before.size, after.size);
+      return { ...cover, points, width: (pixels * stretch) / longEdgeOf(after.size) };
+    })
+    .filter((cover) => reachesInto(cover, after.size));
+}
+
+/** Covers drawn on a page, as they lie on a box cut from it. */
+export function coversInRegion(covers: Cover[], page: Size, region: Rect): Cover[] {
+  return carryCovers(covers, page, WHOLE_PHOTO, { ...WHOLE_PHOTO, region });
+}
