@@ -2,10 +2,12 @@
 import { combineReducers, configureStore, type ThunkDispatch } from '@reduxjs/toolkit';
 import type { Store as PlainStore, UnknownAction } from '@reduxjs/toolkit';
 import { journalClosed, journalReducer } from '../features/journal/journalSlice';
+import { reviewReducer } from '../features/review/reviewSlice';
 import { sessionReducer } from '../features/session/sessionSlice';
 
 const slices = combineReducers({
   journal: journalReducer,
+  review: reviewReducer,
   session: sessionReducer,
 });
 

@@ -1,6 +1,6 @@
 // One question with everything that is known about it. The answer stays hidden until asked for.
 import { imagesOf, questionTopic, type Question } from '@mistake-journal/shared';
-import { router, useFocusEffect } from 'expo-router';
+import { useFocusEffect } from 'expo-router';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileX from 'lucide-react-native/icons/file-x';
@@ -9,6 +9,7 @@ import Star from 'lucide-react-native/icons/star';
 import { useCallback, useState, type ReactNode } from 'react';
 import { selectQuestion } from '../../features/journal/selectors';
 import { editQuestions, markViewed } from '../../features/questions/questionActions';
+import { useStartReview } from '../../features/review/useStartReview';
 import { showProblem } from '../../lib/toast';
 import { useFocusedSelector } from '../../store/hooks';
 import { Card } from '../Card';
@@ -39,6 +40,7 @@ export function QuestionDetailScreen({ id }: { id: string }): ReactNode {
 function Detail({ question }: { question: Question }): ReactNode {
   const { id, important } = question;
   const [isRevealed, setRevealed] = useState(false);
+  const startReview = useStartReview();
   useFocusEffect(useCallback(() => void markViewed(id).catch(showProblem), [id]));
   return (
     <Screen
@@ -55,7 +57,7 @@ function Detail({ question }: { question: Question }): ReactNode {
         />
       }
       footer={
-        <RaisedButton label="Review now" icon={Play} onPress={() => router.push('/review')} />
+        <RaisedButton label="Review now" icon={Play} onPress={() => startReview([question])} />
       }
     >
       {question.text ? (

@@ -5,6 +5,7 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { selectQuestion } from '../../features/journal/selectors';
+import { useStartReview } from '../../features/review/useStartReview';
 import { useSuggestions } from '../../features/suggestions/useSuggestions';
 import { useFocusedSelector } from '../../store/hooks';
 import { themedStyles } from '../../theme/useTheme';
@@ -23,6 +24,7 @@ function toneOf(reason: string): Tone {
 function SuggestedCard({ suggestion }: { suggestion: Suggestion }): ReactNode {
   const styles = useStyles();
   const question = useFocusedSelector((state) => selectQuestion(state, suggestion.questionId));
+  const startReview = useStartReview();
   if (!question) return null;
   return (
     <View role="listitem">
@@ -34,7 +36,7 @@ function SuggestedCard({ suggestion }: { suggestion: Suggestion }): ReactNode {
             icon={Play}
             tone="violet"
             label={`Review ${questionTitle(question)}`}
-            onPress={() => router.push('/review')}
+            onPress={() => startReview([question])}
             style={styles.review}
           />
         }

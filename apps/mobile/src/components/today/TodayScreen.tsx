@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useMoment } from '../../features/clock/useMoment';
+import { useStartReview } from '../../features/review/useStartReview';
 import { useToday } from '../../features/today/useToday';
 import { IconButton } from '../IconButton';
 import { Screen } from '../Screen';
@@ -15,6 +16,7 @@ const addQuestion = (): void => router.push('/add');
 export function TodayScreen(): ReactNode {
   const moment = useMoment();
   const today = useToday(moment);
+  const startReview = useStartReview();
   const isAnythingDue = today.due.length + today.fresh.length > 0;
   return (
     <Screen
@@ -22,7 +24,10 @@ export function TodayScreen(): ReactNode {
       actions={<>{isAnythingDue && <IconButton icon={Plus} label="Add" onPress={addQuestion} />}</>}
     >
       {isAnythingDue ? (
-        <DueCard today={today} onStart={() => router.push('/review')} />
+        <DueCard
+          today={today}
+          onStart={() => startReview([...today.due, ...today.fresh], { isToday: true })}
+        />
       ) : (
         <NothingDue today={today} now={moment.now} onAdd={addQuestion} />
       )}

@@ -1,0 +1,52 @@
+// The learner's earlier concepts that match what is typed, in one line.
+import { nameKey } from '@mistake-journal/shared';
+import { useMemo, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { selectAreLogsLoaded } from '../../features/journal/selectors';
+import { matchConcepts, rankConcepts } from '../../features/reflection/concepts';
+import { useAppSelector, useAppStore } from '../../store/hooks';
+import { themedStyles } from '../../theme/useTheme';
+import { Chip } from '../Chip';
+import { keepsFocus } from './keepsFocus';
+
+interface Props {
+  typed: string;
+  subject?: string;
+  onPick: (concept: string) => void;
+}
+
+export function ConceptSuggestions({ typed, subject, onPick }: Props): ReactNode {
+  const styles = useStyles();
+  const store = useAppStore();
+  const areLogsLoaded = useAppSelector(selectAreLogsLoaded);
+  // Ranked once, so that a sync never moves a chip under the finger.
+  const ranked = useMemo(
+    () => (areLogsLoaded ? rankConcepts(store.getState(), subject) : []),
+    [store, subject, areLogsLoaded],
+  );
+  const matches = matchConcepts(ranked, typed);
+  if (!matches.length) return null;
+  const typedKey = nameKey(typed);
+  return (
+    <View role="group" aria-label="Your earlier concepts" {...keepsFocus}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.line}
+      >
+        {matches.map(({ key, name }) => (
+          <View key={key} style={styles.suggestion}>
+            <Chip
+              label={name}
+              isOn={key === typedKey}
+              onPress={() => onPick(key === typedKey ? '' : name)}
+            />
+          </View>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(() => ({ line: { gap: 6 }, suggestion: { maxWidth: 260 } }));

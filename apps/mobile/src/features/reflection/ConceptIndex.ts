@@ -1,0 +1,45 @@
+// Which questions each concept was forgotten on. Spellings that differ only in case or spacing are
+// one concept.
+import { nameKey, tidySpacing } from '@mistake-journal/shared';
+import type { History } from '../journal/journalSlice';
+
+export interface Concept {
+  key: string;
+  /** The spelling that was seen first. */
+  name: string;
+  questionIds: Set<string>;
+}
+
+export class ConceptIndex {
+  readonly concepts = new Map<string, Concept>();
+  private histories: readonly History[] = [];
+
+  /** Reads only the histories that changed, so a grade costs little however many logs there are. */
+  update(histories: readonly History[]): this {
+    const before = this.histories;
+    if (histories === before) return this;
+    before.forEach((history, index) => history !== histories[index] && this.forget(history));
+    histories.forEach((history, index) => history !== before[index] && this.learn(history));
+    this.histories = histories;
+    return this;
+  }
+
+  private learn({ id, logs }: History): void {
+    for (const log of logs) {
+      const key = log.concept && nameKey(log.concept);
+      if (!key) continue;
+      const known = this.concepts.get(key);
+      if (known) known.questionIds.add(id);
+      else
+        this.concepts.set(key, { key, name: tidySpacing(log.concept), questionIds: new Set([id]) });
+    }
+  }
+
+  private forget({ id, logs }: History): void {
+    for (const log of logs) {
+      const known = this.concepts.get(nameKey(log.concept));
+      known?.questionIds.delete(id);
+      if (known?.questionIds.size === 0) this.concepts.delete(known.key);
+    }
+  }
+}

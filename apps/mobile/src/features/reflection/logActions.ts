@@ -1,0 +1,47 @@
+// Every change that a learner can make to review logs. Each resolves once it is stored.
+import type { Reflection, ReviewLog } from '@mistake-journal/shared';
+import { deviceMoment } from '../../lib/deviceTime';
+import { newId } from '../../lib/ids';
+import type { Transaction } from '../../lib/journal/Transaction';
+import { currentJournal } from '../journal/currentJournal';
+import { hasReflection, reflectionOf } from './reflection';
+
+type NewLog = Pick<ReviewLog, 'id' | 'questionId' | 'grade' | 'practice'>;
+
+export function addLog(transaction: Transaction, log: NewLog, reflection: Reflection): ReviewLog {
+  return transaction.save('reviewLogs', {
+    ...log,
+    ...reflectionOf(reflection),
+    at: transaction.now,
+    timezone: deviceMoment().timezone,
+  });
+}
+
+/**
+ * Keeps a reflection written outside review as a practice log, which leaves the schedule alone.
+ * Saving again under the same id replaces it; an empty one is not kept.
+ */
+export function savePracticeLog(
+  questionId: string,
+  reflection: Reflection,
+  id: string = newId(),
+): Promise<void> {
+  return currentJournal().transact((transaction) => {
+    if (!hasReflection(reflection) && !transaction.get('reviewLogs', id)) return;
+    addLog(transaction, { id, questionId, grade: 'again', practice: true }, reflection);
+  });
+}
+
+/** The log keeps its grade and its time, so the schedule stays as it is. */
+export function correctReflection(logId: string, reflection: Reflection): Promise<void> {
+  return currentJournal().transact((transaction) => {
+    transaction.save('reviewLogs', { id: logId, ...reflectionOf(reflection) });
+  });
+}
+
+/** The question's schedule goes back to the replay of its other logs. */
+export function withdrawLog(logId: string): Promise<ReviewLog> {
+  return currentJournal().transact((transaction) =>
+    transaction.save('reviewLogs', { id: logId, deleted: true }),
+  );
+}

@@ -1,0 +1,163 @@
+// Starting, moving through and ending a review session.
+import type { Grade, ReviewLog } from '@mistake-journal/shared';
+import { deviceMoment } from '../../lib/deviceTime';
+import { newId } from '../../lib/ids';
+import { showProblem } from '../../lib/toast';
+import type { State, Thunk } from '../../store/hooks';
+import { currentJournal } from '../journal/currentJournal';
+import { selectQuestion } from '../journal/selectors';
+import { addLog, withdrawLog } from '../reflection/logActions';
+import { hasReflection, reflectionOf } from '../reflection/reflection';
+import { addAnswer } from './draftActions';
+import { reviewChanged, type StoredReview } from './reviewSlice';
+import { selectDraft, selectSteps, selectToDo } from './selectors';
+import { EMPTY_DRAFT, isPractice, stepOf, type Step, type Turn } from './session';
+import { changeReview, readReview } from './storedReview';
+
+export interface SessionOptions {
+  isToday?: boolean;
+  isPractising?: boolean;
+}
+
+const turnFor = (questionId?: string): Turn | undefined =>
+  questionId ? { questionId, logId: newId() } : undefined;
+
+/** Typed text outlives its session. Ink does not: next time it would give the working away. */
+function draftsWithoutInk(state: State): StoredReview['drafts'] {
+  const drafts = Object.entries(state.review.drafts).flatMap(([id, draft]) => {
+    if (!draft) return [];
+    const isWanted = (hasReflection(draft.reflection) || draft.answer) && selectQuestion(state, id);
+    return [[id, isWanted ? { ...draft, ink: [] } : undefined]];
+  });
+  return Object.fromEntries(drafts);
+}
+
+export const beginSession =
+  (questionIds: readonly string[], { isToday, isPractising }: SessionOptions = {}): Thunk =>
+  (dispatch, getState) => {
+    const plan = { id: newId(), questionIds: [...new Set(questionIds)], isToday };
+    const progress = { planId: plan.id, steps: [], turn: turnFor(questionIds[0]), isPractising };
+    dispatch(changeReview({ plan, progress, drafts: draftsWithoutInk(getState()) }));
+  };
+
+/** Puts questions in front of the running session, which carries on after them. */
+export const interruptSession =
+  (questionIds: readonly string[]): Thunk =>
+  (dispatch, getState) => {
+    const { plan, progress } = getState().review;
+    if (!plan || !progress) return dispatch(beginSession(questionIds));
+    dispatch(
+      changeReview({
+        plan: { ...plan, questionIds: [...new Set([...questionIds, ...plan.questionIds])] },
+        progress: { ...progress, turn: turnFor(questionIds[0]) },
+      }),
+    );
+  };
+
+export const endSession = (): Thunk => (dispatch, getState) => {
+  const drafts = draftsWithoutInk(getState());
+  dispatch(changeReview({ plan: undefined, progress: undefined, drafts }));
+};
+
+/** Shows the next question, or the end screen, after noting the step that was taken, if any. */
+export const moveOn =
+  (step?: Step): Thunk =>
+  (dispatch, getState) => {
+    const state = getState();
+    const { progress } = state.review;
+    if (!progress) return;
+    const steps = step ? [...progress.steps, step] : progress.steps;
+    const turn = turnFor(selectToDo(state, steps, Date.now())[0]);
+    const drafts = step?.logId ? { [step.questionId]: undefined } : {};
+    dispatch(changeReview({ progress: { ...progress, steps, turn }, drafts }));
+  };
+
+export const reveal = (): Thunk => (dispatch, getState) => {
+  const { progress } = getState().review;
+  if (!progress?.turn) return;
+  dispatch(
+    changeReview({ progress: { ...progress, turn: { ...progress.turn, isRevealed: true } } }),
+  );
+};
+
+export const setPractice =
+  (practice: boolean): Thunk =>
+  (dispatch, getState) => {
+    const { progress } = getState().review;
+    if (!progress?.turn) return;
+    const turn = { ...progress.turn, practice };
+    dispatch(changeReview({ progress: { ...progress, turn, isPractising: practice } }));
+  };
+
+export const skip = (): Thunk => (dispatch, getState) => {
+  const turn = getState().review.progress?.turn;
+  if (turn) dispatch(moveOn({ questionId: turn.questionId }));
+};
+
+/** Moves on only once the log is stored; if that fails, the turn and its draft stay as they are. */
+export const gradeTurn =
+  (grade: Grade): Thunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    const { progress } = getState().review;
+    const turn = progress?.turn;
+    const question = turn && selectQuestion(getState(), turn.questionId);
+    if (!progress || !turn?.isRevealed || !question) return;
+    const { reflection, answer } = selectDraft(getState(), question.id);
+    const practice = isPractice(progress, question.srs, deviceMoment());
+    const fields = { id: turn.logId, questionId: question.id, grade };
+    const log = await currentJournal().transact((transaction) => {
+      addAnswer(transaction, question.id, answer);
+      return addLog(transaction, { ...fields, ...(practice && { practice }) }, reflection);
+    });
+    if (getState().review.progress?.turn?.logId === log.id) dispatch(moveOn(stepOf(log)));
+  };
+
+/** Goes back to a step's question: as it was before the grade if there was one, else unrevealed. */
+const reopen =
+  (step: Step, log?: ReviewLog): Thunk =>
+  (dispatch, getState) => {
+    const { progress } = getState().review;
+    if (!progress?.steps.includes(step)) return;
+    const turn = {
+      questionId: step.questionId,
+      logId: newId(),
+      ...(log && { isRevealed: true, practice: Boolean(log.practice) }),
+    };
+    dispatch(
+      changeReview({
+        progress: { ...progress, steps: progress.steps.filter((other) => other !== step), turn },
+        drafts: log ? { [step.questionId]: { ...EMPTY_DRAFT, reflection: reflectionOf(log) } } : {},
+      }),
+    );
+  };
+
+export const undo = (): Thunk<Promise<void>> => async (dispatch, getState) => {
+  const step = selectSteps(getState()).at(-1);
+  if (step) dispatch(reopen(step, step.logId ? await withdrawLog(step.logId) : undefined));
+};
+
+/** The app may have been killed between storing a grade or an undo and noting it in the session. */
+const catchUpWithLogs = (): Thunk => (dispatch, getState) => {
+  const logOf = (id?: string): ReviewLog | undefined =>
+    id ? currentJournal().entry('reviewLogs', id)?.record : undefined;
+  const graded = logOf(getState().review.progress?.turn?.logId);
+  const lastStep = selectSteps(getState()).at(-1);
+  const undone = logOf(lastStep?.logId);
+  if (graded) dispatch(moveOn(stepOf(graded)));
+  else if (lastStep && undone?.deleted) dispatch(reopen(lastStep, undone));
+};
+
+export const restoreSession = (): Thunk<Promise<void>> => async (dispatch, getState) => {
+  const journal = currentJournal();
+  try {
+    const [stored] = await Promise.all([readReview(journal), journal.loadLogs()]);
+    if (journal !== currentJournal()) return;
+    // A session that was begun in the meantime is the newer one.
+    const { plan, drafts } = getState().review;
+    dispatch(reviewChanged({ ...(!plan && stored), drafts: { ...stored.drafts, ...drafts } }));
+    dispatch(catchUpWithLogs());
+  } catch (error) {
+    showProblem(error);
+  }
+  dispatch(reviewChanged({ isRestored: true }));
+};
