@@ -9,6 +9,7 @@ import { accountRoutes } from './modules/account/account.routes';
 import { authRoutes } from './modules/auth/auth.routes';
 import { healthRoutes } from './modules/health/health.routes';
 import { mediaRoutes } from './modules/media/media.routes';
+import { suggestRoutes } from './modules/suggest/suggest.routes';
 import { syncRoutes } from './modules/sync/sync.routes';
 
 export function createApp(webFolder?: string): Express {
@@ -19,6 +20,7 @@ export function createApp(webFolder?: string): Express {
 
   app.use('/health', healthRoutes);
   app.use('/auth', authRoutes);
+  app.use('/suggest', suggestRoutes);
   app.use('/account', accountRoutes);
   app.use('/sync', syncRoutes);
   app.use('/media', mediaRoutes);

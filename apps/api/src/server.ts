@@ -60,12 +60,12 @@ export async function startServer(webFolder?: string): Promise<RunningServer> {
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(webFolder));
   try {
     await loadSigningKey();
-    await sweep();
     await listen(server);
   } catch (error) {
     await database.close();
     throw error;
   }
+  void sweep();
   const sweeper = setInterval(sweep, SWEEP_EVERY_MS);
   return {
     port: (server.address() as AddressInfo).port,

@@ -1,4 +1,5 @@
 export * from './api/auth';
+export * from './api/suggest';
 export * from './design/tokens';
 export * from './limits';
 export * from './records/fields';

@@ -25,7 +25,7 @@ export function security(): RequestHandler[] {
           upgradeInsecureRequests: null,
         },
       },
-      // A provider's sign-in window has to report back to the page that opened it.
+      // Browsers complain of this header over plain HTTP, and the app opens no windows.
       crossOriginOpenerPolicy: false,
       strictTransportSecurity: { includeSubDomains: false },
     }),

@@ -2,7 +2,12 @@
 import { model, Schema } from 'mongoose';
 
 const schema = new Schema(
-  { _id: { type: String, required: true }, swept: { type: Boolean, default: false, index: true } },
+  {
+    _id: { type: String, required: true },
+    swept: { type: Boolean, default: false, index: true },
+    /** Present until Apple has confirmed that it is revoked. */
+    appleRefreshToken: String,
+  },
   { versionKey: false },
 );
 

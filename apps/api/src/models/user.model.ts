@@ -13,6 +13,8 @@ export interface UserDocument {
   sessionEpoch: number;
   /** Sessions that were signed out, kept until their last token would have expired. */
   revokedSessions: { id: string; until: number }[];
+  /** Kept only to give Apple's access back when the account is deleted. */
+  appleRefreshToken?: string;
   /** The last stamp given to a record, and the profile's own. Absent until the first write. */
   stamp?: number;
   profileStamp?: number;
@@ -27,6 +29,7 @@ const schema = new Schema<UserDocument>(
     profile: { type: Schema.Types.Mixed, required: true },
     sessionEpoch: { type: Number, default: 0 },
     revokedSessions: [{ _id: false, id: String, until: Number }],
+    appleRefreshToken: String,
     stamp: Number,
     profileStamp: Number,
     receipt: String,

@@ -29,3 +29,14 @@ export interface PairingCodeAnswer {
   code: string;
   expiresAt: number;
 }
+
+/** The providers that a server has set up. Google has a client id for each platform. */
+export interface ProvidersAnswer {
+  apple: boolean;
+  google: { web?: string; ios?: string; android?: string };
+}
+
+export interface ProviderEndpoints {
+  authorizationEndpoint: string;
+  tokenEndpoint: string;
+}

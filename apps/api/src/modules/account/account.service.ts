@@ -4,6 +4,7 @@ import { DEFAULT_SETTINGS, type User } from '@mistake-journal/shared';
 import mongoose from 'mongoose';
 import { DeletedAccountModel } from '../../models/deletedAccount.model';
 import { UserModel, type UserDocument } from '../../models/user.model';
+import { revokeAppleToken } from '../auth/apple.service';
 
 export function findOrCreateAccount(identity: string, displayName?: string): Promise<UserDocument> {
   const id = randomUUID();
@@ -26,15 +27,31 @@ async function removeEverythingOf(ownerId: string): Promise<void> {
   await Promise.all(owned.map((model) => model.deleteMany({ ownerId })));
 }
 
-export async function deleteAccount({ _id }: UserDocument): Promise<void> {
-  await DeletedAccountModel.updateOne({ _id }, { swept: false }, { upsert: true });
+/** Whether nothing is left to revoke. A failure is tried again by the next sweep. */
+async function revokeAtApple(_id: string, refreshToken?: string | null): Promise<boolean> {
+  if (!refreshToken) return true;
+  if (!(await revokeAppleToken(refreshToken))) return false;
+  await DeletedAccountModel.updateOne({ _id }, { $unset: { appleRefreshToken: 1 } });
+  return true;
+}
+
+export async function deleteAccount({ _id, appleRefreshToken }: UserDocument): Promise<void> {
+  await DeletedAccountModel.updateOne(
+    { _id },
+    { swept: false, appleRefreshToken },
+    { upsert: true },
+  );
   await removeEverythingOf(_id);
+  await revokeAtApple(_id, appleRefreshToken);
 }
 
 /** Finishes deletions that a crash cut short, and removes what was still in flight during one. */
 export async function sweepDeletedAccounts(): Promise<void> {
-  for (const { _id } of await DeletedAccountModel.find({ swept: false }).lean()) {
+  for (const { _id, appleRefreshToken } of await DeletedAccountModel.find({
+    swept: false,
+  }).lean()) {
     await removeEverythingOf(_id);
-    await DeletedAccountModel.updateOne({ _id }, { swept: true });
+    const swept = await revokeAtApple(_id, appleRefreshToken);
+    await DeletedAccountModel.updateOne({ _id }, { swept });
   }
 }

@@ -1,11 +1,20 @@
 // HTTP for signing in and out.
-import { sessionRequestSchema } from '@mistake-journal/shared';
+import { RENEWED_TOKEN_HEADER, sessionRequestSchema } from '@mistake-journal/shared';
 import type { Request, Response } from 'express';
 import { parseRequest } from '../../utils/ApiError';
 import { accountOf, sessionOf } from './auth.middleware';
 import { signIn } from './auth.service';
 import { cancelPairingCodes, issuePairingCode } from './pairing.service';
+import { googleEndpoints, offeredProviders } from './providers.service';
 import { revokeOtherSessions, revokeSession } from './token.service';
+
+export function listProviders(_request: Request, response: Response): void {
+  response.set('Cache-Control', 'no-store').json(offeredProviders());
+}
+
+export async function describeGoogle(_request: Request, response: Response): Promise<void> {
+  response.json(await googleEndpoints());
+}
 
 export async function createSession(request: Request, response: Response): Promise<void> {
   response.json(await signIn(parseRequest(sessionRequestSchema, request.body)));
@@ -19,7 +28,7 @@ export async function endSession(_request: Request, response: Response): Promise
 export async function endOtherSessions(_request: Request, response: Response): Promise<void> {
   const token = await revokeOtherSessions(sessionOf(response));
   await cancelPairingCodes(accountOf(response)._id);
-  response.json({ token });
+  response.set(RENEWED_TOKEN_HEADER, token).status(204).end();
 }
 
 export async function createPairingCode(_request: Request, response: Response): Promise<void> {

@@ -1,15 +1,27 @@
 // Turns proof of who someone is into a session.
 import type { SessionAnswer, SessionRequest } from '@mistake-journal/shared';
-import { ApiError } from '../../utils/ApiError';
+import { UserModel, type UserDocument } from '../../models/user.model';
 import { findOrCreateAccount } from '../account/account.service';
+import { exchangeAppleCode } from './apple.service';
 import { issuePairingCode, redeemPairingCode } from './pairing.service';
+import { verifyIdentity } from './providers.service';
 import { issueToken } from './token.service';
 
-export async function signIn({ provider, identityToken }: SessionRequest): Promise<SessionAnswer> {
-  if (provider !== 'pairing') {
-    throw new ApiError(400, 'provider_off', 'This server has not set up that way to sign in.');
+async function accountFor(request: SessionRequest): Promise<UserDocument> {
+  const { provider, identityToken, nonce, displayName, authorizationCode } = request;
+  if (provider === 'pairing') return redeemPairingCode(identityToken);
+
+  const { subject, name } = await verifyIdentity(provider, identityToken, nonce);
+  const account = await findOrCreateAccount(`${provider}:${subject}`, name ?? displayName);
+  if (provider === 'apple' && authorizationCode) {
+    const appleRefreshToken = await exchangeAppleCode(authorizationCode);
+    if (appleRefreshToken) await UserModel.updateOne({ _id: account._id }, { appleRefreshToken });
   }
-  const account = await redeemPairingCode(identityToken);
+  return account;
+}
+
+export async function signIn(request: SessionRequest): Promise<SessionAnswer> {
+  const account = await accountFor(request);
   return { token: issueToken(account), user: account.profile };
 }
 
