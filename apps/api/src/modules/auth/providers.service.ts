@@ -53,7 +53,7 @@ function providerCalled(name: ProviderName): Provider {
       ids: Object.values(offeredProviders().google),
     },
   }[name];
-  const clientIds = ids.filter((id): id is string => id !== undefined);
+  const clientIds = ids.flatMap((id) => id ?? []);
   if (clientIds.length) return { label, issuers, clientIds };
   throw new ApiError(400, 'provider_off', `This server has not set up sign-in with ${label}.`);
 }
