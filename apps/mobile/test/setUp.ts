@@ -17,5 +17,7 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void secrets.delete(key),
   };
 });
+// Unit tests make no network call; the ones about sync undo this.
+jest.mock('../src/features/sync/useSync', () => ({ useSync() {} }));
 
 configure({ asyncUtilTimeout: 20_000 });

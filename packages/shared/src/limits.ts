@@ -20,6 +20,7 @@ export const LIMITS = {
   sourcePhotoBytes: 60 * MEGABYTE,
   sourcePhotoPixels: 110_000_000,
   keptSourceBytes: 200 * MEGABYTE,
+  imageCacheBytes: 500 * MEGABYTE,
   pagesPerScan: 30,
   uploadBytes: 8 * MEGABYTE,
   uploadPixels: 50_000_000,

@@ -4,11 +4,13 @@ import type { Store as PlainStore, UnknownAction } from '@reduxjs/toolkit';
 import { journalClosed, journalReducer } from '../features/journal/journalSlice';
 import { reviewReducer } from '../features/review/reviewSlice';
 import { sessionReducer } from '../features/session/sessionSlice';
+import { syncReducer } from '../features/sync/syncSlice';
 
 const slices = combineReducers({
   journal: journalReducer,
   review: reviewReducer,
   session: sessionReducer,
+  sync: syncReducer,
 });
 
 export type State = ReturnType<typeof slices>;

@@ -19,6 +19,7 @@ import { ImageStack } from '../images/ImageStack';
 import { AnswerCard, hasAnswer } from '../question/AnswerCard';
 import { RaisedButton } from '../RaisedButton';
 import { Screen } from '../Screen';
+import { OtherVersions } from '../sync/OtherVersions';
 import { Text } from '../Text';
 import { QuestionActions } from './QuestionActions';
 import { QuestionFacts } from './QuestionFacts';
@@ -60,6 +61,7 @@ function Detail({ question }: { question: Question }): ReactNode {
         <RaisedButton label="Review now" icon={Play} onPress={() => startReview([question])} />
       }
     >
+      <OtherVersions question={question} />
       {question.text ? (
         <Card>
           <Text selectable>{question.text}</Text>

@@ -2,6 +2,7 @@
 import { Stack } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { loadLogs } from '../../features/journal/currentJournal';
+import { useSync } from '../../features/sync/useSync';
 import { useAppDispatch } from '../../store/hooks';
 import { useStackOptions } from './useStackOptions';
 
@@ -9,6 +10,7 @@ import { useStackOptions } from './useStackOptions';
 function BackgroundWork(): ReactNode {
   const dispatch = useAppDispatch();
   useEffect(() => void dispatch(loadLogs()), [dispatch]);
+  useSync();
   return null;
 }
 

@@ -7,6 +7,7 @@ import { useStartReview } from '../../features/review/useStartReview';
 import { useToday } from '../../features/today/useToday';
 import { IconButton } from '../IconButton';
 import { Screen } from '../Screen';
+import { SyncStatus } from '../sync/SyncStatus';
 import { DueCard } from './DueCard';
 import { NothingDue } from './NothingDue';
 import { SuggestedList } from './SuggestedList';
@@ -23,6 +24,7 @@ export function TodayScreen(): ReactNode {
       title="Today"
       actions={<>{isAnythingDue && <IconButton icon={Plus} label="Add" onPress={addQuestion} />}</>}
     >
+      <SyncStatus />
       {isAnythingDue ? (
         <DueCard
           today={today}

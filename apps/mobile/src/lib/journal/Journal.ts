@@ -1,5 +1,5 @@
 // One account's journal on this device. Every change is stored before anything shows it.
-import { compareLogs, countsForSchedule, type ReviewLog } from '@mistake-journal/shared';
+import { compareLogs, countsForSchedule, sameJson, type ReviewLog } from '@mistake-journal/shared';
 import type { ImageFiles } from '../imageFiles.types';
 import type { KeyValueStore } from '../keyValue.types';
 import { readJson, writeJson } from '../storedJson';
@@ -24,6 +24,8 @@ export interface JournalHome {
 export class Journal implements JournalReader {
   readonly accountId: string;
   readonly files: ImageFiles;
+  /** What to add to this device's clock to get the server's. Edits are dated by the server's. */
+  clockOffset = 0;
   private readonly store: KeyValueStore;
   private readonly clock: () => number;
   private readonly prefix: string;
@@ -56,7 +58,7 @@ export class Journal implements JournalReader {
     await journal.load(KINDS_BEFORE_LOGS);
     journal.stopListening = home.store.onAnnounced(`${journal.prefix}trail`, () => {
       // A failure here shows up again, with its message, at this tab's next write.
-      journal.transact(() => {}).catch(() => {});
+      journal.catchUp().catch(() => {});
     });
     return journal;
   }
@@ -76,7 +78,20 @@ export class Journal implements JournalReader {
 
   /** Whether some stored records could not be read. Their bytes are left as they are. */
   isDamaged(): boolean {
-    return KINDS.some((kind) => this.shelves[kind].damagedKeys.size > 0);
+    return this.countDamagedBuckets() > 0;
+  }
+
+  countDamagedBuckets(): number {
+    return KINDS.reduce((count, kind) => count + this.shelves[kind].damagedKeys.size, 0);
+  }
+
+  /** Logs are among them only once they are loaded. */
+  unsynced<K extends Kind>(kind: K): Iterable<Records[K]> {
+    return this.shelves[kind].unsynced.values();
+  }
+
+  countUnsynced(): number {
+    return KINDS.reduce((count, kind) => count + this.shelves[kind].unsynced.size, 0);
   }
 
   subscribe(listener: (changes: Changes) => void): () => void {
@@ -97,19 +112,22 @@ export class Journal implements JournalReader {
 
   /** Runs `change` on the newest records, one change at a time, and resolves once it is stored. */
   transact<Result>(change: (transaction: Transaction) => Result): Promise<Result> {
-    const result = this.turn.then(async () => {
-      if (this.isClosed) throw new Error('This journal is closed. Sign in again.');
-      await this.loadLogs();
-      return this.store.exclusively(this.prefix, async () => {
-        await this.trail.catchUp((keys) => (keys === 'all' ? this.load(KINDS) : this.read(keys)));
-        const transaction = new Transaction(this, this.clock());
-        const outcome = change(transaction);
-        await this.commit(transaction);
-        return outcome;
-      });
+    return this.inTurn(async () => {
+      const transaction = new Transaction(this, this.clock());
+      const outcome = change(transaction);
+      await this.commit(transaction);
+      return outcome;
     });
-    this.turn = result.catch(() => {});
-    return result;
+  }
+
+  /** Resolves once the logs are loaded and whatever other tabs have written is taken in. */
+  catchUp(): Promise<void> {
+    return this.inTurn(async () => {});
+  }
+
+  /** Runs long work while no other tab runs work of that name on this journal. */
+  alone<Result>(name: string, work: () => Promise<Result>): Promise<Result> {
+    return this.store.exclusively(this.prefix + name, work);
   }
 
   /** Notes are small values that stay on this device, such as a draft or the pull cursor. */
@@ -120,6 +138,15 @@ export class Journal implements JournalReader {
   /** Writing `undefined` removes the note. */
   writeNote(name: string, value: unknown): Promise<void> {
     return writeJson(this.store, `${this.prefix}notes/${name}`, value);
+  }
+
+  /** Reads and writes a note with no other change in between. An equal value is not written. */
+  updateNote<Value>(name: string, update: (value: Value | undefined) => Value): Promise<void> {
+    return this.inTurn(async () => {
+      const before = await this.readNote<Value>(name);
+      const after = update(before);
+      if (!sameJson(before, after)) await this.writeNote(name, after);
+    });
   }
 
   async noteNames(startingWith: string): Promise<string[]> {
@@ -143,6 +170,19 @@ export class Journal implements JournalReader {
       await this.store.removeMany(await this.store.keysStartingWith(this.prefix));
     });
     await this.files.removeAll();
+  }
+
+  private inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+    const result = this.turn.then(async () => {
+      if (this.isClosed) throw new Error('This journal is closed. Sign in again.');
+      await this.loadLogs();
+      return this.store.exclusively(this.prefix, async () => {
+        await this.trail.catchUp((keys) => (keys === 'all' ? this.load(KINDS) : this.read(keys)));
+        return work();
+      });
+    });
+    this.turn = result.catch(() => {});
+    return result;
   }
 
   private async checkFormat(): Promise<void> {

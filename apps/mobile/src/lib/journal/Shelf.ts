@@ -35,6 +35,8 @@ export class Shelf<R extends { id: string }> {
   private readonly placed = new Map<string, Placed<R>>();
   private readonly buckets = new Map<number, Bucket>();
   private lastBucket = 0;
+  /** The sync queue, so that finding it needs no search. */
+  readonly unsynced = new Map<string, R>();
   /** Buckets that could not be parsed. They are never written over. */
   readonly damagedKeys = new Set<string>();
 
@@ -60,7 +62,7 @@ export class Shelf<R extends { id: string }> {
         ([, moves], index) => moves >= (this.placed.get(ids[index])?.moves ?? 0),
       );
       return current.map(([entry, moves]) => {
-        this.placed.set(entry.record.id, { entry, moves, bucket });
+        this.place({ entry, moves, bucket });
         return entry.record;
       });
     } catch {
@@ -119,9 +121,16 @@ export class Shelf<R extends { id: string }> {
       pairs: pairs.sort(([a], [b]) => b.length - a.length || (a < b ? 1 : -1)),
       commit: () => {
         touched.forEach((bucket, number) => this.buckets.set(number, bucket));
-        placing.forEach((placed, id) => this.placed.set(id, placed));
+        placing.forEach((placed) => this.place(placed));
         this.lastBucket = lastBucket;
       },
     };
+  }
+
+  private place(placed: Placed<R>): void {
+    const { record, unsynced } = placed.entry;
+    this.placed.set(record.id, placed);
+    if (unsynced) this.unsynced.set(record.id, record);
+    else this.unsynced.delete(record.id);
   }
 }

@@ -1,9 +1,10 @@
 // A set of changes to a journal. It reads its own writes, and nothing shows until it is stored.
-import { compareLogs, replayLogs, type ReviewLog } from '@mistake-journal/shared';
-import { SCHEMAS, type Entry, type Kind, type Records } from './kinds';
+import { compareLogs, replayLogs, stampEdit, type ReviewLog } from '@mistake-journal/shared';
+import { SCHEMAS, type Entry, type Kind, type Records, type SyncedKind } from './kinds';
 
 export interface JournalReader {
   readonly accountId: string;
+  readonly clockOffset: number;
   entry<K extends Kind>(kind: K, id: string): Entry<Records[K]> | undefined;
   logsOf(questionId: string): readonly ReviewLog[];
 }
@@ -18,6 +19,7 @@ export class Transaction {
     marks: new Map(),
     reviewLogs: new Map(),
     questions: new Map(),
+    images: new Map(),
   };
   private readonly stagedLogs = new Map<string, Map<string, ReviewLog>>();
 
@@ -45,13 +47,14 @@ export class Transaction {
    * A learner's edit: lays the fields over the stored record, checks it, stamps it later than the
    * version it replaces and queues it for sync.
    */
-  save<K extends Kind>(kind: K, fields: Unstamped<K>): Records[K] {
+  save<K extends SyncedKind>(kind: K, fields: Unstamped<K>): Records[K] {
     const previous = this.entry(kind, fields.id);
+    const now = this.now + this.journal.clockOffset;
     const record = SCHEMAS[kind].parse({
       ...previous?.record,
       ...fields,
       ...(kind !== 'users' && { ownerId: this.journal.accountId }),
-      updatedAt: Math.max(this.now, (previous?.record.updatedAt ?? 0) + 1),
+      ...(previous ? stampEdit(previous.record, now) : { updatedAt: now, revision: undefined }),
     }) as Records[K];
     this.putEntry(kind, { ...previous, record, unsynced: true });
     return record;

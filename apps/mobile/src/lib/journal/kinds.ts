@@ -16,11 +16,20 @@ export const SCHEMAS = {
   questions: questionSchema,
 };
 
-export type Kind = keyof typeof SCHEMAS;
-export type Records = { [K in Kind]: z.infer<(typeof SCHEMAS)[K]> };
+/** What this device knows about one image file, by its path. It never leaves the device. */
+export interface ImageStatus {
+  id: string;
+  /** `absent`: no question uses it and the server never had it. */
+  onServer?: 'stored' | 'removed' | 'absent';
+  unusedSince?: number;
+}
+
+export type SyncedKind = keyof typeof SCHEMAS;
+export type Records = { [K in SyncedKind]: z.infer<(typeof SCHEMAS)[K]> } & { images: ImageStatus };
+export type Kind = keyof Records;
 
 /** In the order of writing: logs are the truth, so they go before the questions that follow from them. */
-export const KINDS = Object.keys(SCHEMAS) as Kind[];
+export const KINDS = [...Object.keys(SCHEMAS), 'images'] as Kind[];
 
 /** A record carries its own place in the sync queue, so one write stores both. */
 export interface Entry<R> {

@@ -1,0 +1,77 @@
+// Takes in the server's changes, a page at a time, and notices when the server has lost some.
+import { listChanges, mergeChanges, RECEIPTS_PER_PULL, sayTheSame } from '@mistake-journal/shared';
+import type { Change, PullAnswer } from '@mistake-journal/shared';
+import type { Journal } from '../../lib/journal/Journal';
+import type { Transaction } from '../../lib/journal/Transaction';
+import { changeOf, localCopy, putChange, shelfOf, SYNC_KINDS } from './changes';
+import { keepReceipt, readProgress, updateProgress, type Progress } from './progress';
+import type { SyncServer } from './SyncServer';
+
+const CLOCK_TOLERANCE_MS = 5000;
+
+export class Inbox {
+  constructor(
+    private readonly journal: Journal,
+    private readonly server: SyncServer,
+    private readonly clock: () => number,
+  ) {}
+
+  async takePage(): Promise<PullAnswer> {
+    const { journal } = this;
+    const progress = await readProgress(journal);
+    const mendedBuckets = journal.countDamagedBuckets();
+    const since = mendedBuckets > progress.mendedBuckets ? 0 : progress.cursor;
+    const shown = progress.receipts.slice(0, RECEIPTS_PER_PULL);
+    const askedAt = this.clock();
+    const page = await this.server.pull(since, shown);
+    const clockOffset = this.measureClock(page.serverTime, askedAt, progress);
+    journal.clockOffset = clockOffset;
+
+    if (page.restored) {
+      // The receipts go last: after a crash before that, the loss is simply noticed again.
+      await journal.transact((transaction) => this.doubtEverything(transaction));
+      await updateProgress(journal, () => ({ cursor: 0 }));
+    }
+    await keepReceipt(journal, page, shown);
+    const changes = listChanges(page);
+    if (changes.length) {
+      await journal.transact((transaction) =>
+        changes.forEach((change) => take(transaction, change)),
+      );
+    }
+    await updateProgress(journal, () => ({ cursor: page.cursor, clockOffset, mendedBuckets }));
+    return page;
+  }
+
+  /** Keeps the known offset, or none, as long as the server's time could agree with it. */
+  private measureClock(serverTime: number, askedAt: number, { clockOffset }: Progress): number {
+    const answeredAt = this.clock();
+    const fits = (offset: number): boolean =>
+      serverTime >= askedAt + offset - CLOCK_TOLERANCE_MS &&
+      serverTime <= answeredAt + offset + CLOCK_TOLERANCE_MS;
+    return [0, clockOffset].find(fits) ?? serverTime - answeredAt;
+  }
+
+  /** Queues every record and image. The pull that follows clears those that the server still has. */
+  private doubtEverything(transaction: Transaction): void {
+    for (const kind of SYNC_KINDS) {
+      for (const { record } of this.journal.entries(shelfOf(kind))) {
+        putChange(transaction, changeOf(kind, record), true);
+      }
+    }
+    for (const { record } of this.journal.entries('images')) {
+      transaction.putEntry('images', { record: { id: record.id } });
+    }
+  }
+}
+
+function take(transaction: Transaction, theirs: Change): void {
+  const local = localCopy(transaction, theirs);
+  if (local?.unsynced) {
+    const merged = mergeChanges(local.change, theirs);
+    putChange(transaction, merged, !sayTheSame(merged, theirs));
+  } else if (!local || !sayTheSame(local.change, theirs)) {
+    // The server has merged this device's copy already, and may have corrected its times.
+    putChange(transaction, theirs, false);
+  }
+}

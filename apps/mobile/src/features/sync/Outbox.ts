@@ -1,0 +1,85 @@
+// Sends a journal's unsynced records, a batch at a time.
+import { changeKey, groupChanges, jsonBytes, LIMITS, sayTheSame } from '@mistake-journal/shared';
+import type { Change, Rejection } from '@mistake-journal/shared';
+import type { Journal } from '../../lib/journal/Journal';
+import { changeOf, localCopy, putChange, shelfOf, SYNC_KINDS } from './changes';
+import { keepReceipt } from './progress';
+import type { Refusals } from './Refusals';
+import { isRefusal, type SyncServer } from './SyncServer';
+
+// Leaves room for the punctuation around the records.
+const BATCH_BYTES = LIMITS.pushBytes - 2048;
+const TOO_LARGE = `A question can hold at most ${LIMITS.pushBytes / 2 ** 20} MB of text and covers.`;
+
+/** It names the edit, so that a refused record is tried again once it is edited. */
+const editOf = ({ kind, record }: Change): string =>
+  `${changeKey(kind, record.id)}/${record.updatedAt}`;
+
+export class Outbox {
+  constructor(
+    private readonly journal: Journal,
+    private readonly server: SyncServer,
+    private readonly refusals: Refusals,
+  ) {}
+
+  hasWork(): boolean {
+    return !this.sendable().next().done;
+  }
+
+  async sendBatch(): Promise<void> {
+    const batch: Change[] = [];
+    let bytes = 0;
+    for (const change of this.sendable()) {
+      const size = jsonBytes(change.record);
+      if (size > BATCH_BYTES) this.refuse(change, TOO_LARGE);
+      else if ((bytes += size) > BATCH_BYTES || batch.push(change) === LIMITS.pushRecords) break;
+    }
+    if (batch.length) await this.send(batch);
+  }
+
+  private *sendable(): Generator<Change> {
+    for (const kind of SYNC_KINDS) {
+      for (const record of this.journal.unsynced(shelfOf(kind))) {
+        const change = changeOf(kind, record);
+        if (!this.refusals.has(editOf(change))) yield change;
+      }
+    }
+  }
+
+  private async send(batch: Change[]): Promise<void> {
+    try {
+      const answer = await this.server.push(groupChanges(batch));
+      await keepReceipt(this.journal, answer);
+      await this.acknowledge(batch, answer.rejected);
+    } catch (error) {
+      if (!isRefusal(error)) throw error;
+      if (batch.length === 1) return this.refuse(batch[0], error.message);
+      // The whole request was refused. Halving finds the cause and lets the others through.
+      const half = Math.ceil(batch.length / 2);
+      await this.send(batch.slice(0, half));
+      await this.send(batch.slice(half));
+    }
+  }
+
+  private acknowledge(batch: Change[], rejected: Rejection[]): Promise<void> {
+    const reasons = new Map(rejected.map(({ id, reason }) => [id, reason]));
+    return this.journal.transact((transaction) => {
+      for (const sent of batch) {
+        const reason = reasons.get(sent.record.id);
+        const local = localCopy(transaction, sent);
+        if (reason !== undefined) this.refuse(sent, reason);
+        // A record that changed while it was on its way stays queued.
+        else if (local && sayTheSame(local.change, sent))
+          putChange(transaction, local.change, false);
+      }
+    });
+  }
+
+  private refuse(change: Change, reason: string): void {
+    const { kind, record } = change;
+    this.refusals.add(editOf(change), reason, () => {
+      const entry = this.journal.entry(shelfOf(kind), record.id);
+      return entry?.unsynced === true && entry.record.updatedAt === record.updatedAt;
+    });
+  }
+}

@@ -1,0 +1,17 @@
+// The order in which a learner will need their images. Downloads follow it and eviction reverses it.
+import { DAY, imagesInUse, isNew, oldestFirst, type Question } from '@mistake-journal/shared';
+import type { Journal } from '../../../lib/journal/Journal';
+
+// New questions come after what is due by then, so that a large backlog crowds out nothing due.
+const NEW_QUESTIONS_AFTER = 2 * DAY;
+
+export function imagesByNeed(journal: Journal, now: number): string[] {
+  const neededAt = ({ srs }: Question): number =>
+    isNew(srs) ? now + NEW_QUESTIONS_AFTER : srs.dueAt;
+  const questions = journal
+    .entries('questions')
+    .map(({ record }) => record)
+    .filter((question) => imagesInUse(question).length > 0)
+    .sort((a, b) => neededAt(a) - neededAt(b) || oldestFirst(a, b));
+  return [...new Set(questions.flatMap(imagesInUse))];
+}

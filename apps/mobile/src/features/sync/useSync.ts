@@ -1,0 +1,54 @@
+// Runs the sync engine for the signed-in account, and ties it to the device.
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import { deviceMoment } from '../../lib/deviceTime';
+import { formFile } from '../../lib/formFile';
+import { showToast } from '../../lib/toast';
+import { useAppDispatch, useAppSelector, type Thunk } from '../../store/hooks';
+import { currentJournal } from '../journal/currentJournal';
+import { apiFor } from '../session/session';
+import type { Account } from '../session/sessionSlice';
+import { setCurrentSync } from './currentSync';
+import { SyncEngine } from './SyncEngine';
+import { syncChanged } from './syncSlice';
+
+/** Gives back the way to stop it. */
+const startSync =
+  (account: Account): Thunk<(() => void) | undefined> =>
+  (dispatch, getState) => {
+    const journal = currentJournal();
+    // Another account is being opened; this journal must never travel with that one's token.
+    if (journal.accountId !== account.id) return undefined;
+    const engine: SyncEngine = new SyncEngine({
+      journal,
+      client: dispatch(apiFor(account)),
+      formFile: (path) => formFile(journal.files, path),
+      device: deviceMoment,
+      onStatus(status) {
+        if (!shallowEqual(status, getState().sync)) dispatch(syncChanged(status));
+      },
+      onRefused(reason) {
+        const action = { label: 'Retry', onPress: () => engine.retry() };
+        showToast(`Saved on this device, but not synced. ${reason}`, { isProblem: true, action });
+      },
+    });
+    const appState = AppState.addEventListener('change', (state) =>
+      state === 'active' ? engine.resume() : engine.pause(),
+    );
+    engine.resume();
+    setCurrentSync(engine);
+    return () => {
+      appState.remove();
+      engine.stop();
+      setCurrentSync(undefined);
+    };
+  };
+
+export function useSync(): void {
+  const dispatch = useAppDispatch();
+  const account = useAppSelector(({ session }) =>
+    session.stage === 'signedIn' ? session.account : undefined,
+  );
+  useEffect(() => account && dispatch(startSync(account)), [account, dispatch]);
+}
