@@ -17,3 +17,4 @@ export {
 } from './geometry/view';
 export * from './photo/photoError';
 export * from './photo/photoInput';
+export * from './geometry/outline';

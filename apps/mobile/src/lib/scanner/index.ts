@@ -4,4 +4,4 @@ export * from './lastFilter';
 export * from './previews';
 export { JobDropped } from './queue';
 export * from './scans';
-export { storePhoto, trimSources, type Source, type StoredPhoto } from './sources';
+export { inputOf, storePhoto, trimSources, type Source, type StoredPhoto } from './sources';

@@ -1,0 +1,41 @@
+// The crop editor over a saved image: scans a plain photo, or adjusts a scan again.
+import type { ImageInfo, QuestionImage } from '@mistake-journal/shared';
+import type { ReactNode } from 'react';
+import { currentJournal } from '../../features/journal/currentJournal';
+import { beginAdjusting, finishAdjusting } from '../../lib/scanner';
+import { cropStartOf } from './cropStart';
+import { ScanOverlay } from './ScanOverlay';
+
+interface Props {
+  image: QuestionImage;
+  /** The image under its new path and, after No pen, its colour version as an answer photo. */
+  onDone: (images: ImageInfo[]) => void | Promise<void>;
+  onCancel: () => void;
+}
+
+function isScanned({ recipe }: QuestionImage): boolean {
+  if (!recipe) return false;
+  return recipe.filter !== 'original' || Boolean(recipe.corners || recipe.skew || recipe.region);
+}
+
+async function prepare(image: QuestionImage) {
+  const { files } = currentJournal();
+  const adjustment = await beginAdjusting(files, image);
+  const { source, recipe } = adjustment;
+  const from = isScanned(image) ? recipe : { rotation: recipe.rotation };
+  return { ...(await cropStartOf(files, source, from)), adjustment };
+}
+
+export function AdjustImage({ image, onDone, onCancel }: Props): ReactNode {
+  return (
+    <ScanOverlay
+      key={image.path}
+      title={isScanned(image) ? 'Adjust scan' : 'Scan'}
+      prepare={() => prepare(image)}
+      onUse={async (recipe, { files, adjustment }) =>
+        onDone(await finishAdjusting(files, adjustment, recipe))
+      }
+      onCancel={onCancel}
+    />
+  );
+}

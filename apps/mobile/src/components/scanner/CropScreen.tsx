@@ -1,0 +1,213 @@
+// The crop editor's screen, once its photo and first recipe are known.
+import {
+  WHOLE_PHOTO,
+  framingOfOutline,
+  outlineOf,
+  outputSize,
+  turnedClockwise,
+  type Framing,
+} from '@mistake-journal/scanner';
+import { SCAN_FILTERS, type Quad, type Recipe, type ScanFilter } from '@mistake-journal/shared';
+import Crop from 'lucide-react-native/icons/crop';
+import Maximize from 'lucide-react-native/icons/maximize';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { ImageFiles } from '../../lib/imageFiles.types';
+import { findFraming, rememberFilter, type Source } from '../../lib/scanner';
+import { showProblem } from '../../lib/toast';
+import { themedStyles, useIsTablet } from '../../theme/useTheme';
+import { Banner } from '../Banner';
+import { IconButton } from '../IconButton';
+import { PhotoScreen } from '../PhotoScreen';
+import { RaisedButton } from '../RaisedButton';
+import { Segmented } from '../Segmented';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+import { useLayoutSize } from '../useLayoutSize';
+import { useTask } from '../useTask';
+import { CropStage } from './CropStage';
+import { ResultPreview } from './ResultPreview';
+import { usePreview } from './usePreview';
+import { useRecipeHistory } from './useRecipeHistory';
+
+export interface CropStart {
+  files: ImageFiles;
+  source: Source;
+  uri: string;
+  recipe: Recipe;
+}
+
+interface Props extends CropStart {
+  title: string;
+  onUse: (recipe: Recipe) => void | Promise<void>;
+  onCancel: () => void;
+}
+
+const FILTER_NAMES: Record<ScanFilter, string> = {
+  clean: 'Clean',
+  colour: 'Colour',
+  bw: 'B&W',
+  'no-pen': 'No pen',
+  original: 'Original',
+};
+const FILTERS = SCAN_FILTERS.map((value) => ({ value, label: FILTER_NAMES[value] }));
+
+function hintFor({ corners, region, skew, filter }: Recipe, isPreviewing: boolean): string {
+  if (isPreviewing && filter === 'no-pen') return 'Red and blue ink is left out.';
+  if (isPreviewing) return 'This is how it will be saved.';
+  if (corners || region) return 'Drag a corner or a side to adjust.';
+  return skew ? 'The whole photo is kept and levelled.' : 'The whole photo is kept. Drag to crop.';
+}
+
+export function CropScreen({
+  files,
+  source,
+  uri,
+  title,
+  onUse,
+  onCancel,
+  ...start
+}: Props): ReactNode {
+  const styles = useStyles();
+  const { recipe, change, undo } = useRecipeHistory(start.recipe);
+  const { rotation, filter } = recipe;
+  const preview = usePreview(files, source, recipe);
+  const [stage, onStageLayout] = useLayoutSize();
+  const [wantsPreview, setWantsPreview] = useState(false);
+  const isSideBySide = useIsTablet();
+  const isPreviewing = wantsPreview && !isSideBySide;
+  const finding = useTask();
+  const saving = useTask();
+  const problem = saving.problem ?? finding.problem ?? preview.problem;
+
+  const outline = useMemo(() => outlineOf(source, recipe), [source, recipe]);
+  const onOutline = useCallback(
+    (moved: Quad, nudged?: number) =>
+      change(
+        (last) => ({ ...framingOfOutline(source, moved, last.rotation), filter: last.filter }),
+        nudged,
+      ),
+    [change, source],
+  );
+
+  function reframe(framing: Framing) {
+    change((last) => ({ ...framing, rotation: last.rotation, filter: last.filter }));
+    setWantsPreview(false);
+  }
+
+  function chooseFilter(chosen: ScanFilter) {
+    change((last) => ({ ...last, filter: chosen }));
+    setWantsPreview(true);
+  }
+
+  async function use() {
+    if (filter !== start.recipe.filter) rememberFilter(filter).catch(showProblem);
+    await onUse(recipe);
+  }
+
+  const controls = (
+    <View style={styles.controls}>
+      {problem ? (
+        <Banner tone="rose" message={problem} />
+      ) : (
+        <Text look="small" tone="soft" centred aria-live="polite" maxFontSizeMultiplier={1.3}>
+          {finding.busy ? 'Looking for the page…' : hintFor(recipe, wantsPreview)}
+        </Text>
+      )}
+      <View style={styles.tools}>
+        <IconButton
+          icon={WandSparkles}
+          label="Auto"
+          caption
+          style={styles.tool}
+          onPress={() => finding.run(async () => reframe(await findFraming(files, source)))}
+        />
+        <IconButton
+          icon={Maximize}
+          label="Whole photo"
+          caption
+          style={styles.tool}
+          onPress={() => reframe(WHOLE_PHOTO)}
+        />
+        <IconButton
+          icon={RotateCw}
+          label="Rotate"
+          caption
+          style={styles.tool}
+          onPress={() => change(turnedClockwise)}
+        />
+        {isPreviewing && (
+          <IconButton
+            icon={Crop}
+            label="Crop"
+            caption
+            style={styles.tool}
+            onPress={() => setWantsPreview(false)}
+          />
+        )}
+        {!isPreviewing && !isSideBySide && (
+          <Tappable
+            aria-label="Preview"
+            style={[styles.tool, styles.peek]}
+            onPress={() => setWantsPreview(true)}
+          >
+            <ResultPreview {...preview} style={styles.thumbnail} />
+            <Text look="caption" maxFontSizeMultiplier={1.3}>
+              Preview
+            </Text>
+          </Tappable>
+        )}
+      </View>
+      <Segmented label="Filter" options={FILTERS} value={filter} onChange={chooseFilter} />
+      <RaisedButton label="Use scan" busy={saving.busy} onPress={() => saving.run(use)} />
+    </View>
+  );
+
+  return (
+    <PhotoScreen
+      title={title}
+      leave="back"
+      onLeave={onCancel}
+      actions={<IconButton icon={Undo2} label="Undo" disabled={!undo} onPress={() => undo?.()} />}
+      footer={controls}
+    >
+      <View style={styles.panes}>
+        <View onLayout={onStageLayout} style={[styles.pane, isPreviewing && styles.hidden]}>
+          {stage && (
+            <View style={styles.stage}>
+              <CropStage
+                {...{ uri, rotation, stage, outline }}
+                photo={outputSize(source, { corners: null, rotation })}
+                onChange={onOutline}
+              />
+            </View>
+          )}
+        </View>
+        {(isPreviewing || isSideBySide) && (
+          <ResultPreview
+            {...preview}
+            label={`Preview: ${FILTER_NAMES[filter]}`}
+            style={[styles.pane, styles.result]}
+          />
+        )}
+      </View>
+    </PhotoScreen>
+  );
+}
+
+const useStyles = themedStyles(({ spacing }) => ({
+  panes: { flex: 1, flexDirection: 'row' },
+  pane: { flex: 1 },
+  // Out of the flow, so that the pane can shrink when the window does.
+  stage: { position: 'absolute' },
+  hidden: { display: 'none' },
+  result: { margin: spacing.gutter },
+  controls: { width: '100%', maxWidth: 520, alignSelf: 'center', gap: spacing.sm },
+  tools: { flexDirection: 'row' },
+  tool: { flex: 1 },
+  peek: { alignItems: 'center', justifyContent: 'flex-end', paddingBottom: spacing.xs },
+  thumbnail: { width: 36, height: 28 },
+}));

@@ -1,0 +1,41 @@
+// A source photo, turned, on white as the scan will be.
+import type { Size } from '@mistake-journal/shared';
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useTheme } from '../../theme/useTheme';
+
+export interface ShownPhoto {
+  uri: string | undefined;
+  rotation: number;
+}
+
+export function TurnedPhoto({ uri, rotation, size }: ShownPhoto & { size: Size }): ReactNode {
+  const { colours } = useTheme();
+  const { width, height } = rotation % 180 ? { width: size.height, height: size.width } : size;
+  return (
+    <View
+      aria-hidden
+      style={{
+        position: 'absolute',
+        left: (size.width - width) / 2,
+        top: (size.height - height) / 2,
+        width,
+        height,
+        transform: [{ rotate: `${rotation}deg` }],
+        backgroundColor: colours.paper,
+        pointerEvents: 'none',
+      }}
+    >
+      {uri && (
+        <Image
+          source={{ uri }}
+          contentFit="fill"
+          cachePolicy="none"
+          accessibilityLabel=""
+          style={{ flex: 1 }}
+        />
+      )}
+    </View>
+  );
+}
