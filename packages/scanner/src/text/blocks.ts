@@ -91,7 +91,7 @@ function boxOf(
   size: number,
   pageHeight: number,
 ): Box | null {
-  const written = lines.filter((line) => line.glyphs.length >= 3 && widthOf(line) > 2 * line.size);
+  const written = lines.filter((line) => line.letters >= 3 && line.coverage > 0.3);
   const figures = marks.filter((mark) => Math.min(widthOf(mark), heightOf(mark)) > 2.5 * size);
   const solid = [...written, ...figures]
     .filter((box) => gapX(box, column) < 0 || box.left > column.left)
@@ -107,8 +107,8 @@ function boxOf(
     if (Math.max(widthOf(other), heightOf(other)) < 0.5 * size)
       return inColumn && across < 1 && down < 0.3;
     if (other.right < column.left) return across < 1 && down < 0;
-    if (!isSolid) return down < 2 && (across < 3 || (inColumn && down < 0.5));
     if (other.top > (1 - FOOTER) * pageHeight && down > 3) return false;
+    if (!isSolid) return down < 2 && (across < 3 || (inColumn && down < 0.5));
     return other.bottom < box.top ? down < 3 : inColumn || across < 8;
   };
   const isSolid = new Set<Box>(solid);

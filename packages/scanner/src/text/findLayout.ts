@@ -48,9 +48,10 @@ function inFractions(box: Box, { width, height }: Pixels): Rect {
 
 /** The page should be upright and straightened. Colour helps: it tells red ticks from print. */
 export function* findLayout(page: Pixels): Steps<PageLayout> {
-  const { whole, size } = yield* readPage(page);
+  const read = yield* readPage(page);
+  const { size } = read;
   const blocks: Box[] = [];
-  for (const section of yield* splitColumns(whole, size, page.height)) {
+  for (const section of yield* splitColumns(read.whole, read)) {
     yield;
     blocks.push(...blocksOf(section, size, page.height));
   }
@@ -61,7 +62,7 @@ export function* findLayout(page: Pixels): Steps<PageLayout> {
 function distanceTo({ x, y, width, height }: Rect, [tapX, tapY]: Point): number {
   const across = Math.max(x - tapX, tapX - x - width);
   const down = Math.max(y - tapY, tapY - y - height);
-  if (across <= 0 && down <= 0) return down;
+  if (across <= 0 && down <= 0) return down / height;
   return Math.hypot(0.15 * Math.max(0, across), Math.max(0, down) * (tapY > y ? BELOW_WEIGHT : 1));
 }
 

@@ -57,12 +57,13 @@ export function shapeOf(page: Pixels, flip: number, glyph: Box): GlyphShape {
     foot.some(({ hasHole }) => hasHole) &&
     mean(legs, ({ hasHole }) => Number(hasHole)) >= 0.6;
   const isC =
-    waist.every(({ to }) => to < 0.55) &&
+    between(0.42, 0.64).every(({ to }) => to < 0.55) &&
     [between(0, 0.3), legs].every((end) => end.some(({ to }) => to > 0.8)) &&
     mean(waist, ({ from }) => from) < 0.15;
   const corners = Math.max(rows[0].from, rows[rows.length - 1].from);
   const hasStem =
     rows.every(({ from }) => from < 0.35) &&
+    rows.filter(({ hasHole }) => hasHole).length > 0.3 * rows.length &&
     corners <= mean(between(0.15, 0.4), ({ from }) => from);
   return isA || isC || hasStem ? 'option-letter' : 'other';
 }

@@ -10,7 +10,8 @@ export type Label = 'number' | 'bare-number' | 'option' | 'part';
 /** Ideographs and most capitals are wider than this share of their height. */
 const WIDEST_DIGIT = 0.82;
 /** In pixels: in smaller print, two digits may touch. */
-const SMALL_PRINT = 16;
+const SMALL_PRINT = 20;
+const SMALLEST_LEGIBLE = 8;
 
 const isNarrow = (glyph: Blot): boolean => widthOf(glyph) <= WIDEST_DIGIT * heightOf(glyph);
 
@@ -28,29 +29,67 @@ function isDotAfter(digit: Blot, dot: Blot): boolean {
   );
 }
 
+/** A number in a box, in a ring or on a coloured patch. */
+function isBadge(badge: Blot, next: Blot, size: number): boolean {
+  const height = heightOf(badge);
+  return (
+    height > 1.3 * size &&
+    height < 2.4 * size &&
+    widthOf(badge) > 0.85 * height &&
+    next.left - badge.right > 0.25 * size &&
+    next.top > badge.top &&
+    next.bottom < badge.bottom
+  );
+}
+
+/** The Q of "Q7" is round, and as tall as the digit but for its tail. */
+function isQ(glyph: Blot, digit: Blot): boolean {
+  const height = heightOf(digit);
+  return (
+    widthOf(glyph) > 0.85 * height &&
+    widthOf(glyph) < 1.25 * height &&
+    Math.abs(glyph.top - digit.top) <= 0.12 * height &&
+    glyph.bottom > digit.bottom &&
+    glyph.bottom - digit.bottom < 0.4 * height &&
+    digit.left - glyph.right < 0.3 * height
+  );
+}
+
 export function labelOf(
-  { glyphs, size }: Line,
+  { glyphs, size }: Pick<Line, 'glyphs' | 'size'>,
   shapeOf: (glyph: Blot) => GlyphShape,
+  wideSpace = 0.75,
 ): Label | null {
-  const [first] = glyphs;
+  const [first, second] = glyphs;
+  if (!second) return null;
+  if (isBadge(first, second, size)) return 'bare-number';
+  if (isQ(first, second)) {
+    const label = labelOf({ glyphs: glyphs.slice(1), size }, shapeOf, 0.3);
+    if (label === 'number' || label === 'bare-number') return 'number';
+  }
   const height = heightOf(first);
-  if (glyphs.length < 2 || height < 0.55 * size || height > 1.6 * size) return null;
+  if (height < Math.max(SMALLEST_LEGIBLE, 0.55 * size) || height > 1.6 * size) return null;
   const shape = shapeOf(first);
   if (shape === 'open-bracket') return 'part';
   if (shape === 'close-bracket') return null;
   const isPair =
-    height < SMALL_PRINT && widthOf(first) > 1.12 * height && widthOf(first) < 1.55 * height;
-  if (shape === 'other' && !isNarrow(first) && !isPair) return null;
+    height < SMALL_PRINT && widthOf(first) > 1.12 * height && widthOf(first) < 1.7 * height;
+  const isWideDigit =
+    widthOf(first) <= height &&
+    standsLike(first, second) &&
+    glyphs.length > 2 &&
+    glyphs[2].left - second.right > height;
+  if (shape === 'other' && !isNarrow(first) && !isPair && !isWideDigit) return null;
 
   let count = 1;
   for (; shape === 'other' && count < Math.min(3, glyphs.length); count++) {
     const glyph = glyphs[count];
     const isClose = glyph.left - glyphs[count - 1].right < 0.45 * height;
-    if (!isClose || !isNarrow(glyph) || !standsLike(first, glyph)) break;
+    if (!isClose || widthOf(glyph) > height || !standsLike(first, glyph)) break;
   }
   const [last, next, following] = glyphs.slice(count - 1);
   if (!next) return null;
-  const isSpaced = next.left - last.right > 0.75 * height;
+  const isSpaced = next.left - last.right > wideSpace * height;
   const isClosed = isDotAfter(last, next) || (!isSpaced && shapeOf(next) === 'close-bracket');
   if (shape === 'option-letter') return isClosed || isSpaced ? 'option' : null;
   if (!isClosed) return isSpaced && count < 3 ? 'bare-number' : null;

@@ -14,11 +14,17 @@ export interface Line extends Box {
   slope: number;
   /** The share of its glyphs that stand on their neighbour's baseline; high in print. */
   evenness: number;
+  /** True of print even when a handwritten answer finishes the line. */
+  startsEvenly: boolean;
+  /** How many glyphs are taller than punctuation, and the share of the line's length that they fill. */
+  letters: number;
+  coverage: number;
 }
 
 interface Chain {
   blots: Blot[];
   right: number;
+  letterRight: number;
   /** The band that the latest letters fill. It drifts with them, so a line may slope or curl. */
   top: number;
   bottom: number;
@@ -55,8 +61,9 @@ function glyphsOf(blots: Blot[]): Blot[] {
 
 export function lineOf(blots: Blot[]): Line {
   const glyphs = glyphsOf(blots);
-  const size = quantile(glyphs, 0.7, heightOf, heightOf);
+  const size = quantile(glyphs, 0.8, heightOf);
   const letters = glyphs.filter((glyph) => heightOf(glyph) >= 0.55 * size);
+  const bounds = boundsOf(glyphs);
   const half = letters.length >> 1;
   const slopes = letters.slice(0, half).map((glyph, index) => {
     const other = letters[index + half];
@@ -64,17 +71,20 @@ export function lineOf(blots: Blot[]): Line {
   });
   const slope = half < 3 ? 0 : quantile(slopes, 0.5, (value) => value);
   const tolerance = Math.max(1.2, 0.07 * size);
-  const even = letters.slice(1).filter((glyph, index) => {
+  const isEven = letters.slice(1).map((glyph, index) => {
     const before = letters[index];
     return Math.abs(glyph.bottom - before.bottom - slope * (glyph.left - before.left)) <= tolerance;
   });
   return {
-    ...boundsOf(glyphs),
+    ...bounds,
     glyphs,
     size,
     startY: quantile(letters.slice(0, 5), 0.5, centreY),
     slope,
-    evenness: even.length / Math.max(1, letters.length - 1),
+    evenness: isEven.filter(Boolean).length / Math.max(1, isEven.length),
+    startsEvenly: isEven.length >= 5 && isEven.slice(0, 5).every(Boolean),
+    letters: letters.length,
+    coverage: letters.reduce((sum, glyph) => sum + widthOf(glyph), 0) / widthOf(bounds),
   };
 }
 
@@ -86,6 +96,9 @@ function fit(chain: Chain, blot: Blot, unit: number): number {
   const overlap = Math.min(chain.bottom + slack, blot.bottom) - Math.max(chain.top, blot.top);
   if (overlap < 0.5 * Math.min(band, height)) return 0;
   const gap = Math.max(0, blot.left - chain.right);
+  // A stray stroke in the margin must not become the start of the line beside it.
+  if (chain.blots.length <= 2 && band > 1.6 * Math.max(height, 0.8 * unit) && gap > 0.8 * unit)
+    return 0;
   return overlap / Math.max(band, height) / (1 + gap / unit);
 }
 
@@ -118,22 +131,50 @@ export function* findLines(blots: Blot[], unit: number): Steps<Line[]> {
     const height = heightOf(blot);
     if (best) {
       best.blots.push(blot);
-      best.right = Math.max(best.right, blot.right);
+      // Dots do not carry a line on, or a dotted rule would join two columns.
+      if (
+        Math.max(height, widthOf(blot)) >= SMALLEST_LETTER * unit ||
+        blot.left - best.letterRight < 0.5 * unit
+      )
+        best.right = Math.max(best.right, blot.right);
+      if (Math.max(height, widthOf(blot)) >= SMALLEST_LETTER * unit) best.letterRight = best.right;
       const ratio = height / (best.bottom - best.top);
       const isYoung = best.blots.length <= 3;
       const pull = ratio < 0.65 || (ratio > 1.7 && !isYoung) ? 0 : isYoung ? 0.6 : 0.3;
       best.top += (blot.top - best.top) * pull;
       best.bottom += (blot.bottom - best.bottom) * pull;
     } else if (height >= SMALLEST_LETTER * unit) {
-      const chain = { blots: [blot], right: blot.right, top: blot.top, bottom: blot.bottom };
+      const chain = {
+        blots: [blot],
+        right: blot.right,
+        letterRight: blot.right,
+        top: blot.top,
+        bottom: blot.bottom,
+      };
       chains.push(chain);
       open.push(chain);
     }
   }
   const lines: Line[] = [];
-  for (const chain of chains) {
-    if (lines.length % 20 === 0) yield;
-    lines.push(lineOf(chain.blots));
+  const ends: Chain[] = [];
+  for (let index = 0; index < chains.length; index++) {
+    if (index % 20 === 0) yield;
+    const chain = chains[index];
+    const line = lineOf(chain.blots);
+    // A loose stroke of one glyph can start a rival chain, which then takes the line over.
+    const before = ends.findIndex(
+      (end) =>
+        Math.abs(end.right - line.left) < WIDEST_SPACE * unit &&
+        Math.abs((end.top + end.bottom) / 2 - line.startY) < 0.4 * line.size &&
+        end.blots.length > 2,
+    );
+    if (before >= 0) {
+      chain.blots = [...ends[before].blots, ...chain.blots].sort((a, b) => a.left - b.left);
+      [lines[before], ends[before]] = [lineOf(chain.blots), chain];
+    } else {
+      lines.push(line);
+      ends.push(chain);
+    }
   }
   return lines;
 }

@@ -10,6 +10,8 @@ import { findLines, letterHeight, lineOf, type Line } from './lines';
 export interface TextLine extends Line {
   label: Label | null;
   isPrinted: boolean;
+  /** Long and even enough that neat handwriting is ruled out. */
+  isSurelyPrinted: boolean;
 }
 
 /** Some or all of a page's ink. */
@@ -26,7 +28,11 @@ export const onSameRow = (a: Line, b: Line): boolean =>
   Math.abs(a.startY - b.startY) < 0.7 * Math.max(a.size, b.size);
 
 const isEven = (line: Line, evenness: number): boolean =>
-  line.glyphs.length >= 4 && widthOf(line) >= 3 * line.size && line.evenness >= evenness;
+  line.letters >= 3 &&
+  line.coverage > 0.3 &&
+  line.letters > 0.4 * line.glyphs.length &&
+  widthOf(line) >= 3 * line.size &&
+  (line.startsEvenly || line.evenness >= evenness);
 
 /** Joins each number that stands far out in the margin to the text that it introduces. */
 function* joinNumbers(lines: Line[], labelFor: (line: Line) => Label | null): Steps<Line[]> {
@@ -41,9 +47,13 @@ function* joinNumbers(lines: Line[], labelFor: (line: Line) => Label | null): St
     );
     if (!text || !joined.has(text) || text.left - number.right > 4.5 * size) continue;
     const isHairline = widthOf(number) < 0.2 * size;
-    if (isHairline || size > 1.35 * text.size || size < 0.55 * text.size) continue;
+    if (isHairline || size > 1.9 * text.size || size < 0.55 * text.size) continue;
     const whole = lineOf([...glyphs, ...text.glyphs]);
-    if (!labelFor(whole)) continue;
+    const followsText = lines.some(
+      (line) =>
+        line.left < number.left && line.right > number.left - 2 * size && onSameRow(line, number),
+    );
+    if (!labelFor(whole) || followsText || labelFor(text) === 'number') continue;
     joined.delete(number);
     joined.delete(text);
     joined.add(whole);
@@ -67,8 +77,16 @@ function isFurniture(mark: Blot, page: Pixels, size: number): boolean {
   );
 }
 
-/** `size` is the height of the page's printed capitals, the unit of every distance in a layout. */
-export function* readPage(page: Pixels): Steps<{ whole: Section; size: number }> {
+export interface ReadPage {
+  whole: Section;
+  /** The height of the page's printed capitals, the unit of every distance in a layout. */
+  size: number;
+  height: number;
+  /** Reads some of a line's glyphs as a line of their own. */
+  reread(glyphs: Blot[]): TextLine;
+}
+
+export function* readPage(page: Pixels): Steps<ReadPage> {
   const { marks, cores, flip } = yield* findInk(page);
   yield;
   const guess = letterHeight(cores, Math.max(page.width, page.height));
@@ -84,12 +102,17 @@ export function* readPage(page: Pixels): Steps<{ whole: Section; size: number }>
       (line) => line.glyphs.length,
     ) || guess;
 
+  const lineFrom = (line: Line): TextLine => {
+    const scale = line.size / size;
+    const isPrinted = scale > 0.5 && isEven(line, scale < 1.25 ? 0.4 : 0.7);
+    const isSurelyPrinted =
+      isPrinted && scale > 0.65 && scale < 1.45 && isEven(line, 0.5 + 1.6 / line.letters);
+    return { ...line, isPrinted, isSurelyPrinted, label: scale < 2 ? labelFor(line) : null };
+  };
   const lines: TextLine[] = [];
   for (const line of found) {
     if (lines.length % 10 === 0) yield;
-    const scale = line.size / size;
-    const isPrinted = scale > 0.5 && isEven(line, scale < 1.25 ? 0.4 : 0.7);
-    lines.push({ ...line, isPrinted, label: scale < 2 ? labelFor(line) : null });
+    lines.push(lineFrom(line));
   }
   const loose: Box[] = [];
   for (let index = 0; index < marks.length; index++) {
@@ -99,5 +122,10 @@ export function* readPage(page: Pixels): Steps<{ whole: Section; size: number }>
       line.top - 3 <= mark.top && line.bottom + 3 >= mark.bottom && holds(line, mark);
     if (!isFurniture(mark, page, size) && !lines.some(isInLine)) loose.push(mark);
   }
-  return { whole: { lines, marks: loose }, size };
+  return {
+    whole: { lines, marks: loose },
+    size,
+    height: page.height,
+    reread: (glyphs) => lineFrom(lineOf(glyphs)),
+  };
 }

@@ -1,133 +1,148 @@
-// Finds the first line of each question in a column, by its number, its outdent or the space above.
-import { quantile, widthOf } from './box';
-import { LEANS } from './columns';
-import { isNumbered, onSameRow, type TextLine } from './readPage';
-
-/** The first line of a row, and how far it stands from the column's left, in letter heights. */
-interface Head {
-  line: TextLine;
-  indent: number;
-  isOption: boolean;
-}
+// Finds the first line of each question in a column, by its number, its outdent or its likeness
+// to the other first lines.
+import { heightOf, quantile, widthOf } from './box';
+import { headsOf, type Head } from './heads';
+import type { TextLine } from './readPage';
 
 /** In letter heights. Numbers of one and of two digits may be aligned on their right. */
-const SAME_MARGIN = 1.1;
+const SAME_MARGIN = 1.2;
 const INDENTED = 0.6;
-
-/** The lean of the margin at which most lines start above one another. */
-function leanOf(lines: TextLine[], size: number): number {
-  const alignment = LEANS.map((lean) => {
-    const lefts = lines.map((line) => line.left - lean * line.startY).sort((a, b) => a - b);
-    let pairs = 0;
-    for (let index = 0, first = 0; index < lefts.length; index++) {
-      while (lefts[index] - lefts[first] > 0.4 * size) first++;
-      pairs += index - first;
-    }
-    return pairs;
-  });
-  return LEANS[alignment.indexOf(Math.max(...alignment))];
-}
-
-function headsOf(lines: TextLine[], size: number): Head[] {
-  const couldBePrint = (line: TextLine): boolean =>
-    line.isPrinted ||
-    (line.label !== null &&
-      line.size < 1.25 * size &&
-      line.size > 0.5 * size &&
-      line.glyphs.length > 2);
-  const print = lines.filter(couldBePrint);
-  const first = print
-    .filter((line) => !print.some((other) => other.left < line.left && onSameRow(line, other)))
-    .sort((a, b) => a.startY - b.startY);
-  const lean = leanOf(first, size);
-  return first.map((line) => {
-    const options = print.filter((other) => other.label === 'option' && onSameRow(line, other));
-    return {
-      line,
-      indent: (line.left - lean * line.startY) / size,
-      isOption: line.label === 'option' || options.length >= 2,
-    };
-  });
-}
-
-/** The leftmost numbers that stand above one another. Numbers further in belong to lists. */
-function numberedHeads(heads: Head[], bodyIndent: number): Head[] {
-  const numbered = heads.filter(({ line, indent, isOption }, index) => {
-    if (isOption || !isNumbered(line) || indent > bodyIndent + 3.5) return false;
-    if (line.label === 'number') return true;
-    // Only its place in the margin tells a bare number from the start of a sum.
-    const neighbours = [heads[index - 1], heads[index + 1]].filter(
-      (head) => head && !isNumbered(head.line),
-    );
-    return line.isPrinted && neighbours.every((head) => head.indent > indent + INDENTED);
-  });
-  const groups = numbered.map(({ indent }) =>
-    numbered.filter((head) => Math.abs(head.indent - indent) < SAME_MARGIN),
-  );
-  const largest = Math.max(...groups.map((group) => group.length));
-  const [leftmost = []] = groups
-    .filter((group) => group.length >= largest / 3)
-    .sort((a, b) => marginOf(a) - marginOf(b) || b.length - a.length);
-  const margin = marginOf(leftmost);
-  return numbered.filter(({ indent }) => Math.abs(indent - margin) < SAME_MARGIN * 1.3);
-}
 
 const marginOf = (heads: Head[]): number => quantile(heads, 0.5, ({ indent }) => indent);
 
-const couldOpen = ({ line, isOption }: Head): boolean =>
-  line.isPrinted && !isOption && line.label !== 'part';
-
-/** With no numbers to go by, it takes a repeated pattern of gaps to split a column. */
-function spacedHeads(heads: Head[], bodyIndent: number, size: number): Head[] {
-  const spaced = heads.filter((head, index) => {
-    const gap = index === 0 ? Infinity : head.line.top - heads[index - 1].line.bottom;
-    return (
-      couldOpen(head) &&
-      head.indent < bodyIndent + SAME_MARGIN &&
-      gap > 1.8 * size &&
-      widthOf(head.line) > 5 * size
-    );
-  });
-  return spaced.length >= 3 ? spaced : [];
+/** The leftmost heads that stand above one another, leaving out strays. */
+function leftmostGroup(
+  heads: Head[],
+  reach: number,
+  isEnough: (count: number, most: number) => boolean,
+): Head[] {
+  const groups = heads.map(({ indent }) =>
+    heads.filter((head) => Math.abs(head.indent - indent) < reach),
+  );
+  const most = Math.max(...groups.map((group) => group.length));
+  const [leftmost = []] = groups
+    .filter((group) => isEnough(group.length, most))
+    .sort((a, b) => marginOf(a) - marginOf(b) || b.length - a.length);
+  return leftmost;
 }
 
-export function findStarts(lines: TextLine[], size: number): TextLine[] {
-  const heads = headsOf(lines, size);
-  const bodyIndent = quantile(
-    heads.filter(({ line }) => line.isPrinted),
+/** The numbers in the margin. Those further in belong to lists inside a question. */
+function numberedHeads(heads: Head[]): Head[] {
+  const body = quantile(
+    heads.filter(({ line }) => line.isSurelyPrinted),
     0.2,
     ({ indent }) => indent,
     ({ line }) => line.glyphs.length,
   );
-  const numbered = numberedHeads(heads, bodyIndent);
-  if (numbered.length < 2) {
-    const spaced = numbered.length === 0 ? spacedHeads(heads, bodyIndent, size) : numbered;
-    return spaced.map(({ line }) => line);
+  const numbered = heads.filter(({ indent, isNumbered }) => isNumbered && indent < body + 3.5);
+  const group = leftmostGroup(numbered, SAME_MARGIN, (count, most) => count >= most / 3);
+  // Sums and handwriting also start with digits, so a number with no fellows must be beyond doubt.
+  const sure = group.filter(({ line }) => line.isSurelyPrinted);
+  if (sure.length >= 2 || (sure.length === 1 && group.length >= 3)) {
+    // A sentence that ends in a number can wrap just before it. It then lacks the usual space above.
+    const clear = group.filter(({ isWrapped, spaceAbove }) => !isWrapped && spaceAbove < Infinity);
+    const usualSpace =
+      clear.length >= 2 ? quantile(clear, 0.25, ({ spaceAbove }) => spaceAbove) : 0;
+    const wrapSpace = quantile(
+      heads.filter((head) => head.isWrapped && !head.isNumbered),
+      0.5,
+      ({ spaceAbove }) => spaceAbove,
+    );
+    return group.filter(
+      ({ isWrapped, spaceAbove }) =>
+        !isWrapped || spaceAbove > wrapSpace + 0.12 || usualSpace < wrapSpace + 0.3,
+    );
   }
+  return sure.filter(({ line, isWrapped }) => line.label === 'number' && !isWrapped);
+}
+
+/** Where the lines inside questions start, if that is to the right of the margin. */
+function hangingIndent(heads: Head[], margin: number, numbers: number): number | null {
+  const inner = heads.filter((head) => !head.isNumbered && (head.isWrapped || head.isOption));
+  const indented = inner.filter(({ indent }) => indent > margin + INDENTED);
+  const flush = inner.filter((head) => !indented.includes(head));
+  const wraps = (some: Head[]): number => some.filter(({ isWrapped }) => isWrapped).length;
+  const hangs =
+    indented.length + numbers >= 3 &&
+    indented.length > flush.length &&
+    wraps(indented) >= 1.5 * wraps(flush);
+  return hangs ? quantile(indented, 0.3, ({ indent }) => indent) : null;
+}
+
+/** Whether two lines open with the same word, such as "Question". */
+function openAlike(a: TextLine, b: TextLine): boolean {
+  const slack = Math.max(1, 0.08 * a.size);
+  return a.glyphs.slice(0, 6).every((glyph, index) => {
+    const other = b.glyphs[index];
+    return (
+      other &&
+      Math.abs(glyph.right - a.left - (other.right - b.left)) <= 2 * slack &&
+      Math.abs(heightOf(glyph) - heightOf(other)) <= slack
+    );
+  });
+}
+
+/** Short headings that repeat, such as "Question 1" and "Question 2". */
+function headings(heads: Head[], size: number): Head[] {
+  const short = heads.filter(
+    ({ line, isOption }) => line.isSurelyPrinted && !isOption && widthOf(line) < 20 * size,
+  );
+  const [alike = []] = short
+    .map(({ line, indent }) =>
+      short.filter(
+        (other) => Math.abs(other.indent - indent) < INDENTED && openAlike(line, other.line),
+      ),
+    )
+    .sort((a, b) => b.length - a.length);
+  return alike.length >= 3 ? alike : [];
+}
+
+/** With nothing else to go by, it takes a repeated pattern of gaps to split a column. */
+function spacedHeads(openers: Head[]): Head[] {
+  const spaced = openers.filter(({ line, spaceAbove }) => line.isSurelyPrinted && spaceAbove > 2.2);
+  return spaced.length >= Math.max(3, 0.6 * openers.length) ? spaced : [];
+}
+
+export function findStarts(lines: TextLine[], size: number): TextLine[] {
+  const heads = headsOf(lines, size);
+  const numbered = numberedHeads(heads);
+  const sure = heads.filter(({ line }) => line.isSurelyPrinted);
+  const margin = marginOf(
+    numbered.length > 0 ? numbered : leftmostGroup(sure, INDENTED, (count) => count >= 2),
+  );
+  const textIndent = hangingIndent(heads, margin, numbered.length);
+  const repeated = headings(
+    heads.filter(({ indent }) => indent < margin + INDENTED),
+    size,
+  );
+  if (repeated.length > 2 * numbered.length) return repeated.map(({ line }) => line);
+  const printed = heads.filter(({ line, indent }) => line.isPrinted && indent > margin - 3);
 
   // A tick or a fold can hide a number. Its line still stands out where the others are indented,
-  // and still follows the options of the question before.
-  const margin = marginOf(numbered);
-  const seconds = heads.filter(
-    (head, index) => numbered.includes(heads[index - 1]) && !numbered.includes(head),
-  );
-  const indented = seconds.filter(
-    (head) => head.indent > heads[heads.indexOf(head) - 1].indent + INDENTED,
-  );
-  const hangs = indented.length > 0.7 * seconds.length;
-  const textIndent =
-    indented.length > 0 ? quantile(indented, 0.25, ({ indent }) => indent) : margin + 2 * INDENTED;
+  // and elsewhere it still follows the options of the question before.
+  let others: Head[];
+  if (textIndent !== null) {
+    const outdented = printed.filter(({ indent }) => indent < (margin + textIndent) / 2);
+    const parts = outdented.filter(({ line }) => line.label === 'part');
+    const partsAreNumbers =
+      numbered.length === 0 && parts.length >= Math.max(4, 0.7 * outdented.length);
+    others = outdented.filter(
+      (head) =>
+        (partsAreNumbers || !parts.includes(head)) &&
+        (head.line.isSurelyPrinted || numbered.length >= 2),
+    );
+  } else {
+    const openers = printed.filter(
+      ({ line, indent, isOption, isWrapped }) =>
+        indent < margin + 1.5 * SAME_MARGIN && !isOption && !isWrapped && line.label !== 'part',
+    );
+    const afterOptions = openers.filter(
+      (head) => head.spaceAbove < 5 && heads[heads.indexOf(head) - 1]?.isOption,
+    );
+    others =
+      numbered.length >= 2 ? afterOptions : numbered.length === 0 ? spacedHeads(openers) : [];
+  }
   return heads
-    .filter((head, index) => {
-      if (numbered.includes(head)) return true;
-      if (!couldOpen(head) || head.indent < margin - 3) return false;
-      if (hangs) return head.indent < (margin + textIndent) / 2 && head.line.evenness >= 0.5;
-      const before = heads[index - 1];
-      // A long option may run on to a second line, which then has the next option under it.
-      const endsOptions =
-        before?.isOption &&
-        widthOf(before.line) < 0.8 * Math.max(...heads.map(({ line }) => widthOf(line)));
-      return endsOptions && head.indent < margin + 2;
-    })
+    .filter((head) => numbered.includes(head) || others.includes(head))
     .map(({ line }) => line);
 }

@@ -1,0 +1,100 @@
+// Describes the printed rows of a column by how each one starts.
+import { quantile, widthOf } from './box';
+import { LEANS } from './columns';
+import { onSameRow, type TextLine } from './readPage';
+
+/** The first line of a row. Distances are in letter heights. */
+export interface Head {
+  line: TextLine;
+  /** From an arbitrary left edge that leans with the margin. */
+  indent: number;
+  spaceAbove: number;
+  isOption: boolean;
+  isNumbered: boolean;
+  /** The row above is full and close, so this one probably carries its sentence on. */
+  isWrapped: boolean;
+}
+
+/** The lean of the margin at which most lines start above one another. */
+function leanOf(lines: TextLine[], size: number): number {
+  const alignment = LEANS.map((lean) => {
+    const lefts = lines.map((line) => line.left - lean * line.startY).sort((a, b) => a - b);
+    let pairs = 0;
+    for (let index = 0, first = 0; index < lefts.length; index++) {
+      while (lefts[index] - lefts[first] > 0.4 * size) first++;
+      pairs += index - first;
+    }
+    return pairs;
+  });
+  return LEANS[alignment.indexOf(Math.max(...alignment))];
+}
+
+/** Small letters and digits are easily confused, so a row's company decides which it starts with. */
+function findOptionRows(rows: TextLine[][]): boolean[] {
+  const lettered = rows.map((row) => row.filter(({ label }) => label === 'option').length);
+  const isOptions: boolean[] = [];
+  let listed: TextLine[] = [];
+  rows.forEach((row, index) => {
+    const [first] = row;
+    const labelled = row.filter(({ label }) => label !== null).length;
+    const isAcross = lettered[index] >= 2 || (lettered[index] === 1 && labelled >= 3);
+    const hasCompany =
+      labelled >= 2 ||
+      lettered[index - 1] > 0 ||
+      lettered[index + 1] > 0 ||
+      lettered[index + 2] > 0;
+    const endsList =
+      first.label !== null &&
+      (listed.length === 2 || listed.length === 3) &&
+      widthOf(first) < 1.5 * Math.max(...listed.map(widthOf)) &&
+      Math.abs(first.left - listed[0].left) < first.size;
+    isOptions.push(isAcross || endsList || (first.label === 'option' && hasCompany));
+    listed = isOptions[index] && row.length === 1 ? [...listed, first] : [];
+  });
+  return isOptions;
+}
+
+export function headsOf(lines: TextLine[], size: number): Head[] {
+  const isLabelledPrint = (line: TextLine): boolean =>
+    line.label !== null &&
+    line.glyphs.length > 2 &&
+    line.size < 1.35 * size &&
+    line.size > 0.5 * size &&
+    (line.label !== 'bare-number' || line.evenness > 0.5);
+  const print = lines
+    .filter((line) => line.isPrinted || isLabelledPrint(line))
+    .sort((a, b) => a.left - b.left);
+  const rows: TextLine[][] = [];
+  for (const line of print) {
+    const row = rows.find((other) => onSameRow(other[other.length - 1], line));
+    if (row) row.push(line);
+    else rows.push([line]);
+  }
+  rows.sort(([a], [b]) => a.startY - b.startY);
+  const lean = leanOf(
+    rows.map(([line]) => line),
+    size,
+  );
+  const rightOf = (row: TextLine[]): number => Math.max(...row.map((line) => line.right));
+  const columnRight = quantile(rows, 0.9, rightOf);
+  const optionRows = findOptionRows(rows);
+
+  return rows.map((row, index) => {
+    const [line] = row;
+    const above = rows[index - 1];
+    const spaceAbove = above ? (line.startY - above[0].startY) / size - 1 : Infinity;
+    const isFull =
+      above &&
+      !optionRows[index - 1] &&
+      rightOf(above) > columnRight - 5 * size &&
+      widthOf({ ...above[0], right: rightOf(above) }) > 12 * size;
+    return {
+      line,
+      indent: (line.left - lean * line.startY) / size,
+      spaceAbove,
+      isOption: optionRows[index],
+      isNumbered: !optionRows[index] && line.label !== null && line.label !== 'part',
+      isWrapped: Boolean(isFull) && spaceAbove < 1.7,
+    };
+  });
+}
