@@ -2,3 +2,4 @@ export { expect } from '@playwright/test';
 export * from './accessibility';
 export * from './accounts';
 export * from './fixtures';
+export * from './capture';

@@ -1,0 +1,36 @@
+// Opens the form on a new question or on a saved one.
+import FileX from 'lucide-react-native/icons/file-x';
+import { useMemo, type ReactNode } from 'react';
+import { ADD_FORM, editFormOf } from '../../features/form/formDraft';
+import { currentJournal } from '../../features/journal/currentJournal';
+import { WithDraft } from '../drafts/WithDraft';
+import { EmptyState } from '../EmptyState';
+import { Screen } from '../Screen';
+import { QuestionForm } from './QuestionForm';
+
+export function AddScreen(): ReactNode {
+  const title = 'Add question';
+  return (
+    <WithDraft kind={ADD_FORM} title={title}>
+      {(held) => <QuestionForm {...held} title={title} />}
+    </WithDraft>
+  );
+}
+
+export function EditScreen({ id }: { id: string }): ReactNode {
+  const title = 'Edit question';
+  // Read once, so that a change or a delete from another device cannot disturb the typing.
+  const kind = useMemo(() => {
+    const question = currentJournal().entry('questions', id)?.record;
+    return question && editFormOf(question);
+  }, [id]);
+  return kind ? (
+    <WithDraft kind={kind} title={title}>
+      {(held) => <QuestionForm {...held} title={title} />}
+    </WithDraft>
+  ) : (
+    <Screen title={title} leave="close">
+      <EmptyState icon={FileX} title="This question has not reached this device" />
+    </Screen>
+  );
+}

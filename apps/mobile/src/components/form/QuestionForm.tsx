@@ -1,0 +1,120 @@
+// The Add and Edit form.
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useDraftState, type HeldDraft } from '../../features/drafts/useDraft';
+import { formStartingWith } from '../../features/form/formDraft';
+import type { FormDraft, FormProblems, FormValues } from '../../features/form/formDraft';
+import { saveForm } from '../../features/form/saveForm';
+import { showToast } from '../../lib/toast';
+import { useAppDispatch } from '../../store/hooks';
+import { themedStyles } from '../../theme/useTheme';
+import { Card } from '../Card';
+import { LeaveGuard } from '../drafts/LeaveGuard';
+import { ResumedBanner } from '../drafts/ResumedBanner';
+import { Field, ProblemLine } from '../Field';
+import { RaisedButton } from '../RaisedButton';
+import { goBack, Screen } from '../Screen';
+import { Text } from '../Text';
+import { TextButton } from '../TextButton';
+import { useTask } from '../useTask';
+import { DetailInputs } from './DetailInputs';
+import { MistakeInputs } from './MistakeInputs';
+
+export function QuestionForm(props: HeldDraft<FormDraft> & { title: string }): ReactNode {
+  const { draft, isResumed, restart, title } = props;
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const { values, editedId } = useDraftState(draft);
+  const [problems, setProblems] = useState<FormProblems>({});
+  const saving = useTask();
+
+  function change(changed: Partial<FormValues>): void {
+    draft.update({ values: { ...draft.state.values, ...changed } });
+    setProblems({});
+  }
+
+  const save = (then: (id: string) => void): void =>
+    saving.run(async () => {
+      const outcome = await dispatch(saveForm(draft));
+      setProblems(outcome.problems);
+      if (outcome.id) then(outcome.id);
+    });
+
+  function showSaved(id: string): void {
+    if (editedId) goBack();
+    else router.replace(`/question/${id}`);
+  }
+
+  function addAnother(): void {
+    const { subject, chapter, examRange, tags, tagText, notebookIds } = draft.state.values;
+    restart(formStartingWith({ subject, chapter, examRange, tags, tagText, notebookIds }));
+    showToast('Saved. The details are kept for the next one.');
+  }
+
+  const footer = (
+    <>
+      <ProblemLine problem={saving.problem ?? Object.values(problems)[0]} />
+      <View style={styles.buttons}>
+        {!editedId && (
+          <TextButton
+            label="Save and add another"
+            disabled={saving.busy}
+            onPress={() => save(addAnother)}
+            style={styles.another}
+          />
+        )}
+        <RaisedButton
+          label="Save"
+          busy={saving.busy}
+          onPress={() => save(showSaved)}
+          style={styles.save}
+        />
+      </View>
+    </>
+  );
+  return (
+    <Screen title={title} leave="close" footer={footer}>
+      {isResumed && <ResumedBanner onRestart={restart} />}
+      <Card style={styles.section}>
+        <Field
+          label="Question"
+          placeholder="Type it, or add a photo below"
+          multiline
+          value={values.text}
+          aria-invalid={Boolean(problems.text)}
+          onChangeText={(text) => change({ text })}
+          style={styles.question}
+        />
+        <Field
+          label="Answer"
+          placeholder="Stays hidden until you ask for it"
+          multiline
+          value={values.answer}
+          problem={problems.answer}
+          onChangeText={(answer) => change({ answer })}
+        />
+      </Card>
+      <Card style={styles.section}>
+        <Text look="subheading">Where it is from</Text>
+        <DetailInputs details={values} problems={problems} onChange={change} />
+      </Card>
+      <Card style={styles.section}>
+        <Text look="subheading">How it went</Text>
+        <MistakeInputs values={values} onChange={change} />
+      </Card>
+      <LeaveGuard
+        draft={draft}
+        title={editedId ? 'Discard your changes?' : 'Discard this question?'}
+      />
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles(({ spacing }) => ({
+  section: { gap: spacing.md },
+  question: { minHeight: 96 },
+  buttons: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  another: { flexShrink: 1 },
+  save: { flexGrow: 1, minWidth: 120 },
+}));

@@ -1,0 +1,58 @@
+// Work that is not saved yet: a form, a batch of pages or a quick pass.
+import type { QuestionImage, ScanFilter } from '@mistake-journal/shared';
+
+export interface DraftPhoto {
+  /** Stays the same while the image is turned or scanned again. */
+  key: string;
+  /** What messages call it. */
+  name: string;
+  /** Absent until the photo has been prepared. */
+  image?: QuestionImage;
+  /** How it is to be prepared: scanned with a filter, or with null as a plain photo. */
+  filter?: ScanFilter | null;
+  /** Where the picker left it, until it has been stored. */
+  uri?: string;
+  /** Its file among the sources, until it has been prepared. */
+  stored?: string;
+  /** Why it could not be prepared this time. */
+  problem?: string;
+  isBusy?: boolean;
+}
+
+export interface Draft {
+  id: string;
+  /** The address of the screen that works on it. */
+  place: string;
+  photos: DraftPhoto[];
+  /** What was wrong with files that could not be used. */
+  notices: string[];
+  /** Set while the system's picker is open, because Android may end the app meanwhile. */
+  picking?: { filter: ScanFilter | null };
+}
+
+/** A draft as it is kept on the device. */
+export interface KeptDraft<D extends Draft = Draft> {
+  draft: D;
+  summary?: string;
+  touchedAt: number;
+}
+
+export interface DraftKind<D extends Draft> {
+  place: string;
+  fresh(): Omit<D, keyof Draft> & Partial<Draft>;
+  /** A few words for it, or nothing while it holds nothing that could be lost. */
+  summarise(draft: D): string | undefined;
+}
+
+export const DRAFT_NOTES = 'drafts/';
+
+export function readyImages(photos: readonly DraftPhoto[]): QuestionImage[] {
+  return photos.flatMap((photo) => photo.image ?? []);
+}
+
+/** Every file that a draft needs, in either folder. */
+export function filesOfDraft({ photos }: Draft): string[] {
+  return photos.flatMap(({ stored, image }) =>
+    [stored, image?.path, image?.source].flatMap((name) => name ?? []),
+  );
+}

@@ -1,0 +1,48 @@
+// Gives a screen its draft: the one that was left unfinished there, or a fresh one.
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import { describeProblem } from '../../lib/problems';
+import { currentJournal } from '../journal/currentJournal';
+import type { Draft, DraftKind } from './draft';
+import { putDown, startDraft, takeDraft, type TakenDraft } from './draftDesk';
+import type { OpenDraft } from './OpenDraft';
+
+export interface HeldDraft<D extends Draft> {
+  draft: OpenDraft<D>;
+  isResumed: boolean;
+  /** Moves on to a fresh draft. One that is not finished stays on the device. */
+  restart(fields?: Partial<D>): void;
+}
+
+/** `kind` must keep its identity between renders. */
+export function useDraft<D extends Draft>(
+  kind: DraftKind<D>,
+): { held?: HeldDraft<D>; problem?: string } {
+  const wantedId = useLocalSearchParams<{ draft?: string }>().draft;
+  const [restarted, setRestarted] = useState<{ fields?: Partial<D> }>();
+  const [outcome, setOutcome] = useState<{ held?: HeldDraft<D>; problem?: string }>({});
+
+  useEffect(() => {
+    const journal = currentJournal();
+    let isWanted = true;
+    const hold = ({ draft, from }: TakenDraft<D>): OpenDraft<D> => {
+      const isResumed = from !== 'fresh' && draft.summary !== undefined;
+      const restart = (fields?: Partial<D>): void => setRestarted({ fields });
+      if (isWanted) setOutcome({ held: { draft, isResumed, restart } });
+      return draft;
+    };
+    const taking = (
+      restarted ? startDraft(journal, kind, restarted.fields) : takeDraft(journal, kind, wantedId)
+    ).then(hold, (error: unknown) => setOutcome({ problem: describeProblem(error) }));
+    return () => {
+      isWanted = false;
+      void taking.then((draft) => draft && putDown(draft));
+    };
+  }, [kind, wantedId, restarted]);
+
+  return outcome;
+}
+
+export function useDraftState<D extends Draft>(draft: OpenDraft<D>): D {
+  return useSyncExternalStore(draft.subscribe, () => draft.state);
+}

@@ -1,0 +1,56 @@
+// The details that the form gives one question, and a batch gives all of its questions.
+import { addTags, distinctNames, knownSpelling, nameKey } from '@mistake-journal/shared';
+import type { Question, QuestionContent } from '@mistake-journal/shared';
+
+export interface Details {
+  subject: string;
+  chapter: string;
+  examRange: string;
+  tags: string[];
+  /** Typed, but not yet a chip. It counts on Save. */
+  tagText: string;
+  notebookIds: string[];
+}
+
+export const NO_DETAILS: Details = {
+  subject: '',
+  chapter: '',
+  examRange: '',
+  tags: [],
+  tagText: '',
+  notebookIds: [],
+};
+
+const NAMES = ['subject', 'chapter', 'examRange'] as const;
+
+export type DetailFields = Pick<QuestionContent, (typeof NAMES)[number] | 'tags' | 'notebookIds'>;
+
+/** The details as they are saved: each name in the spelling that the other questions use. */
+export function settleDetails(details: Details, others: readonly Question[]): DetailFields {
+  const fields: DetailFields = {
+    tags: addTags(details.tags, details.tagText).tags,
+    notebookIds: details.notebookIds,
+  };
+  for (const key of NAMES) {
+    const known = distinctNames(others.map((question) => question[key]));
+    fields[key] = knownSpelling(details[key], known) || undefined;
+  }
+  return fields;
+}
+
+/** The chapters used with a subject or, while there is none, all of them. */
+export function chaptersOf(questions: readonly Question[], subject: string): string[] {
+  const key = nameKey(subject);
+  const subjects = [...new Set(questions.map((question) => question.subject))];
+  const spellings = new Set(subjects.filter((name) => !key || nameKey(name ?? '') === key));
+  return distinctNames(
+    questions.map((question) => (spellings.has(question.subject) ? question.chapter : undefined)),
+  );
+}
+
+/** The known names that go on from what has been typed so far. */
+export function completionsOf(typed: string, known: readonly string[]): string[] {
+  const key = nameKey(typed);
+  const matches = known.filter((name) => nameKey(name).includes(key));
+  return matches.some((name) => nameKey(name) === key) ? [] : matches;
+}

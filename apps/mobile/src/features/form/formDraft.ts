@@ -1,0 +1,101 @@
+// The Add and Edit form's draft, and what it saves.
+import { addTags, counted, imagesOf, questionContentSchema } from '@mistake-journal/shared';
+import { tidySpacing } from '@mistake-journal/shared';
+import type { ImageInfo, Question, QuestionContent } from '@mistake-journal/shared';
+import type { QuestionImage } from '@mistake-journal/shared';
+import { readyImages, type Draft, type DraftKind } from '../drafts/draft';
+import { NO_DETAILS, settleDetails, type Details } from './details';
+
+export type FormValues = Details &
+  Pick<QuestionContent, 'text' | 'answer' | 'difficulty' | 'mistakeType' | 'markIds' | 'important'>;
+
+export interface FormDraft extends Draft {
+  /** The question that is being edited. A new one takes the draft's id. */
+  editedId?: string;
+  values: FormValues;
+  /** What the form opened with, so that only what differs is saved. */
+  start: { values: FormValues; images: QuestionImage[] };
+}
+
+export type FormProblems = Partial<Record<string, string>>;
+
+const EMPTY: FormValues = { ...NO_DETAILS, text: '', answer: '', markIds: [], important: false };
+const SUMMARY_LENGTH = 80;
+
+const differs = (a: unknown, b: unknown): boolean => JSON.stringify(a) !== JSON.stringify(b);
+
+export function formStartingWith(
+  given: Partial<FormValues>,
+  images: QuestionImage[] = [],
+): Pick<FormDraft, 'values' | 'start' | 'photos'> {
+  const values = { ...EMPTY, ...given };
+  const photos = images.map((image) => ({ key: image.path, name: 'This image', image }));
+  return { values, photos, start: { values, images } };
+}
+
+function changedKeys({ values, start, photos }: FormDraft): (keyof QuestionContent)[] {
+  const keys = (Object.keys({ ...start.values, ...values }) as (keyof FormValues)[])
+    .filter((key) => differs(values[key], start.values[key]))
+    .map((key) => (key === 'tagText' ? 'tags' : key));
+  const images = photos.map((photo) => photo.image);
+  return differs(images, start.images) ? [...keys, 'imagePaths', 'imageInfo'] : keys;
+}
+
+function summarise(draft: FormDraft): string | undefined {
+  if (changedKeys(draft).length === 0) return undefined;
+  const about =
+    tidySpacing(draft.values.text.slice(0, SUMMARY_LENGTH)) ||
+    (draft.photos.length > 0 && counted(draft.photos.length, 'photo'));
+  return [draft.editedId ? 'Edit' : 'New question', about].filter(Boolean).join(' · ');
+}
+
+export const ADD_FORM: DraftKind<FormDraft> = {
+  place: '/add',
+  fresh: () => formStartingWith({}),
+  summarise,
+};
+
+export function editFormOf(question: Question): DraftKind<FormDraft> {
+  const { subject = '', chapter = '', examRange = '', tags, notebookIds } = question;
+  const { text, answer, difficulty, mistakeType, markIds, important } = question;
+  const details = { subject, chapter, examRange, tags, notebookIds };
+  const values = { ...details, text, answer, difficulty, mistakeType, markIds, important };
+  return {
+    place: `/edit/${question.id}`,
+    fresh: () => ({ editedId: question.id, ...formStartingWith(values, imagesOf(question)) }),
+    summarise,
+  };
+}
+
+export function isMeasured(image: QuestionImage): image is ImageInfo {
+  return Boolean(image.width && image.height);
+}
+
+export function contentOf(draft: FormDraft, others: readonly Question[]): QuestionContent {
+  const { tagText, ...values } = draft.values;
+  const images = readyImages(draft.photos);
+  return {
+    ...values,
+    ...settleDetails(draft.values, others),
+    imagePaths: images.map((image) => image.path),
+    imageInfo: images.length > 0 ? images.filter(isMeasured) : undefined,
+  };
+}
+
+/** Only the fields that the form changed, so that it cannot undo an edit made elsewhere. */
+export function changesOf(draft: FormDraft, content: QuestionContent): Partial<QuestionContent> {
+  return Object.fromEntries(changedKeys(draft).map((key) => [key, content[key]]));
+}
+
+/** What stands in the way of saving, by field. */
+export function problemsOf({ values, photos }: FormDraft, content: QuestionContent): FormProblems {
+  const problems: FormProblems = {};
+  for (const { path, message } of questionContentSchema.safeParse(content).error?.issues ?? []) {
+    problems[String(path[0])] ??= message;
+  }
+  const refusal = addTags(values.tags, values.tagText).problem;
+  if (refusal) problems.tags = refusal;
+  const failed = photos.find((photo) => !photo.image);
+  if (failed) problems.photos = `“${failed.name}” is not ready. Try it again, or remove it.`;
+  return problems;
+}
