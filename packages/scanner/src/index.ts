@@ -11,6 +11,7 @@ export {
   WHOLE_QUAD,
   carryPoint,
   carryRect,
+  isLevelled,
   outputSize,
   turnedClockwise,
   type Framing,

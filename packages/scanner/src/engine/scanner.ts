@@ -10,6 +10,7 @@ import {
   WHOLE_PHOTO,
   between,
   fitWithin,
+  isLevelled,
   longEdgeOf,
   viewOf,
   type Framing,
@@ -135,7 +136,7 @@ export function createScanner(host: Host): Scanner {
       const open = await opened(input);
       const view = viewOf(open.photo, recipe);
       const cleanUp = await cleanUpOf(open, recipe, view);
-      const whiteOutside = !recipe.corners && Boolean(recipe.skew);
+      const whiteOutside = isLevelled(recipe);
       const scene = await sceneOf(open, view, longEdge);
       return encode({ ...scene, cleanUp, whiteOutside, covers }, LIMITS.jpegQuality);
     },

@@ -7,8 +7,9 @@ export interface Finding {
   corners: Quad | null;
   /** The slope of the text lines in degrees clockwise; 0 where there are corners. */
   skew: number;
+  fan?: Framing['fan'];
 }
 
-export function suggestedFraming({ corners, skew }: Finding): Framing {
-  return { corners, rotation: 0, ...(skew !== 0 && { skew }) };
+export function suggestedFraming({ corners, skew, fan }: Finding): Framing {
+  return { corners, rotation: 0, ...(skew !== 0 && { skew }), ...(fan && { fan }) };
 }

@@ -22,7 +22,7 @@ import { TO_STORED, uprightSize } from './orientation';
 import { trueRatio, type Photo } from './proportions';
 
 /** The part of a recipe that moves pixels. */
-export type Framing = Pick<Recipe, 'corners' | 'skew' | 'rotation' | 'region'>;
+export type Framing = Pick<Recipe, 'corners' | 'skew' | 'fan' | 'rotation' | 'region'>;
 
 export const WHOLE_QUAD: Quad = [
   [0, 0],
@@ -52,11 +52,28 @@ function straightened(photo: Photo, corners: Quad): View {
   return { size: { width, height: width / ratio }, toPhoto: squareToQuad(corners) };
 }
 
-/** The whole photo turned back by its skew, on a ground large enough to keep its corners. */
-function levelled(photo: Size, skew: number): View {
-  const sin = Math.sin((skew * Math.PI) / 180);
-  const cos = Math.cos((skew * Math.PI) / 180);
-  const level = chain(squareToRect(photo), [cos, sin, 0, -sin, cos, 0, 0, 0, 1]);
+const RADIANS = Math.PI / 180;
+/** Bounds how much nearer one side of a fanning page is taken to be than its middle. */
+const MOST_DEPTH = 0.2;
+
+/** Makes lines parallel that meet in a far point. In pixels from the photo's centre. */
+function unfanned({ width, height }: Size, [acrossWidth, acrossHeight]: Point): Matrix {
+  const perX = (acrossHeight * RADIANS) / height;
+  const perY = (-acrossWidth * RADIANS) / width;
+  const depth = (Math.abs(perX) * width + Math.abs(perY) * height) / 2;
+  const share = Math.min(1, MOST_DEPTH / depth);
+  return [1, 0, 0, 0, 1, 0, perX * share, perY * share, 1];
+}
+
+/** The whole photo with its text lines level, on a ground large enough to keep its corners. */
+function levelled(photo: Size, { skew = 0, fan = [0, 0] }: Framing): View {
+  const { width, height } = photo;
+  const [sin, cos] = [Math.sin(skew * RADIANS), Math.cos(skew * RADIANS)];
+  const level = chain(
+    squareToRect({ x: -width / 2, y: -height / 2, width, height }),
+    [cos, sin, 0, -sin, cos, 0, 0, 0, 1],
+    unfanned(photo, fan),
+  );
   const ground = boundsOf(transformQuad(level, WHOLE_QUAD));
   return {
     size: { width: ground.width, height: ground.height },
@@ -64,14 +81,20 @@ function levelled(photo: Size, skew: number): View {
   };
 }
 
-export function viewOf(photo: Photo, { corners, skew = 0, rotation, region }: Framing): View {
-  const page = corners ? straightened(photo, corners) : levelled(photo, skew);
+export function viewOf(photo: Photo, framing: Framing): View {
+  const { corners, rotation, region } = framing;
+  const page = corners ? straightened(photo, corners) : levelled(photo, framing);
   const turned = uprightSize(page.size, ORIENTATIONS[rotation]);
   const kept = region ?? { width: 1, height: 1 };
   return {
     size: { width: turned.width * kept.width, height: turned.height * kept.height },
     toPhoto: chain(squareToRect(kept), TO_STORED[ORIENTATIONS[rotation]], page.toPhoto),
   };
+}
+
+/** Whether it keeps the whole photo but straightens its text. */
+export function isLevelled({ corners, skew, fan }: Framing): boolean {
+  return !corners && Boolean(skew || fan);
 }
 
 export function longEdgeOf({ width, height }: Size): number {

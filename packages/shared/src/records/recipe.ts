@@ -24,11 +24,18 @@ export interface Size {
   height: number;
 }
 
+const fanSchema = z.number().min(-90).max(90);
+
 export const recipeSchema = z.looseObject({
   /** The page, in fractions of the upright photo; null keeps the whole photo. */
   corners: quadSchema.nullable(),
   /** Degrees clockwise by which a whole photo's text lines slope; the scan undoes them. */
   skew: z.number().min(-45).max(45).optional(),
+  /**
+   * Where the lines fan out in perspective: the degrees by which their slope grows across the
+   * photo's width and across its height. `skew` is then the slope at the centre.
+   */
+  fan: z.tuple([fanSchema, fanSchema]).optional(),
   /** Degrees clockwise, applied after straightening. */
   rotation: z.literal([0, 90, 180, 270]),
   filter: z.enum(SCAN_FILTERS),

@@ -1,4 +1,5 @@
 // The crop editor over a saved image: scans a plain photo, or adjusts a scan again.
+import { isLevelled } from '@mistake-journal/scanner';
 import type { ImageInfo, QuestionImage } from '@mistake-journal/shared';
 import type { ReactNode } from 'react';
 import { currentJournal } from '../../features/journal/currentJournal';
@@ -15,7 +16,9 @@ interface Props {
 
 function isScanned({ recipe }: QuestionImage): boolean {
   if (!recipe) return false;
-  return recipe.filter !== 'original' || Boolean(recipe.corners || recipe.skew || recipe.region);
+  return (
+    recipe.filter !== 'original' || isLevelled(recipe) || Boolean(recipe.corners ?? recipe.region)
+  );
 }
 
 async function prepare(image: QuestionImage) {

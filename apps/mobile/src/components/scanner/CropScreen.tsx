@@ -2,6 +2,7 @@
 import {
   WHOLE_PHOTO,
   framingOfOutline,
+  isLevelled,
   outlineOf,
   outputSize,
   turnedClockwise,
@@ -55,11 +56,14 @@ const FILTER_NAMES: Record<ScanFilter, string> = {
 };
 const FILTERS = SCAN_FILTERS.map((value) => ({ value, label: FILTER_NAMES[value] }));
 
-function hintFor({ corners, region, skew, filter }: Recipe, isPreviewing: boolean): string {
+function hintFor(recipe: Recipe, isPreviewing: boolean): string {
+  const { corners, region, filter } = recipe;
   if (isPreviewing && filter === 'no-pen') return 'Red and blue ink is left out.';
   if (isPreviewing) return 'This is how it will be saved.';
   if (corners || region) return 'Drag a corner or a side to adjust.';
-  return skew ? 'The whole photo is kept and levelled.' : 'The whole photo is kept. Drag to crop.';
+  return isLevelled(recipe)
+    ? 'The whole photo is kept and levelled.'
+    : 'The whole photo is kept. Drag to crop.';
 }
 
 export function CropScreen({

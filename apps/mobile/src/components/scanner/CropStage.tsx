@@ -36,10 +36,14 @@ function scaled(quad: Quad, across: number, down: number): Quad {
 export function CropStage({ photo, stage, outline, onChange, ...shown }: Props): ReactNode {
   const { colours } = useTheme();
   const room = { width: stage.width - 2 * MARGIN, height: stage.height - 2 * MARGIN };
-  const size = fitInside(photo, room);
-  const { width, height } = size;
-  const left = (stage.width - width) / 2;
-  const top = (stage.height - height) / 2;
+  // Whole points, or the white behind the photo would show as a hairline.
+  const fitted = fitInside(photo, room);
+  const [width, height] = [fitted.width, fitted.height].map(
+    (edge) => Math.max(1, Math.round(edge / 2)) * 2,
+  );
+  const size = { width, height };
+  const left = Math.round((stage.width - width) / 2);
+  const top = Math.round((stage.height - height) / 2);
 
   const atRest = useMemo(() => scaled(outline, width, height), [outline, width, height]);
   const quad = useSharedValue(atRest);
