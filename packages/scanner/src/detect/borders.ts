@@ -2,14 +2,26 @@
 import type { Point } from '@mistake-journal/shared';
 import { CELL, type Cells } from './cells';
 import { DIRECTIONS, directionOf, type Edges } from './edges';
+import type { EdgeKinds } from './edgeKinds';
 import type { Planes } from './planes';
 import { reversed, type Line } from './shapes';
 
 /** Working pixels between samples. */
 export const SAMPLE_STEP = 3;
 
-/** What a sample records about the line itself. */
-export const ALONG = { seen: 0, contrast: 1, sharpness: 2, crease: 3 } as const;
+/**
+ * What a sample records about the line itself: whether it is seen at all, and as which kind of
+ * edge; how strong and how sharp that is; and whether writing runs across it.
+ */
+export const ALONG = {
+  seen: 0,
+  step: 1,
+  band: 2,
+  crease: 3,
+  contrast: 4,
+  sharpness: 5,
+  crossed: 6,
+} as const;
 /** What it records on each side; `far` is well away from the line. */
 export const BESIDE = {
   light: 0,
@@ -30,6 +42,10 @@ const MIDDLE = 6;
 const FAR = 14;
 /** In directions: how far an edge pixel may turn from the line and still bear it out. */
 const MAX_TURN = 11;
+/** The contrast at which an edge is beyond doubt. */
+const CLEAR_EDGE = 6;
+/** What a band or a crease is worth beside a step. */
+const LESSER_EDGE = 0.8;
 
 /** A line as one side of a page, which lies where its normal points. */
 export interface Border extends Line {
@@ -51,7 +67,7 @@ export interface Border extends Line {
 
 export interface Scenery {
   planes: Planes;
-  edges: Edges;
+  edges: EdgeKinds;
   cells: Cells;
 }
 
@@ -69,18 +85,30 @@ export function turnedOver(border: Border): Border {
 
 export function traceBorder(line: Line, isFrame: boolean, scenery: Scenery): Border {
   const { width, height, light, ground, blue, red } = scenery.planes;
-  const { contrast, direction } = scenery.edges;
+  const { steps, bands, creases } = scenery.edges;
   const { columns, writing, paper } = scenery.cells;
   const { nx, ny, offset } = line;
   const [start, end] = spanInside(line, width, height);
   const samples = Math.max(0, Math.floor((end - start) / SAMPLE_STEP));
   const totals = new Float32Array((samples + 1) * READINGS);
   const facing = directionOf(nx, ny);
-  const across = Math.abs(nx) > Math.abs(ny) ? 1 : width;
+  const isUpright = Math.abs(nx) > Math.abs(ny);
+  /** The contrast of the strongest edge that follows the line within `reach` pixels of `at`. */
+  const edgeNear = (edges: Edges, at: number, reach: number): number => {
+    const across = isUpright ? 1 : edges.width;
+    let strongest = 0;
+    for (let near = at - reach * across; near <= at + reach * across; near += across) {
+      if (!(edges.contrast[near] > strongest)) continue;
+      const turn = (edges.direction[near] - facing + DIRECTIONS + MAX_TURN) % (DIRECTIONS / 2);
+      if (turn <= 2 * MAX_TURN) strongest = edges.contrast[near];
+    }
+    return strongest;
+  };
 
   let x = 0;
   let y = 0;
   let cell = 0;
+  let nearWriting = 0;
   /** The pixel at a distance from the sample, leaving its cell in `cell`. */
   const step = (distance: number): number => {
     const atX = x + nx * distance;
@@ -101,7 +129,8 @@ export function traceBorder(line: Line, isFrame: boolean, scenery: Scenery): Bor
     add(slot + BESIDE.red, red[at]);
     add(slot + BESIDE.ink, ink / (ink + 30));
     const middle = step(sign * MIDDLE);
-    add(slot + BESIDE.writing, writing[cell]);
+    nearWriting = writing[cell];
+    add(slot + BESIDE.writing, nearWriting);
     add(slot + BESIDE.paper, paper[cell]);
     step(sign * FAR);
     add(slot + BESIDE.farWriting, writing[cell]);
@@ -114,21 +143,23 @@ export function traceBorder(line: Line, isFrame: boolean, scenery: Scenery): Bor
     x = nx * offset + ny * along;
     y = ny * offset - nx * along;
     const centre = step(0);
-    let strongest = 0;
-    for (let shift = -2; shift <= 2; shift++) {
-      const at = centre + shift * across;
-      if (!(contrast[at] > strongest)) continue;
-      const turn = (direction[at] - facing + DIRECTIONS + MAX_TURN) % (DIRECTIONS / 2);
-      if (turn <= 2 * MAX_TURN) strongest = contrast[at];
-    }
+    const band = edgeNear(bands, cell, 1);
+    const contrast = edgeNear(steps, centre, 2);
+    const crease = edgeNear(creases, centre, 2);
     const inner = readSide(slot + ALONG_COUNT, 1);
+    const innerWriting = nearWriting;
     const outer = readSide(slot + ALONG_COUNT + BESIDE_COUNT, -1);
     const wide = Math.abs(ground[inner] - ground[outer]) + Math.abs(blue[inner] - blue[outer]);
-    const crease = ground[centre] - light[centre];
-    add(slot + ALONG.seen, strongest > 6 ? 1 : strongest / 6);
-    add(slot + ALONG.contrast, strongest / (strongest + 30));
-    add(slot + ALONG.sharpness, strongest > wide ? 1 : strongest / (wide + 1));
-    add(slot + ALONG.crease, crease / (crease + 20));
+    const asStep = contrast > CLEAR_EDGE ? 1 : contrast / CLEAR_EDGE;
+    const asBand = band / (band + CLEAR_EDGE);
+    const asCrease = crease / (crease + CLEAR_EDGE);
+    add(slot + ALONG.seen, Math.max(asStep, LESSER_EDGE * asBand, LESSER_EDGE * asCrease));
+    add(slot + ALONG.step, asStep);
+    add(slot + ALONG.band, asBand);
+    add(slot + ALONG.crease, asCrease);
+    add(slot + ALONG.contrast, contrast / (contrast + 30));
+    add(slot + ALONG.sharpness, contrast > wide ? 1 : contrast / (wide + 1));
+    add(slot + ALONG.crossed, innerWriting < nearWriting ? innerWriting : nearWriting);
   }
 
   return {

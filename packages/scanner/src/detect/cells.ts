@@ -1,8 +1,7 @@
 // A coarse map of the photo: each cell's colour, how much writing it holds, and how like paper it is.
-import type { Point } from '@mistake-journal/shared';
 import type { Steps } from '../steps';
 import type { Edges } from './edges';
-import type { Planes } from './planes';
+import { MIN_INK, PLANE_RANGE, type Planes } from './planes';
 
 /** A cell's side, in working pixels. */
 export const CELL = 4;
@@ -19,6 +18,8 @@ export interface Cells {
   light: Float32Array;
   blue: Float32Array;
   red: Float32Array;
+  /** The mean lightness, ink included. */
+  tone: Float32Array;
   /** 0 to 1: edges between surfaces. */
   clutter: Float32Array;
   /** 0 to 1: thin dark strokes that run in several directions on an even ground. */
@@ -29,15 +30,12 @@ export interface Cells {
   paperColour: Colour;
 }
 
-/** How much darker than its ground a pixel must be to count as ink, in plane units. */
-const MIN_INK = 6;
-
 export function* mapCells(planes: Planes, edges: Edges): Steps<Cells> {
   const { width, height, ground } = planes;
   const columns = Math.ceil(width / CELL);
   const rows = Math.ceil(height / CELL);
   const field = (): Float32Array => new Float32Array(columns * rows);
-  const [light, blue, red, clutter, writing] = [field(), field(), field(), field(), field()];
+  const [light, blue, red, tone, clutter, writing] = Array.from({ length: 6 }, field);
 
   for (let row = 0, cell = 0; row < rows; row++) {
     const top = Math.max(1, row * CELL);
@@ -47,12 +45,14 @@ export function* mapCells(planes: Planes, edges: Edges): Steps<Cells> {
       const right = column === columns - 1 ? width - 1 : (column + 1) * CELL;
       let lightest = (top < bottom ? top : top - 1) * width + left - 1;
       let lightestValue = -1;
+      let sum = 0;
       let xx = 0;
       let xy = 0;
       let yy = 0;
       for (let y = top; y < bottom; y++) {
         for (let at = y * width + left, end = at + right - left; at < end; at++) {
           const value = planes.light[at];
+          sum += value;
           if (value > lightestValue) {
             lightestValue = value;
             lightest = at;
@@ -71,6 +71,7 @@ export function* mapCells(planes: Planes, edges: Edges): Steps<Cells> {
         }
       }
       light[cell] = ground[lightest];
+      tone[cell] = sum ? sum / ((bottom - top) * (right - left)) : light[cell];
       blue[cell] = planes.blue[lightest];
       red[cell] = planes.red[lightest];
       // A ruled line or a page's shadow bends one way only, and cancels out here.
@@ -95,7 +96,7 @@ export function* mapCells(planes: Planes, edges: Edges): Steps<Cells> {
   const paper = light.map((value, cell) =>
     likeness(value - paperColour.light, blue[cell] - paperColour.blue, red[cell] - paperColour.red),
   );
-  return { ...colours, clutter, paper, paperColour };
+  return { ...colours, tone, clutter, paper, paperColour };
 }
 
 /** 1 for the same colour, towards 0 for another. Light counts less, as shadows change it most. */
@@ -118,7 +119,7 @@ function keepEvenGround(writing: Float32Array, light: Float32Array, columns: num
   }
 }
 
-function findPaperColour(cells: Omit<Cells, 'clutter' | 'paper' | 'paperColour'>): Colour {
+function findPaperColour(cells: Omit<Cells, 'tone' | 'clutter' | 'paper' | 'paperColour'>): Colour {
   const { columns, rows, light, writing } = cells;
   const weights = light.map((value, cell) => {
     const x = ((cell % columns) + 0.5) / columns - 0.5;
@@ -132,41 +133,28 @@ function findPaperColour(cells: Omit<Cells, 'clutter' | 'paper' | 'paperColour'>
   };
 }
 
-/** Plane values are whole numbers within ±512, so a histogram sorts them. */
+/** Plane values are whole numbers in a small range, so a histogram sorts them. */
 function weightedMedian(values: Float32Array, weights: Float32Array): number {
-  const histogram = new Float64Array(1024);
+  const histogram = new Float64Array(2 * PLANE_RANGE);
   let half = 0;
   for (let cell = 0; cell < values.length; cell++) {
-    histogram[values[cell] + 512] += weights[cell];
+    histogram[values[cell] + PLANE_RANGE] += weights[cell];
     half += weights[cell] / 2;
   }
   let bin = 0;
-  while (bin < 1023 && (half -= histogram[bin]) > 0) bin++;
-  return bin - 512;
+  while (bin < histogram.length - 1 && (half -= histogram[bin]) > 0) bin++;
+  return bin - PLANE_RANGE;
 }
 
-/** Calls `visit` with the first and past-the-last column of each row inside a convex polygon. */
-export function eachRowInside(
-  polygon: Point[],
-  { columns, rows }: Pick<Cells, 'columns' | 'rows'>,
-  visit: (row: number, from: number, to: number) => void,
-): void {
-  const starts = new Int16Array(rows);
-  const ends = new Int16Array(rows);
-  for (let index = 0; index < polygon.length; index++) {
-    const from = polygon[index];
-    const to = polygon[(index + 1) % polygon.length];
-    // Clockwise, the right-hand sides run down and the left-hand sides run up.
-    const bound = to[1] > from[1] ? ends : starts;
-    const first = Math.max(0, Math.ceil(Math.min(from[1], to[1]) / CELL - 0.5));
-    const past = Math.min(rows, Math.ceil(Math.max(from[1], to[1]) / CELL - 0.5));
-    const slope = (to[0] - from[0]) / (to[1] - from[1]);
-    let x = (from[0] + ((first + 0.5) * CELL - from[1]) * slope) / CELL + 0.5;
-    for (let row = first; row < past; row++, x += slope) {
-      bound[row] = x < 0 ? 0 : x > columns ? columns : x;
-    }
-  }
-  for (let row = 0; row < rows; row++) {
-    if (ends[row] > starts[row]) visit(row, starts[row], ends[row]);
-  }
+/** A 3×3 binomial blur of one of the map's fields. */
+export function blurred(field: Float32Array, columns: number): Float32Array {
+  const across = field.map((value, cell) => {
+    const column = cell % columns;
+    const left = column > 0 ? field[cell - 1] : value;
+    return left + 2 * value + (column < columns - 1 ? field[cell + 1] : value);
+  });
+  return across.map(
+    (value, cell) =>
+      ((across[cell - columns] ?? value) + 2 * value + (across[cell + columns] ?? value)) / 16,
+  );
 }

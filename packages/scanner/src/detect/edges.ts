@@ -1,11 +1,12 @@
 // Thin, directed edges between surfaces (Canny's method on three planes, with the ink removed).
+import type { Size } from '@mistake-journal/shared';
 import type { Steps } from '../steps';
-import { ROWS_PER_STEP, type Planes } from './planes';
+import { ROWS_PER_STEP, type Surfaces } from './planes';
 
 /** Directions are counted in steps of two degrees. */
 export const DIRECTIONS = 180;
 
-export interface Edges {
+export interface Edges extends Size {
   /** Indexes of the edge pixels. */
   pixels: number[];
   /** The contrast across each edge pixel, in plane units; 0 elsewhere. */
@@ -16,7 +17,7 @@ export interface Edges {
 
 const MIN_CONTRAST = 3;
 
-export function* findEdges({ width, height, ground, blue, red }: Planes): Steps<Edges> {
+export function* findEdges({ width, height, ground, blue, red }: Surfaces): Steps<Edges> {
   const size = width * height;
   const strength = new Int32Array(size);
   const slopeX = new Int16Array(size);
@@ -56,6 +57,8 @@ export function* findEdges({ width, height, ground, blue, red }: Planes): Steps<
   }
 
   const edges: Edges = {
+    width,
+    height,
     pixels: [],
     contrast: new Int16Array(size),
     direction: new Uint8Array(size),

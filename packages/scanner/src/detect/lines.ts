@@ -4,8 +4,7 @@ import type { Steps } from '../steps';
 import { DIRECTIONS, directionOf, type Edges } from './edges';
 import { fitLine, type Line } from './shapes';
 
-const MAX_LINES = 30;
-const MAX_PEAKS = 120;
+const PEAKS_PER_LINE = 4;
 /** In directions, either way: how far a pixel votes, and how far off it still joins a line. */
 const VOTE_SPREAD = 2;
 const JOIN_SPREAD = 8;
@@ -30,11 +29,11 @@ interface Pool {
 }
 
 /** The best supported lines, each facing its lighter side. */
-export function* findLines(edges: Edges, size: Size): Steps<Line[]> {
+export function* findLines(edges: Edges, most: number): Steps<Line[]> {
   const pool: Pool = {
     byDirection: Array.from({ length: DIRECTIONS }, () => []),
     weight: new Uint8Array(edges.contrast.length),
-    width: size.width,
+    width: edges.width,
   };
   for (let index = 0; index < edges.pixels.length; index++) {
     const at = edges.pixels[index];
@@ -44,14 +43,14 @@ export function* findLines(edges: Edges, size: Size): Steps<Line[]> {
   yield;
 
   const found: { line: Line; weight: number }[] = [];
-  for (const peak of yield* votePeaks(pool, size)) {
+  for (const peak of yield* votePeaks(pool, edges, most * PEAKS_PER_LINE)) {
     let line = peak;
     let members: number[] = [];
     for (let round = 0; round < 2; round++) {
       members = runsAlong(line, pool);
       if (members.length < MIN_LENGTH) break;
-      const xs = members.map((at) => (at % size.width) + 0.5);
-      const ys = members.map((at) => Math.floor(at / size.width) + 0.5);
+      const xs = members.map((at) => (at % edges.width) + 0.5);
+      const ys = members.map((at) => Math.floor(at / edges.width) + 0.5);
       line = fitLine(xs, ys, line);
     }
     if (members.length >= MIN_LENGTH) {
@@ -61,10 +60,10 @@ export function* findLines(edges: Edges, size: Size): Steps<Line[]> {
     yield;
   }
   found.sort((a, b) => b.weight - a.weight);
-  return found.slice(0, MAX_LINES).map(({ line }) => line);
+  return found.slice(0, most).map(({ line }) => line);
 }
 
-function* votePeaks({ byDirection, weight, width }: Pool, size: Size): Steps<Line[]> {
+function* votePeaks({ byDirection, weight, width }: Pool, size: Size, most: number): Steps<Line[]> {
   const reach = Math.ceil(Math.hypot(size.width, size.height) / 2 / OFFSET_STEP) + 2;
   const offsets = 2 * reach;
   const votes = new Int32Array(DIRECTIONS * offsets);
@@ -98,7 +97,7 @@ function* votePeaks({ byDirection, weight, width }: Pool, size: Size): Steps<Lin
   }
   yield;
   peaks.sort((a, b) => votes[b] - votes[a]);
-  return peaks.slice(0, MAX_PEAKS).map((cell) => {
+  return peaks.slice(0, most).map((cell) => {
     const nx = COS[Math.floor(cell / offsets)];
     const ny = SIN[Math.floor(cell / offsets)];
     const fromCentre = ((cell % offsets) - reach) * OFFSET_STEP;

@@ -7,10 +7,13 @@ export const WORKING_EDGE = 256;
 /** Rows between two yields. */
 export const ROWS_PER_STEP = 16;
 
-/** One unit of a plane is a change of about half a percent. */
-export interface Planes extends Size {
-  light: Int16Array;
-  /** `light` with thin dark strokes filled in: the paper without its ink. */
+/** Plane values lie within this, either side of 0. One unit is a change of about half a percent. */
+export const PLANE_RANGE = 512;
+/** How much darker than its ground a pixel must be to count as ink. */
+export const MIN_INK = 6;
+
+/** The photo with thin dark strokes filled in: the paper without its ink. */
+export interface Surfaces extends Size {
   ground: Int16Array;
   /** Yellow to blue, where white paper differs most from a pale desk. */
   blue: Int16Array;
@@ -18,11 +21,16 @@ export interface Planes extends Size {
   red: Int16Array;
 }
 
+export interface Planes extends Surfaces {
+  /** `ground` with its ink. */
+  light: Int16Array;
+}
+
 /** Keeps sensor noise in the darkest tones from reading as contrast. */
 const BLACK_LIFT = 24;
 
 /** The logarithm of the sum of four bytes. */
-export const LOG_OF_SUM = Int16Array.from({ length: 4 * 255 + 1 }, (_, sum) =>
+const LOG_OF_SUM = Int16Array.from({ length: 4 * 255 + 1 }, (_, sum) =>
   Math.round(200 * Math.log(1 + sum / 4 / BLACK_LIFT)),
 );
 
@@ -33,6 +41,8 @@ export function* readPlanes(small: Pixels): Steps<Planes> {
   const light = new Int16Array(width * height);
   const blue = new Int16Array(width * height);
   const red = new Int16Array(width * height);
+  // Lightness in the high bits, so that the closing carries the paper's colour over the ink.
+  const packed = new Int32Array(width * height);
   const { data } = small;
   const log = LOG_OF_SUM;
   const columns = blockStarts(small.width, width);
@@ -47,13 +57,24 @@ export function* readPlanes(small: Pixels): Steps<Planes> {
       const r = data[top] + data[top + 4] + data[low] + data[low + 4];
       const g = data[top + 1] + data[top + 5] + data[low + 1] + data[low + 5];
       const b = data[top + 2] + data[top + 6] + data[low + 2] + data[low + 6];
-      light[at] = log[(r + g + g + b) >> 2];
-      blue[at] = log[b] - log[(r + g) >> 1];
-      red[at] = log[r] - log[g];
+      const lightness = (light[at] = log[(r + g + g + b) >> 2]);
+      const blueness = (blue[at] = log[b] - log[(r + g) >> 1]);
+      const redness = (red[at] = log[r] - log[g]);
+      packed[at] = (lightness << 20) | ((blueness + PLANE_RANGE) << 10) | (redness + PLANE_RANGE);
     }
     if (y % ROWS_PER_STEP === 0) yield;
   }
-  const ground = yield* closeStrokes(light, width, height);
+
+  const ground = new Int16Array(width * height);
+  const closed = yield* closeStrokes(packed, width, height);
+  for (let at = 0; at < closed.length; at++) {
+    const colour = closed[at];
+    ground[at] = colour >> 20;
+    if (at % (2 * ROWS_PER_STEP * width) === 0) yield;
+    if ((colour >> 20) - light[at] < MIN_INK) continue;
+    blue[at] = ((colour >> 10) & 1023) - PLANE_RANGE;
+    red[at] = (colour & 1023) - PLANE_RANGE;
+  }
   return { width, height, light, ground, blue, red };
 }
 
@@ -65,8 +86,8 @@ function blockStarts(from: number, to: number): Int32Array {
 }
 
 /** A 5×5 morphological closing: dilate, then dilate the negative. */
-function* closeStrokes(light: Int16Array, width: number, height: number): Steps<Int16Array> {
-  const across = yield* widenAndTranspose(light, width, height, 1);
+function* closeStrokes(colours: Int32Array, width: number, height: number): Steps<Int32Array> {
+  const across = yield* widenAndTranspose(colours, width, height, 1);
   const negative = yield* widenAndTranspose(across, height, width, -1);
   const back = yield* widenAndTranspose(negative, width, height, 1);
   return yield* widenAndTranspose(back, height, width, -1);
@@ -74,12 +95,12 @@ function* closeStrokes(light: Int16Array, width: number, height: number): Steps<
 
 /** The largest of five neighbours in a row, times `sign`, written as a column. */
 function* widenAndTranspose(
-  plane: Int16Array,
+  plane: Int32Array,
   width: number,
   height: number,
   sign: number,
-): Steps<Int16Array> {
-  const result = new Int16Array(plane.length);
+): Steps<Int32Array> {
+  const result = new Int32Array(plane.length);
   for (let y = 0; y < height; y++) {
     const last = (y + 1) * width - 1;
     let previous = plane[y * width];
