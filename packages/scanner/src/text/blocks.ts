@@ -1,4 +1,5 @@
 // Shares a column's ink out among its questions, and draws a box round each share.
+import type { Steps } from '../steps';
 import {
   boundsOf,
   centreX,
@@ -12,21 +13,34 @@ import {
   type Box,
 } from './box';
 import { onSameRow, type Section, type TextLine } from './readPage';
-import { findStarts } from './starts';
 
 /** Print in this last share of the page, well below the text, is a footer. */
 const FOOTER = 0.1;
 
-/** How far a box's middle lies below a first line, following the slope of the text there. */
-function depthBelow(start: TextLine, printed: TextLine[], size: number): (box: Box) => number {
-  const near = printed.filter((line) => Math.abs(line.startY - start.startY) < 5 * size);
+/** How far a box's middle lies below a first line, whose row may slope and curl. */
+function depthBelow(start: TextLine, lines: TextLine[], size: number): (box: Box) => number {
+  const near = lines.filter(
+    (line) => line.isPrinted && Math.abs(line.startY - start.startY) < 5 * size,
+  );
   const slope = quantile(
     near,
     0.5,
     (line) => line.slope,
     (line) => widthOf(line) ** 2,
   );
-  return (box) => centreY(box) - start.startY - slope * (centreX(box) - start.left);
+  const row = [start];
+  for (const line of near.sort((a, b) => a.left - b.left)) {
+    const last = row[row.length - 1];
+    const expected = last.endY + slope * (line.left - last.right);
+    if (line.left >= last.right && Math.abs(line.startY - expected) < 0.7 * size) row.push(line);
+  }
+  return (box) => {
+    const x = centreX(box);
+    const piece = row.find((line) => x < line.right) ?? row[row.length - 1];
+    const along = Math.min(Math.max((x - piece.left) / widthOf(piece), 0), 1);
+    const beyond = Math.max(0, x - piece.right);
+    return centreY(box) - (piece.startY + along * (piece.endY - piece.startY) + slope * beyond);
+  };
 }
 
 /** Whether a box lies in the question that a line opens, or in a later one. */
@@ -35,11 +49,7 @@ function fromStart(
   { lines, marks }: Section,
   size: number,
 ): (box: Box) => boolean {
-  const depthOf = depthBelow(
-    start,
-    lines.filter((line) => line.isPrinted),
-    size,
-  );
+  const depthOf = depthBelow(start, lines, size);
   // A matrix or a brace is centred on the first line, and takes what stands inside it along.
   const braces = [...marks, ...lines].filter(
     (box) =>
@@ -74,6 +84,11 @@ function splitRow(share: Section, start: TextLine, size: number): Section[] {
         line.left > start.right + size &&
         onSameRow(line, start),
     )
+    // No question follows another as number 1, so a lone slim glyph is the bracket of a blank.
+    .filter(
+      ({ glyphs: [first, second] }) =>
+        widthOf(first) > 0.45 * heightOf(first) || heightOf(second) > 0.8 * heightOf(first),
+    )
     .filter(
       ({ left }) =>
         !share.lines.some((line) => line.isPrinted && line.left < left - size && line.right > left),
@@ -91,7 +106,7 @@ function boxOf(
   size: number,
   pageHeight: number,
 ): Box | null {
-  const written = lines.filter((line) => line.letters >= 3 && line.coverage > 0.3);
+  const written = lines.filter((line) => line.letters >= 3 && line.density > 0.05);
   const figures = marks.filter((mark) => Math.min(widthOf(mark), heightOf(mark)) > 2.5 * size);
   const solid = [...written, ...figures]
     .filter((box) => gapX(box, column) < 0 || box.left > column.left)
@@ -125,16 +140,33 @@ function boxOf(
 }
 
 /** One box for each question of a column, and one for whatever stands above the first. */
-export function blocksOf(section: Section, size: number, pageHeight: number): Box[] {
-  const starts = findStarts(section.lines, size);
+export function* blocksOf(
+  section: Section,
+  starts: TextLine[],
+  size: number,
+  pageHeight: number,
+): Steps<Box[]> {
   const printed = section.lines.filter((line) => line.isPrinted && widthOf(line) > 6 * size);
   const column = boundsOf(printed.length > 0 ? [...printed, ...starts] : section.lines);
+  // A binding or a stray stroke can lengthen a few lines to the left.
+  if (starts.length > 1)
+    column.left = Math.min(
+      quantile(starts, 0.3, (line) => line.left),
+      quantile(printed, 0.2, (line) => line.left),
+    );
   const shares: Section[] = [];
   let rest = section;
   for (const start of [...starts].reverse()) {
+    yield;
     const [above, own] = partition(rest, fromStart(start, rest, size));
     shares.unshift(...splitRow(own, start, size));
     rest = above;
   }
-  return [rest, ...shares].flatMap((share) => boxOf(share, column, size, pageHeight) ?? []);
+  const boxes: Box[] = [];
+  for (const share of [rest, ...shares]) {
+    yield;
+    const box = boxOf(share, column, size, pageHeight);
+    if (box) boxes.push(box);
+  }
+  return boxes;
 }

@@ -7,6 +7,8 @@ import { GREEN, measurePaper, printDarkness, RED, type Paper } from './paper';
 export interface Blot extends Box {
   /** The number of inked pixels. */
   area: number;
+  /** At its darkest, as a share of the darkness of the page's print. */
+  darkness: number;
 }
 
 export interface Ink {
@@ -27,7 +29,6 @@ const SPARSE = 0.22;
 
 interface Growing extends Blot {
   mergedInto: Growing | null;
-  darkness: number;
 }
 
 interface Run {
@@ -100,7 +101,7 @@ export function* findInk(page: Pixels): Steps<Ink> {
   const { levels, cell, columns, flip } = paper;
   const print = printDarkness(page, paper);
   const edgeShare = 1 - Math.max(0.13, print * EDGE);
-  const visible = Math.max(0.2, print * VISIBLE);
+  const visible = Math.max(0.2 / print, VISIBLE);
 
   const marks = blotCollector();
   for (let y = 0; y < height; y++) {
@@ -125,7 +126,7 @@ export function* findInk(page: Pixels): Steps<Ink> {
         if (green >= levels[row + ((x / cell) | 0)] * edgeShare) break;
         if (green < darkest) darkest = green;
       }
-      marks.add(left, (at - start) >> 2, 1 - darkest / level);
+      marks.add(left, (at - start) >> 2, (1 - darkest / level) / print);
     }
   }
 
@@ -138,10 +139,11 @@ export function* findInk(page: Pixels): Steps<Ink> {
     for (const { left, right, blot } of marks.rows[y]) {
       const mark = rootOf(blot);
       if (mark.darkness < visible) continue;
-      const core = CORE * (mark.darkness < print ? mark.darkness : print);
+      const core = CORE * print * (mark.darkness < 1 ? mark.darkness : 1);
       const isStroke = mark.area < SPARSE * (mark.right - mark.left) * (mark.bottom - mark.top);
       const here = row + ((left / cell) | 0);
       let from = -1;
+      let darkest = 0;
       for (let x = left, at = (y * width + left) * 4; x <= right; x++, at += 4) {
         const darkness = x < right ? 1 - (data[at + GREEN] ^ flip) / levels[here] : 0;
         // Red strokes are left out, so that a tick through a number leaves the number readable.
@@ -149,8 +151,10 @@ export function* findInk(page: Pixels): Steps<Ink> {
           darkness > core &&
           !(isStroke && 1 - (data[at + RED] ^ flip) / redLevels[here] < 0.8 * darkness);
         if (isCore && from < 0) from = x;
+        if (isCore && darkness > darkest) darkest = darkness;
         if (!isCore && from >= 0) {
-          cores.add(from, x, 0);
+          cores.add(from, x, darkest / print);
+          darkest = 0;
           from = -1;
         }
       }

@@ -1,7 +1,7 @@
 // Splits a page at its gutters into sections that each read from top to bottom.
 import type { Steps } from '../steps';
-import { boundsOf, centreX, centreY, heightOf, widthOf, type Box } from './box';
-import { onSameRow, type ReadPage, type Section, type TextLine } from './readPage';
+import { boundsOf, centreX, centreY, heightOf, quantile, widthOf, type Box } from './box';
+import { isNumber, onSameRow, type ReadPage, type Section, type TextLine } from './readPage';
 
 /** How far a margin may lean, in pixels across for each pixel down. Photos keep some perspective. */
 export const LEANS = [0, -0.025, 0.025, -0.05, 0.05, -0.08, 0.08, -0.12, 0.12];
@@ -15,12 +15,13 @@ interface Gutter {
 
 /** The first glyph after a wide space at x, or -1. A narrow gutter can pass for such a space. */
 function spaceAt({ glyphs }: TextLine, x: number, size: number): number {
-  return glyphs.findIndex(
-    (glyph, index) =>
-      index > 0 &&
-      Math.abs(glyph.left - x - size / 2) < size &&
-      glyph.left - glyphs[index - 1].right > 0.9 * size,
-  );
+  let end = glyphs[0].right;
+  return glyphs.findIndex((glyph) => {
+    if (widthOf(glyph) < 0.25 * size) return false;
+    const space = glyph.left - end;
+    end = glyph.right;
+    return space > 0.9 * size && Math.abs(glyph.left - x - size / 2) < size;
+  });
 }
 
 function gutterLeftOf(line: TextLine, lean: number, printed: TextLine[], size: number): Gutter {
@@ -36,58 +37,83 @@ function gutterLeftOf(line: TextLine, lean: number, printed: TextLine[], size: n
   return { xAt, top, bottom };
 }
 
-/**
- * How many lines speak for a gutter, or 0 when it is only the space in a table or between
- * options. A real column starts at a margin of its own, and has numbers or running text.
- */
-function support(gutter: Gutter, lines: TextLine[], size: number, pageHeight: number): number {
+/** The lines that start at a gutter's right, and those that end before it. */
+function linesBeside(gutter: Gutter, lines: TextLine[], size: number) {
   const beside = lines.filter((line) => line.startY > gutter.top && line.startY < gutter.bottom);
-  const indentOf = (line: TextLine): number => line.left - gutter.xAt(line.startY);
-  const starting = beside.filter((line) => indentOf(line) > 0 && indentOf(line) < 4.5 * size);
-  const aligned = starting.filter((line) => line.isPrinted || line.label === 'option');
-  if (aligned.length < 3) return 0;
+  const indentOf = (line: TextLine): number => (line.left - gutter.xAt(line.startY)) / size;
   const left = beside.filter((line) => line.right < gutter.xAt(line.startY) + size);
-  const span = heightOf(boundsOf(aligned));
-  if (left.filter((line) => line.isPrinted).length < 2 || span < 6 * size) return 0;
+  return {
+    left,
+    right: beside
+      .filter((line) => indentOf(line) > 0 && indentOf(line) < 4.5)
+      .sort((a, b) => a.startY - b.startY),
+    // Rows of options that carry on across the gutter.
+    options: beside.filter(
+      (line) =>
+        indentOf(line) > 0 &&
+        indentOf(line) < 10 &&
+        widthOf(line) < 10 * size &&
+        left.some((other) => other.label === 'option' && onSameRow(line, other)),
+    ),
+    atMargin: beside.filter((line) => line.isPrinted && indentOf(line) > 0 && indentOf(line) < 1.3)
+      .length,
+    across: beside.filter((line) => line.isPrinted && indentOf(line) < 0 && !left.includes(line))
+      .length,
+  };
+}
 
-  const sure = aligned.filter((line) => line.isSurelyPrinted);
-  const long = sure.filter((line) => widthOf(line) > 12 * size).length;
-  const numbers = aligned.filter((line) =>
-    line.label === 'number' ? line.isPrinted : line.label === 'bare-number' && line.isSurelyPrinted,
-  ).length;
-  const options = starting.filter((line) =>
-    left.some((other) => other.label === 'option' && onSameRow(line, other)),
-  ).length;
-  const isTall = span > Math.max(0.25 * pageHeight, 14 * size);
-  // A worksheet's sums have neither numbers nor long lines, but room for working under each.
-  const sums = sure.filter(
+/** A worksheet's sums stand in pairs, with no numbers, and with room for working under each. */
+function sumsIn(left: TextLine[], sure: TextLine[], size: number): TextLine[] {
+  if (left.some((line) => line.label === 'number' && line.isSurelyPrinted)) return [];
+  const partners = left.filter((line) => line.isSurelyPrinted);
+  const margin = quantile(partners, 0.3, (line) => line.left);
+  const paired = sure.filter(
     (line) =>
       widthOf(line) > 6 * size &&
-      left.some((other) => other.isSurelyPrinted && onSameRow(line, other)),
+      partners.some(
+        (other) =>
+          other.left < margin + 2 * size && Math.abs(other.startY - line.startY) < 1.5 * size,
+      ),
   );
-  const isWorksheet =
-    isTall &&
-    sums.length >= 3 &&
-    span > 5 * size * sums.length &&
-    !left.some(({ label, isSurelyPrinted }) => label === 'number' && isSurelyPrinted);
-  const isColumn =
-    (numbers >= 2 && numbers + long / 2 > options + 1) ||
-    (long >= 5 && (isTall || numbers > 0)) ||
-    isWorksheet;
-  if (!isColumn) return 0;
-  const crossing = beside.filter(
-    (line) => line.isPrinted && indentOf(line) < 0 && !left.includes(line),
+  const hasRoom = (line: TextLine): boolean =>
+    (sure[sure.indexOf(line) + 1]?.startY ?? Infinity) - line.startY > 5 * size;
+  return paired.filter((line, index) => hasRoom(line) || (index > 0 && hasRoom(paired[index - 1])));
+}
+
+/**
+ * Weighs the lines that speak for a gutter; null when it is only the space in a table or between
+ * options. A real column starts at a margin of its own, and has numbers or running text.
+ */
+function weigh(
+  gutter: Gutter,
+  lines: TextLine[],
+  { size, height }: ReadPage,
+): (Gutter & { support: number }) | null {
+  const { left, right, options, atMargin, across } = linesBeside(gutter, lines, size);
+  const printed = right.filter((line) => line.isPrinted || line.label === 'option');
+  const span = heightOf(boundsOf(printed));
+  if (printed.length < 3 || span < 6 * size || left.filter((line) => line.isPrinted).length < 2)
+    return null;
+  // A line that crosses just above the first one is part of the same paragraph.
+  if (printed[0].top - gutter.top < 0.8 * size && printed[0].label === null) return null;
+
+  const sure = printed.filter((line) => line.isSurelyPrinted);
+  const long = sure.filter((line) => widthOf(line) > 12 * size).length;
+  const numbers = printed.filter(
+    (line) =>
+      isNumber(line) &&
+      (line.isSurelyPrinted || (line.label === 'number' && !options.includes(line))),
   ).length;
-  return (
-    aligned.length +
-    2 * numbers +
-    aligned.filter((line) => indentOf(line) < 1.3 * size).length -
-    2 * crossing
-  );
+  const isTall = span > Math.max(0.25 * height, 14 * size);
+  const support = printed.length + 2 * numbers + atMargin - 2 * across;
+  if (numbers >= 2 && numbers + long / 2 > options.length + 1) return { ...gutter, support };
+  if (long >= 5 && (isTall || numbers > 0)) return { ...gutter, support };
+  const sums = isTall ? sumsIn(left, sure, size) : [];
+  return sums.length >= 3 ? { ...gutter, top: sums[0].top - size, support } : null;
 }
 
 export function* splitColumns(section: Section, page: ReadPage): Steps<Section[]> {
-  const { size, height: pageHeight } = page;
+  const { size } = page;
   const printed = section.lines.filter((line) => line.isPrinted);
   const legible = section.lines.filter((line) => line.glyphs.length > 1);
   const leftmost = Math.min(...printed.map((line) => line.left));
@@ -107,8 +133,9 @@ export function* splitColumns(section: Section, page: ReadPage): Steps<Section[]
       yield;
       const gutter = gutterLeftOf(line, lean, printed, size);
       if (lean === 0) tried.push({ x: line.left, gutter });
-      const score = support(gutter, legible, size, pageHeight);
-      if (score > bestSupport) [best, bestSupport] = [gutter, score];
+      const weighed = weigh(gutter, legible, page);
+      if (weighed && weighed.support > bestSupport)
+        [best, bestSupport] = [weighed, weighed.support];
     }
   }
   if (!best) return [section];

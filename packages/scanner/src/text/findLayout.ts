@@ -3,9 +3,10 @@ import type { Point, Rect } from '@mistake-journal/shared';
 import type { Pixels } from '../pixels';
 import type { Steps } from '../steps';
 import { blocksOf } from './blocks';
-import { gapX, type Box } from './box';
+import { gapX, gapY, heightOf, holds, type Box } from './box';
 import { splitColumns } from './columns';
-import { readPage } from './readPage';
+import { readPage, type TextLine } from './readPage';
+import { findStarts } from './starts';
 
 /** The long edge of the copy that findLayout is made for: the dot after a number must show. */
 export const LAYOUT_LONG_EDGE = 1600;
@@ -50,10 +51,22 @@ function inFractions(box: Box, { width, height }: Pixels): Rect {
 export function* findLayout(page: Pixels): Steps<PageLayout> {
   const read = yield* readPage(page);
   const { size } = read;
-  const blocks: Box[] = [];
-  for (const section of yield* splitColumns(read.whole, read)) {
+  const sections = yield* splitColumns(read.whole, read);
+  const starts: TextLine[][] = [];
+  for (const { lines } of sections) {
     yield;
-    blocks.push(...blocksOf(section, size, page.height));
+    starts.push(findStarts(lines, size));
+  }
+  // What reaches round a question's first line, or past two, is a frame or the edge of the page.
+  const firstLines = starts.flat();
+  const isFrame = (mark: Box, own: TextLine[]): boolean =>
+    heightOf(mark) > 6 * size &&
+    (firstLines.some((line) => holds(mark, line)) ||
+      own.filter((line) => gapY(mark, line) < 0).length >= 2);
+  const blocks: Box[] = [];
+  for (const [index, { lines, marks }] of sections.entries()) {
+    const section = { lines, marks: marks.filter((mark) => !isFrame(mark, starts[index])) };
+    blocks.push(...(yield* blocksOf(section, starts[index], size, page.height)));
   }
   return { blocks: blocks.map((box) => inFractions(padded(box, blocks, PADDING * size), page)) };
 }

@@ -47,8 +47,9 @@ export function shapeOf(page: Pixels, flip: number, glyph: Box): GlyphShape {
 
   if (aspect < 0.48) {
     const bows = [head, foot].map((end) => (mean(end, centre) - mean(waist, centre)) * aspect);
-    if (Math.min(...bows) > 0.05) return 'open-bracket';
-    return Math.max(...bows) < -0.06 ? 'close-bracket' : 'other';
+    const bow = (bows[0] + bows[1]) / 2;
+    if (Math.min(...bows) > 0.05 || bow > 0.08) return 'open-bracket';
+    return Math.max(...bows) < -0.06 || bow < -0.09 ? 'close-bracket' : 'other';
   }
   const legs = between(0.75, 1);
   const isA =

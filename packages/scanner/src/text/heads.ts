@@ -1,7 +1,7 @@
 // Describes the printed rows of a column by how each one starts.
 import { quantile, widthOf } from './box';
 import { LEANS } from './columns';
-import { onSameRow, type TextLine } from './readPage';
+import { isNumber, onSameRow, type TextLine } from './readPage';
 
 /** The first line of a row. Distances are in letter heights. */
 export interface Head {
@@ -45,8 +45,10 @@ function findOptionRows(rows: TextLine[][]): boolean[] {
       lettered[index + 2] > 0;
     const endsList =
       first.label !== null &&
-      (listed.length === 2 || listed.length === 3) &&
-      widthOf(first) < 1.5 * Math.max(...listed.map(widthOf)) &&
+      (listed.length === 2 ||
+        listed.length === 3 ||
+        (listed.length === 1 && lettered[index + 1] > 0)) &&
+      widthOf(first) < 1.5 * Math.max(...listed.map(widthOf)) + 2 * first.size &&
       Math.abs(first.left - listed[0].left) < first.size;
     isOptions.push(isAcross || endsList || (first.label === 'option' && hasCompany));
     listed = isOptions[index] && row.length === 1 ? [...listed, first] : [];
@@ -55,8 +57,14 @@ function findOptionRows(rows: TextLine[][]): boolean[] {
 }
 
 export function headsOf(lines: TextLine[], size: number): Head[] {
+  const body = quantile(
+    lines.filter((line) => line.isSurelyPrinted),
+    0.1,
+    (line) => line.left,
+  );
   const isLabelledPrint = (line: TextLine): boolean =>
     line.label !== null &&
+    line.left > body - 5 * size &&
     line.glyphs.length > 2 &&
     line.size < 1.35 * size &&
     line.size > 0.5 * size &&
@@ -85,7 +93,7 @@ export function headsOf(lines: TextLine[], size: number): Head[] {
     const spaceAbove = above ? (line.startY - above[0].startY) / size - 1 : Infinity;
     const isFull =
       above &&
-      !optionRows[index - 1] &&
+      (!optionRows[index - 1] || above.length === 1) &&
       rightOf(above) > columnRight - 5 * size &&
       widthOf({ ...above[0], right: rightOf(above) }) > 12 * size;
     return {
@@ -93,7 +101,15 @@ export function headsOf(lines: TextLine[], size: number): Head[] {
       indent: (line.left - lean * line.startY) / size,
       spaceAbove,
       isOption: optionRows[index],
-      isNumbered: !optionRows[index] && line.label !== null && line.label !== 'part',
+      // A letter with no other options near it is a misread digit, unless it is within a paragraph.
+      isNumbered:
+        !optionRows[index] &&
+        (isNumber(line) ||
+          (line.label === 'option' &&
+            (spaceAbove > 1.7 ||
+              !above[0].isSurelyPrinted ||
+              above[0].label !== null ||
+              above[0].left > line.left + size / 2))),
       isWrapped: Boolean(isFull) && spaceAbove < 1.7,
     };
   });

@@ -37,8 +37,8 @@ function isBadge(badge: Blot, next: Blot, size: number): boolean {
     height < 2.4 * size &&
     widthOf(badge) > 0.85 * height &&
     next.left - badge.right > 0.25 * size &&
-    next.top > badge.top &&
-    next.bottom < badge.bottom
+    next.top >= badge.top - 1 &&
+    next.bottom <= badge.bottom + 1
   );
 }
 
@@ -52,6 +52,21 @@ function isQ(glyph: Blot, digit: Blot): boolean {
     glyph.bottom > digit.bottom &&
     glyph.bottom - digit.bottom < 0.4 * height &&
     digit.left - glyph.right < 0.3 * height
+  );
+}
+
+/** Two or three characters of any shape, a dot and a wide space: "Q12.", "iv." or a blurred "10.". */
+function isLongTag(glyphs: Blot[], size: number): boolean {
+  const dot = glyphs
+    .slice(0, 4)
+    .findIndex((glyph, index) => index > 0 && isDotAfter(glyphs[index - 1], glyph));
+  if (dot < 0 || !glyphs[dot + 1]) return false;
+  const length = glyphs[dot - 1].right - glyphs[0].left;
+  return (
+    length > 1.3 * size &&
+    length < 2.5 * size &&
+    glyphs[dot + 1].left - glyphs[dot].right > 1.2 * size &&
+    glyphs.slice(0, dot).every((glyph) => heightOf(glyph) > 0.8 * size)
   );
 }
 
@@ -69,9 +84,14 @@ export function labelOf(
   }
   const height = heightOf(first);
   if (height < Math.max(SMALLEST_LEGIBLE, 0.55 * size) || height > 1.6 * size) return null;
+  if (isLongTag(glyphs, size)) return 'number';
   const shape = shapeOf(first);
-  if (shape === 'open-bracket') return 'part';
+  if (shape === 'open-bracket' && !isDotAfter(first, second)) return 'part';
   if (shape === 'close-bracket') return null;
+  const isLowerCase =
+    height < 0.8 * size && widthOf(first) > 0.78 * height && widthOf(first) < 1.1 * height;
+  if (isLowerCase && (isDotAfter(first, second) || shapeOf(second) === 'close-bracket'))
+    return 'option';
   const isPair =
     height < SMALL_PRINT && widthOf(first) > 1.12 * height && widthOf(first) < 1.7 * height;
   const isWideDigit =
@@ -79,7 +99,7 @@ export function labelOf(
     standsLike(first, second) &&
     glyphs.length > 2 &&
     glyphs[2].left - second.right > height;
-  if (shape === 'other' && !isNarrow(first) && !isPair && !isWideDigit) return null;
+  if (shape !== 'option-letter' && !isNarrow(first) && !isPair && !isWideDigit) return null;
 
   let count = 1;
   for (; shape === 'other' && count < Math.min(3, glyphs.length); count++) {

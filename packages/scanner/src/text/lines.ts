@@ -9,16 +9,19 @@ export interface Line extends Box {
   glyphs: Blot[];
   /** The height of its tall glyphs. */
   size: number;
-  /** Where the middle of the text lies at the line's left end. */
+  /** Where the middle of the text lies at the line's two ends. */
   startY: number;
+  endY: number;
+  darkness: number;
   slope: number;
   /** The share of its glyphs that stand on their neighbour's baseline; high in print. */
   evenness: number;
   /** True of print even when a handwritten answer finishes the line. */
   startsEvenly: boolean;
-  /** How many glyphs are taller than punctuation, and the share of the line's length that they fill. */
+  /** How many glyphs are taller than punctuation. */
   letters: number;
-  coverage: number;
+  /** The share of the line that is ink; low in the pieces of a grid or a rule. */
+  density: number;
 }
 
 interface Chain {
@@ -44,16 +47,24 @@ export function letterHeight(blots: Blot[], longEdge: number): number {
   return quantile(letters, 0.6, heightOf, heightOf) || longEdge / 80;
 }
 
+const isStacked = (left: Blot, right: Blot): boolean =>
+  left.right - right.left > 0.5 * Math.min(widthOf(left), widthOf(right));
+
+function absorb(blot: Blot, piece: Blot): void {
+  grow(blot, piece);
+  blot.area += piece.area;
+  blot.darkness = Math.max(blot.darkness, piece.darkness);
+}
+
 function glyphsOf(blots: Blot[]): Blot[] {
   const glyphs: Blot[] = [];
   for (const blot of blots) {
     const last = glyphs[glyphs.length - 1];
-    if (last && last.right - blot.left > 0.5 * Math.min(widthOf(blot), widthOf(last))) {
-      grow(last, blot);
-      last.area += blot.area;
+    if (last && isStacked(last, blot)) {
+      absorb(last, blot);
     } else {
-      const { left, top, right, bottom, area } = blot;
-      glyphs.push({ left, top, right, bottom, area });
+      const { left, top, right, bottom, area, darkness } = blot;
+      glyphs.push({ left, top, right, bottom, area, darkness });
     }
   }
   return glyphs;
@@ -71,20 +82,24 @@ export function lineOf(blots: Blot[]): Line {
   });
   const slope = half < 3 ? 0 : quantile(slopes, 0.5, (value) => value);
   const tolerance = Math.max(1.2, 0.07 * size);
-  const isEven = letters.slice(1).map((glyph, index) => {
-    const before = letters[index];
-    return Math.abs(glyph.bottom - before.bottom - slope * (glyph.left - before.left)) <= tolerance;
-  });
+  const standsWith = (before: Blot, glyph: Blot): boolean =>
+    Math.abs(glyph.bottom - before.bottom - slope * (glyph.left - before.left)) <= tolerance;
+  const even = letters.slice(1).filter((glyph, index) => standsWith(letters[index], glyph));
+  const opening = letters.slice(0, 1);
+  for (const glyph of letters.slice(1, 8))
+    if (standsWith(opening[opening.length - 1], glyph)) opening.push(glyph);
   return {
     ...bounds,
     glyphs,
     size,
     startY: quantile(letters.slice(0, 5), 0.5, centreY),
+    endY: quantile(letters.slice(-5), 0.5, centreY),
+    darkness: quantile(letters, 0.5, (glyph) => glyph.darkness),
     slope,
-    evenness: isEven.filter(Boolean).length / Math.max(1, isEven.length),
-    startsEvenly: isEven.length >= 5 && isEven.slice(0, 5).every(Boolean),
+    evenness: even.length / Math.max(1, letters.length - 1),
+    startsEvenly: opening.length >= 6,
     letters: letters.length,
-    coverage: letters.reduce((sum, glyph) => sum + widthOf(glyph), 0) / widthOf(bounds),
+    density: glyphs.reduce((sum, glyph) => sum + glyph.area, 0) / (widthOf(bounds) * size),
   };
 }
 
@@ -102,12 +117,36 @@ function fit(chain: Chain, blot: Blot, unit: number): number {
   return overlap / Math.max(band, height) / (1 + gap / unit);
 }
 
+/** Puts together the pieces of a glyph that lie just above one another. Blots go left to right. */
+function* mend(blots: Blot[], unit: number): Steps<Blot[]> {
+  const mended: Blot[] = [];
+  for (let index = 0; index < blots.length; index++) {
+    if (index % 200 === 0) yield;
+    const blot = blots[index];
+    let piece: Blot | undefined;
+    for (
+      let at = mended.length - 1;
+      !piece && at >= 0 && mended[at].left > blot.left - unit;
+      at--
+    ) {
+      const other = mended[at];
+      if (other.top - blot.bottom > 0.15 * unit || blot.top - other.bottom > 0.15 * unit) continue;
+      const height = Math.max(blot.bottom, other.bottom) - Math.min(blot.top, other.top);
+      if (height < 1.4 * unit && isStacked(other, blot)) piece = other;
+    }
+    if (piece) absorb(piece, blot);
+    else mended.push(blot);
+  }
+  return mended;
+}
+
 export function* findLines(blots: Blot[], unit: number): Steps<Line[]> {
-  const letters = blots
+  const pieces = blots
     .filter((blot) => heightOf(blot) <= TALLEST_LETTER * unit)
     .filter((blot) => widthOf(blot) < 8 * unit || heightOf(blot) > 0.7 * unit)
     .filter((blot) => heightOf(blot) < 1.5 * unit || widthOf(blot) > 0.15 * heightOf(blot))
     .sort((a, b) => a.left - b.left);
+  const letters = yield* mend(pieces, unit);
   const chains: Chain[] = [];
   let open: Chain[] = [];
   for (let index = 0; index < letters.length; index++) {

@@ -7,6 +7,10 @@ import { shapeOf } from './glyphShape';
 import { labelOf, type Label } from './labels';
 import { findLines, letterHeight, lineOf, type Line } from './lines';
 
+/** Paler or thinner lines are pencil, or pieces of a grid. */
+const PALEST_PRINT = 0.6;
+const THINNEST_PRINT = 0.09;
+
 export interface TextLine extends Line {
   label: Label | null;
   isPrinted: boolean;
@@ -21,15 +25,16 @@ export interface Section {
   marks: Box[];
 }
 
-export const isNumbered = ({ label }: TextLine): boolean =>
+export const isNumber = ({ label }: TextLine): boolean =>
   label === 'number' || label === 'bare-number';
 
-export const onSameRow = (a: Line, b: Line): boolean =>
-  Math.abs(a.startY - b.startY) < 0.7 * Math.max(a.size, b.size);
+export function onSameRow(a: Line, b: Line): boolean {
+  const step = a.left < b.left ? b.startY - a.endY : a.startY - b.endY;
+  return Math.abs(step) < 0.7 * Math.max(a.size, b.size);
+}
 
 const isEven = (line: Line, evenness: number): boolean =>
   line.letters >= 3 &&
-  line.coverage > 0.3 &&
   line.letters > 0.4 * line.glyphs.length &&
   widthOf(line) >= 3 * line.size &&
   (line.startsEvenly || line.evenness >= evenness);
@@ -53,7 +58,8 @@ function* joinNumbers(lines: Line[], labelFor: (line: Line) => Label | null): St
       (line) =>
         line.left < number.left && line.right > number.left - 2 * size && onSameRow(line, number),
     );
-    if (!labelFor(whole) || followsText || labelFor(text) === 'number') continue;
+    const label = labelFor(whole);
+    if (!label || followsText || (label !== 'number' && labelFor(text) === 'number')) continue;
     joined.delete(number);
     joined.delete(text);
     joined.add(whole);
@@ -62,19 +68,19 @@ function* joinNumbers(lines: Line[], labelFor: (line: Line) => Label | null): St
 }
 
 /** Page edges, column rules and frames, which belong to no question. */
-function isFurniture(mark: Blot, page: Pixels, size: number): boolean {
+function isFurniture(mark: Blot, page: Pixels, lines: TextLine[], size: number): boolean {
   const [width, height] = [widthOf(mark), heightOf(mark)];
+  const [length, breadth] = [Math.max(width, height), Math.min(width, height)];
+  if (length < 6 * size) return false;
   const atBorder =
     mark.left <= 1 ||
     mark.top <= 1 ||
     mark.right >= page.width - 1 ||
     mark.bottom >= page.height - 1;
-  const [length, breadth] = [Math.max(width, height), Math.min(width, height)];
-  if (atBorder && length > 6 * size) return true;
-  if (width > 0.6 * page.width && height > 0.6 * page.height) return true;
-  return (
-    length > 12 * size && breadth < 0.12 * length && (height > width || width > 0.5 * page.width)
-  );
+  if (breadth < 0.12 * length)
+    return atBorder || (length > 12 * size && (height > width || width > 0.5 * page.width));
+  const enclosed = lines.filter((line) => line.isSurelyPrinted && holds(mark, line)).length;
+  return (atBorder || height > 0.4 * page.height) && enclosed >= 2;
 }
 
 export interface ReadPage {
@@ -104,10 +110,16 @@ export function* readPage(page: Pixels): Steps<ReadPage> {
 
   const lineFrom = (line: Line): TextLine => {
     const scale = line.size / size;
-    const isPrinted = scale > 0.5 && isEven(line, scale < 1.25 ? 0.4 : 0.7);
+    const isInked = line.darkness > PALEST_PRINT && line.density > THINNEST_PRINT;
+    const isPrinted = scale > 0.5 && isInked && isEven(line, scale < 1.25 ? 0.4 : 0.7);
     const isSurelyPrinted =
       isPrinted && scale > 0.65 && scale < 1.45 && isEven(line, 0.5 + 1.6 / line.letters);
-    return { ...line, isPrinted, isSurelyPrinted, label: scale < 2 ? labelFor(line) : null };
+    return {
+      ...line,
+      isPrinted,
+      isSurelyPrinted,
+      label: scale < 2 && isInked ? labelFor(line) : null,
+    };
   };
   const lines: TextLine[] = [];
   for (const line of found) {
@@ -120,7 +132,7 @@ export function* readPage(page: Pixels): Steps<ReadPage> {
     const mark = marks[index];
     const isInLine = (line: Line): boolean =>
       line.top - 3 <= mark.top && line.bottom + 3 >= mark.bottom && holds(line, mark);
-    if (!isFurniture(mark, page, size) && !lines.some(isInLine)) loose.push(mark);
+    if (!isFurniture(mark, page, lines, size) && !lines.some(isInLine)) loose.push(mark);
   }
   return {
     whole: { lines, marks: loose },

@@ -38,7 +38,8 @@ function numberedHeads(heads: Head[]): Head[] {
   const group = leftmostGroup(numbered, SAME_MARGIN, (count, most) => count >= most / 3);
   // Sums and handwriting also start with digits, so a number with no fellows must be beyond doubt.
   const sure = group.filter(({ line }) => line.isSurelyPrinted);
-  if (sure.length >= 2 || (sure.length === 1 && group.length >= 3)) {
+  const isPair = sure.length === 2 && sure[0].line.label === sure[1].line.label;
+  if (isPair || (sure.length >= 1 && group.length >= 3)) {
     // A sentence that ends in a number can wrap just before it. It then lacks the usual space above.
     const clear = group.filter(({ isWrapped, spaceAbove }) => !isWrapped && spaceAbove < Infinity);
     const usualSpace =
@@ -77,7 +78,8 @@ function openAlike(a: TextLine, b: TextLine): boolean {
     return (
       other &&
       Math.abs(glyph.right - a.left - (other.right - b.left)) <= 2 * slack &&
-      Math.abs(heightOf(glyph) - heightOf(other)) <= slack
+      Math.abs(heightOf(glyph) - heightOf(other)) <= slack &&
+      Math.abs(glyph.area - other.area) < 0.3 * glyph.area
     );
   });
 }
@@ -94,13 +96,24 @@ function headings(heads: Head[], size: number): Head[] {
       ),
     )
     .sort((a, b) => b.length - a.length);
-  return alike.length >= 3 ? alike : [];
+  // A heading has text under it, unlike the rows of a table.
+  const isTable = alike.some(
+    (head) =>
+      alike.includes(heads[heads.indexOf(head) + 1]) &&
+      heads[heads.indexOf(head) + 1].spaceAbove < 2.2,
+  );
+  return alike.length >= 3 && !isTable ? alike : [];
 }
 
 /** With nothing else to go by, it takes a repeated pattern of gaps to split a column. */
-function spacedHeads(openers: Head[]): Head[] {
-  const spaced = openers.filter(({ line, spaceAbove }) => line.isSurelyPrinted && spaceAbove > 2.2);
-  return spaced.length >= Math.max(3, 0.6 * openers.length) ? spaced : [];
+function spacedHeads(openers: Head[], heads: Head[], size: number): Head[] {
+  const sure = heads.filter(({ line }) => line.isSurelyPrinted);
+  const spaceAbove = (head: Head): number =>
+    (head.line.startY - (sure[sure.indexOf(head) - 1]?.line.startY ?? -Infinity)) / size - 1;
+  const spaced = openers.filter((head) => sure.includes(head) && spaceAbove(head) > 2.2);
+  const usualSpace = quantile(spaced, 0.5, spaceAbove);
+  const alike = spaced.filter((head) => spaceAbove(head) > 0.4 * usualSpace);
+  return alike.length >= Math.max(3, 0.5 * openers.length) ? alike : [];
 }
 
 export function findStarts(lines: TextLine[], size: number): TextLine[] {
@@ -122,7 +135,12 @@ export function findStarts(lines: TextLine[], size: number): TextLine[] {
   // and elsewhere it still follows the options of the question before.
   let others: Head[];
   if (textIndent !== null) {
-    const outdented = printed.filter(({ indent }) => indent < (margin + textIndent) / 2);
+    const outdented = printed.filter((head) => {
+      const above = heads[heads.indexOf(head) - 1];
+      const carriesOn =
+        head.isWrapped && !above.isNumbered && above.indent < head.indent + INDENTED;
+      return head.indent < (margin + textIndent) / 2 && !carriesOn;
+    });
     const parts = outdented.filter(({ line }) => line.label === 'part');
     const partsAreNumbers =
       numbered.length === 0 && parts.length >= Math.max(4, 0.7 * outdented.length);
@@ -134,14 +152,22 @@ export function findStarts(lines: TextLine[], size: number): TextLine[] {
   } else {
     const openers = printed.filter(
       ({ line, indent, isOption, isWrapped }) =>
-        indent < margin + 1.5 * SAME_MARGIN && !isOption && !isWrapped && line.label !== 'part',
+        indent < margin + (numbered.length >= 2 ? 4 : SAME_MARGIN) &&
+        !isOption &&
+        !isWrapped &&
+        line.label !== 'part',
     );
     const afterOptions = openers.filter(
       (head) => head.spaceAbove < 5 && heads[heads.indexOf(head) - 1]?.isOption,
     );
     others =
-      numbered.length >= 2 ? afterOptions : numbered.length === 0 ? spacedHeads(openers) : [];
+      numbered.length >= 2
+        ? afterOptions
+        : numbered.length === 0
+          ? spacedHeads(openers, heads, size)
+          : [];
   }
+  if (numbered.length === 0 && others.length < 3) return [];
   return heads
     .filter((head) => numbered.includes(head) || others.includes(head))
     .map(({ line }) => line);
