@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '../../../src/components/Screen';
-
-export default function Library(): ReactNode {
-  return <Screen title="Library" />;
-}
+export { LibraryScreen as default } from '../../../src/components/library/LibraryScreen';

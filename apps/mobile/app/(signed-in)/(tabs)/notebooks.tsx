@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '../../../src/components/Screen';
-
-export default function Notebooks(): ReactNode {
-  return <Screen title="Notebooks" />;
-}
+export { NotebooksScreen as default } from '../../../src/components/notebooks/NotebooksScreen';

@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '../../../src/components/Screen';
-
-export default function Settings(): ReactNode {
-  return <Screen title="Settings" />;
-}
+export { SettingsScreen as default } from '../../../src/components/settings/SettingsScreen';

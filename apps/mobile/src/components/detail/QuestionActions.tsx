@@ -2,21 +2,25 @@
 import type { Question } from '@mistake-journal/shared';
 import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
-import { deleteQuestions, duplicateQuestion } from '../../features/questions/questionActions';
-import { showProblem, showToast } from '../../lib/toast';
+import { useState, type ReactNode } from 'react';
+import { deleteWithUndo } from '../../features/library/deleteWithUndo';
+import { duplicateQuestion } from '../../features/questions/questionActions';
+import { showToast } from '../../lib/toast';
 import { themedStyles } from '../../theme/useTheme';
 import { Card } from '../Card';
 import { ProblemLine } from '../Field';
 import { IconButton } from '../IconButton';
+import { AddToNotebookSheet } from '../notebooks/AddToNotebookSheet';
 import { goBack } from '../Screen';
 import { useTask } from '../useTask';
 
 export function QuestionActions({ question: { id } }: { question: Question }): ReactNode {
   const styles = useStyles();
   const task = useTask();
+  const [isFiling, setFiling] = useState(false);
 
   async function duplicate(): Promise<void> {
     const copy = await duplicateQuestion(id);
@@ -25,11 +29,8 @@ export function QuestionActions({ question: { id } }: { question: Question }): R
   }
 
   async function remove(): Promise<void> {
-    const undo = await deleteQuestions([id]);
+    await deleteWithUndo([id]);
     goBack();
-    showToast('Question deleted.', {
-      action: { label: 'Undo', onPress: () => void undo().catch(showProblem) },
-    });
   }
 
   return (
@@ -37,6 +38,7 @@ export function QuestionActions({ question: { id } }: { question: Question }): R
       <Card style={styles.row}>
         <IconButton icon={Pencil} label="Edit" caption onPress={() => router.push(`/edit/${id}`)} />
         <IconButton icon={Copy} label="Duplicate" caption onPress={() => task.run(duplicate)} />
+        <IconButton icon={NotebookPen} label="Add to notebook" caption onPress={() => setFiling(true)} />
         <IconButton
           icon={Trash}
           label="Delete"
@@ -46,6 +48,7 @@ export function QuestionActions({ question: { id } }: { question: Question }): R
         />
       </Card>
       <ProblemLine problem={task.problem} />
+{isFiling && <AddToNotebookSheet questionIds={[id]} onClose={() => setFiling(false)} />}
     </>
   );
 }

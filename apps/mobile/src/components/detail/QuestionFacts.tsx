@@ -11,6 +11,7 @@ import { useAppSelector } from '../../store/hooks';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import { Card } from '../Card';
 import { Badge, PillRow } from '../Chip';
+import { MarkBadges } from '../marks/MarkBadges';
 import { Text } from '../Text';
 
 export function QuestionFacts({ question }: { question: Question }): ReactNode {
@@ -48,6 +49,7 @@ export function QuestionFacts({ question }: { question: Question }): ReactNode {
       <PillRow>
         {details.map((detail, index) => (detail ? <Badge key={index} label={detail} /> : null))}
         {mistakeType && <Badge label={MISTAKE_TYPE_LABELS[mistakeType]} tone="rose" />}
+        <MarkBadges question={question} />
         {question.tags.map((tag) => (
           <Badge key={tag} label={`#${tag}`} tone="violet" />
         ))}

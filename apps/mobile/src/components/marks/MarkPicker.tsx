@@ -1,10 +1,9 @@
 // Chooses a question's marks, the built-in one among them, and can make a new one.
 import { LIMITS } from '@mistake-journal/shared';
 import Plus from 'lucide-react-native/icons/plus';
-import Star from 'lucide-react-native/icons/star';
 import { useState, type ReactNode } from 'react';
 import { selectMarks } from '../../features/journal/selectors';
-import { IMPORTANT_LABEL } from '../../features/marks/markActions';
+import { IMPORTANT_MARK } from '../../features/marks/markActions';
 import { toggled } from '../../lib/toggled';
 import { useAppSelector } from '../../store/hooks';
 import { Chip } from '../Chip';
@@ -25,8 +24,8 @@ export function MarkPicker({ value, onChange, important, onImportantChange }: Pr
   return (
     <ChipGroup label="Marks">
       <Chip
-        label={IMPORTANT_LABEL}
-        icon={Star}
+        label={IMPORTANT_MARK.label}
+        icon={markIcon(IMPORTANT_MARK.icon)}
         tone="amber"
         isOn={important}
         onPress={() => onImportantChange(!important)}

@@ -20,10 +20,12 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Puzzle from 'lucide-react-native/icons/puzzle';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Sigma from 'lucide-react-native/icons/sigma';
+import Star from 'lucide-react-native/icons/star';
 import Target from 'lucide-react-native/icons/target';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Zap from 'lucide-react-native/icons/zap';
+import { IMPORTANT_MARK } from '../../features/marks/markActions';
 
 export const MARK_ICONS = new Map<string, LucideIcon>([
   ['flag', Flag],
@@ -54,5 +56,5 @@ export const MARK_ICONS = new Map<string, LucideIcon>([
 
 /** A newer version of the app may have synced an icon that this one lacks. */
 export function markIcon(name: string): LucideIcon {
-  return MARK_ICONS.get(name) ?? Flag;
+  return name === IMPORTANT_MARK.icon ? Star : (MARK_ICONS.get(name) ?? Flag);
 }

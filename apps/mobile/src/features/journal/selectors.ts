@@ -37,7 +37,15 @@ export const selectNotebook = (state: State, id: string): Notebook | undefined =
 
 /** Oldest first. Empty until the logs have loaded, shortly after the start. */
 export const selectLogs = (state: State, questionId: string): readonly ReviewLog[] =>
-  rowOf(state.journal.histories, questionId)?.logs ?? NO_LOGS;
+  selectLogsOf(state)(questionId);
+
+/** `selectLogs` as a function that stays the same until some log changes. */
+export const selectLogsOf = createSelector(
+  [(state: State) => state.journal.histories],
+  (histories) =>
+    (questionId: string): readonly ReviewLog[] =>
+      rowOf(histories, questionId)?.logs ?? NO_LOGS,
+);
 
 /** Deleted questions' histories are among these. */
 export const selectHistories = (state: State): readonly History[] => state.journal.histories.rows;

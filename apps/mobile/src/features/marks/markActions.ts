@@ -4,7 +4,7 @@ import { newId } from '../../lib/ids';
 import { currentJournal } from '../journal/currentJournal';
 
 /** The built-in mark. A question holds it as `important`, not among its `markIds`. */
-export const IMPORTANT_LABEL = 'Important';
+export const IMPORTANT_MARK = { id: 'important', icon: 'star', label: 'Important' };
 
 export const TOO_MANY_MARKS = `You can have at most ${LIMITS.marks} marks. Delete one to make room.`;
 
@@ -18,7 +18,7 @@ export function saveMark(fields: { id?: string; icon: string; label: string }): 
       .filter(({ record }) => !record.deleted && record.id !== fields.id)
       .map(({ record }) => record.label);
     if (!fields.id && others.length >= LIMITS.marks) throw new Error(TOO_MANY_MARKS);
-    const twin = [IMPORTANT_LABEL, ...others].find((other) => nameKey(other) === nameKey(label));
+    const twin = [IMPORTANT_MARK.label, ...others].find((other) => nameKey(other) === nameKey(label));
     if (twin) throw new Error(`You already have a mark called “${twin}”.`);
     return transaction.save('marks', { id: fields.id ?? newId(), icon: fields.icon, label });
   });

@@ -1,0 +1,41 @@
+// The filters in force, each one tap from being cleared.
+import { memo, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import type { Filter } from '../../features/library/filters';
+import { themedStyles } from '../../theme/useTheme';
+import { Chip } from '../Chip';
+import { markIcon } from '../marks/markIcons';
+import { TextButton } from '../TextButton';
+
+interface Props {
+  filters: readonly Filter[];
+  onRemove: (id: string) => void;
+  onClear: () => void;
+}
+
+export const ActiveFilters = memo(function ActiveFilters(props: Props): ReactNode {
+  const { filters, onRemove, onClear } = props;
+  const styles = useStyles();
+  if (!filters.length) return null;
+  return (
+    <View style={styles.row}>
+      <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.chips}>
+        {filters.map(({ id, facet, label, icon }) => (
+          <Chip
+            key={id}
+            label={facet === 'difficulty' ? `Difficulty ${label}` : label}
+            icon={icon ? markIcon(icon) : undefined}
+            removes
+            onPress={() => onRemove(id)}
+          />
+        ))}
+      </ScrollView>
+      <TextButton label="Clear" aria-label="Clear filters" onPress={onClear} />
+    </View>
+  );
+});
+
+const useStyles = themedStyles(({ spacing }) => ({
+  row: { flexDirection: 'row', marginVertical: -spacing.xs, marginRight: -spacing.sm },
+  chips: { gap: 6 },
+}));

@@ -1,0 +1,54 @@
+// One facet's choices in the filter sheet.
+import { memo, useState, type ReactNode } from 'react';
+import { FACET_RULES, type Facet, type Filter } from '../../features/library/filters';
+import { Chip } from '../Chip';
+import { ChipGroup } from '../ChipGroup';
+import { markIcon } from '../marks/markIcons';
+import { TextButton } from '../TextButton';
+
+const SHOWN_AT_FIRST = 8;
+const SHOWN_WITH_MORE = 40;
+
+interface ChoiceProps {
+  filter: Filter;
+  isOn: boolean;
+  onToggle: (id: string) => void;
+}
+
+const Choice = memo(function Choice({ filter, isOn, onToggle }: ChoiceProps): ReactNode {
+  const { id, label, icon } = filter;
+  return (
+    <Chip
+      label={label}
+      icon={icon ? markIcon(icon) : undefined}
+      isOn={isOn}
+      onPress={() => onToggle(id)}
+    />
+  );
+});
+
+interface Props extends Pick<ChoiceProps, 'onToggle'> {
+  facet: Facet;
+  offered: readonly Filter[];
+  active: readonly Filter[];
+}
+
+export function FacetChips({ facet, offered, active, onToggle }: Props): ReactNode {
+  const [room, setRoom] = useState(SHOWN_AT_FIRST);
+  const choices = offered.filter((filter) => filter.facet === facet);
+  if (!choices.length) return null;
+  const shown = choices.filter((filter, index) => index < room || active.includes(filter));
+  return (
+    <ChipGroup label={FACET_RULES[facet].title}>
+      {shown.map((filter) => (
+        <Choice key={filter.id} filter={filter} isOn={active.includes(filter)} onToggle={onToggle} />
+      ))}
+      {shown.length < choices.length && (
+        <TextButton
+          label={`${choices.length - shown.length} more`}
+          onPress={() => setRoom(room + SHOWN_WITH_MORE)}
+        />
+      )}
+    </ChipGroup>
+  );
+}

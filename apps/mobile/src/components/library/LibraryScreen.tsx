@@ -1,0 +1,125 @@
+// The Library tab: every question, with search, filters and multi-select.
+import { counted, type Question } from '@mistake-journal/shared';
+import { router } from 'expo-router';
+import LibraryIcon from 'lucide-react-native/icons/library';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { use, useCallback, useState, type ReactNode } from 'react';
+import { useMoment } from '../../features/clock/useMoment';
+import { useLibrary, type Library } from '../../features/library/useLibrary';
+import { useSelection, type Selection } from '../../features/library/useSelection';
+import { EmptyState } from '../EmptyState';
+import { RaisedButton } from '../RaisedButton';
+import { Screen, TabBarSpace } from '../Screen';
+import { Text } from '../Text';
+import { TextButton } from '../TextButton';
+import { ActiveFilters } from './ActiveFilters';
+import { FilterSheet } from './FilterSheet';
+import { QuestionList } from './QuestionList';
+import { QuestionRow } from './QuestionRow';
+import { SearchBar } from './SearchBar';
+import { SelectionBar } from './SelectionBar';
+
+const addQuestion = (): void => router.push('/add');
+
+function HeaderActions(props: { shown: readonly Question[]; selection: Selection }): ReactNode {
+  const { shown, selection } = props;
+  const { ids } = selection;
+  if (!ids) {
+    return (
+      <>
+        <TextButton label="Select" onPress={selection.start} />
+        <TextButton label="Add" icon={Plus} onPress={addQuestion} />
+      </>
+    );
+  }
+  const hasAll = shown.length > 0 && shown.every(({ id }) => ids.has(id));
+  return (
+    <TextButton
+      label={hasAll ? 'Select none' : 'Select all'}
+      disabled={!shown.length}
+      onPress={() => selection.setChosen(shown, !hasAll)}
+    />
+  );
+}
+
+function NoMatch({ library }: { library: Library }): ReactNode {
+  return (
+    <EmptyState
+      icon={SearchX}
+      title="No questions match"
+      message="Try fewer words or filters. Words inside photos are not searched."
+    >
+      <RaisedButton
+        label="Show all questions"
+        tone="plain"
+        onPress={() => {
+          library.setQuery('');
+          library.clearFilters();
+        }}
+      />
+    </EmptyState>
+  );
+}
+
+export function LibraryScreen(): ReactNode {
+  const library = useLibrary();
+  const { all, shown, query, active } = library;
+  const selection = useSelection(all);
+  const { ids, chosenIds, toggle } = selection;
+  const { now } = useMoment();
+  const tabBarSpace = use(TabBarSpace);
+  const [isFiltering, setFiltering] = useState(false);
+  const openFilters = useCallback(() => setFiltering(true), []);
+  const renderRow = useCallback(
+    (question: Question) => (
+      <QuestionRow question={question} now={now} isSelected={ids?.has(question.id)} onSelect={toggle} />
+    ),
+    [now, ids, toggle],
+  );
+
+  if (!all.length) {
+    return (
+      <Screen title="Library">
+        <EmptyState
+          icon={LibraryIcon}
+          title="No questions yet"
+          message="Every question that you photograph or type is kept here, ready to search."
+        >
+          <RaisedButton label="Add" icon={Plus} onPress={addQuestion} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const total = counted(all.length, 'question');
+  return (
+    <Screen
+      title={ids ? `${chosenIds.length} selected` : 'Library'}
+      leave={ids && 'close'}
+      onLeave={selection.stop}
+      layout="fixed"
+      actions={<HeaderActions shown={shown} selection={selection} />}
+      footer={ids && <SelectionBar ids={chosenIds} onDone={selection.stop} />}
+    >
+      <SearchBar
+        query={query}
+        onChange={library.setQuery}
+        isFiltered={active.length > 0}
+        onFilter={openFilters}
+      />
+      <ActiveFilters filters={active} onRemove={library.toggleFilter} onClear={library.clearFilters} />
+      <Text look="small" tone="soft" aria-live="polite" testID="question-count">
+        {shown === all ? total : `${shown.length} of ${total}`}
+      </Text>
+      <QuestionList
+        questions={shown}
+        renderRow={renderRow}
+        empty={<NoMatch library={library} />}
+        scope={[query, ...active.map(({ id }) => id)].join('\n')}
+        bottomSpace={ids ? 0 : tabBarSpace}
+      />
+      {isFiltering && <FilterSheet library={library} onClose={() => setFiltering(false)} />}
+    </Screen>
+  );
+}

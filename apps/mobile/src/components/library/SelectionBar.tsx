@@ -1,0 +1,76 @@
+// What can be done with the selected questions.
+import { counted } from '@mistake-journal/shared';
+import FileDown from 'lucide-react-native/icons/file-down';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Play from 'lucide-react-native/icons/play';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { deleteWithUndo } from '../../features/library/deleteWithUndo';
+import { openPdfExport } from '../../features/pdf/openPdfExport';
+import { showProblem } from '../../lib/toast';
+import { themedStyles } from '../../theme/useTheme';
+import { Card } from '../Card';
+import { ConfirmSheet } from '../ConfirmSheet';
+import { IconButton } from '../IconButton';
+import { AddToNotebookSheet } from '../notebooks/AddToNotebookSheet';
+
+export function SelectionBar({ ids, onDone }: { ids: string[]; onDone: () => void }): ReactNode {
+  const styles = useStyles();
+  const [sheet, setSheet] = useState<'notebook' | 'delete'>();
+  const closeSheet = (): void => setSheet(undefined);
+  const action = { caption: true, disabled: !ids.length };
+
+  function review(): void {
+    REVIEW(ids);
+    onDone();
+  }
+
+  function remove(): void {
+    closeSheet();
+    deleteWithUndo(ids).then(onDone, showProblem);
+  }
+
+  return (
+    <Card style={styles.bar}>
+      <IconButton
+        icon={NotebookPen}
+        label="Add to notebook"
+        onPress={() => setSheet('notebook')}
+        {...action}
+      />
+      <IconButton icon={Play} label="Review" onPress={review} {...action} />
+      <IconButton icon={FileDown} label="Export PDF" onPress={() => openPdfExport(ids)} {...action} />
+      <IconButton
+        icon={Trash}
+        label="Delete"
+        tone="rose"
+        onPress={() => setSheet('delete')}
+        {...action}
+      />
+      {sheet === 'notebook' && (
+        <AddToNotebookSheet questionIds={ids} onAdded={onDone} onClose={closeSheet} />
+      )}
+      {sheet === 'delete' && (
+        <ConfirmSheet
+          title={`Delete ${counted(ids.length, 'question')}?`}
+          message="Photos and reflections go too, on all your devices."
+          confirmLabel={`Delete ${counted(ids.length, 'question')}`}
+          onConfirm={remove}
+          onCancel={closeSheet}
+        />
+      )}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(({ colours, spacing }) => ({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-around',
+    gap: 0,
+    marginBottom: -spacing.sm,
+    padding: spacing.xs,
+    backgroundColor: colours.surface,
+  },
+}));

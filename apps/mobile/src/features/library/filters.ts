@@ -1,0 +1,91 @@
+// What the Library can be filtered by. Choices of one facet widen the list; facets narrow it.
+import { DIFFICULTIES, MISTAKE_TYPE_LABELS, MISTAKE_TYPES, nameKey } from '@mistake-journal/shared';
+import type { Question } from '@mistake-journal/shared';
+import { createSelector } from '@reduxjs/toolkit';
+import { selectKnownDetails, selectMarks, selectNotebooks } from '../journal/selectors';
+import { IMPORTANT_MARK } from '../marks/markActions';
+
+type Has = (value?: string) => boolean;
+
+interface FacetRule {
+  title: string;
+  /** Whether its values are typed names, of which several spellings are one. */
+  isNamed?: boolean;
+  test(question: Question, has: Has): boolean;
+}
+
+const RULES = {
+  subject: { title: 'Subject', isNamed: true, test: ({ subject }, has) => has(subject) },
+  chapter: { title: 'Chapter', isNamed: true, test: ({ chapter }, has) => has(chapter) },
+  examRange: { title: 'Exam range', isNamed: true, test: ({ examRange }, has) => has(examRange) },
+  difficulty: { title: 'Difficulty', test: ({ difficulty }, has) => has(String(difficulty)) },
+  mistakeType: { title: 'Mistake type', test: ({ mistakeType }, has) => has(mistakeType) },
+  tag: { title: 'Tags', isNamed: true, test: ({ tags }, has) => tags.some(has) },
+  mark: {
+    title: 'Marks',
+    test: ({ important, markIds }, has) =>
+      (important && has(IMPORTANT_MARK.id)) || markIds.some(has),
+  },
+  notebook: { title: 'Notebook', test: ({ notebookIds }, has) => notebookIds.some(has) },
+} satisfies Record<string, FacetRule>;
+
+export type Facet = keyof typeof RULES;
+export const FACET_RULES: Record<Facet, FacetRule> = RULES;
+export const FACETS = Object.keys(RULES) as Facet[];
+
+export interface Filter {
+  id: string;
+  facet: Facet;
+  key: string;
+  label: string;
+  /** A mark's icon. */
+  icon?: string;
+}
+
+export function filterFor(facet: Facet, value: string, label = value): Filter {
+  const key = FACET_RULES[facet].isNamed ? nameKey(value) : value;
+  return { id: `${facet}:${key}`, facet, key, label };
+}
+
+const naturalOrder = new Intl.Collator(undefined, { numeric: true });
+const inOrder = (names: string[]): string[] => [...names].sort(naturalOrder.compare);
+
+/** Every filter on offer for this journal. */
+export const selectFilters = createSelector(
+  [selectKnownDetails, selectMarks, selectNotebooks],
+  ({ subjects, chapters, examRanges, tags }, marks, notebooks): Filter[] => [
+    ...inOrder(subjects).map((name) => filterFor('subject', name)),
+    ...inOrder(chapters).map((name) => filterFor('chapter', name)),
+    ...inOrder(examRanges).map((name) => filterFor('examRange', name)),
+    ...DIFFICULTIES.map((level) => filterFor('difficulty', String(level))),
+    ...MISTAKE_TYPES.map((type) => filterFor('mistakeType', type, MISTAKE_TYPE_LABELS[type])),
+    ...tags.map((tag) => filterFor('tag', tag, `#${tag}`)),
+    ...[IMPORTANT_MARK, ...marks].map(({ id, label, icon }) => ({
+      ...filterFor('mark', id, label),
+      icon,
+    })),
+    ...notebooks.map(({ id, name }) => filterFor('notebook', id, name)),
+  ],
+);
+
+function hasAnyOf(facet: Facet, keys: Set<string>): Has {
+  // A journal has few spellings and many questions, so each spelling is folded once.
+  const verdicts = new Map<string, boolean>();
+  return (value) => {
+    if (!value) return false;
+    if (!verdicts.has(value)) verdicts.set(value, keys.has(filterFor(facet, value).key));
+    return verdicts.get(value) === true;
+  };
+}
+
+export function filterQuestions(
+  questions: readonly Question[],
+  filters: readonly Filter[],
+): readonly Question[] {
+  return FACETS.reduce((left, facet) => {
+    const keys = filters.filter((filter) => filter.facet === facet).map(({ key }) => key);
+    if (!keys.length) return left;
+    const has = hasAnyOf(facet, new Set(keys));
+    return left.filter((question) => FACET_RULES[facet].test(question, has));
+  }, questions);
+}

@@ -1,0 +1,54 @@
+// Multi-select. A choice outlives a search, so questions can be gathered from several.
+import { oldestFirst, type Question } from '@mistake-journal/shared';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useMemo, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+export interface Selection {
+  /** Undefined outside multi-select. */
+  ids?: ReadonlySet<string>;
+  /** Those still in the journal, in the order in which they were added to it. */
+  chosenIds: string[];
+  /** Starts multi-select, if need be. */
+  toggle(id: string): void;
+  setChosen(questions: readonly Question[], isChosen: boolean): void;
+  start(): void;
+  stop(): void;
+}
+
+export function useSelection(questions: readonly Question[]): Selection {
+  const [ids, setIds] = useState<ReadonlySet<string>>();
+  const isSelecting = ids !== undefined;
+  const start = useCallback(() => setIds(new Set()), []);
+  const stop = useCallback(() => setIds(undefined), []);
+  const toggle = useCallback((id: string) => {
+    setIds((before) => {
+      const after = new Set(before);
+      if (!after.delete(id)) after.add(id);
+      return after;
+    });
+  }, []);
+
+  function setChosen(these: readonly Question[], isChosen: boolean): void {
+    const after = new Set(ids);
+    for (const { id } of these) after[isChosen ? 'add' : 'delete'](id);
+    setIds(after);
+  }
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isSelecting || Platform.OS !== 'android') return;
+      const back = BackHandler.addEventListener('hardwareBackPress', () => {
+        stop();
+        return true;
+      });
+      return () => back.remove();
+    }, [isSelecting, stop]),
+  );
+
+  const chosenIds = useMemo(() => {
+    const chosen = ids ? questions.filter(({ id }) => ids.has(id)) : [];
+    return chosen.sort(oldestFirst).map(({ id }) => id);
+  }, [questions, ids]);
+  return { ids, chosenIds, toggle, setChosen, start, stop };
+}
