@@ -1,0 +1,68 @@
+// The daily reminder: whether, when, and whether this device is able to.
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
+import { selectSettings } from '../../features/journal/selectors';
+import { useReminderPermission } from '../../features/reminders/useReminderPermission';
+import { saveSettings } from '../../features/settings/saveSettings';
+import { showProblem } from '../../lib/toast';
+import { useAppSelector } from '../../store/hooks';
+import { Banner } from '../Banner';
+import { Card } from '../Card';
+import { ListRow } from '../ListRow';
+import { TextButton } from '../TextButton';
+import { ToggleRow } from '../ToggleRow';
+import { TimeInput } from './TimeInput';
+
+export function ReminderSettings(): ReactNode {
+  const { reminderEnabled, reminderTime } = useAppSelector(selectSettings);
+  const [permission, askPermission] = useReminderPermission();
+  const isBlocked = permission === 'denied' || (permission === 'askable' && reminderEnabled);
+
+  // A refusal leaves the setting on, because it is shared with the learner's other devices.
+  async function setEnabled(isOn: boolean): Promise<void> {
+    if (isOn) await askPermission();
+    await saveSettings({ reminderEnabled: isOn });
+  }
+
+  return (
+    <Card>
+      <ToggleRow
+        label="Daily reminder"
+        detail="Only on days when something is due"
+        isOn={reminderEnabled}
+        onChange={(isOn) => void setEnabled(isOn).catch(showProblem)}
+      />
+      <ListRow
+        label="Reminder time"
+        end={
+          <TimeInput
+            label="Reminder time"
+            value={reminderTime}
+            onChange={(time) => void saveSettings({ reminderTime: time }).catch(showProblem)}
+          />
+        }
+      />
+      {isBlocked && (
+        <Banner icon={BellOff} message="Notifications off">
+          {permission === 'askable' && (
+            <TextButton label="Allow" tone="amber" onPress={() => void setEnabled(true).catch(showProblem)} />
+          )}
+          <TextButton
+            label="Open settings"
+            tone="amber"
+            onPress={() => void Linking.openSettings().catch(showProblem)}
+          />
+        </Banner>
+      )}
+      {permission === 'unavailable' && (
+        <Banner
+          icon={Smartphone}
+          tone="violet"
+          message="Reminders come on your phone. What you choose here applies there."
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,39 @@
+// The Settings tab.
+import { router } from 'expo-router';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Shapes from 'lucide-react-native/icons/shapes';
+import { useState, type ReactNode } from 'react';
+import { selectSettings } from '../../features/journal/selectors';
+import { useAppSelector } from '../../store/hooks';
+import { Card } from '../Card';
+import { ListRow } from '../ListRow';
+import { Screen } from '../Screen';
+import { DailyLimitSheet } from './DailyLimitSheet';
+import { ReminderSettings } from './ReminderSettings';
+
+export function SettingsScreen(): ReactNode {
+  const { dailyLimit } = useAppSelector(selectSettings);
+  const [isLimiting, setLimiting] = useState(false);
+  return (
+    <Screen title="Settings">
+      <ReminderSettings />
+      <Card>
+        <ListRow
+          icon={Gauge}
+          label="Daily limit"
+          detail="New questions a day"
+          value={String(dailyLimit)}
+          onPress={() => setLimiting(true)}
+        />
+        <ListRow
+          icon={Shapes}
+          tone="amber"
+          label="Marks"
+          detail="Your icons for questions"
+          onPress={() => router.push('/marks')}
+        />
+      </Card>
+      {isLimiting && <DailyLimitSheet limit={dailyLimit} onClose={() => setLimiting(false)} />}
+    </Screen>
+  );
+}

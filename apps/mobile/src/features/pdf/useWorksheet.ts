@@ -1,0 +1,80 @@
+// Prepares the PDF's document: each picture in turn, then the HTML.
+import type { Question } from '@mistake-journal/shared';
+import { useEffect, useState } from 'react';
+import { describeProblem } from '../../lib/problems';
+import { shrinkImage } from '../../lib/scanner';
+import { useAppSelector, useAppStore } from '../../store/hooks';
+import { selectAreLogsLoaded, selectLogs } from '../journal/selectors';
+import { exerciseOf, type Figure, type PdfOptions, type Picture } from './worksheet';
+import { worksheetHtml } from './worksheetHtml';
+
+export interface Worksheet {
+  /** Undefined while it is being prepared. */
+  html?: string;
+  done: number;
+  total: number;
+  /** Pictures that had to be left out, and why the first of them was. */
+  missing?: { count: number; reason: string };
+  retry(): void;
+}
+
+type State = Omit<Worksheet, 'retry'> & { options?: PdfOptions };
+
+const SHARPEST = { longEdge: 1400, upToPictures: 60 };
+const SMALLEST_LONG_EDGE = 600;
+
+/** The document has to fit in a phone's memory, so many pictures share the pixels of a few. */
+function longEdgeFor(pictures: number): number {
+  const scale = Math.sqrt(Math.min(1, SHARPEST.upToPictures / pictures));
+  return Math.max(SMALLEST_LONG_EDGE, Math.round(SHARPEST.longEdge * scale));
+}
+
+const keyOf = ({ path, covers }: Figure): string => path + JSON.stringify(covers);
+
+export function useWorksheet(questions: readonly Question[], options: PdfOptions): Worksheet {
+  const store = useAppStore();
+  const canStart = useAppSelector(selectAreLogsLoaded) || !options.withReflections;
+  // Kept across changes of the options, so that those are quick.
+  const [pictures] = useState(() => new Map<string, Picture>());
+  const [state, setState] = useState<State>({ done: 0, total: 0 });
+  const [attempt, setAttempt] = useState(0);
+
+  useEffect(() => {
+    if (!canStart) return;
+    const stopper = new AbortController();
+    const { signal } = stopper;
+    const exercises = questions.map((question) =>
+      exerciseOf(question, selectLogs(store.getState(), question.id), options),
+    );
+    const figures = exercises.flatMap((one) => [...one.figures, ...one.answerFigures]);
+    const total = figures.length;
+    const longEdge = longEdgeFor(total);
+
+    async function prepare(): Promise<void> {
+      const problems: unknown[] = [];
+      for (const [done, figure] of figures.entries()) {
+        if (pictures.has(keyOf(figure))) continue;
+        setState({ options, done, total });
+        try {
+          const uri = await FETCH(figure.path);
+          const { covers } = figure;
+          pictures.set(keyOf(figure), await shrinkImage(uri, { longEdge, covers, signal }));
+        } catch (error) {
+          problems.push(error);
+        }
+        if (signal.aborted) return;
+      }
+      const html = worksheetHtml(exercises, options.perPage, (one) => pictures.get(keyOf(one)));
+      const count = problems.length;
+      const missing = count ? { count, reason: describeProblem(problems[0]) } : undefined;
+      setState({ options, html, missing, done: total, total });
+    }
+
+    void prepare();
+    return () => stopper.abort();
+  }, [questions, options, canStart, attempt, store, pictures]);
+
+  // A document made for other options may show answers that are no longer wanted.
+  const current = state.options === options ? state : { done: 0, total: 0 };
+  return { ...current, retry: () => setAttempt(attempt + 1) };
+}
