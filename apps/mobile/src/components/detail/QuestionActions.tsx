@@ -38,7 +38,12 @@ export function QuestionActions({ question: { id } }: { question: Question }): R
       <Card style={styles.row}>
         <IconButton icon={Pencil} label="Edit" caption onPress={() => router.push(`/edit/${id}`)} />
         <IconButton icon={Copy} label="Duplicate" caption onPress={() => task.run(duplicate)} />
-        <IconButton icon={NotebookPen} label="Add to notebook" caption onPress={() => setFiling(true)} />
+        <IconButton
+          icon={NotebookPen}
+          label="Add to notebook"
+          caption
+          onPress={() => setFiling(true)}
+        />
         <IconButton
           icon={Trash}
           label="Delete"
@@ -48,7 +53,7 @@ export function QuestionActions({ question: { id } }: { question: Question }): R
         />
       </Card>
       <ProblemLine problem={task.problem} />
-{isFiling && <AddToNotebookSheet questionIds={[id]} onClose={() => setFiling(false)} />}
+      {isFiling && <AddToNotebookSheet questionIds={[id]} onClose={() => setFiling(false)} />}
     </>
   );
 }

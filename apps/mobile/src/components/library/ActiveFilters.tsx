@@ -19,7 +19,11 @@ export const ActiveFilters = memo(function ActiveFilters(props: Props): ReactNod
   if (!filters.length) return null;
   return (
     <View style={styles.row}>
-      <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.chips}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.chips}
+      >
         {filters.map(({ id, facet, label, icon }) => (
           <Chip
             key={id}

@@ -41,7 +41,12 @@ export function FacetChips({ facet, offered, active, onToggle }: Props): ReactNo
   return (
     <ChipGroup label={FACET_RULES[facet].title}>
       {shown.map((filter) => (
-        <Choice key={filter.id} filter={filter} isOn={active.includes(filter)} onToggle={onToggle} />
+        <Choice
+          key={filter.id}
+          filter={filter}
+          isOn={active.includes(filter)}
+          onToggle={onToggle}
+        />
       ))}
       {shown.length < choices.length && (
         <TextButton

@@ -66,14 +66,19 @@ export function LibraryScreen(): ReactNode {
   const library = useLibrary();
   const { all, shown, query, active } = library;
   const selection = useSelection(all);
-  const { ids, chosenIds, toggle } = selection;
+  const { ids, chosen, toggle } = selection;
   const { now } = useMoment();
   const tabBarSpace = use(TabBarSpace);
   const [isFiltering, setFiltering] = useState(false);
   const openFilters = useCallback(() => setFiltering(true), []);
   const renderRow = useCallback(
     (question: Question) => (
-      <QuestionRow question={question} now={now} isSelected={ids?.has(question.id)} onSelect={toggle} />
+      <QuestionRow
+        question={question}
+        now={now}
+        isSelected={ids?.has(question.id)}
+        onSelect={toggle}
+      />
     ),
     [now, ids, toggle],
   );
@@ -95,12 +100,12 @@ export function LibraryScreen(): ReactNode {
   const total = counted(all.length, 'question');
   return (
     <Screen
-      title={ids ? `${chosenIds.length} selected` : 'Library'}
+      title={ids ? `${chosen.length} selected` : 'Library'}
       leave={ids && 'close'}
       onLeave={selection.stop}
       layout="fixed"
       actions={<HeaderActions shown={shown} selection={selection} />}
-      footer={ids && <SelectionBar ids={chosenIds} onDone={selection.stop} />}
+      footer={ids && <SelectionBar questions={chosen} onDone={selection.stop} />}
     >
       <SearchBar
         query={query}
@@ -108,7 +113,11 @@ export function LibraryScreen(): ReactNode {
         isFiltered={active.length > 0}
         onFilter={openFilters}
       />
-      <ActiveFilters filters={active} onRemove={library.toggleFilter} onClear={library.clearFilters} />
+      <ActiveFilters
+        filters={active}
+        onRemove={library.toggleFilter}
+        onClear={library.clearFilters}
+      />
       <Text look="small" tone="soft" aria-live="polite" testID="question-count">
         {shown === all ? total : `${shown.length} of ${total}`}
       </Text>

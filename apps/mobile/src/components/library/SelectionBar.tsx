@@ -1,5 +1,5 @@
 // What can be done with the selected questions.
-import { counted } from '@mistake-journal/shared';
+import { counted, type Question } from '@mistake-journal/shared';
 import FileDown from 'lucide-react-native/icons/file-down';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Play from 'lucide-react-native/icons/play';
@@ -7,6 +7,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { deleteWithUndo } from '../../features/library/deleteWithUndo';
 import { openPdfExport } from '../../features/pdf/openPdfExport';
+import { useStartReview } from '../../features/review/useStartReview';
 import { showProblem } from '../../lib/toast';
 import { themedStyles } from '../../theme/useTheme';
 import { Card } from '../Card';
@@ -14,14 +15,21 @@ import { ConfirmSheet } from '../ConfirmSheet';
 import { IconButton } from '../IconButton';
 import { AddToNotebookSheet } from '../notebooks/AddToNotebookSheet';
 
-export function SelectionBar({ ids, onDone }: { ids: string[]; onDone: () => void }): ReactNode {
+interface Props {
+  questions: readonly Question[];
+  onDone: () => void;
+}
+
+export function SelectionBar({ questions, onDone }: Props): ReactNode {
+  const ids = questions.map(({ id }) => id);
+  const startReview = useStartReview();
   const styles = useStyles();
   const [sheet, setSheet] = useState<'notebook' | 'delete'>();
   const closeSheet = (): void => setSheet(undefined);
   const action = { caption: true, disabled: !ids.length };
 
   function review(): void {
-    REVIEW(ids);
+    startReview(questions);
     onDone();
   }
 
@@ -39,7 +47,12 @@ export function SelectionBar({ ids, onDone }: { ids: string[]; onDone: () => voi
         {...action}
       />
       <IconButton icon={Play} label="Review" onPress={review} {...action} />
-      <IconButton icon={FileDown} label="Export PDF" onPress={() => openPdfExport(ids)} {...action} />
+      <IconButton
+        icon={FileDown}
+        label="Export PDF"
+        onPress={() => openPdfExport(ids)}
+        {...action}
+      />
       <IconButton
         icon={Trash}
         label="Delete"

@@ -9,8 +9,13 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useMoment } from '../../features/clock/useMoment';
 import { selectNotebook } from '../../features/journal/selectors';
-import { addToNotebook, deleteNotebook, removeFromNotebook } from '../../features/notebooks/notebookActions';
+import {
+  addToNotebook,
+  deleteNotebook,
+  removeFromNotebook,
+} from '../../features/notebooks/notebookActions';
 import { selectContentsOf } from '../../features/notebooks/notebookContents';
+import { useStartReview } from '../../features/review/useStartReview';
 import { showProblem, showToast } from '../../lib/toast';
 import { useFocusedSelector } from '../../store/hooks';
 import { ConfirmSheet } from '../ConfirmSheet';
@@ -40,6 +45,7 @@ function Contents({ notebook }: { notebook: Notebook }): ReactNode {
   const { id, name } = notebook;
   const questions = useFocusedSelector(selectContentsOf)(id);
   const { now } = useMoment();
+  const startReview = useStartReview();
   const [sheet, setSheet] = useState<'rename' | 'delete'>();
   const closeSheet = (): void => setSheet(undefined);
 
@@ -72,7 +78,7 @@ function Contents({ notebook }: { notebook: Notebook }): ReactNode {
           <RaisedButton
             label={`Review ${counted(questions.length, 'question')}`}
             icon={Play}
-            onPress={() => REVIEW(questions.map((question) => question.id), name)}
+            onPress={() => startReview(questions)}
           />
         )
       }

@@ -7,6 +7,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { selectNotebooks } from '../../features/journal/selectors';
 import { selectContentsOf } from '../../features/notebooks/notebookContents';
+import { useStartReview } from '../../features/review/useStartReview';
 import { useFocusedSelector } from '../../store/hooks';
 import { Card } from '../Card';
 import { EmptyState } from '../EmptyState';
@@ -20,6 +21,7 @@ import { NotebookNameSheet } from './NotebookNameSheet';
 export function NotebooksScreen(): ReactNode {
   const notebooks = useFocusedSelector(selectNotebooks);
   const contentsOf = useFocusedSelector(selectContentsOf);
+  const startReview = useStartReview();
   const [isMaking, setMaking] = useState(false);
   const make = (): void => setMaking(true);
   return (
@@ -48,7 +50,7 @@ export function NotebooksScreen(): ReactNode {
                     tone="violet"
                     label={`Review ${name}`}
                     caption="Review"
-                    onPress={() => REVIEW(questions.map((question) => question.id), name)}
+                    onPress={() => startReview(questions)}
                   />
                 )
               }

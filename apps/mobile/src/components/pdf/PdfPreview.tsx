@@ -8,7 +8,11 @@ import { ProgressTrack } from '../ProgressTrack';
 import { Text } from '../Text';
 import { useLayoutSize } from '../useLayoutSize';
 
-export function PdfPreview({ worksheet: { html, done, total } }: { worksheet: Worksheet }): ReactNode {
+export function PdfPreview({
+  worksheet: { html, done, total },
+}: {
+  worksheet: Worksheet;
+}): ReactNode {
   const styles = useStyles();
   const [size, onLayout] = useLayoutSize();
   return (

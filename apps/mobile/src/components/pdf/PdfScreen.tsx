@@ -63,7 +63,8 @@ function Outlets({ html }: { html?: string }): ReactNode {
     onPress: () =>
       task.run(async () => {
         setUsed(way);
-        if (html) await pdfOutput[way]?.(html, `Mistake Journal ${format(Date.now(), 'yyyy-MM-dd')}`);
+        if (html)
+          await pdfOutput[way]?.(html, `Mistake Journal ${format(Date.now(), 'yyyy-MM-dd')}`);
       }),
   });
   return (

@@ -47,7 +47,11 @@ export function ReminderSettings(): ReactNode {
       {isBlocked && (
         <Banner icon={BellOff} message="Notifications off">
           {permission === 'askable' && (
-            <TextButton label="Allow" tone="amber" onPress={() => void setEnabled(true).catch(showProblem)} />
+            <TextButton
+              label="Allow"
+              tone="amber"
+              onPress={() => void setEnabled(true).catch(showProblem)}
+            />
           )}
           <TextButton
             label="Open settings"

@@ -2,6 +2,7 @@
 import { Stack } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { loadLogs } from '../../features/journal/currentJournal';
+import { useReminders } from '../../features/reminders/useReminders';
 import { useSync } from '../../features/sync/useSync';
 import { useAppDispatch } from '../../store/hooks';
 import { useStackOptions } from './useStackOptions';
@@ -11,6 +12,7 @@ function BackgroundWork(): ReactNode {
   const dispatch = useAppDispatch();
   useEffect(() => void dispatch(loadLogs()), [dispatch]);
   useSync();
+  useReminders();
   return null;
 }
 

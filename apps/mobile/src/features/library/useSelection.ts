@@ -8,7 +8,7 @@ export interface Selection {
   /** Undefined outside multi-select. */
   ids?: ReadonlySet<string>;
   /** Those still in the journal, in the order in which they were added to it. */
-  chosenIds: string[];
+  chosen: Question[];
   /** Starts multi-select, if need be. */
   toggle(id: string): void;
   setChosen(questions: readonly Question[], isChosen: boolean): void;
@@ -46,9 +46,9 @@ export function useSelection(questions: readonly Question[]): Selection {
     }, [isSelecting, stop]),
   );
 
-  const chosenIds = useMemo(() => {
-    const chosen = ids ? questions.filter(({ id }) => ids.has(id)) : [];
-    return chosen.sort(oldestFirst).map(({ id }) => id);
-  }, [questions, ids]);
-  return { ids, chosenIds, toggle, setChosen, start, stop };
+  const chosen = useMemo(
+    () => (ids ? questions.filter(({ id }) => ids.has(id)).sort(oldestFirst) : []),
+    [questions, ids],
+  );
+  return { ids, chosen, toggle, setChosen, start, stop };
 }

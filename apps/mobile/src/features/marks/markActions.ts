@@ -18,7 +18,9 @@ export function saveMark(fields: { id?: string; icon: string; label: string }): 
       .filter(({ record }) => !record.deleted && record.id !== fields.id)
       .map(({ record }) => record.label);
     if (!fields.id && others.length >= LIMITS.marks) throw new Error(TOO_MANY_MARKS);
-    const twin = [IMPORTANT_MARK.label, ...others].find((other) => nameKey(other) === nameKey(label));
+    const twin = [IMPORTANT_MARK.label, ...others].find(
+      (other) => nameKey(other) === nameKey(label),
+    );
     if (twin) throw new Error(`You already have a mark called “${twin}”.`);
     return transaction.save('marks', { id: fields.id ?? newId(), icon: fields.icon, label });
   });

@@ -4,6 +4,8 @@ import { useEffect, useState } from 'react';
 import { describeProblem } from '../../lib/problems';
 import { shrinkImage } from '../../lib/scanner';
 import { useAppSelector, useAppStore } from '../../store/hooks';
+import { readImage } from '../images/readImage';
+import { currentJournal } from '../journal/currentJournal';
 import { selectAreLogsLoaded, selectLogs } from '../journal/selectors';
 import { exerciseOf, type Figure, type PdfOptions, type Picture } from './worksheet';
 import { worksheetHtml } from './worksheetHtml';
@@ -31,6 +33,16 @@ function longEdgeFor(pictures: number): number {
 
 const keyOf = ({ path, covers }: Figure): string => path + JSON.stringify(covers);
 
+/** Downloads an image that is not on this device. */
+async function addressOf(path: string): Promise<string> {
+  const { files } = currentJournal();
+  const uri =
+    (await files.uri('images', path)) ??
+    (await readImage(path).then(() => files.uri('images', path)));
+  if (!uri) throw new Error('An image could not be kept on this device. Free some storage space.');
+  return uri;
+}
+
 export function useWorksheet(questions: readonly Question[], options: PdfOptions): Worksheet {
   const store = useAppStore();
   const canStart = useAppSelector(selectAreLogsLoaded) || !options.withReflections;
@@ -56,7 +68,7 @@ export function useWorksheet(questions: readonly Question[], options: PdfOptions
         if (pictures.has(keyOf(figure))) continue;
         setState({ options, done, total });
         try {
-          const uri = await FETCH(figure.path);
+          const uri = await addressOf(figure.path);
           const { covers } = figure;
           pictures.set(keyOf(figure), await shrinkImage(uri, { longEdge, covers, signal }));
         } catch (error) {

@@ -1,6 +1,7 @@
 // What a PDF holds: only what the chosen options let onto the paper.
 import { imagesOf, questionTopic } from '@mistake-journal/shared';
 import type { Cover, Question, ReviewLog, Size } from '@mistake-journal/shared';
+import { PART_LABELS, PARTS } from '../reflection/reflection';
 
 export interface PdfOptions {
   perPage: 1 | 2;
@@ -19,9 +20,11 @@ export interface Picture extends Size {
   uri: string;
 }
 
+type Line = [label: string, text: string];
+
 export interface PrintedReflection {
   at: number;
-  parts: [label: string, text: string][];
+  parts: Line[];
 }
 
 export interface Exercise {
@@ -37,18 +40,19 @@ export interface Exercise {
 function reflectionsOf(logs: readonly ReviewLog[]): PrintedReflection[] {
   // Words reused from an earlier review are printed once, under their latest date.
   const printed = new Set<string>();
-  const isWorthPrinting = ([label, text]: [string, string]): boolean =>
-    text !== '' && printed.size < printed.add(label + text).size;
+  const isWorthPrinting = ([label, text]: Line): boolean => {
+    const isRepeat = printed.has(label + text);
+    printed.add(label + text);
+    return text !== '' && !isRepeat;
+  };
   return [...logs]
     .reverse()
-    .map(({ at, whyMissed, concept, correctMethod }) => {
-      const parts: PrintedReflection['parts'] = [
-        ['Why I missed it', whyMissed.trim()],
-        ['Concept I forgot', concept.trim()],
-        ['Correct method', correctMethod.trim()],
-      ];
-      return { at, parts: parts.filter(isWorthPrinting) };
-    })
+    .map((log) => ({
+      at: log.at,
+      parts: PARTS.map((part): Line => [PART_LABELS[part], log[part].trim()]).filter(
+        isWorthPrinting,
+      ),
+    }))
     .filter(({ parts }) => parts.length > 0);
 }
 

@@ -1,7 +1,15 @@
 // The one template, for the preview and for the file.
 import { format } from 'date-fns/format';
 import { PREVIEW_WIDTH } from '../../lib/pdf/paper';
-import { COLUMN_HEIGHT, GAP, LINE_HEIGHT, printedSize, ROOM_SHARE, tallestPicture, textHeight } from './pageLayout';
+import {
+  COLUMN_HEIGHT,
+  GAP,
+  LINE_HEIGHT,
+  printedSize,
+  ROOM_SHARE,
+  tallestPicture,
+  textHeight,
+} from './pageLayout';
 import type { Exercise, Figure, PdfOptions, Picture } from './worksheet';
 import { WORKSHEET_STYLE } from './worksheetStyle';
 

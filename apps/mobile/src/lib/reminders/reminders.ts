@@ -35,7 +35,8 @@ function stateOf(answer: Notifications.NotificationPermissionsStatus): ReminderP
 
 async function cancelAllBut(kept: string[]): Promise<void> {
   for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
-    if (!kept.includes(identifier)) await Notifications.cancelScheduledNotificationAsync(identifier);
+    if (!kept.includes(identifier))
+      await Notifications.cancelScheduledNotificationAsync(identifier);
   }
 }
 
@@ -58,7 +59,11 @@ export const reminders: Reminders = {
           body: 'A few minutes now will make it stick.',
           sound: true,
         },
-        trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId: CHANNEL },
+        trigger: {
+          type: Notifications.SchedulableTriggerInputTypes.DATE,
+          date,
+          channelId: CHANNEL,
+        },
       });
     }
   },
