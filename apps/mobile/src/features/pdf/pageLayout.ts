@@ -1,30 +1,49 @@
-// The measures of a printed page, in CSS pixels, and how large its pictures may be.
+// Fits questions and their pictures to printed pages. Measures are in CSS pixels.
 import type { Size } from '@mistake-journal/shared';
 import { PAPER } from '../../lib/pdf/paper';
+import { hasAnswer, type Exercise } from './worksheet';
 
 export const COLUMN_WIDTH = PAPER.width - 2 * PAPER.margin - 1;
-/** Short enough for US Letter too, so that a printer that insists on it adds no pages. */
-export const COLUMN_HEIGHT = 940;
-export const LINE_HEIGHT = 22;
+export const QUESTION_TYPE = { size: 15, line: 22 };
+export const NOTE_TYPE = { size: 13, line: 18 };
 export const GAP = 8;
 export const NOTE_INDENT = 14;
-/** The least room to work in, as a share of a question's part of the page. */
-export const ROOM_SHARE = 0.2;
 
+const COLUMN_HEIGHT = PAPER.height - 2 * PAPER.margin;
+// Less than the column, which leaves slack for wrong guesses and for a printer with US Letter.
+const SHARED_HEIGHT = 940;
+const HEADING_HEIGHT = QUESTION_TYPE.line + 4 + GAP;
 const PICTURE_ROW_WIDTH = COLUMN_WIDTH - NOTE_INDENT;
-const SMALLEST_LEGIBLE_SHARE = 0.28;
-const FLOWING_SHARE = 0.7;
 const HEIGHT_STEP = 5;
-const LETTERS_PER_LINE = 88;
+const LETTER_WIDTH_EM = 0.52;
 const DOUBLE_WIDTH = /[\u2e80-\uffff]/g;
 
-/** A guess at the height of some text. The page has some slack for when it is wrong. */
-export function textHeight(text: string): number {
-  if (!text) return 0;
-  const lines = text
-    .split('\n')
-    .map((line) => Math.ceil(line.replace(DOUBLE_WIDTH, '..').length / LETTERS_PER_LINE) || 1);
-  return lines.reduce((sum, count) => sum + count * LINE_HEIGHT, 0);
+/** Shares of a question's part of the page. */
+const SHARES = { room: 0.2, roomAboveNotes: 0.1, smallestPicture: 0.35, flowingPicture: 0.7 };
+
+export interface Fit {
+  /** Its part of the page, which a long question outgrows. */
+  part: number;
+  /** The least room to work in. */
+  room: number;
+  tallestPicture: number;
+  /** A guess, since only the printer knows where lines break. */
+  height: number;
+}
+
+function textHeight(text: string, { size, line }: typeof QUESTION_TYPE): number {
+  const lettersPerLine = COLUMN_WIDTH / (size * LETTER_WIDTH_EM);
+  return (text ? text.split('\n') : [])
+    .map((paragraph) => Math.ceil(paragraph.replace(DOUBLE_WIDTH, '..').length / lettersPerLine))
+    .reduce((sum, lines) => sum + Math.max(1, lines) * line, 0);
+}
+
+function notesHeight(exercise: Exercise): number {
+  const notes = exercise.reflections.map(({ parts }) =>
+    parts.map((part) => part.join(': ')).join('\n'),
+  );
+  if (hasAnswer(exercise)) notes.push(exercise.answer);
+  return notes.reduce((sum, note) => sum + NOTE_TYPE.line + GAP + textHeight(note, NOTE_TYPE), 0);
 }
 
 /** Whole, in proportion and never enlarged. */
@@ -48,14 +67,32 @@ function heightOfRows(pictures: readonly Size[], tallest: number): number {
 }
 
 /**
- * How tall a question's pictures may be for all of it to keep to its part of the page. Where they
- * would be too small to read, they stay large and the question flows on.
+ * Shrinks a question's pictures until all of it keeps to its part of the page. Where they would be
+ * too small to read, they stay large and the question flows on.
  */
-export function tallestPicture(groups: Size[][], wordsHeight: number, partHeight: number): number {
-  const free = partHeight * (1 - ROOM_SHARE) - wordsHeight;
-  for (let tallest = free; tallest >= partHeight * SMALLEST_LEGIBLE_SHARE; tallest -= HEIGHT_STEP) {
-    const needed = groups.reduce((sum, pictures) => sum + heightOfRows(pictures, tallest), 0);
-    if (needed <= free) return tallest;
+export function fitExercise(exercise: Exercise, pictureGroups: Size[][], perPage: number): Fit {
+  const part = SHARED_HEIGHT / perPage;
+  const notes = notesHeight(exercise);
+  const room = part * (notes ? SHARES.roomAboveNotes : SHARES.room);
+  const rest = HEADING_HEIGHT + textHeight(exercise.text, QUESTION_TYPE) + room + notes;
+  const heightWith = (tallest: number): number =>
+    pictureGroups.reduce((sum, pictures) => sum + heightOfRows(pictures, tallest), rest);
+
+  for (let tallest = part; tallest >= part * SHARES.smallestPicture; tallest -= HEIGHT_STEP) {
+    if (heightWith(tallest) <= part) return { part, room, tallestPicture: tallest, height: part };
   }
-  return partHeight * FLOWING_SHARE;
+  const tallestPicture = part * SHARES.flowingPicture;
+  return { part, room, tallestPicture, height: heightWith(tallestPicture) };
+}
+
+/** A question starts a new page when the last one is full, or would not hold all of it. */
+export function intoPages<Item extends { fit: Fit }>(items: Item[], perPage: number): Item[][] {
+  const pages: Item[][] = [];
+  for (const item of items) {
+    const page = pages.at(-1);
+    const height = page?.reduce((sum, { fit }) => sum + fit.height, item.fit.height) ?? 0;
+    if (page && page.length < perPage && height <= COLUMN_HEIGHT) page.push(item);
+    else pages.push([item]);
+  }
+  return pages;
 }

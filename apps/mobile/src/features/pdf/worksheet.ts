@@ -37,6 +37,10 @@ export interface Exercise {
   reflections: PrintedReflection[];
 }
 
+export function hasAnswer({ answer, answerFigures }: Exercise): boolean {
+  return answer !== '' || answerFigures.length > 0;
+}
+
 function reflectionsOf(logs: readonly ReviewLog[]): PrintedReflection[] {
   // Words reused from an earlier review are printed once, under their latest date.
   const printed = new Set<string>();

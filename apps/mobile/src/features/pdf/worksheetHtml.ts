@@ -1,23 +1,13 @@
 // The one template, for the preview and for the file.
 import { format } from 'date-fns/format';
 import { PREVIEW_WIDTH } from '../../lib/pdf/paper';
-import {
-  COLUMN_HEIGHT,
-  GAP,
-  LINE_HEIGHT,
-  printedSize,
-  ROOM_SHARE,
-  tallestPicture,
-  textHeight,
-} from './pageLayout';
-import type { Exercise, Figure, PdfOptions, Picture } from './worksheet';
+import { fitExercise, intoPages, printedSize, type Fit } from './pageLayout';
+import { hasAnswer, type Exercise, type Figure, type PdfOptions, type Picture } from './worksheet';
 import { WORKSHEET_STYLE } from './worksheetStyle';
 
 /** Undefined for an image that is not on this device. */
 export type PictureOf = (figure: Figure) => Picture | undefined;
 
-const HEADING_HEIGHT = LINE_HEIGHT + 4 + GAP;
-const NOTE_HEADING_HEIGHT = LINE_HEIGHT + GAP;
 const MISSING_IMAGE = '<p class="missing">An image is missing here.</p>';
 
 const escaped = (text: string): string =>
@@ -36,45 +26,33 @@ function picturesHtml(pictures: (Picture | undefined)[], tallest: number): strin
   return `<div class="pictures">${images.join('')}</div>${note}`;
 }
 
-const hasAnswer = ({ answer, answerFigures }: Exercise): boolean =>
-  answer !== '' || answerFigures.length > 0;
-
-function wordsHeight(exercise: Exercise): number {
-  const notes = exercise.reflections.map(({ parts }) =>
-    parts.map((part) => part.join(': ')).join('\n'),
-  );
-  if (hasAnswer(exercise)) notes.push(exercise.answer);
-  return notes.reduce(
-    (sum, note) => sum + NOTE_HEADING_HEIGHT + textHeight(note),
-    HEADING_HEIGHT + textHeight(exercise.text),
-  );
-}
-
-function exerciseHtml(
+function article(
   exercise: Exercise,
   number: number,
-  partHeight: number,
+  perPage: number,
   pictureOf: PictureOf,
-): string {
+): { html: string; fit: Fit } {
   const asked = exercise.figures.map(pictureOf);
   const answered = exercise.answerFigures.map(pictureOf);
   const groups = [asked, answered].map((group) => group.filter((one) => one !== undefined));
-  const tallest = tallestPicture(groups, wordsHeight(exercise), partHeight);
-  const answer = paragraph(exercise.answer) + picturesHtml(answered, tallest);
+  const fit = fitExercise(exercise, groups, perPage);
+  const answer = paragraph(exercise.answer) + picturesHtml(answered, fit.tallestPicture);
   const reflections = exercise.reflections.map(({ at, parts }) => {
     const lines = parts.map(([label, text]) => `<p><b>${label}:</b> ${escaped(text)}</p>`);
     const date = format(at, 'd MMM yyyy');
     return `<section><h3>Reflection <span>${date}</span></h3>${lines.join('')}</section>`;
   });
-  return [
-    `<article><h2>Question ${number} <span>${escaped(exercise.heading)}</span></h2>`,
+  const html = [
+    `<article style="--part: ${fit.part}px; --room: ${fit.room}px">`,
+    `<h2>Question ${number} <span>${escaped(exercise.heading)}</span></h2>`,
     paragraph(exercise.text),
-    picturesHtml(asked, tallest),
+    picturesHtml(asked, fit.tallestPicture),
     '<div class="room"></div>',
     hasAnswer(exercise) ? `<section class="answer"><h3>Answer</h3>${answer}</section>` : '',
     ...reflections,
     '</article>',
   ].join('');
+  return { html, fit };
 }
 
 export function worksheetHtml(
@@ -82,14 +60,10 @@ export function worksheetHtml(
   perPage: PdfOptions['perPage'],
   pictureOf: PictureOf,
 ): string {
-  const partHeight = COLUMN_HEIGHT / perPage;
-  const articles = exercises.map((exercise, index) =>
-    exerciseHtml(exercise, index + 1, partHeight, pictureOf),
+  const articles = exercises.map((one, index) => article(one, index + 1, perPage, pictureOf));
+  const pages = intoPages(articles, perPage).map(
+    (page) => `<div class="page">${page.map(({ html }) => html).join('')}</div>`,
   );
-  const pages = Array.from({ length: Math.ceil(articles.length / perPage) }, (_, page) => {
-    const onPage = articles.slice(page * perPage, (page + 1) * perPage);
-    return `<div class="page">${onPage.join('')}</div>`;
-  });
   return `<!doctype html>
 <html lang="en-GB">
 <meta charset="utf-8">
@@ -97,6 +71,6 @@ export function worksheetHtml(
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'">
 <title>Mistake Journal</title>
 <style>${WORKSHEET_STYLE}</style>
-<body style="--part: ${partHeight}px; --room: ${partHeight * ROOM_SHARE}px">${pages.join('')}</body>
+<body>${pages.join('')}</body>
 </html>`;
 }
