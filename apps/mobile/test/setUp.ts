@@ -17,6 +17,7 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void secrets.delete(key),
   };
 });
+jest.mock('expo-notifications', () => require('./notificationCentre').expoNotifications);
 // Unit tests make no network call; the ones about sync undo this.
 jest.mock('../src/features/sync/useSync', () => ({ useSync() {} }));
 
