@@ -67,6 +67,7 @@ export function restoreVersion(question: Question, editId: string): Question {
   return {
     ...question,
     ...contentOf(restored.content),
+    deleted: false,
     otherVersions: [asVersion(question), ...versions.filter((version) => version !== restored)],
   };
 }

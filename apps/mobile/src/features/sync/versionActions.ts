@@ -7,9 +7,7 @@ export function restoreOtherVersion(questionId: string, editId: string): Promise
   return currentJournal().transact((transaction) => {
     const question = transaction.get('questions', questionId);
     const restored = question && restoreVersion(question, editId);
-    if (restored && restored !== question) {
-      transaction.save('questions', { ...restored, deleted: false });
-    }
+    if (restored && restored !== question) transaction.save('questions', restored);
   });
 }
 

@@ -1,0 +1,52 @@
+// Moves a journal whose server is gone into the learner's new account.
+import { LIST_KINDS, mergeChanges } from '@mistake-journal/shared';
+import type { Journal } from '../../lib/journal/Journal';
+import type { Transaction } from '../../lib/journal/Transaction';
+import { changeOf, localCopy, putChange } from './changes';
+import { PROGRESS_NOTE } from './progress';
+
+/** The old journal goes only once all of it is stored in the new, so a failed move can be repeated. */
+export async function moveJournal(from: Journal, to: Journal): Promise<void> {
+  if (from.accountId === to.accountId) return;
+  await from.catchUp();
+  await copyFiles(from, to);
+  for (const name of await from.noteNames('')) {
+    if (name === PROGRESS_NOTE) continue;
+    const note = await from.readNote(name);
+    await to.updateNote(name, (own) => own ?? note);
+  }
+  await to.transact((transaction) => {
+    copyRecords(from, transaction, to.accountId);
+    copySettings(from, transaction, to.accountId);
+  });
+  // What could not be read could not be copied.
+  if (!from.isDamaged()) await from.erase();
+}
+
+async function copyFiles(from: Journal, to: Journal): Promise<void> {
+  for (const folder of ['images', 'sources'] as const) {
+    for (const { name } of await from.files.list(folder)) {
+      const bytes = await from.files.read(folder, name);
+      if (bytes) await to.files.write(folder, name, bytes);
+    }
+  }
+}
+
+/** Records keep their ids, so several devices can move their copies of one journal and get no twins. */
+function copyRecords(from: Journal, transaction: Transaction, ownerId: string): void {
+  for (const kind of LIST_KINDS) {
+    for (const { record } of from.entries(kind)) {
+      const moved = changeOf(kind, { ...record, ownerId });
+      const there = localCopy(transaction, moved);
+      putChange(transaction, there ? mergeChanges(there.change, moved) : moved, true);
+    }
+  }
+}
+
+function copySettings(from: Journal, transaction: Transaction, id: string): void {
+  const old = from.entry('users', from.accountId)?.record;
+  const current = transaction.get('users', id);
+  if (!old || !current || old.updatedAt <= current.updatedAt) return;
+  const { reminderEnabled, reminderTime, dailyLimit } = old;
+  transaction.save('users', { id, reminderEnabled, reminderTime, dailyLimit });
+}
