@@ -6,6 +6,8 @@ export const PHONE: BrowserContextOptions = {
   viewport: { width: 390, height: 844 },
   locale: 'en-GB',
   timezoneId: 'UTC',
+  // Caching the whole app for every test would cost more than most tests do.
+  serviceWorkers: 'block',
 };
 
 /** With `cameraFile`, a JPEG named `.mjpeg`, the browser has a camera that shows it. */

@@ -2,7 +2,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { mkdir, mkdtemp, readFile, rename, rm, writeFile } from 'node:fs/promises';
-import { join, relative } from 'node:path';
+import { join, relative, sep } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { runExpoOffline } from './expo';
@@ -10,6 +10,7 @@ import { CACHE, MOBILE, ROOT, WEB_BUILD } from './paths';
 import { mustRun, secondsSince, withHeartbeat } from './processes';
 
 const PREPARE = join(MOBILE, 'scripts', 'prepare-web.mjs');
+const OFFLINE_WORKER = join(import.meta.dirname, 'offlineWorker.js');
 const STAMP = join(CACHE, 'web.inputs');
 const SOURCES = [MOBILE, join(ROOT, 'packages')];
 const NOT_INPUT = /^(\..*|node_modules|dist|android|ios|test|testing)$|\.test\.|^expo-env/;
@@ -29,7 +30,12 @@ export function filesUnder(folder: string, skip?: RegExp): string[] {
 function hashOfInputs(): string {
   const hash = createHash('sha256');
   const files = SOURCES.flatMap((folder) => filesUnder(folder, NOT_INPUT)).sort();
-  for (const file of [...files, join(ROOT, 'pnpm-lock.yaml'), import.meta.filename]) {
+  for (const file of [
+    ...files,
+    join(ROOT, 'pnpm-lock.yaml'),
+    import.meta.filename,
+    OFFLINE_WORKER,
+  ]) {
     hash.update(relative(ROOT, file)).update(readFileSync(file));
   }
   return hash.digest('hex');
@@ -44,6 +50,12 @@ async function compress(file: string): Promise<void> {
   await Promise.all([writeFile(`${file}.br`, br), writeFile(`${file}.gz`, gz)]);
 }
 
+async function addOfflineWorker(folder: string, version: string): Promise<void> {
+  const files = filesUnder(folder).map((file) => `/${relative(folder, file).replaceAll(sep, '/')}`);
+  const build = `const BUILD = ${JSON.stringify({ version, files })};\n`;
+  await writeFile(join(folder, 'offline.js'), build + (await readFile(OFFLINE_WORKER, 'utf8')));
+}
+
 async function build(): Promise<void> {
   if (existsSync(PREPARE)) await mustRun('Preparing the web build', [PREPARE], { cwd: MOBILE });
   const inputs = hashOfInputs();
@@ -51,6 +63,7 @@ async function build(): Promise<void> {
   const staging = await mkdtemp(`${WEB_BUILD}-`);
   try {
     await runExpoOffline(['export', '--platform', 'web', '--output-dir', staging]);
+    await addOfflineWorker(staging, inputs);
     await Promise.all(
       filesUnder(staging)
         .filter((file) => COMPRESSIBLE.test(file))

@@ -9,8 +9,9 @@ export interface UserDocument {
   identity: string;
   /** The only part that devices see. */
   profile: User;
-  /** Tokens from an earlier epoch no longer work. */
+  /** Tokens from an earlier epoch no longer work, except those of the session that ended it. */
   sessionEpoch: number;
+  keptSession?: string;
   /** Sessions that were signed out, kept until their last token would have expired. */
   revokedSessions: { id: string; until: number }[];
   /** Kept only to give Apple's access back when the account is deleted. */
@@ -28,6 +29,7 @@ const schema = new Schema<UserDocument>(
     identity: { type: String, required: true, unique: true },
     profile: { type: Schema.Types.Mixed, required: true },
     sessionEpoch: { type: Number, default: 0 },
+    keptSession: String,
     revokedSessions: [{ _id: false, id: String, until: Number }],
     appleRefreshToken: String,
     stamp: Number,

@@ -1,10 +1,18 @@
-// What a phone knows at launch about where to sign in.
+// Starting on a phone, where no link signs in.
+import Constants from 'expo-constants';
+import type { Launch } from './launch.types';
 
-export function defaultServerUrl(): string {
-  return process.env.EXPO_PUBLIC_API_URL ?? '';
-}
-
-/** Only the web is signed in by a link. */
-export function takeLinkedCode(): string | null {
-  return null;
-}
+export const launch: Launch = {
+  canChooseServer: true,
+  defaultServerUrl() {
+    // `npm run phone` runs the API on the computer that also serves the app's code.
+    const computer = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '');
+    const port = process.env.EXPO_PUBLIC_API_PORT;
+    return (
+      process.env.EXPO_PUBLIC_API_URL ?? (computer && port ? `http://${computer}:${port}` : '')
+    );
+  },
+  prepare() {},
+  takeLinkedSignIn: () => undefined,
+  onLinkFollowed: () => () => {},
+};

@@ -4,12 +4,14 @@ import type { Store as PlainStore, UnknownAction } from '@reduxjs/toolkit';
 import { journalClosed, journalReducer } from '../features/journal/journalSlice';
 import { reviewReducer } from '../features/review/reviewSlice';
 import { sessionReducer } from '../features/session/sessionSlice';
+import { suggestionsReducer } from '../features/suggestions/suggestionsSlice';
 import { syncReducer } from '../features/sync/syncSlice';
 
 const slices = combineReducers({
   journal: journalReducer,
   review: reviewReducer,
   session: sessionReducer,
+  suggestions: suggestionsReducer,
   sync: syncReducer,
 });
 

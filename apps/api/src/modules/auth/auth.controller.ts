@@ -1,5 +1,5 @@
 // HTTP for signing in and out.
-import { RENEWED_TOKEN_HEADER, sessionRequestSchema } from '@mistake-journal/shared';
+import { sessionRequestSchema } from '@mistake-journal/shared';
 import type { Request, Response } from 'express';
 import { parseRequest } from '../../utils/ApiError';
 import { accountOf, sessionOf } from './auth.middleware';
@@ -26,9 +26,9 @@ export async function endSession(_request: Request, response: Response): Promise
 }
 
 export async function endOtherSessions(_request: Request, response: Response): Promise<void> {
-  const token = await revokeOtherSessions(sessionOf(response));
+  await revokeOtherSessions(sessionOf(response));
   await cancelPairingCodes(accountOf(response)._id);
-  response.set(RENEWED_TOKEN_HEADER, token).status(204).end();
+  response.status(204).end();
 }
 
 export async function createPairingCode(_request: Request, response: Response): Promise<void> {

@@ -58,9 +58,8 @@ export async function openSession(token: string): Promise<Session> {
     if (!(await DeletedAccountModel.exists({ _id: sub }))) throw signInAgain();
     throw new ApiError(401, 'account_deleted', 'This account has been deleted.');
   }
-  if (epoch < account.sessionEpoch || account.revokedSessions.some(({ id }) => id === sid)) {
-    throw signInAgain();
-  }
+  const isCurrent = epoch >= account.sessionEpoch || sid === account.keptSession;
+  if (!isCurrent || account.revokedSessions.some(({ id }) => id === sid)) throw signInAgain();
   const isOld = Date.now() - iat * 1000 > RENEW_AFTER;
   return { id: sid, account, renewedToken: isOld ? issueToken(account, sid) : undefined };
 }
@@ -72,13 +71,6 @@ export async function revokeSession({ id, account }: Session): Promise<void> {
   await UserModel.updateOne(owner, { $pull: { revokedSessions: { until: { $lt: now } } } });
 }
 
-/** Ends every session of the account, and returns a token with which this one carries on. */
-export async function revokeOtherSessions({ id, account }: Session): Promise<string> {
-  const updated = await UserModel.findByIdAndUpdate(
-    account._id,
-    { $inc: { sessionEpoch: 1 } },
-    { returnDocument: 'after' },
-  ).lean<UserDocument>();
-  if (!updated) throw signInAgain();
-  return issueToken(updated, id);
+export async function revokeOtherSessions({ id, account }: Session): Promise<void> {
+  await UserModel.updateOne({ _id: account._id }, { $inc: { sessionEpoch: 1 }, keptSession: id });
 }

@@ -1,44 +1,98 @@
-// Signs in with a pairing code.
+// Signs in with Apple, Google or a pairing code.
+import type { SessionRequest } from '@mistake-journal/shared';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState, type ReactNode } from 'react';
-import { signInWithCode } from '../../features/session/session';
-import { defaultServerUrl } from '../../lib/launch';
+import { useServerOffer } from '../../features/session/providers';
+import type { SignedOut } from '../../features/session/sessionSlice';
+import { enter, NOT_A_SERVER, pairingRequest, signIn } from '../../features/session/signIn';
+import { launch } from '../../lib/launch';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { Banner } from '../Banner';
 import { Card } from '../Card';
-import { Field } from '../Field';
+import { Field, ProblemLine } from '../Field';
 import { RaisedButton } from '../RaisedButton';
 import { Screen } from '../Screen';
+import { Text } from '../Text';
+import { TextButton } from '../TextButton';
 import { useTask } from '../useTask';
+import { ProviderButtons } from './ProviderButtons';
+import { useServerAddress } from './useServerAddress';
+import { Welcome } from './Welcome';
+
+const NOTHING: SignedOut = { stage: 'signedOut' };
+const OFFLINE = 'Connect to sign in';
+const MOVING =
+  'Sign in on the new server. The journal on this device will be copied into that account.';
 
 export function SignInScreen(): ReactNode {
   const dispatch = useAppDispatch();
-  const earlierProblem = useAppSelector(({ session }) =>
-    session.stage === 'signedOut' ? session.problem : undefined,
-  );
-  const [serverUrl, setServerUrl] = useState(defaultServerUrl);
+  const session = useAppSelector((state) => state.session);
+  const { notice, lapsed, isMoving } = session.stage === 'signedOut' ? session : NOTHING;
+  const address = useServerAddress(lapsed?.serverUrl ?? launch.defaultServerUrl());
+  const offer = useServerOffer(address.url);
   const [code, setCode] = useState('');
-  const task = useTask();
-  const signIn = (): void =>
-    task.run(() => dispatch(signInWithCode(serverUrl.trim(), code.trim())));
+  const [byCode, byProvider, offline] = [useTask(), useTask(), useTask()];
+
+  async function signInWith(serverUrl: string, request?: SessionRequest): Promise<void> {
+    if (request) await dispatch(signIn(serverUrl, request));
+  }
+  function submitCode(): void {
+    const serverUrl = address.check();
+    if (serverUrl) byCode.run(async () => signInWith(serverUrl, pairingRequest(code)));
+  }
+
+  const message = isMoving ? MOVING : notice;
   return (
     <Screen title="Mistake Journal">
-      <Card>
+      {!lapsed && <Welcome />}
+      {message !== undefined && <Banner tone="violet" message={message} />}
+      {offer.stage === 'unreachable' && <Banner icon={CloudOff} message={OFFLINE} />}
+      {lapsed && (
+        <TextButton
+          label="Continue offline"
+          onPress={() => offline.run(() => dispatch(enter(lapsed)))}
+        />
+      )}
+      <ProblemLine problem={offline.problem} />
+
+      {launch.canChooseServer && (
         <Field
           label="Server address"
-          value={serverUrl}
-          onChangeText={setServerUrl}
+          value={address.text}
+          onChangeText={address.setText}
+          onBlur={address.check}
+          problem={address.problem ?? (offer.stage === 'notAServer' ? NOT_A_SERVER : undefined)}
+          placeholder="192.168.1.20:4600"
           inputMode="url"
           autoCapitalize="none"
+          autoCorrect={false}
         />
+      )}
+      <Card>
         <Field
           label="Pairing code"
           value={code}
           onChangeText={setCode}
-          onSubmitEditing={signIn}
+          onSubmitEditing={submitCode}
+          problem={byCode.problem}
+          placeholder="ABCDE-23456"
+          autoCapitalize="characters"
+          autoComplete="one-time-code"
           autoCorrect={false}
-          problem={task.problem ?? earlierProblem}
+          enterKeyHint="go"
         />
-        <RaisedButton label="Sign in" busy={task.busy} onPress={signIn} />
+        <Text look="small" tone="soft">
+          Your server prints one. So does “Link a device” in Settings, on a device that is signed
+          in.
+        </Text>
+        <RaisedButton label="Sign in" busy={byCode.busy} onPress={submitCode} />
       </Card>
+      <ProviderButtons
+        serverUrl={address.url}
+        offer={offer}
+        onChoose={(ask) => byProvider.run(async () => signInWith(address.url, await ask()))}
+      />
+      <ProblemLine problem={byProvider.problem} />
     </Screen>
   );
 }

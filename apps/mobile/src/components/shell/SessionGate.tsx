@@ -3,7 +3,7 @@ import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
-import { resumeSession } from '../../features/session/session';
+import { resumeSession, startSession } from '../../features/session/startSession';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { FONT_FILES } from '../../theme/fonts';
 import { TroubleScreen } from './TroubleScreen';
@@ -18,7 +18,7 @@ export function SessionGate(): ReactNode {
   const [areFontsLoaded, fontProblem] = useFonts(FONT_FILES);
   const isReady = session.stage !== 'starting' && (areFontsLoaded || fontProblem !== null);
 
-  useEffect(() => void dispatch(resumeSession()), [dispatch]);
+  useEffect(() => dispatch(startSession()), [dispatch]);
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);

@@ -17,7 +17,7 @@ import { Text } from '../Text';
 const REASONS_SHOWN = 3;
 
 function toneOf(reason: string): Tone {
-  if (/miss|overdue/i.test(reason)) return 'rose';
+  if (/miss|overdue|risk/i.test(reason)) return 'rose';
   return reason === 'Important' ? 'amber' : 'violet';
 }
 
@@ -51,14 +51,14 @@ function SuggestedCard({ suggestion }: { suggestion: Suggestion }): ReactNode {
 
 export function SuggestedList({ moment }: { moment: Moment }): ReactNode {
   const styles = useStyles();
-  const suggestions = useSuggestions(moment);
+  const { suggestions, listProps } = useSuggestions(moment);
   if (!suggestions.length) return null;
   return (
     <>
       <Text look="subheading" style={styles.heading}>
         Suggested
       </Text>
-      <View role="list" aria-label="Suggested" style={styles.list}>
+      <View role="list" aria-label="Suggested" style={styles.list} {...listProps}>
         {suggestions.map((suggestion) => (
           <SuggestedCard key={suggestion.questionId} suggestion={suggestion} />
         ))}

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useMoment } from '../../features/clock/useMoment';
 import { useStartReview } from '../../features/review/useStartReview';
 import { useToday } from '../../features/today/useToday';
+import { UnlessSignedOut } from '../account/UnlessSignedOut';
 import { IconButton } from '../IconButton';
 import { Screen } from '../Screen';
 import { SyncStatus } from '../sync/SyncStatus';
@@ -24,7 +25,9 @@ export function TodayScreen(): ReactNode {
       title="Today"
       actions={<>{isAnythingDue && <IconButton icon={Plus} label="Add" onPress={addQuestion} />}</>}
     >
-      <SyncStatus />
+      <UnlessSignedOut>
+        <SyncStatus />
+      </UnlessSignedOut>
       {isAnythingDue ? (
         <DueCard
           today={today}

@@ -7,7 +7,7 @@ import { formFile } from '../../lib/formFile';
 import { showToast } from '../../lib/toast';
 import { useAppDispatch, useAppSelector, type Thunk } from '../../store/hooks';
 import { currentJournal } from '../journal/currentJournal';
-import { apiFor } from '../session/session';
+import { apiFor } from '../session/accountApi';
 import type { Account } from '../session/sessionSlice';
 import { setCurrentSync } from './currentSync';
 import { SyncEngine } from './SyncEngine';
@@ -48,7 +48,7 @@ const startSync =
 export function useSync(): void {
   const dispatch = useAppDispatch();
   const account = useAppSelector(({ session }) =>
-    session.stage === 'signedIn' ? session.account : undefined,
+    session.stage === 'signedIn' && session.hasToken ? session.account : undefined,
   );
   useEffect(() => account && dispatch(startSync(account)), [account, dispatch]);
 }

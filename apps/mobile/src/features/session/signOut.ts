@@ -1,0 +1,48 @@
+// The ways out of a journal.
+import { createApiClient } from '../../lib/api';
+import { readToken } from '../../lib/tokenStore';
+import type { Thunk } from '../../store/hooks';
+import { closeJournal } from '../journal/currentJournal';
+import { sessionChanged, shownAccount, type Account } from './sessionSlice';
+import { eraseJournal, forgetSession } from './storedSession';
+
+export const ACCOUNT_DELETED =
+  'The account has been deleted, and its journal removed from this device.';
+
+export const showSignedOut =
+  (notice?: string): Thunk<Promise<void>> =>
+  (dispatch) => {
+    dispatch(sessionChanged({ stage: 'signedOut', notice }));
+    return dispatch(closeJournal());
+  };
+
+/** Goes to Sign-in and leaves the journal within reach. */
+export const showLapsed =
+  (lapsed: Account, options?: { notice?: string; isMoving?: boolean }): Thunk =>
+  (dispatch) =>
+    void dispatch(sessionChanged({ stage: 'signedOut', lapsed, ...options }));
+
+export const leave =
+  (
+    account: Account,
+    { erase, notice }: { erase: boolean; notice?: string },
+  ): Thunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    await forgetSession(account.id, { erase });
+    // A late answer for this account must not close the one that has signed in since.
+    const shown = shownAccount(getState().session) ?? account;
+    if (shown.id === account.id) await dispatch(showSignedOut(notice));
+    if (erase) await eraseJournal(account.id);
+  };
+
+/** Unless it is erased, the journal stays for the same account's next sign-in. */
+export const signOut =
+  (account: Account, { erase }: { erase: boolean }): Thunk<Promise<void>> =>
+  async (dispatch) => {
+    const token = await readToken(account.id);
+    await dispatch(leave(account, { erase }));
+    // Offline, the token is still gone from the device, and it expires unused.
+    createApiClient(account.serverUrl, { token: async () => token })
+      .delete('/auth/session')
+      .catch(() => {});
+  };

@@ -1,0 +1,73 @@
+// What the device remembers of sessions between starts. Browser tabs share it, and take turns.
+import { keyValue } from '../../lib/keyValue';
+import { readJson, writeJson } from '../../lib/storedJson';
+import { readToken, writeToken } from '../../lib/tokenStore';
+import { journalOf } from '../journal/currentJournal';
+import type { Account } from './sessionSlice';
+
+const LAST_ACCOUNT = 'account';
+const TO_ERASE = 'erase/';
+const SESSIONS = 'sessions';
+
+const readLastAccount = (): Promise<Account | undefined> => readJson(keyValue, LAST_ACCOUNT);
+
+/** The last account to sign in, or a given one, with how it stands. */
+export function readSession(
+  wanted?: Account,
+): Promise<{ account: Account; hasToken: boolean } | undefined> {
+  return keyValue.exclusively(SESSIONS, async () => {
+    const last = await readLastAccount();
+    const account = wanted ?? last;
+    if (!account) return undefined;
+    const hasToken = (await readToken(account.id)) !== null;
+    return hasToken || account.id === last?.id ? { account, hasToken } : undefined;
+  });
+}
+
+export const onSessionsChanged = (listener: () => void): (() => void) =>
+  keyValue.onAnnounced(SESSIONS, listener);
+
+async function change<Result>(work: () => Promise<Result>): Promise<Result> {
+  try {
+    return await keyValue.exclusively(SESSIONS, work);
+  } finally {
+    keyValue.announce(SESSIONS);
+  }
+}
+
+export const eraseJournal = async (accountId: string): Promise<void> =>
+  (await journalOf(accountId)).erase();
+
+/** Repeats each erasure once, in case a crash cut it short or a late write came after it. */
+export function finishErasures(): Promise<void> {
+  return keyValue.exclusively(SESSIONS, async () => {
+    for (const key of await keyValue.keysStartingWith(TO_ERASE)) {
+      await eraseJournal(key.slice(TO_ERASE.length));
+      await keyValue.removeMany([key]);
+    }
+  });
+}
+
+export async function rememberSession(account: Account, token: string): Promise<void> {
+  await finishErasures();
+  await change(async () => {
+    await writeToken(account.id, token);
+    await writeJson(keyValue, LAST_ACCOUNT, account);
+  });
+}
+
+/** Does nothing when the account has had another token since. */
+export function replaceToken(accountId: string, used: string, next: string | null): Promise<void> {
+  return change(async () => {
+    if ((await readToken(accountId)) === used) await writeToken(accountId, next);
+  });
+}
+
+/** With `erase`, the journal is marked, so that it goes even if the app ends this moment. */
+export function forgetSession(accountId: string, { erase }: { erase: boolean }): Promise<void> {
+  return change(async () => {
+    if (erase) await writeJson(keyValue, TO_ERASE + accountId, true);
+    if ((await readLastAccount())?.id === accountId) await keyValue.removeMany([LAST_ACCOUNT]);
+    await writeToken(accountId, null);
+  });
+}
