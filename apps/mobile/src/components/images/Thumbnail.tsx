@@ -6,7 +6,7 @@ import { themedStyles } from '../../theme/useTheme';
 import { CoveredImage, sizeOf } from './CoveredImage';
 
 // A question is often one wide line; filling the square with it would show only its number.
-const WIDEST = 2;
+const WIDEST = 3;
 
 export function Thumbnail({
   image,

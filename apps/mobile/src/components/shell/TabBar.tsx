@@ -1,4 +1,5 @@
 // The floating tab bar, with the camera always in reach at its middle.
+import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import Camera from 'lucide-react-native/icons/camera';
@@ -7,8 +8,8 @@ import Notebook from 'lucide-react-native/icons/notebook';
 import Settings from 'lucide-react-native/icons/settings';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { themedStyles } from '../../theme/useTheme';
+import { StyleSheet, View } from 'react-native';
+import { themedStyles, useTheme } from '../../theme/useTheme';
 import { IconButton } from '../IconButton';
 import { RaisedButton } from '../RaisedButton';
 
@@ -25,10 +26,17 @@ export const TABS = [
 ];
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { ground } = useTheme().colours;
   const styles = useStyles();
   return (
-    <View role="navigation" style={[styles.dock, { marginBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.bar}>
+    <View role="navigation" style={[styles.dock, { height: TAB_BAR_SPACE + insets.bottom }]}>
+      {/* Lists fade out behind the bar instead of showing in the gap under it. */}
+      <LinearGradient
+        colors={[`${ground}00`, ground]}
+        locations={[0.2, 0.85]}
+        style={[StyleSheet.absoluteFill, styles.fade]}
+      />
+      <View role="tablist" style={[styles.bar, { marginBottom: insets.bottom }]}>
         {TABS.map(({ name, label, icon }, index) => {
           const isCurrent = state.routes[state.index].name === name;
           return (
@@ -68,12 +76,12 @@ const useStyles = themedStyles(({ colours, radii, spacing }) => ({
     left: 0,
     right: 0,
     bottom: 0,
-    height: TAB_BAR_SPACE,
     alignItems: 'center',
     justifyContent: 'flex-end',
     padding: spacing.sm,
     pointerEvents: 'box-none',
   },
+  fade: { pointerEvents: 'none' },
   bar: {
     width: '100%',
     maxWidth: 520,
