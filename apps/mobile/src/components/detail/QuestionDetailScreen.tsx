@@ -5,19 +5,19 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileX from 'lucide-react-native/icons/file-x';
 import Play from 'lucide-react-native/icons/play';
-import Star from 'lucide-react-native/icons/star';
 import { useCallback, useState, type ReactNode } from 'react';
 import { selectQuestion } from '../../features/journal/selectors';
-import { editQuestions, markViewed } from '../../features/questions/questionActions';
+import { markViewed } from '../../features/questions/questionActions';
 import { useStartReview } from '../../features/review/useStartReview';
 import { showProblem } from '../../lib/toast';
 import { useFocusedSelector } from '../../store/hooks';
 import { Card } from '../Card';
 import { EmptyState } from '../EmptyState';
-import { IconButton } from '../IconButton';
 import { ImageStack } from '../images/ImageStack';
 import { AnswerCard, hasAnswer } from '../question/AnswerCard';
+import { ImportantButton } from '../question/ImportantButton';
 import { RaisedButton } from '../RaisedButton';
+import { ReflectionHistory } from '../reflection/ReflectionHistory';
 import { Screen } from '../Screen';
 import { OtherVersions } from '../sync/OtherVersions';
 import { Text } from '../Text';
@@ -39,7 +39,7 @@ export function QuestionDetailScreen({ id }: { id: string }): ReactNode {
 }
 
 function Detail({ question }: { question: Question }): ReactNode {
-  const { id, important } = question;
+  const { id } = question;
   const [isRevealed, setRevealed] = useState(false);
   const startReview = useStartReview();
   useFocusEffect(useCallback(() => void markViewed(id).catch(showProblem), [id]));
@@ -47,16 +47,7 @@ function Detail({ question }: { question: Question }): ReactNode {
     <Screen
       title={questionTopic(question) || 'Question'}
       leave="back"
-      actions={
-        <IconButton
-          icon={Star}
-          label="Important"
-          isOn={important}
-          filled={important}
-          tone={important ? 'amber' : undefined}
-          onPress={() => void editQuestions([id], { important: !important }).catch(showProblem)}
-        />
-      }
+      actions={<ImportantButton question={question} />}
       footer={
         <RaisedButton label="Review now" icon={Play} onPress={() => startReview([question])} />
       }
@@ -83,6 +74,7 @@ function Detail({ question }: { question: Question }): ReactNode {
       )}
       <QuestionFacts question={question} />
       <QuestionActions question={question} />
+      <ReflectionHistory question={question} isRevealed={isRevealed} />
     </Screen>
   );
 }

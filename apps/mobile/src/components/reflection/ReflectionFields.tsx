@@ -22,13 +22,14 @@ interface Props {
   onChange: (reflection: Reflection) => void;
   /** This subject's concepts are suggested first. */
   subject?: string;
-  /** Shown at the end of a part. */
-  notes?: Partial<Record<Part, ReactNode>>;
+  /** Shown under the concept. */
+  conceptNote?: ReactNode;
   /** Given the view of the part that is being typed in, or null once none is. */
   onTyping?: (part: View | null) => void;
 }
 
-export function ReflectionFields({ value, onChange, subject, notes, onTyping }: Props): ReactNode {
+export function ReflectionFields(props: Props): ReactNode {
+  const { value, onChange, subject, conceptNote, onTyping } = props;
   const styles = useStyles();
   const inputs = useRef<(TextInput | null)[]>([]);
   const views = useRef<(View | null)[]>([]);
@@ -86,7 +87,7 @@ export function ReflectionFields({ value, onChange, subject, notes, onTyping }: 
           })}
         />
         {shortcuts[part]}
-        {notes?.[part]}
+        {part === 'concept' && conceptNote}
       </View>
     );
   });

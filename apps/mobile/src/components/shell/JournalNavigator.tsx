@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { loadLogs } from '../../features/journal/currentJournal';
 import { useReminders } from '../../features/reminders/useReminders';
+import { restoreSession } from '../../features/review/sessionActions';
 import { useSync } from '../../features/sync/useSync';
 import { useAppDispatch } from '../../store/hooks';
 import { useStackOptions } from './useStackOptions';
@@ -11,6 +12,7 @@ import { useStackOptions } from './useStackOptions';
 function BackgroundWork(): ReactNode {
   const dispatch = useAppDispatch();
   useEffect(() => void dispatch(loadLogs()), [dispatch]);
+  useEffect(() => void dispatch(restoreSession()), [dispatch]);
   useSync();
   useReminders();
   return null;

@@ -7,6 +7,7 @@ import { useStartReview } from '../../features/review/useStartReview';
 import { useToday } from '../../features/today/useToday';
 import { UnlessSignedOut } from '../account/UnlessSignedOut';
 import { IconButton } from '../IconButton';
+import { UnfinishedReview } from '../review/UnfinishedReview';
 import { Screen } from '../Screen';
 import { SyncStatus } from '../sync/SyncStatus';
 import { DueCard } from './DueCard';
@@ -36,6 +37,7 @@ export function TodayScreen(): ReactNode {
       ) : (
         <NothingDue today={today} now={moment.now} onAdd={addQuestion} />
       )}
+      <UnfinishedReview now={moment.now} />
       <SuggestedList moment={moment} />
     </Screen>
   );

@@ -8,11 +8,13 @@ import { hasReflection, reflectionOf } from './reflection';
 
 type NewLog = Pick<ReviewLog, 'id' | 'questionId' | 'grade' | 'practice'>;
 
-export function addLog(transaction: Transaction, log: NewLog, reflection: Reflection): ReviewLog {
-  return transaction.save('reviewLogs', {
+export function addLog(transaction: Transaction, log: NewLog, reflection: Reflection): void {
+  // Logs replay in order of time, so a grade must follow the last even if that one's clock was ahead.
+  const lastAt = transaction.get('questions', log.questionId)?.srs.lastReviewedAt ?? 0;
+  transaction.save('reviewLogs', {
     ...log,
     ...reflectionOf(reflection),
-    at: transaction.now,
+    at: Math.max(transaction.now, lastAt + 1),
     timezone: deviceMoment().timezone,
   });
 }
@@ -40,8 +42,8 @@ export function correctReflection(logId: string, reflection: Reflection): Promis
 }
 
 /** The question's schedule goes back to the replay of its other logs. */
-export function withdrawLog(logId: string): Promise<ReviewLog> {
-  return currentJournal().transact((transaction) =>
-    transaction.save('reviewLogs', { id: logId, deleted: true }),
-  );
+export function withdrawLog(logId: string): Promise<void> {
+  return currentJournal().transact((transaction) => {
+    transaction.save('reviewLogs', { id: logId, deleted: true });
+  });
 }

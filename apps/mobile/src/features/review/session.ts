@@ -18,6 +18,8 @@ export interface Step {
   logId?: string;
   /** When it rejoins the session, after Again. */
   backAt?: number;
+  /** Only the latest step keeps its working, for undoing a slip of the thumb. */
+  ink?: readonly Stroke[];
 }
 
 /** One showing of one question. */

@@ -7,11 +7,11 @@ import type { State, Thunk } from '../../store/hooks';
 import { currentJournal } from '../journal/currentJournal';
 import { selectQuestion } from '../journal/selectors';
 import { addLog, withdrawLog } from '../reflection/logActions';
-import { hasReflection, reflectionOf } from '../reflection/reflection';
+import { filledFrom, hasReflection } from '../reflection/reflection';
 import { addAnswer } from './draftActions';
 import { reviewChanged, type StoredReview } from './reviewSlice';
-import { selectDraft, selectSteps, selectToDo } from './selectors';
-import { EMPTY_DRAFT, isPractice, stepOf, type Step, type Turn } from './session';
+import { selectDraft, selectIsLive, selectSteps } from './selectors';
+import { isPractice, stepOf, stillToDo, type Step, type Turn } from './session';
 import { changeReview, readReview } from './storedReview';
 
 export interface SessionOptions {
@@ -59,15 +59,23 @@ export const endSession = (): Thunk => (dispatch, getState) => {
   dispatch(changeReview({ plan: undefined, progress: undefined, drafts }));
 };
 
+/** A finished session is over once its screen closes; an unfinished one waits on Today. */
+export const leaveSession = (): Thunk => (dispatch, getState) => {
+  const { progress } = getState().review;
+  dispatch(reviewChanged({ isOpen: false }));
+  if (progress && !progress.turn) dispatch(endSession());
+};
+
 /** Shows the next question, or the end screen, after noting the step that was taken, if any. */
 export const moveOn =
   (step?: Step): Thunk =>
   (dispatch, getState) => {
     const state = getState();
-    const { progress } = state.review;
-    if (!progress) return;
-    const steps = step ? [...progress.steps, step] : progress.steps;
-    const turn = turnFor(selectToDo(state, steps, Date.now())[0]);
+    const { plan, progress } = state.review;
+    if (!plan || !progress) return;
+    const steps = progress.steps.map(({ ink: _ink, ...earlier }): Step => earlier);
+    if (step) steps.push({ ...step, ink: selectDraft(state, step.questionId).ink });
+    const turn = turnFor(stillToDo(plan, steps, Date.now()).find(selectIsLive(state)));
     const drafts = step?.logId ? { [step.questionId]: undefined } : {};
     dispatch(changeReview({ progress: { ...progress, steps, turn }, drafts }));
   };
@@ -94,7 +102,7 @@ export const skip = (): Thunk => (dispatch, getState) => {
   if (turn) dispatch(moveOn({ questionId: turn.questionId }));
 };
 
-/** Moves on only once the log is stored; if that fails, the turn and its draft stay as they are. */
+/** Only stores the log; `followLogs` then moves on. If it fails, the turn and its draft stay. */
 export const gradeTurn =
   (grade: Grade): Thunk<Promise<void>> =>
   async (dispatch, getState) => {
@@ -105,11 +113,10 @@ export const gradeTurn =
     const { reflection, answer } = selectDraft(getState(), question.id);
     const practice = isPractice(progress, question.srs, deviceMoment());
     const fields = { id: turn.logId, questionId: question.id, grade };
-    const log = await currentJournal().transact((transaction) => {
+    await currentJournal().transact((transaction) => {
       addAnswer(transaction, question.id, answer);
-      return addLog(transaction, { ...fields, ...(practice && { practice }) }, reflection);
+      addLog(transaction, { ...fields, ...(practice && { practice }) }, reflection);
     });
-    if (getState().review.progress?.turn?.logId === log.id) dispatch(moveOn(stepOf(log)));
   };
 
 /** Goes back to a step's question: as it was before the grade if there was one, else unrevealed. */
@@ -123,21 +130,27 @@ const reopen =
       logId: newId(),
       ...(log && { isRevealed: true, practice: Boolean(log.practice) }),
     };
+    const { reflection, ink } = selectDraft(getState(), step.questionId);
+    const draft = log && { reflection: filledFrom(log, reflection), ink: step.ink ?? ink };
     dispatch(
       changeReview({
         progress: { ...progress, steps: progress.steps.filter((other) => other !== step), turn },
-        drafts: log ? { [step.questionId]: { ...EMPTY_DRAFT, reflection: reflectionOf(log) } } : {},
+        drafts: draft ? { [step.questionId]: draft } : {},
       }),
     );
   };
 
 export const undo = (): Thunk<Promise<void>> => async (dispatch, getState) => {
   const step = selectSteps(getState()).at(-1);
-  if (step) dispatch(reopen(step, step.logId ? await withdrawLog(step.logId) : undefined));
+  if (step?.logId) await withdrawLog(step.logId);
+  else if (step) dispatch(reopen(step));
 };
 
-/** The app may have been killed between storing a grade or an undo and noting it in the session. */
-const catchUpWithLogs = (): Thunk => (dispatch, getState) => {
+/**
+ * The logs are the truth, so the session follows them: at once after a grade or an undo, and at the
+ * next start if the app was killed in between.
+ */
+const followLogs = (): Thunk => (dispatch, getState) => {
   const logOf = (id?: string): ReviewLog | undefined =>
     id ? currentJournal().entry('reviewLogs', id)?.record : undefined;
   const graded = logOf(getState().review.progress?.turn?.logId);
@@ -149,13 +162,14 @@ const catchUpWithLogs = (): Thunk => (dispatch, getState) => {
 
 export const restoreSession = (): Thunk<Promise<void>> => async (dispatch, getState) => {
   const journal = currentJournal();
+  journal.subscribe(({ reviewLogs }) => reviewLogs && dispatch(followLogs()));
   try {
     const [stored] = await Promise.all([readReview(journal), journal.loadLogs()]);
     if (journal !== currentJournal()) return;
     // A session that was begun in the meantime is the newer one.
     const { plan, drafts } = getState().review;
     dispatch(reviewChanged({ ...(!plan && stored), drafts: { ...stored.drafts, ...drafts } }));
-    dispatch(catchUpWithLogs());
+    dispatch(followLogs());
   } catch (error) {
     showProblem(error);
   }

@@ -1,0 +1,55 @@
+// Rewrites one log's reflection. Its grade and the schedule stay as they are.
+import type { ReviewLog } from '@mistake-journal/shared';
+import { useState, type ReactNode } from 'react';
+import { shallowEqual } from 'react-redux';
+import { correctReflection } from '../../features/reflection/logActions';
+import { reflectionOf } from '../../features/reflection/reflection';
+import { ConfirmSheet } from '../ConfirmSheet';
+import { ProblemLine } from '../Field';
+import { RaisedButton } from '../RaisedButton';
+import { Sheet } from '../Sheet';
+import { useTask } from '../useTask';
+import { ReflectionFields } from './ReflectionFields';
+
+interface Props {
+  log: ReviewLog;
+  subject?: string;
+  onClose: () => void;
+}
+
+export function CorrectionSheet({ log, subject, onClose }: Props): ReactNode {
+  const task = useTask();
+  const [reflection, setReflection] = useState(() => reflectionOf(log));
+  const [isLeaving, setLeaving] = useState(false);
+  const isChanged = !shallowEqual(reflectionOf(reflection), reflectionOf(log));
+
+  async function save(): Promise<void> {
+    if (isChanged) await correctReflection(log.id, reflection);
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title="Correct this reflection"
+      onClose={isChanged ? () => setLeaving(true) : onClose}
+      footer={
+        <>
+          <ProblemLine problem={task.problem} />
+          <RaisedButton label="Save" busy={task.busy} onPress={() => task.run(save)} />
+        </>
+      }
+    >
+      <ReflectionFields value={reflection} onChange={setReflection} subject={subject} />
+      {isLeaving && (
+        <ConfirmSheet
+          title="Discard your changes?"
+          message="The reflection will stay as it was."
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          onConfirm={onClose}
+          onCancel={() => setLeaving(false)}
+        />
+      )}
+    </Sheet>
+  );
+}

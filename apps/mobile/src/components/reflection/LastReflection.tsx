@@ -1,0 +1,75 @@
+// What was written last time, to reuse in one tap. The ones before it open on request.
+import { counted, type ReviewLog } from '@mistake-journal/shared';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { agoWords } from '../../features/clock/dateWords';
+import { tapFeedback } from '../../lib/haptics';
+import { themedStyles } from '../../theme/useTheme';
+import { Card } from '../Card';
+import { Text } from '../Text';
+import { TextButton } from '../TextButton';
+import { ReflectionTexts } from './ReflectionTexts';
+import { Timeline } from './Timeline';
+
+interface Props {
+  /** The logs that have a reflection, oldest first. */
+  logs: readonly ReviewLog[];
+  onReuse: (log: ReviewLog) => void;
+}
+
+export function LastReflection({ logs, onReuse }: Props): ReactNode {
+  const styles = useStyles();
+  const [isOpen, setOpen] = useState(false);
+  const [reusedId, setReusedId] = useState<string>();
+  const last = logs.at(-1);
+  if (!last) return null;
+  const earlier = logs.slice(0, -1);
+  return (
+    <Card style={styles.card}>
+      <View style={styles.heading}>
+        <Text look="small" tone="soft" style={styles.when}>
+          {`Last time, ${agoWords(last.at, Date.now())}`}
+        </Text>
+        <TextButton
+          label={reusedId === last.id ? 'Reused' : 'Reuse'}
+          tone={reusedId === last.id ? 'emerald' : 'violet'}
+          onPress={() => {
+            tapFeedback();
+            setReusedId(last.id);
+            onReuse(last);
+          }}
+        />
+      </View>
+      <ReflectionTexts reflection={last} />
+      {earlier.length > 0 && (
+        <TextButton
+          label={counted(earlier.length, 'earlier reflection')}
+          icon={isOpen ? ChevronUp : ChevronDown}
+          aria-expanded={isOpen}
+          onPress={() => setOpen(!isOpen)}
+          style={styles.more}
+        />
+      )}
+      {isOpen && <Timeline logs={earlier} />}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(({ spacing }) => ({
+  card: { paddingTop: spacing.xs },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: -spacing.sm,
+    marginBottom: -spacing.sm,
+  },
+  when: { flex: 1 },
+  more: {
+    alignSelf: 'flex-start',
+    marginLeft: -6,
+    marginTop: -spacing.xs,
+    marginBottom: -spacing.md,
+  },
+}));

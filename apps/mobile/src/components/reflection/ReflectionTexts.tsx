@@ -1,0 +1,38 @@
+// A written reflection: its mistake type, and each part that has words.
+import { MISTAKE_TYPE_LABELS, type Reflection } from '@mistake-journal/shared';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { PART_LABELS, PARTS } from '../../features/reflection/reflection';
+import { themedStyles } from '../../theme/useTheme';
+import { Text } from '../Text';
+import { PartNumber } from './PartNumber';
+
+export function ReflectionTexts({ reflection }: { reflection: Reflection }): ReactNode {
+  const styles = useStyles();
+  return PARTS.map((part) => {
+    const text = reflection[part];
+    const type = part === 'whyMissed' && reflection.mistakeType;
+    if (!text && !type) return null;
+    return (
+      <View key={part} style={styles.part}>
+        <PartNumber part={part} />
+        <View style={styles.words}>
+          <Text look="caption" tone="soft">
+            {PART_LABELS[part]}
+          </Text>
+          {text ? <Text selectable>{text}</Text> : null}
+          {type && (
+            <Text look="smallStrong" tone="rose">
+              {MISTAKE_TYPE_LABELS[type]}
+            </Text>
+          )}
+        </View>
+      </View>
+    );
+  });
+}
+
+const useStyles = themedStyles(({ spacing }) => ({
+  part: { flexDirection: 'row', gap: spacing.sm },
+  words: { flex: 1 },
+}));

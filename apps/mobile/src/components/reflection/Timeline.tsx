@@ -1,0 +1,93 @@
+// Reviews down a line, newest first, each with its grade and its reflection.
+import type { ReviewLog } from '@mistake-journal/shared';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { dateWords } from '../../features/clock/dateWords';
+import { GRADE_LOOKS } from '../../features/review/gradeWords';
+import { themedStyles, useTheme } from '../../theme/useTheme';
+import { Badge, PillRow } from '../Chip';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+import { TextButton } from '../TextButton';
+import { ReflectionTexts } from './ReflectionTexts';
+
+const PAGE = 10;
+
+interface Props {
+  /** Oldest first. */
+  logs: readonly ReviewLog[];
+  /** Logs from before this time show their grade only. */
+  hideBefore?: number;
+  onCorrect?: (log: ReviewLog) => void;
+}
+
+export function Timeline({ logs, hideBefore = 0, onCorrect }: Props): ReactNode {
+  const { colours } = useTheme();
+  const styles = useStyles();
+  const [count, setCount] = useState(PAGE);
+  const shown = logs.slice(-count).reverse();
+  return (
+    <>
+      <View role="list" aria-label="Reviews">
+        {shown.map((log, index) => {
+          const { label, tone } = GRADE_LOOKS[log.grade];
+          const date = dateWords(log.at, Date.now());
+          const isOpen = log.at >= hideBefore;
+          return (
+            <View key={log.id} role="listitem" style={styles.entry}>
+              <View style={styles.rail}>
+                <View style={[styles.stem, index > 0 && styles.drawn]} />
+                <View style={[styles.dot, { backgroundColor: colours.tones[tone].ink }]} />
+                <View style={[styles.line, index < shown.length - 1 && styles.drawn]} />
+              </View>
+              <View style={styles.body}>
+                <View style={styles.heading}>
+                  <PillRow style={styles.facts}>
+                    <Badge label={label} tone={tone} />
+                    {log.practice && <Badge label="Practice" />}
+                    <Text look="small" tone="soft">
+                      {date}
+                    </Text>
+                  </PillRow>
+                  {isOpen && onCorrect && (
+                    <IconButton
+                      icon={Pencil}
+                      tone="violet"
+                      label={`Correct the reflection of ${date}`}
+                      onPress={() => onCorrect(log)}
+                    />
+                  )}
+                </View>
+                {isOpen && <ReflectionTexts reflection={log} />}
+              </View>
+            </View>
+          );
+        })}
+      </View>
+      {logs.length > count && (
+        <TextButton label="Show older reviews" onPress={() => setCount(count + PAGE)} />
+      )}
+    </>
+  );
+}
+
+const DOT = 12;
+
+const useStyles = themedStyles(({ colours, radii, spacing, touchTarget }) => ({
+  entry: { flexDirection: 'row', gap: spacing.sm },
+  rail: { alignItems: 'center' },
+  stem: { width: 2, height: (touchTarget - DOT) / 2 },
+  dot: { width: DOT, height: DOT, borderRadius: radii.round },
+  line: { width: 2, flex: 1 },
+  drawn: { backgroundColor: colours.outline },
+  body: { flex: 1, gap: 6, paddingBottom: spacing.xs },
+  heading: {
+    minHeight: touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: -spacing.sm,
+    marginBottom: -spacing.xs,
+  },
+  facts: { flex: 1 },
+}));

@@ -1,0 +1,73 @@
+// The session's raised buttons, always in the same place: Show answer, then the grades, then Done.
+import { GRADES, type Moment, type Question } from '@mistake-journal/shared';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { GRADE_LOOKS, intervalWords } from '../../features/review/gradeWords';
+import { isPractice, type Progress } from '../../features/review/session';
+import type { SessionControls } from '../../features/review/useSessionControls';
+import { themedStyles } from '../../theme/useTheme';
+import { RaisedButton } from '../RaisedButton';
+import { goBack } from '../Screen';
+import { useSettling } from './useSettling';
+
+interface Props {
+  progress: Progress;
+  question?: Question;
+  moment: Moment;
+  controls: SessionControls;
+}
+
+export function BottomBar({ progress, question, moment, controls }: Props): ReactNode {
+  const styles = useStyles();
+  const { turn } = progress;
+  const { isSettling, guarded } = useSettling(`${turn?.logId} ${turn?.isRevealed}`);
+  return (
+    <View role="group" aria-disabled={isSettling} style={styles.bar}>
+      {!turn && <RaisedButton label="Done" onPress={guarded(goBack)} style={styles.share} />}
+      {turn && !turn.isRevealed && (
+        <>
+          <RaisedButton
+            label="Show answer"
+            onPress={guarded(controls.reveal)}
+            style={styles.share}
+          />
+          <RaisedButton
+            label="Skip"
+            icon={SkipForward}
+            shape="square"
+            tone="plain"
+            onPress={guarded(controls.skip)}
+          />
+        </>
+      )}
+      {turn?.isRevealed &&
+        question &&
+        GRADES.map((grade) => (
+          <RaisedButton
+            key={grade}
+            {...GRADE_LOOKS[grade]}
+            detail={
+              isPractice(progress, question.srs, moment)
+                ? 'no change'
+                : intervalWords(question.srs, grade, moment)
+            }
+            onPress={guarded(() => controls.grade(grade))}
+            style={styles.share}
+          />
+        ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ spacing }) => ({
+  bar: {
+    width: '100%',
+    maxWidth: 640,
+    minHeight: 58,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    gap: spacing.sm,
+  },
+  share: { flex: 1 },
+}));

@@ -1,0 +1,74 @@
+// What comes after the session: the questions on their ten minutes, the rest of today, the next day.
+import { counted, MINUTE, type Moment } from '@mistake-journal/shared';
+import type { LucideIcon } from 'lucide-react-native';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Sun from 'lucide-react-native/icons/sun';
+import Timer from 'lucide-react-native/icons/timer';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { untilWords } from '../../features/clock/dateWords';
+import { selectQuestions } from '../../features/journal/selectors';
+import { selectSteps } from '../../features/review/selectors';
+import { comingBack } from '../../features/review/session';
+import { moveOn } from '../../features/review/sessionActions';
+import { nextDueDay } from '../../features/review/summary';
+import { useToday } from '../../features/today/useToday';
+import { useAppDispatch, useAppSelector, useFocusedSelector } from '../../store/hooks';
+import { themedStyles, useTheme } from '../../theme/useTheme';
+import { Card } from '../Card';
+import { RaisedButton } from '../RaisedButton';
+import { Text } from '../Text';
+
+const areWords = (count: number): string => counted(count, 'question is', 'questions are');
+
+function Line({ icon: Icon, words }: { icon: LucideIcon; words: string }): ReactNode {
+  const { colours } = useTheme();
+  const styles = useStyles();
+  return (
+    <View style={styles.line}>
+      <Icon size={20} color={colours.tones.violet.ink} />
+      <Text style={styles.words}>{words}</Text>
+    </View>
+  );
+}
+
+export function DueNext({ moment }: { moment: Moment }): ReactNode {
+  const dispatch = useAppDispatch();
+  const today = useToday(moment);
+  const nextDay = nextDueDay(useFocusedSelector(selectQuestions), moment);
+  const returning = comingBack(useAppSelector(selectSteps));
+  // The moment can be a tick older than the grade that has just been given.
+  const now = Math.max(moment.now, Date.now());
+  const waiting = returning.filter(({ backAt }) => backAt > now);
+  const back = returning.length - waiting.length;
+  const others = Math.max(0, today.due.length + today.fresh.length - back);
+  const minutes =
+    waiting.length && counted(Math.ceil((waiting[0].backAt - now) / MINUTE), 'minute');
+  return (
+    <Card>
+      <Text look="subheading">Due next</Text>
+      {back > 0 && <Line icon={Timer} words={`${areWords(back)} back now.`} />}
+      {waiting.length === 1 && <Line icon={Timer} words={`1 question is back in ${minutes}.`} />}
+      {waiting.length > 1 && (
+        <Line
+          icon={Timer}
+          words={`${areWords(waiting.length)} back soon, the first in ${minutes}.`}
+        />
+      )}
+      {others > 0 && <Line icon={Sun} words={`${areWords(others)} still on today’s list.`} />}
+      {nextDay && (
+        <Line
+          icon={CalendarClock}
+          words={`${areWords(nextDay.count)} due ${untilWords(nextDay.at, now)}.`}
+        />
+      )}
+      {!returning.length && !others && !nextDay && <Line icon={Sun} words="Nothing is due." />}
+      {back > 0 && <RaisedButton label="Continue review" onPress={() => dispatch(moveOn())} />}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(({ spacing }) => ({
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  words: { flex: 1 },
+}));

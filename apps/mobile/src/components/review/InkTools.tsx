@@ -1,0 +1,82 @@
+// The scratch pad's tools, within reach of a thumb.
+import Eraser from 'lucide-react-native/icons/eraser';
+import Maximize from 'lucide-react-native/icons/maximize-2';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { editDraft } from '../../features/review/draftActions';
+import type { Stroke } from '../../features/review/ink';
+import { selectDraft } from '../../features/review/selectors';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { themedStyles } from '../../theme/useTheme';
+import { IconButton } from '../IconButton';
+
+interface Props {
+  questionId: string;
+  /** For a question that has images. */
+  images?: { isPenOn: boolean; setPenOn(isOn: boolean): void; open(): void };
+}
+
+export function InkTools({ questionId, images }: Props): ReactNode {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const ink = useAppSelector((state) => selectDraft(state, questionId).ink);
+  const [cleared, setCleared] = useState<readonly Stroke[]>([]);
+
+  function setInk(next: readonly Stroke[], nowCleared: readonly Stroke[]): void {
+    dispatch(editDraft(questionId, { ink: next }));
+    setCleared(nowCleared);
+  }
+
+  return (
+    <View role="toolbar" aria-label="Drawing tools" style={styles.row}>
+      {images && (
+        <IconButton
+          icon={PenLine}
+          label="Draw on image"
+          caption
+          isOn={images.isPenOn}
+          onPress={() => images.setPenOn(!images.isPenOn)}
+          style={[styles.tool, images.isPenOn && styles.lit]}
+        />
+      )}
+      <IconButton
+        icon={RotateCcw}
+        label="Undo stroke"
+        caption
+        disabled={!ink.length && !cleared.length}
+        onPress={() => (ink.length ? setInk(ink.slice(0, -1), cleared) : setInk(cleared, []))}
+        style={styles.tool}
+      />
+      <IconButton
+        icon={Eraser}
+        label="Clear"
+        caption
+        disabled={!ink.length}
+        onPress={() => setInk([], ink)}
+        style={styles.tool}
+      />
+      {images && (
+        <IconButton
+          icon={Maximize}
+          label="Full screen"
+          caption
+          onPress={images.open}
+          style={styles.tool}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colours, spacing }) => ({
+  row: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.gutter,
+  },
+  tool: { flexGrow: 1, flexShrink: 1, maxWidth: 128, paddingHorizontal: spacing.xs },
+  lit: { backgroundColor: colours.tones.violet.wash },
+}));

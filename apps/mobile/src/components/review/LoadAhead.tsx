@@ -1,0 +1,24 @@
+// Loads a question's images before they are shown. It draws nothing.
+import { imagesOf, type ImageRole } from '@mistake-journal/shared';
+import { Image } from 'expo-image';
+import { useEffect, type ReactNode } from 'react';
+import { useImageUri } from '../../features/images/useImageUri';
+import { selectQuestion } from '../../features/journal/selectors';
+import { useAppSelector } from '../../store/hooks';
+
+// The rest lie below the fold, and ten decoded pages would crowd a phone's memory.
+const IMAGES_AHEAD = 2;
+
+function Prefetch({ path }: { path: string }): ReactNode {
+  const uri = useImageUri(path);
+  useEffect(() => {
+    if (uri) void Image.prefetch(uri, 'memory');
+  }, [uri]);
+  return null;
+}
+
+export function LoadAhead(props: { questionId: string; role: ImageRole }): ReactNode {
+  const question = useAppSelector((state) => selectQuestion(state, props.questionId));
+  const images = question ? imagesOf(question, props.role).slice(0, IMAGES_AHEAD) : [];
+  return images.map(({ path }) => <Prefetch key={path} path={path} />);
+}

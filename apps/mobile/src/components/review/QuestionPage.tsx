@@ -1,0 +1,124 @@
+// The question with its scratch pad, and after the reveal its answer and the reflection: in one
+// column on a phone, and side by side on a tablet.
+import { imagesOf, type Question } from '@mistake-journal/shared';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import { memo, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsTablet } from '../../theme/useTheme';
+import { Card } from '../Card';
+import { ImageViewer } from '../images/ImageViewer';
+import { hasAnswer } from '../question/AnswerCard';
+import { Text } from '../Text';
+import { TextButton } from '../TextButton';
+import { Figure } from './Figure';
+import { InkTools } from './InkTools';
+import { Pane, type PaneHandle } from './Pane';
+import { ReflectionPanel } from './ReflectionPanel';
+import { RevealedAnswer } from './RevealedAnswer';
+import { ScratchPad, Working } from './ScratchPad';
+
+interface Props {
+  question: Question;
+  isRevealed: boolean;
+  onTyping: (isTyping: boolean) => void;
+  onSkip: () => void;
+}
+
+export const QuestionPage = memo(function QuestionPage(props: Props): ReactNode {
+  const { question, isRevealed, onTyping, onSkip } = props;
+  const isTablet = useIsTablet();
+  const pane = useRef<PaneHandle>(null);
+  const answer = useRef<View>(null);
+  const wasAnswerShown = useRef(false);
+  const [isPenOnImages, setPenOnImages] = useState(false);
+  const [viewed, setViewed] = useState<number>();
+  const { id } = question;
+  const images = imagesOf(question, 'question');
+  // On a phone the finger is needed for scrolling once the reflection is there.
+  const canDraw = isTablet || !isRevealed;
+
+  function showAnswer(): void {
+    // With no answer of its own, what there is to see lies under the covers.
+    const isUnderCovers = !hasAnswer(question) && images.some((image) => image.covers.length > 0);
+    if (!wasAnswerShown.current && !isUnderCovers) pane.current?.show(answer.current);
+    wasAnswerShown.current = true;
+  }
+
+  function follow(part: View | null): void {
+    pane.current?.follow(part);
+    onTyping(part !== null);
+  }
+
+  const face = (
+    <>
+      {question.text ? (
+        <Card>
+          <Text selectable style={styles.text}>
+            {question.text}
+          </Text>
+        </Card>
+      ) : null}
+      {images.map((image, index) => (
+        <Figure
+          key={image.path}
+          questionId={id}
+          image={image}
+          label={`Question image ${index + 1}`}
+          isCovered={!isRevealed}
+          isDrawing={canDraw && isPenOnImages}
+          onOpen={() => setViewed(index)}
+        />
+      ))}
+    </>
+  );
+  const pad = <ScratchPad questionId={id} />;
+  const afterReveal = (
+    <>
+      <View ref={answer} collapsable={false} onLayout={showAnswer}>
+        <RevealedAnswer question={question} onTyping={follow} />
+      </View>
+      {!isTablet && <Working questionId={id} />}
+      <ReflectionPanel question={question} onTyping={follow} />
+      <TextButton label="Skip" icon={SkipForward} tone="plain" onPress={onSkip} />
+    </>
+  );
+
+  return (
+    <>
+      <View style={styles.panes}>
+        <Pane label="Question" ref={isTablet ? undefined : pane}>
+          {face}
+          {isTablet ? isRevealed && pad : isRevealed ? afterReveal : pad}
+        </Pane>
+        {isTablet && (
+          <Pane label="Your work" ref={pane}>
+            {isRevealed ? afterReveal : pad}
+          </Pane>
+        )}
+      </View>
+      {canDraw && (
+        <InkTools
+          questionId={id}
+          images={
+            images.length > 0
+              ? { isPenOn: isPenOnImages, setPenOn: setPenOnImages, open: () => setViewed(0) }
+              : undefined
+          }
+        />
+      )}
+      {viewed !== undefined && (
+        <ImageViewer
+          images={images}
+          startAt={viewed}
+          isCovered={!isRevealed}
+          onClose={() => setViewed(undefined)}
+        />
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  text: { fontSize: 18, lineHeight: 26 },
+});

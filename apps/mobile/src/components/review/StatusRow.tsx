@@ -1,0 +1,62 @@
+// The question's topic, the Practice switch and the place in the session.
+import { questionTopic, type Moment, type Question } from '@mistake-journal/shared';
+import Check from 'lucide-react-native/icons/check';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { selectPlan, selectProgress } from '../../features/review/selectors';
+import { isPractice, wasPassedToday } from '../../features/review/session';
+import { setPractice } from '../../features/review/sessionActions';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { themedStyles } from '../../theme/useTheme';
+import { Chip } from '../Chip';
+import { Text } from '../Text';
+
+interface Props {
+  question: Question;
+  moment: Moment;
+  place: string;
+}
+
+export function StatusRow({ question, moment, place }: Props): ReactNode {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const isToday = useAppSelector((state) => selectPlan(state)?.isToday);
+  const progress = useAppSelector(selectProgress);
+  const isOn = Boolean(progress && isPractice(progress, question.srs, moment));
+  const wasPassed = wasPassedToday(question.srs, moment);
+  const topic = questionTopic(question);
+  return (
+    <View style={styles.row}>
+      <View style={styles.topic}>
+        {topic ? (
+          <Text look="smallStrong" tone="soft" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            {topic}
+          </Text>
+        ) : null}
+        {isOn && (
+          <Text look="caption" tone="violet" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            {wasPassed ? 'Already passed today' : 'Schedule stays as it is'}
+          </Text>
+        )}
+      </View>
+      {(!isToday || isOn || wasPassed) && (
+        <Chip
+          label="Practice"
+          role="switch"
+          icon={isOn ? Check : Dumbbell}
+          isOn={isOn}
+          onPress={() => dispatch(setPractice(!isOn))}
+        />
+      )}
+      <Text role="status" look="smallStrong" maxFontSizeMultiplier={1.4}>
+        {place}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ spacing, touchTarget }) => ({
+  row: { minHeight: touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  topic: { flex: 1 },
+}));

@@ -1,0 +1,59 @@
+// What the buttons and keys of a session do.
+import { GRADES, type Grade } from '@mistake-journal/shared';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useMemo, useState } from 'react';
+import { tapFeedback } from '../../lib/haptics';
+import { listenToKeys } from '../../lib/keys';
+import { describeProblem } from '../../lib/problems';
+import { useAppDispatch, type Thunk } from '../../store/hooks';
+import { gradeTurn, reveal, skip, undo } from './sessionActions';
+
+export interface SessionControls {
+  reveal(): void;
+  grade(grade: Grade): void;
+  skip(): void;
+  undo(): void;
+}
+
+/** The controls, and why the last one failed if it did. */
+export function useSessionControls(): [SessionControls, string | undefined] {
+  const dispatch = useAppDispatch();
+  const [problem, setProblem] = useState<string>();
+
+  const controls = useMemo((): SessionControls => {
+    // In turn, so that quick keys all count and a repeated grade finds its question gone.
+    let queue: Promise<unknown> = Promise.resolve();
+    const run = (action: Thunk<unknown>): void => {
+      tapFeedback();
+      queue = queue
+        .then(() => dispatch(action))
+        .then(
+          () => setProblem(undefined),
+          (error: unknown) => setProblem(`That was not saved. ${describeProblem(error)}`),
+        );
+    };
+    return {
+      reveal: () => run(reveal()),
+      grade: (grade) => run(gradeTurn(grade)),
+      skip: () => run(skip()),
+      undo: () => run(undo()),
+    };
+  }, [dispatch]);
+
+  useFocusEffect(
+    useCallback(
+      () =>
+        listenToKeys((key) => {
+          const grade: Grade | undefined = GRADES[Number(key) - 1];
+          if (grade) controls.grade(grade);
+          else if (key === 'space') controls.reveal();
+          else if (key === 'undo' || key === 'u') controls.undo();
+          else return false;
+          return true;
+        }),
+      [controls],
+    ),
+  );
+
+  return [controls, problem];
+}
