@@ -2,7 +2,7 @@ export * from './pixels';
 export * from './steps';
 export * from './detect/findPage';
 export { findLayout, LAYOUT_LONG_EDGE, questionAt, type PageLayout } from './text/findLayout';
-export { findSkew, SKEW_LONG_EDGE } from './text/findSkew';
+export { findSkew, SKEW_LONG_EDGE, type Skew } from './text/findSkew';
 export * from './geometry/covers';
 export * from './geometry/finding';
 export type { Photo } from './geometry/proportions';

@@ -128,7 +128,7 @@ export function createScanner(host: Host): Scanner {
       if (corners) return { corners, skew: 0 };
       return {
         corners,
-        skew: await host.run(findSkew(await smallCopy(open, WHOLE_PHOTO, SKEW_LONG_EDGE))),
+        ...(await host.run(findSkew(await smallCopy(open, WHOLE_PHOTO, SKEW_LONG_EDGE)))),
       };
     },
 
