@@ -19,3 +19,4 @@ export {
 export * from './photo/photoError';
 export * from './photo/photoInput';
 export * from './geometry/outline';
+export { boundsOf } from './geometry/matrix';

@@ -39,12 +39,12 @@ export const srsSchema = z.looseObject({
 });
 export type SrsState = z.infer<typeof srsSchema>;
 
-const tooManyImages = `A question can have at most ${LIMITS.imagesPerQuestion} images.`;
+export const TOO_MANY_IMAGES = `A question can have at most ${LIMITS.imagesPerQuestion} images.`;
 
 const contentFields = {
   text: limitedText('The question').default(''),
-  imagePaths: z.array(imagePathSchema).max(LIMITS.imagesPerQuestion, tooManyImages).default([]),
-  imageInfo: z.array(imageInfoSchema).max(LIMITS.imagesPerQuestion, tooManyImages).optional(),
+  imagePaths: z.array(imagePathSchema).max(LIMITS.imagesPerQuestion, TOO_MANY_IMAGES).default([]),
+  imageInfo: z.array(imageInfoSchema).max(LIMITS.imagesPerQuestion, TOO_MANY_IMAGES).optional(),
   answer: limitedText('The answer').default(''),
   subject: limitedText('A subject', LIMITS.detailLength).optional(),
   chapter: limitedText('A chapter', LIMITS.detailLength).optional(),

@@ -1,6 +1,6 @@
 // The Add and Edit form.
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDraftState, type HeldDraft } from '../../features/drafts/useDraft';
 import { formStartingWith } from '../../features/form/formDraft';
@@ -19,19 +19,20 @@ import { Text } from '../Text';
 import { TextButton } from '../TextButton';
 import { useTask } from '../useTask';
 import { DetailInputs } from './DetailInputs';
+import { FormPhotos } from './FormPhotos';
 import { MistakeInputs } from './MistakeInputs';
 
 export function QuestionForm(props: HeldDraft<FormDraft> & { title: string }): ReactNode {
   const { draft, isResumed, restart, title } = props;
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const { values, editedId } = useDraftState(draft);
+  const { values, editedId, photos } = useDraftState(draft);
   const [problems, setProblems] = useState<FormProblems>({});
   const saving = useTask();
+  useEffect(() => setProblems({}), [values, photos.length]);
 
   function change(changed: Partial<FormValues>): void {
     draft.update({ values: { ...draft.state.values, ...changed } });
-    setProblems({});
   }
 
   const save = (then: (id: string) => void): void =>
@@ -86,6 +87,7 @@ export function QuestionForm(props: HeldDraft<FormDraft> & { title: string }): R
           onChangeText={(text) => change({ text })}
           style={styles.question}
         />
+        <FormPhotos draft={draft} />
         <Field
           label="Answer"
           placeholder="Stays hidden until you ask for it"

@@ -18,7 +18,7 @@ export class OpenDraft<D extends Draft = Draft> {
 
   constructor(
     readonly journal: Journal,
-    private readonly kind: Pick<DraftKind<D>, 'summarise'>,
+    readonly kind: Omit<DraftKind<D>, 'fresh'>,
     public state: D,
   ) {
     const { files } = journal;
@@ -47,6 +47,7 @@ export class OpenDraft<D extends Draft = Draft> {
   update(fields: Partial<D>): void {
     if (this.signal.aborted) return;
     this.state = { ...this.state, ...fields };
+    if (fields.photos) filesOfDraft(this.state).forEach((name) => this.own(name));
     this.listeners.forEach((listener) => listener());
     void this.write();
   }
@@ -67,8 +68,9 @@ export class OpenDraft<D extends Draft = Draft> {
   async finish(): Promise<void> {
     this.ending.abort();
     await this.write();
+    const isOwn = (name: string): boolean => !this.state.borrowed?.includes(name);
     this.settled()
-      .then(() => removeUnused(this.journal, this.ownFiles))
+      .then(() => removeUnused(this.journal, [...this.ownFiles].filter(isOwn)))
       .catch(() => {}); // The sweep at a later start finds them.
   }
 

@@ -1,5 +1,5 @@
 // Work that is not saved yet: a form, a batch of pages or a quick pass.
-import type { QuestionImage, ScanFilter } from '@mistake-journal/shared';
+import type { QuestionImage, Size } from '@mistake-journal/shared';
 
 export interface DraftPhoto {
   /** Stays the same while the image is turned or scanned again. */
@@ -8,8 +8,10 @@ export interface DraftPhoto {
   name: string;
   /** Absent until the photo has been prepared. */
   image?: QuestionImage;
-  /** How it is to be prepared: scanned with a filter, or with null as a plain photo. */
-  filter?: ScanFilter | null;
+  /** The size of the photo behind the image. */
+  sourceSize?: Size;
+  /** Whether it is to be straightened and cleaned as it is prepared. */
+  isScan?: boolean;
   /** Where the picker left it, until it has been stored. */
   uri?: string;
   /** Its file among the sources, until it has been prepared. */
@@ -27,7 +29,9 @@ export interface Draft {
   /** What was wrong with files that could not be used. */
   notices: string[];
   /** Set while the system's picker is open, because Android may end the app meanwhile. */
-  picking?: { filter: ScanFilter | null };
+  picking?: { isScan: boolean };
+  /** Images of a saved question, which are never the draft's to remove. */
+  borrowed?: string[];
 }
 
 /** A draft as it is kept on the device. */
@@ -39,6 +43,8 @@ export interface KeptDraft<D extends Draft = Draft> {
 
 export interface DraftKind<D extends Draft> {
   place: string;
+  /** How many photos it can hold, and the sentence that says so. */
+  limit: { photos: number; message: string };
   fresh(): Omit<D, keyof Draft> & Partial<Draft>;
   /** A few words for it, or nothing while it holds nothing that could be lost. */
   summarise(draft: D): string | undefined;

@@ -2,6 +2,7 @@
 import { DAY, imagesInUse } from '@mistake-journal/shared';
 import type { ImageFolder } from '../../lib/imageFiles.types';
 import type { Journal } from '../../lib/journal/Journal';
+import { trimSources } from '../../lib/scanner';
 import { filesOfDraft } from './draft';
 import { keptDrafts } from './keptDrafts';
 
@@ -23,19 +24,23 @@ async function filesInUse(journal: Journal): Promise<Set<string>> {
   return used;
 }
 
-export async function removeUnused(journal: Journal, names: ReadonlySet<string>): Promise<void> {
+/** Also brings the source photos back under their limit. */
+export async function removeUnused(journal: Journal, names: readonly string[]): Promise<void> {
   // An unreadable record may name any file.
-  if (names.size === 0 || journal.isDamaged()) return;
+  if (names.length === 0 || journal.isDamaged()) return;
   const used = await filesInUse(journal);
-  for (const name of names) {
-    if (used.has(name)) continue;
+  for (const name of names.filter((candidate) => !used.has(candidate))) {
     for (const folder of FOLDERS) await journal.files.remove(folder, name);
   }
+  await trimSources(journal.files, await filesOfDrafts(journal));
 }
 
-/** Finds what a crash left behind. Newer files may belong to work under way in another tab. */
-export async function sweepFiles(journal: Journal, now: number): Promise<void> {
-  const files = await Promise.all(FOLDERS.map((folder) => journal.files.list(folder)));
-  const old = files.flat().filter(({ modifiedAt }) => modifiedAt < now - DAY);
-  await removeUnused(journal, new Set(old.map(({ name }) => name)));
+/** Source photos of deleted questions or left by a crash. Newer ones may be in use in another tab. */
+export async function sweepSources(journal: Journal, now: number): Promise<void> {
+  const sources = await journal.files.list('sources');
+  const old = sources.filter(({ modifiedAt }) => modifiedAt < now - DAY);
+  await removeUnused(
+    journal,
+    old.map(({ name }) => name),
+  );
 }

@@ -5,6 +5,7 @@ import { describeProblem } from '../../lib/problems';
 import { currentJournal } from '../journal/currentJournal';
 import type { Draft, DraftKind } from './draft';
 import { putDown, startDraft, takeDraft, type TakenDraft } from './draftDesk';
+import { resumePhotos } from './intake';
 import type { OpenDraft } from './OpenDraft';
 
 export interface HeldDraft<D extends Draft> {
@@ -28,6 +29,7 @@ export function useDraft<D extends Draft>(
     const hold = ({ draft, from }: TakenDraft<D>): OpenDraft<D> => {
       const isResumed = from !== 'fresh' && draft.summary !== undefined;
       const restart = (fields?: Partial<D>): void => setRestarted({ fields });
+      if (from === 'stored') resumePhotos(draft);
       if (isWanted) setOutcome({ held: { draft, isResumed, restart } });
       return draft;
     };

@@ -1,9 +1,9 @@
 // The Add and Edit form's draft, and what it saves.
 import { addTags, counted, imagesOf, questionContentSchema } from '@mistake-journal/shared';
-import { tidySpacing } from '@mistake-journal/shared';
-import type { ImageInfo, Question, QuestionContent } from '@mistake-journal/shared';
-import type { QuestionImage } from '@mistake-journal/shared';
+import { LIMITS, tidySpacing, TOO_MANY_IMAGES } from '@mistake-journal/shared';
+import type { Question, QuestionContent, QuestionImage } from '@mistake-journal/shared';
 import { readyImages, type Draft, type DraftKind } from '../drafts/draft';
+import { isMeasured } from '../images/measure';
 import { NO_DETAILS, settleDetails, type Details } from './details';
 
 export type FormValues = Details &
@@ -21,6 +21,7 @@ export type FormProblems = Partial<Record<string, string>>;
 
 const EMPTY: FormValues = { ...NO_DETAILS, text: '', answer: '', markIds: [], important: false };
 const SUMMARY_LENGTH = 80;
+const limit = { photos: LIMITS.imagesPerQuestion, message: TOO_MANY_IMAGES };
 
 const differs = (a: unknown, b: unknown): boolean => JSON.stringify(a) !== JSON.stringify(b);
 
@@ -51,6 +52,7 @@ function summarise(draft: FormDraft): string | undefined {
 
 export const ADD_FORM: DraftKind<FormDraft> = {
   place: '/add',
+  limit,
   fresh: () => formStartingWith({}),
   summarise,
 };
@@ -62,13 +64,14 @@ export function editFormOf(question: Question): DraftKind<FormDraft> {
   const values = { ...details, text, answer, difficulty, mistakeType, markIds, important };
   return {
     place: `/edit/${question.id}`,
-    fresh: () => ({ editedId: question.id, ...formStartingWith(values, imagesOf(question)) }),
+    limit,
+    fresh: () => ({
+      editedId: question.id,
+      borrowed: question.imagePaths,
+      ...formStartingWith(values, imagesOf(question)),
+    }),
     summarise,
   };
-}
-
-export function isMeasured(image: QuestionImage): image is ImageInfo {
-  return Boolean(image.width && image.height);
 }
 
 export function contentOf(draft: FormDraft, others: readonly Question[]): QuestionContent {

@@ -1,0 +1,134 @@
+// The in-app camera: viewfinder, torch, shutter and the way to the library.
+import Images from 'lucide-react-native/icons/images';
+import Zap from 'lucide-react-native/icons/zap';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { AppState, View } from 'react-native';
+import { tapFeedback } from '../../lib/haptics';
+import type { CameraTrouble, Shutter } from '../../lib/photos/types';
+import { Viewfinder } from '../../lib/photos/Viewfinder';
+import { showProblem } from '../../lib/toast';
+import { themedStyles } from '../../theme/useTheme';
+import { IconButton } from '../IconButton';
+import { PhotoScreen } from '../PhotoScreen';
+import { RaisedButton } from '../RaisedButton';
+import { CameraBanner } from './CameraBanner';
+import { ShutterButton } from './ShutterButton';
+
+interface Props {
+  title: string;
+  onLeave: () => void;
+  onShot: (uri: string) => void;
+  onLibrary: () => void;
+  /** Asked before each shot. */
+  mayShoot?: () => boolean;
+  /** Waits for the shots that the camera has not handed over yet. */
+  done?: { label: string; disabled: boolean; onPress: () => void };
+  actions?: ReactNode;
+  /** Above the shutter. */
+  controls?: ReactNode;
+  /** At the top of the viewfinder. */
+  banners?: ReactNode;
+  /** At the bottom of the viewfinder. */
+  children?: ReactNode;
+}
+
+export function CameraStage(props: Props): ReactNode {
+  const { onLibrary, done } = props;
+  const styles = useStyles();
+  const shutter = useRef<Shutter>(null);
+  const shots = useRef(Promise.resolve());
+  const [camera, setCamera] = useState<{ hasTorch: boolean }>();
+  const [trouble, setTrouble] = useState<CameraTrouble>();
+  const [isTorchOn, setTorchOn] = useState(false);
+
+  // Coming back from the settings tries again by itself.
+  useEffect(() => {
+    if (trouble !== 'blocked') return;
+    const watch = AppState.addEventListener(
+      'change',
+      (state) => state === 'active' && setTrouble(undefined),
+    );
+    return () => watch.remove();
+  }, [trouble]);
+
+  function shoot(): void {
+    if (props.mayShoot?.() === false) return;
+    tapFeedback();
+    shots.current = shots.current
+      .then(() => shutter.current?.shoot().then(props.onShot))
+      .catch(showProblem);
+  }
+
+  function report(cause: CameraTrouble): void {
+    setCamera(undefined);
+    setTrouble(cause);
+  }
+
+  const afterShots = (action: () => void) => () => void shots.current.then(action);
+  const footer = (
+    <View style={styles.footer}>
+      {props.controls}
+      <View style={styles.line}>
+        <View style={styles.side}>
+          <IconButton icon={Images} label="Library" caption onPress={onLibrary} />
+        </View>
+        <ShutterButton disabled={!camera} onPress={shoot} />
+        <View style={styles.side}>
+          {done && <RaisedButton {...done} onPress={afterShots(done.onPress)} />}
+        </View>
+      </View>
+    </View>
+  );
+  const actions = (
+    <>
+      {props.actions}
+      {camera?.hasTorch && (
+        <IconButton
+          icon={Zap}
+          label="Torch"
+          isOn={isTorchOn}
+          filled={isTorchOn}
+          onPress={() => setTorchOn(!isTorchOn)}
+        />
+      )}
+    </>
+  );
+  return (
+    <PhotoScreen
+      title={props.title}
+      leave="close"
+      onLeave={afterShots(props.onLeave)}
+      actions={actions}
+      footer={footer}
+    >
+      {!trouble && (
+        <Viewfinder ref={shutter} isTorchOn={isTorchOn} onReady={setCamera} onTrouble={report} />
+      )}
+      <View style={styles.over}>
+        {props.banners}
+        {trouble && (
+          <>
+            <CameraBanner trouble={trouble} onRetry={() => setTrouble(undefined)} />
+            <RaisedButton label="Choose photos" icon={Images} onPress={onLibrary} />
+          </>
+        )}
+        <View style={styles.bottom}>{props.children}</View>
+      </View>
+    </PhotoScreen>
+  );
+}
+
+const useStyles = themedStyles(({ spacing }) => ({
+  over: {
+    flex: 1,
+    width: '100%',
+    maxWidth: 720,
+    alignSelf: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+  },
+  bottom: { flex: 1, justifyContent: 'flex-end' },
+  footer: { width: '100%', maxWidth: 480, alignSelf: 'center', gap: spacing.md },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  side: { flex: 1 },
+}));

@@ -1,0 +1,143 @@
+// Hides the answer on one image. Mount it to show it.
+import { LIMITS, type Cover, type ImageInfo, type QuestionImage } from '@mistake-journal/shared';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import Undo from 'lucide-react-native/icons/undo-2';
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  coverInside,
+  WHOLE_IMAGE,
+  without,
+  type Markup,
+  type Target,
+} from '../../features/covers/shapes';
+import type { Tool } from '../../features/covers/touches';
+import { isMeasured, measure } from '../../features/images/measure';
+import { currentJournal } from '../../features/journal/currentJournal';
+import { showProblem } from '../../lib/toast';
+import { ConfirmSheet } from '../ConfirmSheet';
+import { ProblemLine } from '../Field';
+import { IconButton } from '../IconButton';
+import { Overlay } from '../Overlay';
+import { PhotoScreen } from '../PhotoScreen';
+import { RaisedButton } from '../RaisedButton';
+import { Text } from '../Text';
+import { useTask } from '../useTask';
+import { MarkupCanvas } from './MarkupCanvas';
+import { DrawingTools, ToolButton, ToolRow } from './ToolRow';
+
+const TITLE = 'Cover the answer';
+
+interface Props {
+  image: QuestionImage;
+  /** The editor closes once this has succeeded, and stays open with the problem if it fails. */
+  onSave: (image: ImageInfo) => Promise<void> | void;
+  onClose: () => void;
+}
+
+export function CoverEditor({ image: given, onSave, onClose }: Props): ReactNode {
+  const [opened] = useState(given);
+  const [image, setImage] = useState(isMeasured(opened) ? opened : undefined);
+  useEffect(
+    () => void measure(currentJournal().files, opened).then(setImage, showProblem),
+    [opened],
+  );
+  const [steps, setSteps] = useState<Cover[][]>([opened.covers]);
+  const [selected, setSelected] = useState<Target>();
+  const [tool, setTool] = useState<Tool>('cover');
+  const [isAsking, setAsking] = useState(false);
+  const saving = useTask();
+  const covers = steps[steps.length - 1];
+  const markup = { covers, frames: [] };
+  const isChanged = steps.length > 1;
+
+  function change(next: Markup, target?: Target): void {
+    setSteps([...steps, next.covers]);
+    setSelected(target);
+  }
+
+  function addCover(): void {
+    setTool('cover');
+    change(
+      { ...markup, covers: [...covers, coverInside(WHOLE_IMAGE)] },
+      { kind: 'cover', index: covers.length },
+    );
+  }
+
+  function undo(): void {
+    setSteps(steps.slice(0, -1));
+    setSelected(undefined);
+  }
+
+  async function save(): Promise<void> {
+    if (image && isChanged) await onSave({ ...image, covers });
+    onClose();
+  }
+
+  const leave = isChanged ? () => setAsking(true) : onClose;
+  const footer = (
+    <>
+      <ToolRow>
+        <DrawingTools tools={['cover', 'brush']} value={tool} onChange={setTool} />
+        <ToolButton
+          icon={Plus}
+          label="Add a cover"
+          caption="Add"
+          disabled={covers.length >= LIMITS.coversPerImage}
+          onPress={addCover}
+        />
+        <ToolButton
+          icon={Trash}
+          label="Remove"
+          disabled={!selected}
+          onPress={() => selected && change(without(markup, selected))}
+        />
+      </ToolRow>
+      <ProblemLine problem={saving.problem} />
+      <RaisedButton label="Done" busy={saving.busy} onPress={() => saving.run(save)} />
+    </>
+  );
+  return (
+    <Overlay label={TITLE} onClose={leave}>
+      <PhotoScreen
+        title={TITLE}
+        leave="close"
+        onLeave={leave}
+        actions={<IconButton icon={Undo} label="Undo" disabled={!isChanged} onPress={undo} />}
+        footer={footer}
+      >
+        {image && (
+          <MarkupCanvas
+            image={image}
+            label="The question"
+            markup={markup}
+            selected={selected}
+            tool={tool}
+            onChange={change}
+            onSelect={setSelected}
+            bar={
+              <Text look="small" tone="soft" style={styles.hint}>
+                {tool === 'brush'
+                  ? 'Paint over what should stay hidden.'
+                  : 'Drag over what should stay hidden.'}
+              </Text>
+            }
+          />
+        )}
+      </PhotoScreen>
+      {isAsking && (
+        <ConfirmSheet
+          title="Discard these covers?"
+          message="The image keeps the covers that it had before."
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          onConfirm={onClose}
+          onCancel={() => setAsking(false)}
+        />
+      )}
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({ hint: { flex: 1, paddingLeft: 8 } });

@@ -1,0 +1,181 @@
+// An image to draw boxes and covers on. One finger draws; two zoom and move it.
+import { boundsOf } from '@mistake-journal/scanner';
+import { LIMITS, type ImageInfo, type Point, type Size } from '@mistake-journal/shared';
+import Hand from 'lucide-react-native/icons/hand';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedReaction } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { pulled, without } from '../../features/covers/shapes';
+import type { Markup, Pull, Target } from '../../features/covers/shapes';
+import type { Tool } from '../../features/covers/touches';
+import { showToast } from '../../lib/toast';
+import { themedStyles } from '../../theme/useTheme';
+import { IconButton } from '../IconButton';
+import { CoveredImage } from '../images/CoveredImage';
+import { fitInside } from '../images/fitInside';
+import { useZoom } from '../images/useZoom';
+import { useLayoutSize } from '../useLayoutSize';
+import { ShapeOutline, type ShapeLook } from './ShapeOutline';
+import { useDrawing } from './useDrawing';
+
+const ZOOM_STEP = 1.6;
+/** Room around the image for the handles of a box at its edge. */
+const MARGIN = 12;
+const UNMEASURED: Size = { width: 100, height: 100 };
+
+interface Props {
+  image: ImageInfo;
+  label: string;
+  markup: Markup;
+  selected?: Target;
+  tool: Tool;
+  lookOf?: (frameId: string) => ShapeLook;
+  onChange: (markup: Markup, selected?: Target) => void;
+  onSelect: (target?: Target) => void;
+  /** A tap on the bare image. */
+  onTap?: (at: Point) => void;
+  /** Shares the line under the image with the zoom buttons. */
+  bar: ReactNode;
+  /** Laid over the image, under the outlines. */
+  children?: ReactNode;
+}
+
+export function MarkupCanvas(props: Props): ReactNode {
+  const { image, markup, selected, tool, onSelect } = props;
+  const styles = useStyles();
+  const [measured, onLayout] = useLayoutSize();
+  const viewport = measured ?? UNMEASURED;
+  const room = { width: viewport.width - 2 * MARGIN, height: viewport.height - 2 * MARGIN };
+  const fitted = fitInside(image, room);
+  const zoom = useZoom(viewport, {
+    width: fitted.width + 2 * MARGIN,
+    height: fitted.height + 2 * MARGIN,
+  });
+  const [level, setLevel] = useState(1);
+  const [wantsHand, setWantsHand] = useState(false);
+  const isHandOn = wantsHand && level > 1;
+  const { scale } = zoom;
+  useAnimatedReaction(
+    () => Math.round(scale.get() * 5) / 5,
+    (now, before) => {
+      if (now !== before) scheduleOnRN(setLevel, now);
+    },
+  );
+
+  function change(next: Markup, target?: Target): void {
+    if (next.covers.length <= LIMITS.coversPerImage) props.onChange(next, target);
+    else showToast(`An image can have at most ${LIMITS.coversPerImage} covers.`);
+  }
+
+  const shownSize = (): Point => [fitted.width * scale.get(), fitted.height * scale.get()];
+  const [drawing, preview] = useDrawing(
+    {
+      scene: () => ({ markup, selected, tool, shown: shownSize() }),
+      toImage: (x, y) => [
+        0.5 + (x - viewport.width / 2 - zoom.x.get()) / shownSize()[0],
+        0.5 + (y - viewport.height / 2 - zoom.y.get()) / shownSize()[1],
+      ],
+      onChange: change,
+      onTap(target, at) {
+        onSelect(target);
+        if (!target && at.every((value) => value >= 0 && value <= 1)) props.onTap?.(at);
+      },
+    },
+    !isHandOn,
+  );
+  const gesture = Gesture.Simultaneous(zoom.pinch, zoom.pan.minPointers(isHandOn ? 1 : 2), drawing);
+
+  const { covers, frames } = preview ?? markup;
+  const controlsOf = (target: Target) => ({
+    zoom: level,
+    isSelected: JSON.stringify(target) === JSON.stringify(selected),
+    onSelect: () => onSelect(target),
+    onPull: (pull: Pull, by: Point) => change(pulled(markup, target, pull, by), target),
+    onRemove: () => change(without(markup, target)),
+  });
+  return (
+    <View style={styles.fill}>
+      <GestureDetector gesture={gesture}>
+        <View testID="canvas" collapsable={false} onLayout={onLayout} style={styles.viewport}>
+          {measured && (
+            <Animated.View testID="sheet" style={[styles.sheet, fitted, zoom.style]}>
+              <CoveredImage
+                image={{ ...image, covers }}
+                isCovered
+                label={props.label}
+                sharp
+                style={styles.paper}
+              />
+              {props.children}
+              {frames.map(({ id, rect }) => (
+                <ShapeOutline
+                  key={id}
+                  rect={rect}
+                  label="Box"
+                  {...props.lookOf?.(id)}
+                  {...controlsOf({ kind: 'frame', id })}
+                />
+              ))}
+              {covers.map(({ points }, index) => (
+                <ShapeOutline
+                  key={index}
+                  rect={boundsOf(points)}
+                  label={`Cover ${index + 1}`}
+                  {...controlsOf({ kind: 'cover', index })}
+                />
+              ))}
+            </Animated.View>
+          )}
+        </View>
+      </GestureDetector>
+      {level > 1 && (
+        <IconButton
+          icon={Hand}
+          label="Move with one finger"
+          isOn={isHandOn}
+          onPress={() => setWantsHand(!isHandOn)}
+          style={[styles.hand, isHandOn && styles.handOn]}
+        />
+      )}
+      <View style={styles.bar}>
+        {props.bar}
+        <IconButton
+          icon={ZoomOut}
+          label="Zoom out"
+          disabled={level <= 1}
+          onPress={() => zoom.zoomBy(1 / ZOOM_STEP)}
+        />
+        <IconButton icon={ZoomIn} label="Zoom in" onPress={() => zoom.zoomBy(ZOOM_STEP)} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colours, radii, spacing, touchTarget }) => ({
+  fill: { flex: 1 },
+  viewport: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  sheet: { borderRadius: radii.sm, boxShadow: '0 1px 8px rgba(46,16,101,0.2)' },
+  paper: { borderRadius: radii.sm },
+  bar: {
+    width: '100%',
+    maxWidth: 720,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.sm,
+  },
+  hand: {
+    position: 'absolute',
+    right: spacing.sm,
+    bottom: touchTarget + spacing.sm,
+    borderRadius: radii.round,
+    borderWidth: 1,
+    borderColor: colours.outline,
+    backgroundColor: colours.surface,
+  },
+  handOn: { borderColor: colours.tones.violet.ink, backgroundColor: colours.tones.violet.wash },
+}));

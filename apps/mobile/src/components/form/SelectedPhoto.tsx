@@ -1,0 +1,157 @@
+// The form's selected photo, large, with all that can be done to it.
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Crop from 'lucide-react-native/icons/crop';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { readyImages, type DraftPhoto } from '../../features/drafts/draft';
+import type { OpenDraft } from '../../features/drafts/OpenDraft';
+import { changePhoto, placePhoto, removePhoto, turnPhoto } from '../../features/drafts/photoEdits';
+import { keepScan, toggleAnswer } from '../../features/form/formPhotos';
+import { showProblem } from '../../lib/toast';
+import { themedStyles } from '../../theme/useTheme';
+import { CoverEditor } from '../covers/CoverEditor';
+import { ToolButton, ToolRow } from '../covers/ToolRow';
+import { Preparing } from '../drafts/Preparing';
+import { IconButton } from '../IconButton';
+import { CoveredImage, sizeOf } from '../images/CoveredImage';
+import { ImageViewer } from '../images/ImageViewer';
+import { AdjustImage } from '../scanner/AdjustImage';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+
+const PREVIEW_HEIGHT = 200;
+
+interface Props {
+  draft: OpenDraft;
+  photo: DraftPhoto;
+  onSelect: (key: string) => void;
+}
+
+export function SelectedPhoto({ draft, photo, onSelect }: Props): ReactNode {
+  const styles = useStyles();
+  const [open, setOpen] = useState<'viewer' | 'crop' | 'covers'>();
+  const { photos } = draft.state;
+  const { key, image } = photo;
+  const index = photos.indexOf(photo);
+  const images = readyImages(photos);
+  const { width, height } = (image && sizeOf(image)) ?? { width: 1, height: 1 };
+  const disabled = !image || photo.isBusy;
+  const close = (): void => setOpen(undefined);
+
+  function move(by: number): void {
+    onSelect(key);
+    placePhoto(draft, photo, index + by);
+  }
+
+  return (
+    <View>
+      {image ? (
+        <Tappable
+          aria-label={`View image ${index + 1}`}
+          onPress={() => setOpen('viewer')}
+          style={styles.preview}
+        >
+          <CoveredImage
+            image={image}
+            isCovered
+            style={{ maxWidth: (PREVIEW_HEIGHT * width) / height }}
+          />
+        </Tappable>
+      ) : (
+        <View style={styles.preview}>{!photo.problem && <Preparing message="Preparing…" />}</View>
+      )}
+      <ToolRow>
+        <ToolButton
+          icon={Crop}
+          label="Crop and clean"
+          caption="Clean up"
+          disabled={disabled}
+          onPress={() => setOpen('crop')}
+        />
+        <ToolButton
+          icon={RotateCw}
+          label="Rotate"
+          disabled={disabled}
+          onPress={() => void turnPhoto(draft, photo).catch(showProblem)}
+        />
+        <ToolButton
+          icon={EyeOff}
+          label="Cover"
+          disabled={disabled}
+          onPress={() => setOpen('covers')}
+        />
+        <ToolButton
+          icon={CircleCheck}
+          label="Answer photo"
+          caption="Answer"
+          isOn={image?.role === 'answer'}
+          disabled={disabled}
+          onPress={() => void toggleAnswer(draft, photo).catch(showProblem)}
+        />
+        <ToolButton
+          icon={Trash}
+          label="Remove"
+          onPress={() => removePhoto(draft, photo, 'Image removed.')}
+        />
+      </ToolRow>
+      {photos.length > 1 && (
+        <View style={styles.order}>
+          <IconButton
+            icon={ArrowLeft}
+            label="Move earlier"
+            disabled={index === 0}
+            onPress={() => move(-1)}
+          />
+          <Text look="small" tone="soft">
+            Change its place
+          </Text>
+          <IconButton
+            icon={ArrowRight}
+            label="Move later"
+            disabled={index === photos.length - 1}
+            onPress={() => move(1)}
+          />
+        </View>
+      )}
+      {image && open === 'viewer' && (
+        <ImageViewer images={images} startAt={images.indexOf(image)} isCovered onClose={close} />
+      )}
+      {image && open === 'covers' && (
+        <CoverEditor
+          image={image}
+          onSave={(covered) => changePhoto(draft, key, { image: covered })}
+          onClose={close}
+        />
+      )}
+      {image && open === 'crop' && (
+        <AdjustImage
+          image={image}
+          onDone={(scans) => {
+            keepScan(draft, photo, scans);
+            close();
+          }}
+          onCancel={close}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colours, radii, spacing }) => ({
+  preview: {
+    height: PREVIEW_HEIGHT + 2 * spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.sm,
+    marginBottom: spacing.xs,
+    borderRadius: radii.md,
+    backgroundColor: colours.tones.plain.wash,
+    overflow: 'hidden',
+  },
+  order: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+}));

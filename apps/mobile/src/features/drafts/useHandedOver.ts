@@ -1,0 +1,14 @@
+// Hears of photos that are pasted into, or dropped on, the screen that is on show.
+import type { PhotoInput } from '@mistake-journal/scanner';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { picker } from '../../lib/photos/picker';
+
+export function useHandedOver(onPhotos: (photos: PhotoInput[]) => void): void {
+  const isFocused = useIsFocused();
+  const receive = useEffectEvent(onPhotos);
+  useEffect(
+    () => (isFocused ? picker.onHandedOver((photos) => receive(photos)) : undefined),
+    [isFocused],
+  );
+}

@@ -1,0 +1,65 @@
+// The system's photo library and camera on phones. The library's picker needs no permission.
+import type { PhotoInput } from '@mistake-journal/scanner';
+import { File, Paths } from 'expo-file-system';
+import * as ImagePicker from 'expo-image-picker';
+import { Linking } from 'react-native';
+import { requireCamera } from './permission';
+import { CameraError, type PhotoPicker } from './types';
+
+// iOS says that there is no camera, and Android that no app can take a photo.
+const NO_CAMERA = /not available|failed to resolve activity/i;
+
+// At full quality the picker copies the file instead of decoding and compressing it again.
+const UNTOUCHED: ImagePicker.ImagePickerOptions = { mediaTypes: ['images'], quality: 1 };
+
+function photosOf({ assets }: ImagePicker.ImagePickerResult): PhotoInput[] {
+  return (assets ?? []).map(({ uri, fileName }, index) => ({
+    uri,
+    name: fileName ?? `Photo ${index + 1}`,
+  }));
+}
+
+let interrupted: PhotoInput[] = [];
+
+/** The system hands a result over only once, so it is held here until it is taken. */
+async function hasInterrupted(): Promise<boolean> {
+  const result = await ImagePicker.getPendingResultAsync();
+  if (result && 'assets' in result) interrupted = photosOf(result);
+  return interrupted.length > 0;
+}
+
+export const picker: PhotoPicker = {
+  choose: async (most) =>
+    photosOf(
+      await ImagePicker.launchImageLibraryAsync({
+        ...UNTOUCHED,
+        allowsMultipleSelection: true,
+        orderedSelection: true,
+        selectionLimit: most,
+      }),
+    ),
+
+  async take() {
+    await requireCamera(ImagePicker);
+    try {
+      return photosOf(await ImagePicker.launchCameraAsync(UNTOUCHED));
+    } catch (error) {
+      throw NO_CAMERA.test(String(error)) ? new CameraError('missing') : error;
+    }
+  },
+
+  hasInterrupted,
+  takeInterrupted: async () => ((await hasInterrupted()) ? interrupted.splice(0) : []),
+
+  release(uri) {
+    try {
+      // Anything outside the app's cache is the learner's own file.
+      if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
+    } catch {
+      // The system has cleared it already, or will.
+    }
+  },
+
+  onHandedOver: () => () => {},
+  openSettings: () => void Linking.openSettings(),
+};

@@ -1,0 +1,61 @@
+// Photos in a browser: chosen, pasted or dropped. expo-image-picker's web side loads every file
+// before it answers, and fails the whole pick over one that is no image.
+import type { PhotoInput } from '@mistake-journal/scanner';
+import type { PhotoPicker } from './types';
+
+function photosOf(files: FileList | null | undefined): PhotoInput[] {
+  return Array.from(files ?? [], (file) => ({ uri: URL.createObjectURL(file), name: file.name }));
+}
+
+function askForFiles(attribute: string, value: string): Promise<PhotoInput[]> {
+  const input = Object.assign(document.createElement('input'), {
+    type: 'file',
+    accept: 'image/*',
+    hidden: true,
+  });
+  input.setAttribute(attribute, value);
+  // Safari reports no change for an input that is not in the page.
+  document.body.append(input);
+  return new Promise((resolve) => {
+    const end = (): void => {
+      resolve(photosOf(input.files));
+      input.remove();
+    };
+    input.addEventListener('change', end);
+    input.addEventListener('cancel', end);
+    input.click();
+  });
+}
+
+const isTyping = ({ target }: Event): boolean =>
+  target instanceof HTMLTextAreaElement || target instanceof HTMLInputElement;
+
+export const picker: PhotoPicker = {
+  choose: () => askForFiles('multiple', ''),
+  take: () => askForFiles('capture', 'environment'),
+  hasInterrupted: async () => false,
+  takeInterrupted: async () => [],
+  release: (uri) => URL.revokeObjectURL(uri),
+
+  onHandedOver(listener) {
+    const stop = new AbortController();
+    const options = { signal: stop.signal };
+    const receive = (event: Event, data: DataTransfer | null): void => {
+      if (!data?.files.length) return;
+      event.preventDefault();
+      listener(photosOf(data.files));
+    };
+    const paste = (event: ClipboardEvent): void => {
+      // Text copied from a word processor comes with a picture of itself.
+      const isText = isTyping(event) && event.clipboardData?.types.includes('text/rtf');
+      if (!isText) receive(event, event.clipboardData);
+    };
+    const allowDrop = (event: DragEvent): void => {
+      if (event.dataTransfer?.types.includes('Files')) event.preventDefault();
+    };
+    document.addEventListener('paste', paste, options);
+    document.addEventListener('dragover', allowDrop, options);
+    document.addEventListener('drop', (event) => receive(event, event.dataTransfer), options);
+    return () => stop.abort();
+  },
+};
