@@ -1,19 +1,22 @@
 // The five filters, as Skia shaders that read each pixel of the photo once.
 import type { ScanFilter } from '@mistake-journal/shared';
 
-/** Each body has `colour`, the photo divided by its paper: 1 where blank, 0 where black. */
+/** Each body has `seen` and `colour`, which is that divided by the paper: 1 where it is blank. */
 const EVENED: Record<Exclude<ScanFilter, 'original'>, string> = {
   clean: 'return half4(half3(toned(dot(colour, GREY))), 1);',
   colour: 'return half4(toned(colour), 1);',
   // A steep ramp, not a cut: edges stay smooth, and pencil and grey figures stay visible.
-  bw: 'return half4(half3(smoothstep(0.5, 0.97, (dot(colour, GREY) - black) * gain)), 1);',
-  // Ink lets its own colour through, so in the brightest channel only the print under it is dark.
+  bw: 'return half4(half3(saturate((dot(colour, GREY) - black) * gain * 1.7 - 0.67)), 1);',
+  // Ink lets its own colour through, so in that channel only the print under it is dark. Its tint
+  // is taken against the ground, so that highlighted print and coloured figures are not ink.
   'no-pen': `
-    half brightest = max(colour.r, colour.b);
-    half tint = max(colour.r - colour.g - max(colour.g - colour.b, 0) * 2, colour.b - colour.g);
-    half pen = smoothstep(0.03, 0.1, tint);
-    half under = brightest + 3 * tint * smoothstep(0.25, 0.45, brightest);
-    return half4(half3(toned(mix(dot(colour, GREY), under, pen))), 1);`,
+    half3 mark = seen / ground.eval(at).rgb;
+    half red = mark.r - mark.g - 2 * max(mark.g - mark.b, 0);
+    half blue = min(mark.b - mark.r, 2 * (mark.b - mark.g));
+    half tint = min(max(red, blue), max(colour.r, colour.b) - min(colour.r, colour.g));
+    half through = max(colour.r, colour.b);
+    half under = through + 3 * tint * smoothstep(0.28, 0.48, through);
+    return half4(half3(toned(mix(dot(colour, GREY), under, smoothstep(0.03, 0.09, tint)))), 1);`,
 };
 
 /** One sample sees 2×2 pixels. A photo that shrinks further needs more, or thin lines break up. */
@@ -28,19 +31,20 @@ function sampling(samplesPerSide: number): string {
 
 export function shaderSource(filter: ScanFilter, samplesPerSide: number): string {
   const onWhite = `
-    half4 seen = ${sampling(samplesPerSide)};
-    half3 colour = seen.rgb + (1 - seen.a);`;
+    half4 sampled = ${sampling(samplesPerSide)};
+    half3 seen = sampled.rgb + (1 - sampled.a);`;
   if (filter === 'original') {
     return `uniform shader photo;
-      half4 main(float2 at) { ${onWhite} return half4(colour, 1); }`;
+      half4 main(float2 at) { ${onWhite} return half4(seen, 1); }`;
   }
   return `
     uniform shader photo;
     uniform shader paper;
+    uniform shader ground;
     uniform half black;
     uniform half gain;
     uniform half depth;
-    const half3 GREY = half3(0.25, 0.55, 0.2);
+    const half3 GREY = half3(0.25, 0.63, 0.12);
     ${['half', 'half3']
       .map(
         (type) => `${type} toned(${type} value) {
@@ -51,7 +55,7 @@ export function shaderSource(filter: ScanFilter, samplesPerSide: number): string
       .join('\n')}
     half4 main(float2 at) {
       ${onWhite}
-      colour /= paper.eval(at).rgb;
+      half3 colour = seen / paper.eval(at).rgb;
       ${EVENED[filter]}
     }`;
 }

@@ -1,57 +1,103 @@
 // Tells figures from shadows. A shadow comes in from outside the page or deepens softly; a figure
 // is reached only by a sudden step down. So the page is flooded from its rim, darkest parts first.
-import type { Size } from '@mistake-journal/shared';
 import type { Steps } from '../steps';
-import { blueOf, redOf, sumOf } from './closing';
+import { blueOf, packedOf, redOf, sumOf, type Packed } from './packed';
 
-/** The share of its light that paper keeps from one pixel to the next. */
-const GENTLEST_DROP = 0.94;
-/** Grey levels of noise, which matter in deep shade. */
-const NOISE = 2;
-const LEVELS = 3 * 255 + 1;
-const PIXELS_PER_STEP = 8192;
+/** Below this share of the light expected there, a pixel is a figure. */
+const FIGURE_LIGHT = 0.96;
+/** The share of its light that paper keeps from one pixel to the next, away from edges. */
+const SOFTEST_FALL = 0.98;
+/** An edge is a change of this share within EDGE_REACH pixels. */
+const EDGE_CONTRAST = 0.05;
+const EDGE_REACH = 2;
+/** A change of colour by this share makes a figure too: a highlighter, a pale panel. */
+const FIGURE_TINT = 0.03;
+const TINTED_LIGHT = 1.03;
+/** In levels of red, green and blue added up; it matters in deep shade. */
+const NOISE = 4;
+const LISTS_PER_UNIT = 256;
+const LISTS = 2 * LISTS_PER_UNIT;
+const PIXELS_PER_STEP = 2048;
 
-function isSuddenDrop(from: number, to: number): boolean {
-  return (
-    sumOf(to) + NOISE * 3 < sumOf(from) * GENTLEST_DROP ||
-    redOf(to) + NOISE * 3 < redOf(from) * GENTLEST_DROP ||
-    blueOf(to) + NOISE * 3 < blueOf(from) * GENTLEST_DROP
-  );
+function isTinted(pixel: number, paper: number): boolean {
+  const share = sumOf(pixel) / (sumOf(paper) + 1);
+  const change =
+    Math.abs(redOf(pixel) - redOf(paper) * share) + Math.abs(blueOf(pixel) - blueOf(paper) * share);
+  return change > sumOf(pixel) * FIGURE_TINT + NOISE;
 }
 
-/** The closed page with every figure replaced by the paper around it. */
-export function* withoutFigures(closed: Int32Array, { width, height }: Size): Steps<Int32Array> {
-  const paper = new Int32Array(closed.length).fill(-1);
-  // One first-in, first-out list of pixels per brightness.
-  const heads = new Int32Array(LEVELS).fill(-1);
-  const tails = new Int32Array(LEVELS);
-  const links = new Int32Array(closed.length).fill(-1);
-  let level = 0;
+function isNearEdge({ pixels, width }: Packed, at: number): boolean {
+  const rows = EDGE_REACH * width;
+  if (at < rows || at + rows >= pixels.length) return false;
+  const across = sumOf(pixels[at - EDGE_REACH]);
+  const acrossToo = sumOf(pixels[at + EDGE_REACH]);
+  const above = sumOf(pixels[at - rows]);
+  const below = sumOf(pixels[at + rows]);
+  const here = sumOf(pixels[at]);
+  const range =
+    Math.max(across, acrossToo, above, below, here) -
+    Math.min(across, acrossToo, above, below, here);
+  return range > here * EDGE_CONTRAST + NOISE;
+}
 
-  function reach(at: number, from: number) {
-    paper[at] = isSuddenDrop(from, closed[at]) ? from : closed[at];
-    const list = sumOf(paper[at]);
+function withSum(pixel: number, sum: number): number {
+  const [red, blue] = [redOf(pixel), blueOf(pixel)];
+  const brightest = Math.max(red, blue, sumOf(pixel) - red - blue, 1);
+  const gain = Math.min(sum / (sumOf(pixel) + 1), 255 / brightest);
+  return packedOf(sumOf(pixel) * gain, red * gain, blue * gain);
+}
+
+/**
+ * The page with every figure replaced by the paper around it. Brightness is judged against
+ * `trend`, the broad fall of the light, so that a figure's lit end is not taken for paper.
+ */
+export function* withoutFigures(page: Packed, trend: Float32Array): Steps<Packed> {
+  const { pixels, width, height } = page;
+  const count = pixels.length;
+  const result = pixels.slice();
+  /** For each pixel reached, the nearest paper's colour, and its light as a share of the trend. */
+  const paper = new Int32Array(count).fill(-1);
+  const light = new Float32Array(count);
+  // One first-in, first-out list of pixels for each level of light.
+  const heads = new Int32Array(LISTS).fill(-1);
+  const tails = new Int32Array(LISTS);
+  const links = new Int32Array(count).fill(-1);
+  let lowest = 0;
+
+  function reach(at: number, paperBefore: number, expected: number) {
+    const pixel = pixels[at];
+    const seen = sumOf(pixel) / trend[at];
+    const isFigure =
+      seen + NOISE / trend[at] < expected * FIGURE_LIGHT ||
+      (seen < expected * TINTED_LIGHT && isTinted(pixel, paperBefore));
+    if (isFigure) result[at] = withSum(paperBefore, expected * trend[at]);
+    paper[at] = isFigure ? paperBefore : pixel;
+    // Along a blurred edge the light must not fall, or the flood would creep down into the figure.
+    if (isFigure || (seen < expected && isNearEdge(page, at))) light[at] = expected;
+    else light[at] = Math.max(seen, expected * SOFTEST_FALL);
+
+    const list = Math.min(LISTS - 1, (light[at] * LISTS_PER_UNIT) | 0);
     if (heads[list] < 0) heads[list] = at;
     else links[tails[list]] = at;
     tails[list] = at;
-    if (list < level) level = list;
+    if (list < lowest) lowest = list;
   }
 
   for (let y = 0; y < height; y++) {
     const stride = y === 0 || y === height - 1 ? 1 : Math.max(1, width - 1);
-    for (let x = 0; x < width; x += stride) reach(y * width + x, 0);
+    for (let x = 0; x < width; x += stride) reach(y * width + x, 0, 0);
   }
 
-  for (let done = 1; done <= closed.length; done++) {
-    while (heads[level] < 0) level++;
-    const at = heads[level];
-    heads[level] = links[at];
-    // The rim is all reached already, so stepping across the end of a row finds nothing new.
-    if (at >= width && paper[at - width] < 0) reach(at - width, paper[at]);
-    if (at + width < closed.length && paper[at + width] < 0) reach(at + width, paper[at]);
-    if (at > 0 && paper[at - 1] < 0) reach(at - 1, paper[at]);
-    if (at + 1 < closed.length && paper[at + 1] < 0) reach(at + 1, paper[at]);
+  for (let done = 1; done <= count; done++) {
+    while (heads[lowest] < 0) lowest++;
+    const at = heads[lowest];
+    heads[lowest] = links[at];
+    // The rim is all reached already, so a step across the end of a row finds nothing new.
+    if (at >= width && paper[at - width] < 0) reach(at - width, paper[at], light[at]);
+    if (at + width < count && paper[at + width] < 0) reach(at + width, paper[at], light[at]);
+    if (at > 0 && paper[at - 1] < 0) reach(at - 1, paper[at], light[at]);
+    if (at + 1 < count && paper[at + 1] < 0) reach(at + 1, paper[at], light[at]);
     if (done % PIXELS_PER_STEP === 0) yield;
   }
-  return paper;
+  return { pixels: result, width, height };
 }

@@ -1,14 +1,17 @@
 // Measures how a page was lit: the colour that blank paper has at each point, and how dark ink is.
 import type { Pixels } from '../pixels';
 import type { Steps } from '../steps';
-import { blueOf, closed, redOf, sumOf } from './closing';
+import { closed } from './closing';
 import { withoutFigures } from './figures';
+import { pack, sumOf, unpackSmoothly, type Packed } from './packed';
+import { trendOf } from './trend';
 
 export const LIGHTING_LONG_EDGE = 400;
-const CLOSING_RADIUS = 3;
 
 export interface Lighting {
   paper: Pixels;
+  /** What lies behind the writing: paper, but also highlighter and solid figures. */
+  ground: Pixels;
   /** The shares of the paper's brightness that become black and white. */
   black: number;
   white: number;
@@ -16,12 +19,60 @@ export interface Lighting {
   depth: number;
 }
 
-export function* measureLighting(page: Pixels): Steps<Lighting> {
-  const packed = yield* withoutFigures(yield* closed(page, CLOSING_RADIUS), page);
-  const data = new Uint8Array(page.data.length);
-  for (let at = 0; at < packed.length; at++) {
-    const p = packed[at];
-    data.set([redOf(p), sumOf(p) - redOf(p) - blueOf(p), blueOf(p), 255], at * 4);
-  }
-  return { paper: { ...page, data }, black: 0.15, white: 0.93, depth: 0.4 };
+const STROKE_RADIUS = 2;
+/** Dividing by less would only magnify noise. */
+const DARKEST_PAPER = 14;
+const SAMPLE_STRIDE = 17;
+/** Paper this much darker than usual is still white, which fades grain and show-through. */
+const GRAIN = 0.045;
+const DARKEST_WHITE = 0.8;
+/** Thin strokes are blurred in the small copy, so real ink is darker than it measures. */
+const INK_SHARE = 0.7;
+const LIGHTEST_BLACK = 0.4;
+const DEPTH = 0.3;
+const DARK_PAGE = 3 * 110;
+
+const quantile = (sorted: Float32Array, share: number) => sorted[Math.floor(share * sorted.length)];
+
+function sampled({ pixels }: Packed, valueAt: (at: number) => number): Float32Array {
+  const length = Math.ceil(pixels.length / SAMPLE_STRIDE);
+  return Float32Array.from({ length }, (_, index) => valueAt(index * SAMPLE_STRIDE));
+}
+
+/** A dark-mode screenshot or a blackboard: dark, with marks that are lighter than their ground. */
+function isLightOnDark(page: Packed): boolean {
+  const sumAt = (at: number) => sumOf(page.pixels[at % page.pixels.length]);
+  if (quantile(sampled(page, sumAt).sort(), 0.5) > DARK_PAGE) return false;
+  const gap = (STROKE_RADIUS + 1) * page.width;
+  // Cubed, so that the few pixels that stand out decide, and not the many around them.
+  const marks = sampled(page, (at) => (2 * sumAt(at + gap) - sumAt(at) - sumAt(at + 2 * gap)) ** 3);
+  const total = (values: Float32Array) => values.reduce((sum, value) => sum + value, 0);
+  return total(marks) > total(marks.map(Math.abs)) / 4;
+}
+
+const PLAIN_WHITE: Pixels = { width: 1, height: 1, data: Uint8Array.of(255, 255, 255, 255) };
+const UNCHANGED: Lighting = {
+  paper: PLAIN_WHITE,
+  ground: PLAIN_WHITE,
+  black: 0,
+  white: 1,
+  depth: 0,
+};
+
+export function* measureLighting(small: Pixels): Steps<Lighting> {
+  const page = yield* pack(small);
+  if (isLightOnDark(page)) return UNCHANGED;
+  const ground = yield* closed(page, STROKE_RADIUS);
+  const paper = yield* withoutFigures(ground, yield* trendOf(ground));
+  const shares = sampled(
+    page,
+    (at) => (sumOf(page.pixels[at]) + 1) / (sumOf(paper.pixels[at]) + 1),
+  ).sort();
+  return {
+    paper: yield* unpackSmoothly(paper, DARKEST_PAPER),
+    ground: yield* unpackSmoothly(ground, DARKEST_PAPER),
+    black: Math.min(quantile(shares, 0.003) * INK_SHARE, LIGHTEST_BLACK),
+    white: Math.min(Math.max(quantile(shares, 0.75), DARKEST_WHITE), 1) - GRAIN,
+    depth: DEPTH,
+  };
 }
