@@ -16,7 +16,12 @@ import {
   type Framing,
   type View,
 } from '../geometry/view';
-import { LIGHTING_LONG_EDGE, measureLighting, type Lighting } from '../light/lighting';
+import {
+  LIGHTING_LONG_EDGE,
+  SPECKS_LONG_EDGE,
+  measureLighting,
+  type Lighting,
+} from '../light/lighting';
 import { PhotoError } from '../photo/photoError';
 import type { PhotoInput } from '../photo/photoInput';
 import type { Pixels } from '../pixels';
@@ -79,10 +84,20 @@ export function createScanner(host: Host): Scanner {
     return { size, image: copy.image, toImage, shrink: copy.scale / scale };
   }
 
-  async function smallCopy(open: OpenPhoto, framing: Framing, longEdge: number): Promise<Pixels> {
-    const scene = await sceneOf(open, viewOf(open.photo, framing), longEdge);
+  async function pixelsOf(scene: Scene): Promise<Pixels> {
     const data = await disposing((keep) => host.toPixels(paint(scene, keep), scene.size));
     return { ...scene.size, data };
+  }
+
+  async function smallCopy(open: OpenPhoto, framing: Framing, longEdge: number): Promise<Pixels> {
+    return pixelsOf(await sceneOf(open, viewOf(open.photo, framing), longEdge));
+  }
+
+  async function lightingOf(open: OpenPhoto, page: View): Promise<Lighting> {
+    const small = await pixelsOf(await sceneOf(open, page, LIGHTING_LONG_EDGE));
+    const full = await sceneOf(open, page, LIMITS.imageLongEdge);
+    const specks = await pixelsOf({ ...full, size: fitWithin(page.size, SPECKS_LONG_EDGE) });
+    return host.run(measureLighting(small, specks));
   }
 
   async function encode(scene: Scene, quality: number): Promise<Jpeg> {
@@ -93,14 +108,11 @@ export function createScanner(host: Host): Scanner {
   /** Light is measured over the whole page, so that every box cut from it comes out alike. */
   async function cleanUpOf(open: OpenPhoto, recipe: Recipe, view: View): Promise<Scene['cleanUp']> {
     if (recipe.filter === 'original') return undefined;
-    const page: Framing = { corners: recipe.corners, rotation: 0 };
+    const page = viewOf(open.photo, { corners: recipe.corners, rotation: 0 });
     const corners = JSON.stringify(recipe.corners);
-    if (measured?.corners !== corners) {
-      const small = await smallCopy(open, page, LIGHTING_LONG_EDGE);
-      measured = { corners, lighting: await host.run(measureLighting(small)) };
-    }
-    const toPage = between(view, viewOf(open.photo, page));
-    return { filter: recipe.filter, lighting: measured.lighting, toPage };
+    if (measured?.corners !== corners)
+      measured = { corners, lighting: await lightingOf(open, page) };
+    return { filter: recipe.filter, lighting: measured.lighting, toPage: between(view, page) };
   }
 
   return {

@@ -15,15 +15,31 @@ const FIGURE_TINT = 0.03;
 const TINTED_LIGHT = 1.03;
 /** In levels of red, green and blue added up; it matters in deep shade. */
 const NOISE = 4;
+const COLOUR_SAMPLES = 201;
 const LISTS_PER_UNIT = 256;
 const LISTS = 2 * LISTS_PER_UNIT;
 const PIXELS_PER_STEP = 2048;
 
-function isTinted(pixel: number, paper: number): boolean {
-  const share = sumOf(pixel) / (sumOf(paper) + 1);
+/** How far a pixel's colour is from another's, whatever their brightness, as a share. */
+function tintBetween(pixel: number, other: number): number {
+  const share = sumOf(pixel) / (sumOf(other) + 1);
   const change =
-    Math.abs(redOf(pixel) - redOf(paper) * share) + Math.abs(blueOf(pixel) - blueOf(paper) * share);
-  return change > sumOf(pixel) * FIGURE_TINT + NOISE;
+    Math.abs(redOf(pixel) - redOf(other) * share) + Math.abs(blueOf(pixel) - blueOf(other) * share);
+  return (change - NOISE) / (sumOf(pixel) + 1);
+}
+
+function usualColour({ pixels }: Packed): number {
+  const some = Array.from(
+    { length: COLOUR_SAMPLES },
+    (_, index) => pixels[Math.floor(((index * 0.618034) % 1) * pixels.length)],
+  );
+  const [red, blue] = [redOf, blueOf].map(
+    (channelOf) =>
+      some.map((pixel) => channelOf(pixel) / (sumOf(pixel) + 1)).sort((a, b) => a - b)[
+        COLOUR_SAMPLES >> 1
+      ],
+  );
+  return packedOf(255, red * 255, blue * 255);
 }
 
 function isNearEdge({ pixels, width }: Packed, at: number): boolean {
@@ -63,13 +79,17 @@ export function* withoutFigures(page: Packed, trend: Float32Array): Steps<Packed
   const tails = new Int32Array(LISTS);
   const links = new Int32Array(count).fill(-1);
   let lowest = 0;
+  const usual = usualColour(page);
 
   function reach(at: number, paperBefore: number, expected: number) {
     const pixel = pixels[at];
     const seen = sumOf(pixel) / trend[at];
     const isFigure =
       seen + NOISE / trend[at] < expected * FIGURE_LIGHT ||
-      (seen < expected * TINTED_LIGHT && isTinted(pixel, paperBefore));
+      (seen < expected * TINTED_LIGHT &&
+        tintBetween(pixel, paperBefore) > FIGURE_TINT &&
+        // A step towards the page's usual colour leaves a figure that lay on the rim.
+        tintBetween(pixel, usual) > tintBetween(paperBefore, usual) + FIGURE_TINT / 2);
     if (isFigure) result[at] = withSum(paperBefore, expected * trend[at]);
     paper[at] = isFigure ? paperBefore : pixel;
     // Along a blurred edge the light must not fall, or the flood would creep down into the figure.

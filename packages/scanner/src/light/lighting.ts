@@ -7,6 +7,7 @@ import { pack, sumOf, unpackSmoothly, type Packed } from './packed';
 import { trendOf } from './trend';
 
 export const LIGHTING_LONG_EDGE = 400;
+export const SPECKS_LONG_EDGE = 96;
 
 export interface Lighting {
   paper: Pixels;
@@ -23,11 +24,13 @@ const STROKE_RADIUS = 2;
 /** Dividing by less would only magnify noise. */
 const DARKEST_PAPER = 14;
 const SAMPLE_STRIDE = 17;
-/** Paper this much darker than usual is still white, which fades grain and show-through. */
-const GRAIN = 0.045;
+/** Paper this much darker than usual is still white, which fades show-through; more if grainy. */
+const LEAST_FADE = 0.04;
+const MOST_FADE = 0.14;
+const FADE_PER_GRAIN = 2.8;
 const DARKEST_WHITE = 0.8;
-/** Thin strokes are blurred in the small copy, so real ink is darker than it measures. */
-const INK_SHARE = 0.7;
+/** Black lies a little below the darkest ink, so that dark figures keep their detail. */
+const INK_SHARE = 0.8;
 const LIGHTEST_BLACK = 0.4;
 const DEPTH = 0.3;
 const DARK_PAGE = 3 * 110;
@@ -59,20 +62,32 @@ const UNCHANGED: Lighting = {
   depth: 0,
 };
 
-export function* measureLighting(small: Pixels): Steps<Lighting> {
+function levelsOf(specks: Packed, paper: Packed): Pick<Lighting, 'black' | 'white'> {
+  const shares = Float32Array.from(specks.pixels, (speck, at) => {
+    const x = Math.floor((((at % specks.width) + 0.5) * paper.width) / specks.width);
+    const y = Math.floor(((Math.floor(at / specks.width) + 0.5) * paper.height) / specks.height);
+    return (sumOf(speck) + 1) / (sumOf(paper.pixels[y * paper.width + x]) + 1);
+  }).sort();
+  const usual = quantile(shares, 0.7);
+  // Ink only darkens, so the spread on the light side is all grain.
+  const grain = quantile(shares, 0.9) - usual;
+  const fade = Math.min(Math.max(grain * FADE_PER_GRAIN, LEAST_FADE), MOST_FADE);
+  return {
+    black: Math.min(quantile(shares, 0.004) * INK_SHARE, LIGHTEST_BLACK),
+    white: Math.min(Math.max(usual, DARKEST_WHITE), 1) - fade,
+  };
+}
+
+/** `specks` are single pixels of the full-size page, which show grain and ink as they really are. */
+export function* measureLighting(small: Pixels, specks: Pixels): Steps<Lighting> {
   const page = yield* pack(small);
   if (isLightOnDark(page)) return UNCHANGED;
   const ground = yield* closed(page, STROKE_RADIUS);
   const paper = yield* withoutFigures(ground, yield* trendOf(ground));
-  const shares = sampled(
-    page,
-    (at) => (sumOf(page.pixels[at]) + 1) / (sumOf(paper.pixels[at]) + 1),
-  ).sort();
   return {
     paper: yield* unpackSmoothly(paper, DARKEST_PAPER),
     ground: yield* unpackSmoothly(ground, DARKEST_PAPER),
-    black: Math.min(quantile(shares, 0.003) * INK_SHARE, LIGHTEST_BLACK),
-    white: Math.min(Math.max(quantile(shares, 0.75), DARKEST_WHITE), 1) - GRAIN,
+    ...levelsOf(yield* pack(specks), paper),
     depth: DEPTH,
   };
 }
