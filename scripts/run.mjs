@@ -3,7 +3,7 @@
 import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 const PNPM = 'pnpm@10.34.11';
@@ -46,6 +46,8 @@ function installWhatIsMissing() {
 }
 
 const [name, ...args] = process.argv.slice(2);
+// npm calls `prepare` to build the package. pnpm calls it after every install, which needs no build.
+if (name === 'prepare' && /pnpm/.test(basename(process.env.npm_execpath ?? ''))) process.exit(0);
 checkNode();
 installWhatIsMissing();
 (await import('tsx/esm/api')).register();

@@ -1,24 +1,29 @@
 // The account's part of Settings.
-import LogIn from 'lucide-react-native/icons/log-in';
+import type { Tone } from '@mistake-journal/shared';
+import type { LucideIcon } from 'lucide-react-native';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MonitorOff from 'lucide-react-native/icons/monitor-off';
+import Server from 'lucide-react-native/icons/server';
 import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useState, type ReactNode } from 'react';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useState, type ComponentType, type ReactNode } from 'react';
 import { selectUser } from '../../features/journal/selectors';
 import { deleteAccount, signOutOtherDevices } from '../../features/session/accountApi';
 import { showLapsed } from '../../features/session/signOut';
 import { showToast } from '../../lib/toast';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { themedStyles } from '../../theme/useTheme';
 import { Card } from '../Card';
 import { ConfirmSheet } from '../ConfirmSheet';
 import { ProblemLine } from '../Field';
+import { ListRow } from '../ListRow';
+import { RaisedButton } from '../RaisedButton';
+import { Sheet } from '../Sheet';
 import { Text } from '../Text';
-import { TextButton } from '../TextButton';
 import { useTask } from '../useTask';
 import { LinkDeviceSheet, type AccountSheetProps } from './LinkDeviceSheet';
 import { SignOutSheet } from './SignOutSheet';
+import { UnlessSignedOut } from './UnlessSignedOut';
 
 function OtherDevicesSheet({ account, onClose }: AccountSheetProps): ReactNode {
   const dispatch = useAppDispatch();
@@ -59,54 +64,70 @@ function DeleteAccountSheet({ account, onClose }: AccountSheetProps): ReactNode 
   );
 }
 
-const ACTIONS = [
+function MoveSheet({ account, onClose }: AccountSheetProps): ReactNode {
+  const dispatch = useAppDispatch();
+  return (
+    <Sheet title="Move to another server" onClose={onClose}>
+      <Text tone="soft">
+        If your server or account is gone for good, sign in to a new one. Everything on this device
+        moves into that account. Photos that this device has not downloaded cannot come along.
+      </Text>
+      <RaisedButton
+        label="Continue"
+        onPress={() => dispatch(showLapsed(account, { isMoving: true }))}
+      />
+    </Sheet>
+  );
+}
+
+interface Action {
+  label: string;
+  icon: LucideIcon;
+  tone?: Tone;
+  Sheet: ComponentType<AccountSheetProps>;
+  needsToken?: boolean;
+}
+
+const ACTIONS: Action[] = [
   { label: 'Link a device', icon: TabletSmartphone, Sheet: LinkDeviceSheet, needsToken: true },
+  { label: 'Move to another server', icon: Server, Sheet: MoveSheet },
+  { label: 'Sign out', icon: LogOut, Sheet: SignOutSheet },
   { label: 'Sign out other devices', icon: MonitorOff, Sheet: OtherDevicesSheet, needsToken: true },
-  { label: 'Sign out', icon: LogOut, Sheet: SignOutSheet, needsToken: false },
   {
     label: 'Delete account',
     icon: Trash,
+    tone: 'rose',
     Sheet: DeleteAccountSheet,
     needsToken: true,
-    tone: 'rose' as const,
   },
 ];
 
 export function AccountSection(): ReactNode {
-  const dispatch = useAppDispatch();
-  const styles = useStyles();
   const session = useAppSelector((state) => state.session);
   const name = useAppSelector((state) => selectUser(state)?.displayName);
-  const [open, setOpen] = useState<(typeof ACTIONS)[number]>();
+  const [open, setOpen] = useState<Action>();
   if (session.stage !== 'signedIn') return null;
 
   const { account, hasToken } = session;
   return (
     <>
       <Text look="subheading">Account</Text>
-      <Card style={styles.card}>
-        <Text look="strong">
-          {hasToken ? `Signed in${name ? ` as ${name}` : ''}` : 'Signed out, working offline'}
-        </Text>
-        <Text look="small" tone="soft" style={styles.server}>
-          {account.serverUrl}
-        </Text>
-        {!hasToken && (
-          <TextButton
-            label="Sign in"
-            icon={LogIn}
-            onPress={() => dispatch(showLapsed(account))}
-            style={styles.action}
+      <Card>
+        <UnlessSignedOut>
+          <ListRow
+            icon={UserRound}
+            tone="emerald"
+            label={name ? `Signed in as ${name}` : 'Signed in'}
+            detail={account.serverUrl}
           />
-        )}
+        </UnlessSignedOut>
         {ACTIONS.filter(({ needsToken }) => hasToken || !needsToken).map((action) => (
-          <TextButton
+          <ListRow
             key={action.label}
             label={action.label}
             icon={action.icon}
             tone={action.tone}
             onPress={() => setOpen(action)}
-            style={styles.action}
           />
         ))}
       </Card>
@@ -114,9 +135,3 @@ export function AccountSection(): ReactNode {
     </>
   );
 }
-
-const useStyles = themedStyles(({ spacing }) => ({
-  card: { gap: 0, paddingBottom: spacing.sm },
-  server: { marginBottom: spacing.sm },
-  action: { justifyContent: 'flex-start', marginHorizontal: -spacing.sm },
-}));

@@ -3,7 +3,7 @@ import type { SessionRequest } from '@mistake-journal/shared';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState, type ReactNode } from 'react';
 import { useServerOffer } from '../../features/session/providers';
-import type { SignedOut } from '../../features/session/sessionSlice';
+import type { Account, SignedOut } from '../../features/session/sessionSlice';
 import { enter, NOT_A_SERVER, pairingRequest, signIn } from '../../features/session/signIn';
 import { launch } from '../../lib/launch';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -20,9 +20,22 @@ import { useServerAddress } from './useServerAddress';
 import { Welcome } from './Welcome';
 
 const NOTHING: SignedOut = { stage: 'signedOut' };
-const OFFLINE = 'Connect to sign in';
-const MOVING =
-  'Sign in on the new server. The journal on this device will be copied into that account.';
+const LAPSED =
+  'This device is signed out. Your journal is safe here, and syncs when you sign in again.';
+const MOVING = 'Sign in on the new server. The journal on this device moves into that account.';
+
+function Lapsed({ account, isMoving }: { account: Account; isMoving?: boolean }): ReactNode {
+  const dispatch = useAppDispatch();
+  const task = useTask();
+  return (
+    <Banner tone="violet" message={task.problem ?? (isMoving ? MOVING : LAPSED)}>
+      <TextButton
+        label={isMoving ? 'Cancel the move' : 'Continue offline'}
+        onPress={() => task.run(() => dispatch(enter(account)))}
+      />
+    </Banner>
+  );
+}
 
 export function SignInScreen(): ReactNode {
   const dispatch = useAppDispatch();
@@ -31,7 +44,8 @@ export function SignInScreen(): ReactNode {
   const address = useServerAddress(lapsed?.serverUrl ?? launch.defaultServerUrl());
   const offer = useServerOffer(address.url);
   const [code, setCode] = useState('');
-  const [byCode, byProvider, offline] = [useTask(), useTask(), useTask()];
+  const byCode = useTask();
+  const byProvider = useTask();
 
   async function signInWith(serverUrl: string, request?: SessionRequest): Promise<void> {
     if (request) await dispatch(signIn(serverUrl, request));
@@ -41,19 +55,11 @@ export function SignInScreen(): ReactNode {
     if (serverUrl) byCode.run(async () => signInWith(serverUrl, pairingRequest(code)));
   }
 
-  const message = isMoving ? MOVING : notice;
   return (
     <Screen title="Mistake Journal">
-      {!lapsed && <Welcome />}
-      {message !== undefined && <Banner tone="violet" message={message} />}
-      {offer.stage === 'unreachable' && <Banner icon={CloudOff} message={OFFLINE} />}
-      {lapsed && (
-        <TextButton
-          label="Continue offline"
-          onPress={() => offline.run(() => dispatch(enter(lapsed)))}
-        />
-      )}
-      <ProblemLine problem={offline.problem} />
+      {lapsed ? <Lapsed account={lapsed} isMoving={isMoving} /> : <Welcome />}
+      {notice !== undefined && <Banner message={notice} />}
+      {offer.stage === 'unreachable' && <Banner icon={CloudOff} message="Connect to sign in" />}
 
       {launch.canChooseServer && (
         <Field

@@ -5,6 +5,7 @@ import Shapes from 'lucide-react-native/icons/shapes';
 import { useState, type ReactNode } from 'react';
 import { selectSettings } from '../../features/journal/selectors';
 import { useAppSelector } from '../../store/hooks';
+import { AccountSection } from '../account/AccountSection';
 import { Card } from '../Card';
 import { ListRow } from '../ListRow';
 import { Screen } from '../Screen';
@@ -33,6 +34,7 @@ export function SettingsScreen(): ReactNode {
           onPress={() => router.push('/marks')}
         />
       </Card>
+      <AccountSection />
       {isLimiting && <DailyLimitSheet limit={dailyLimit} onClose={() => setLimiting(false)} />}
     </Screen>
   );

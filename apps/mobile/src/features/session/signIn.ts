@@ -1,28 +1,23 @@
 // The ways into a journal.
-import {
-  userSchema,
-  type SessionAnswer,
-  type SessionRequest,
-  type User,
-} from '@mistake-journal/shared';
+import { userSchema, type SessionAnswer, type SessionRequest } from '@mistake-journal/shared';
 import { createApiClient } from '../../lib/api';
+import type { Journal } from '../../lib/journal/Journal';
 import { readToken } from '../../lib/tokenStore';
 import type { Thunk } from '../../store/hooks';
-import { openJournal } from '../journal/currentJournal';
+import { journalOf, openJournal } from '../journal/currentJournal';
 import { loadRanking } from '../suggestions/suggestionsSlice';
+import { moveJournal } from '../sync/moveJournal';
 import { sessionChanged, type Account } from './sessionSlice';
-import { rememberSession } from './storedSession';
+import { finishErasures, forgetSession, rememberSession } from './storedSession';
 
 export const NOT_A_SERVER = 'That address is not a Mistake Journal server.';
 
 /** Opens the account's journal from the device alone, with a token or without. */
 export const enter =
-  (account: Account, user?: User): Thunk<Promise<void>> =>
+  (account: Account, prepare?: (journal: Journal) => Promise<void>): Thunk<Promise<void>> =>
   async (dispatch) => {
     const journal = await dispatch(openJournal(account.id));
-    if (user && !journal.entry('users', user.id)) {
-      await journal.transact((transaction) => transaction.putEntry('users', { record: user }));
-    }
+    await prepare?.(journal);
     await dispatch(loadRanking(journal));
     const hasToken = (await readToken(account.id)) !== null;
     dispatch(sessionChanged({ stage: 'signedIn', account, hasToken }));
@@ -30,13 +25,25 @@ export const enter =
 
 export const signIn =
   (serverUrl: string, request: SessionRequest): Thunk<Promise<void>> =>
-  async (dispatch) => {
+  async (dispatch, getState) => {
+    const { session } = getState();
+    const moving = session.stage === 'signedOut' && session.isMoving ? session.lapsed : undefined;
     const { data } = await createApiClient(serverUrl).post<SessionAnswer>('/auth/session', request);
     const user = userSchema.safeParse(data?.user).data;
     if (!user) throw new Error(NOT_A_SERVER);
     const account = { id: user.id, serverUrl };
-    await rememberSession(account, data.token);
-    await dispatch(enter(account, user));
+    async function prepare(journal: Journal): Promise<void> {
+      if (!journal.entry('users', account.id)) {
+        await journal.transact((transaction) => transaction.putEntry('users', { record: user! }));
+      }
+      // Until the move is whole, the next start still opens the old journal.
+      const old = moving && moving.id !== account.id ? await journalOf(moving.id) : undefined;
+      if (old) await moveJournal(old, journal).finally(() => old.close());
+      await rememberSession(account, data.token);
+      if (old) await forgetSession(old.accountId, { erase: false });
+    }
+    await finishErasures();
+    await dispatch(enter(account, prepare));
   };
 
 /** Takes the code alone, or the whole link that a server printed. */

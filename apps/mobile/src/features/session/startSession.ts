@@ -9,9 +9,6 @@ import { enter, signIn } from './signIn';
 import { showLapsed, showSignedOut } from './signOut';
 import { finishErasures, onSessionsChanged, readSession } from './storedSession';
 
-const LAPSED =
-  'This device is signed out. Your journal is safe here, and syncs when you sign in again.';
-
 export const resumeSession =
   (linked?: SessionRequest): Thunk<Promise<void>> =>
   async (dispatch) => {
@@ -27,7 +24,7 @@ export const resumeSession =
       const stored = await readSession();
       if (!stored) await dispatch(showSignedOut(linkProblem));
       else if (stored.hasToken) await dispatch(enter(stored.account));
-      else dispatch(showLapsed(stored.account, { notice: linkProblem ?? LAPSED }));
+      else dispatch(showLapsed(stored.account, { notice: linkProblem }));
     } catch (error) {
       dispatch(sessionChanged({ stage: 'unreadable', problem: describeProblem(error) }));
     }
@@ -43,7 +40,7 @@ export const followStoredSession = (): Thunk<Promise<void>> => async (dispatch, 
   if (!stored) await dispatch(showSignedOut());
   else if (session.stage !== 'signedIn' || stored.hasToken === session.hasToken) return;
   else if (stored.hasToken) dispatch(sessionChanged({ ...session, hasToken: true }));
-  else dispatch(showLapsed(account, { notice: LAPSED }));
+  else dispatch(showLapsed(account));
 };
 
 /** Gives back the way to stop following. */

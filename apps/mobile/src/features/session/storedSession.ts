@@ -48,9 +48,8 @@ export function finishErasures(): Promise<void> {
   });
 }
 
-export async function rememberSession(account: Account, token: string): Promise<void> {
-  await finishErasures();
-  await change(async () => {
+export function rememberSession(account: Account, token: string): Promise<void> {
+  return change(async () => {
     await writeToken(account.id, token);
     await writeJson(keyValue, LAST_ACCOUNT, account);
   });

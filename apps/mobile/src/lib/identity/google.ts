@@ -2,6 +2,7 @@
 import type { ProviderEndpoints, SessionRequest } from '@mistake-journal/shared';
 import { AuthRequest, exchangeCodeAsync, Prompt } from 'expo-auth-session';
 import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 import { createNonce } from './nonce';
 
 /** Undefined when the learner cancels. */
@@ -10,8 +11,9 @@ export async function askGoogle(
   endpoints: ProviderEndpoints,
 ): Promise<SessionRequest | undefined> {
   const { nonce, hash } = await createNonce();
-  // Google wants the app's id as the scheme, and a single slash. Both platforms share the id.
-  const redirectUri = `${Constants.expoConfig?.android?.package}:/sign-in`;
+  // Google wants the app's id as the scheme, and a single slash.
+  const { ios, android } = Constants.expoConfig ?? {};
+  const redirectUri = `${Platform.OS === 'ios' ? ios?.bundleIdentifier : android?.package}:/sign-in`;
   const request = new AuthRequest({
     clientId,
     redirectUri,
