@@ -15,8 +15,9 @@ const project = (platform) => {
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },
+    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
-      '/node_modules/(?!(.pnpm|@?react-native|@?expo|@?react-navigation|standard-navigation|@shopify|@gorhom|@reduxjs|react-redux|immer|reselect|redux))',
+      '/node_modules/(?!(.pnpm|@?react-native|@?expo|@?react-navigation|standard-navigation|@shopify|@gorhom|@reduxjs|react-redux|immer|reselect|redux|image-meta))',
       '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
     ],
   };

@@ -2,3 +2,4 @@ export { examPage, type ExamPage, type ExamPageOptions, type ExamQuestion } from
 export { photographed, type Photo, type PhotoOptions } from './photographed';
 export { seededRandom, type Random } from './random';
 export { smallCopy } from './smallCopy';
+export { MARKS, SHEET, pictureOf, testSheet, type Picture } from './testSheet';

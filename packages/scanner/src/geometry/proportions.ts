@@ -14,11 +14,8 @@ const USUAL_FOCAL_LENGTH = 27;
 const FOCAL_SCATTER = 0.35;
 /** How far from square a real page's corners come out, given corners that are a little off. */
 const COSINE_NOISE = 0.012;
-/** A4 and US Letter. They only settle what the corners leave open. */
-const PAPERS = [
-  { ratio: Math.SQRT2, cost: 0 },
-  { ratio: 11 / 8.5, cost: 0.25 },
-];
+/** The A sizes. They only settle what the corners leave open. */
+const USUAL_PAPER = Math.SQRT2;
 const PAPER_NOISE = 0.015;
 const OTHER_PAPER_COST = 1.2;
 /** A shape this far from square is no rectangle: a side of it is the frame, or a free crop. */
@@ -44,11 +41,8 @@ function shapeInSpace(corners: Quad, photo: Size, focalLength: number): Shape {
 }
 
 function paperCost(ratio: number): number {
-  const costs = PAPERS.map(
-    (paper) =>
-      paper.cost + ((Math.abs(Math.log(ratio)) - Math.log(paper.ratio)) / PAPER_NOISE) ** 2,
-  );
-  return Math.min(OTHER_PAPER_COST, ...costs);
+  const off = Math.abs(Math.log(ratio)) - Math.log(USUAL_PAPER);
+  return Math.min(OTHER_PAPER_COST, (off / PAPER_NOISE) ** 2);
 }
 
 /** Solving for the focal length fails when two sides look parallel, so weigh each one instead. */

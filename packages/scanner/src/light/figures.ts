@@ -1,6 +1,7 @@
 // Tells figures from shadows. A shadow comes in from outside the page or deepens softly; a figure
 // is reached only by a sudden step down. So the page is flooded from its rim, darkest parts first.
 import type { Steps } from '../steps';
+import { LAST_LEVEL, LevelQueue } from './LevelQueue';
 import { blueOf, packedOf, redOf, sumOf, type Packed } from './packed';
 
 /** Below this share of the light expected there, a pixel is a figure. */
@@ -16,8 +17,11 @@ const TINTED_LIGHT = 1.03;
 /** In levels of red, green and blue added up; it matters in deep shade. */
 const NOISE = 4;
 const COLOUR_SAMPLES = 201;
-const LISTS_PER_UNIT = 256;
-const LISTS = 2 * LISTS_PER_UNIT;
+const LEVELS_PER_UNIT = 256;
+/** Figures wait until all open paper is flooded, so that each part takes the nearest paper's light. */
+const FIGURES = LAST_LEVEL - 1;
+/** A printed edge makes this share of its change within one pixel on either side. */
+const CRISP_EDGE = 0.7;
 const PIXELS_PER_STEP = 2048;
 
 /** How far a pixel's colour is from another's, whatever their brightness, as a share. */
@@ -26,6 +30,14 @@ function tintBetween(pixel: number, other: number): number {
   const change =
     Math.abs(redOf(pixel) - redOf(other) * share) + Math.abs(blueOf(pixel) - blueOf(other) * share);
   return (change - NOISE) / (sumOf(pixel) + 1);
+}
+
+/** A step towards the page's usual colour is not into a figure, but out of one on the rim. */
+function isTinted(pixel: number, paper: number, usual: number): boolean {
+  return (
+    tintBetween(pixel, paper) > FIGURE_TINT &&
+    tintBetween(pixel, usual) > tintBetween(paper, usual) + FIGURE_TINT / 2
+  );
 }
 
 function usualColour({ pixels }: Packed): number {
@@ -56,6 +68,16 @@ function isNearEdge({ pixels, width }: Packed, at: number): boolean {
   return range > here * EDGE_CONTRAST + NOISE;
 }
 
+/** The flood must not run along a printed edge: from a shadow's edge it would enter the figure. */
+function isCrisp(pixels: Int32Array, at: number, stride: number): boolean {
+  if (at < 3 * stride || at + 3 * stride >= pixels.length) return false;
+  const near = Math.abs(sumOf(pixels[at + stride]) - sumOf(pixels[at - stride]));
+  if (near < sumOf(pixels[at]) * EDGE_CONTRAST + NOISE) return false;
+  return (
+    near > CRISP_EDGE * Math.abs(sumOf(pixels[at + 3 * stride]) - sumOf(pixels[at - 3 * stride]))
+  );
+}
+
 function withSum(pixel: number, sum: number): number {
   const [red, blue] = [redOf(pixel), blueOf(pixel)];
   const brightest = Math.max(red, blue, sumOf(pixel) - red - blue, 1);
@@ -67,56 +89,56 @@ function withSum(pixel: number, sum: number): number {
  * The page with every figure replaced by the paper around it. Brightness is judged against
  * `trend`, the broad fall of the light, so that a figure's lit end is not taken for paper.
  */
-export function* withoutFigures(page: Packed, trend: Float32Array): Steps<Packed> {
+export function* withoutFigures(
+  page: Packed,
+  trend: Float32Array,
+  knownPaper: number[] = [],
+): Steps<Packed> {
   const { pixels, width, height } = page;
   const count = pixels.length;
   const result = pixels.slice();
   /** For each pixel reached, the nearest paper's colour, and its light as a share of the trend. */
   const paper = new Int32Array(count).fill(-1);
   const light = new Float32Array(count);
-  // One first-in, first-out list of pixels for each level of light.
-  const heads = new Int32Array(LISTS).fill(-1);
-  const tails = new Int32Array(LISTS);
-  const links = new Int32Array(count).fill(-1);
-  let lowest = 0;
+  const waiting = new LevelQueue(count);
   const usual = usualColour(page);
 
-  function reach(at: number, paperBefore: number, expected: number) {
+  /** Returns false when the pixel looks like paper but may not be reached as such. */
+  function reach(at: number, paperBefore: number, expected: number, mayBePaper: boolean) {
     const pixel = pixels[at];
     const seen = sumOf(pixel) / trend[at];
     const isFigure =
       seen + NOISE / trend[at] < expected * FIGURE_LIGHT ||
-      (seen < expected * TINTED_LIGHT &&
-        tintBetween(pixel, paperBefore) > FIGURE_TINT &&
-        // A step towards the page's usual colour leaves a figure that lay on the rim.
-        tintBetween(pixel, usual) > tintBetween(paperBefore, usual) + FIGURE_TINT / 2);
+      (seen < expected * TINTED_LIGHT && isTinted(pixel, paperBefore, usual));
+    if (!isFigure && !mayBePaper) return false;
     if (isFigure) result[at] = withSum(paperBefore, expected * trend[at]);
     paper[at] = isFigure ? paperBefore : pixel;
     // Along a blurred edge the light must not fall, or the flood would creep down into the figure.
     if (isFigure || (seen < expected && isNearEdge(page, at))) light[at] = expected;
     else light[at] = Math.max(seen, expected * SOFTEST_FALL);
-
-    const list = Math.min(LISTS - 1, (light[at] * LISTS_PER_UNIT) | 0);
-    if (heads[list] < 0) heads[list] = at;
-    else links[tails[list]] = at;
-    tails[list] = at;
-    if (list < lowest) lowest = list;
+    const isPrint = isFigure || isCrisp(pixels, at, 1) || isCrisp(pixels, at, width);
+    waiting.add(at, isPrint ? FIGURES : Math.min(FIGURES - 1, (light[at] * LEVELS_PER_UNIT) | 0));
+    return true;
   }
 
   for (let y = 0; y < height; y++) {
     const stride = y === 0 || y === height - 1 ? 1 : Math.max(1, width - 1);
-    for (let x = 0; x < width; x += stride) reach(y * width + x, 0, 0);
+    for (let x = 0; x < width; x += stride) reach(y * width + x, 0, 0, true);
   }
+  for (const at of knownPaper) if (paper[at] < 0) reach(at, 0, 0, true);
 
-  for (let done = 1; done <= count; done++) {
-    while (heads[lowest] < 0) lowest++;
-    const at = heads[lowest];
-    heads[lowest] = links[at];
-    // The rim is all reached already, so a step across the end of a row finds nothing new.
-    if (at >= width && paper[at - width] < 0) reach(at - width, paper[at], light[at]);
-    if (at + width < count && paper[at + width] < 0) reach(at + width, paper[at], light[at]);
-    if (at > 0 && paper[at - 1] < 0) reach(at - 1, paper[at], light[at]);
-    if (at + 1 < count && paper[at + 1] < 0) reach(at + 1, paper[at], light[at]);
+  // The rim is all reached by now, so a step across the end of a row finds nothing new.
+  const ways = [-width, width, -1, 1];
+  for (let done = 1, at = waiting.take(); at >= 0; done++, at = waiting.take()) {
+    // What is lighter beyond a figure may be its own lit part, so the paper around gets there first.
+    const mayLeave = waiting.level !== FIGURES;
+    let isHeldUp = false;
+    for (let way = 0; way < 4; way++) {
+      const next = at + ways[way];
+      if (next < 0 || next >= count || paper[next] >= 0) continue;
+      if (!reach(next, paper[at], light[at], mayLeave)) isHeldUp = true;
+    }
+    if (isHeldUp) waiting.add(at, LAST_LEVEL);
     if (done % PIXELS_PER_STEP === 0) yield;
   }
   return { pixels: result, width, height };

@@ -4,6 +4,7 @@ import type { Steps } from '../steps';
 import { closed } from './closing';
 import { withoutFigures } from './figures';
 import { pack, sumOf, unpackSmoothly, type Packed } from './packed';
+import { findSoftShadows } from './softShadows';
 import { trendOf } from './trend';
 
 export const LIGHTING_LONG_EDGE = 400;
@@ -62,6 +63,13 @@ const UNCHANGED: Lighting = {
   depth: 0,
 };
 
+function* paperOf(ground: Packed): Steps<Packed> {
+  const trend = yield* trendOf(ground);
+  const paper = yield* withoutFigures(ground, trend);
+  const shaded = yield* findSoftShadows(ground, paper);
+  return shaded.length > 0 ? yield* withoutFigures(ground, trend, shaded) : paper;
+}
+
 function levelsOf(specks: Packed, paper: Packed): Pick<Lighting, 'black' | 'white'> {
   const shares = Float32Array.from(specks.pixels, (speck, at) => {
     const x = Math.floor((((at % specks.width) + 0.5) * paper.width) / specks.width);
@@ -83,7 +91,7 @@ export function* measureLighting(small: Pixels, specks: Pixels): Steps<Lighting>
   const page = yield* pack(small);
   if (isLightOnDark(page)) return UNCHANGED;
   const ground = yield* closed(page, STROKE_RADIUS);
-  const paper = yield* withoutFigures(ground, yield* trendOf(ground));
+  const paper = yield* paperOf(ground);
   return {
     paper: yield* unpackSmoothly(paper, DARKEST_PAPER),
     ground: yield* unpackSmoothly(ground, DARKEST_PAPER),

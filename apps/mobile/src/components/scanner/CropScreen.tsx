@@ -179,7 +179,11 @@ export function CropScreen({
       footer={controls}
     >
       <View style={styles.panes}>
-        <View onLayout={onStageLayout} style={[styles.pane, isPreviewing && styles.hidden]}>
+        <View
+          testID="crop-pane"
+          onLayout={onStageLayout}
+          style={[styles.pane, isPreviewing && styles.hidden]}
+        >
           {stage && (
             <View style={styles.stage}>
               <CropStage
