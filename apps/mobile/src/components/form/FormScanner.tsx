@@ -39,22 +39,25 @@ export function FormScanner({ draft, onScanned, onClose }: Props): ReactNode {
         />
       );
     }
+    if (!photo.image) {
+      return (
+        <PhotoScreen title={TITLE} leave="close" onLeave={onClose}>
+          <Preparing message="Preparing your photo…" />
+        </PhotoScreen>
+      );
+    }
     return (
-      <PhotoScreen title={TITLE} leave="close" onLeave={onClose}>
-        <Preparing message="Preparing your photo…" />
-        {photo.image && (
-          <AdjustImage
-            image={photo.image}
-            onDone={(scans) => {
-              keepScan(draft, photo, scans);
-              onScanned(photo.key);
-              if (waiting.length === 0) onClose();
-              else setKeys(waiting.map(({ key }) => key));
-            }}
-            onCancel={() => replacePhoto(draft, photo.key, [])}
-          />
-        )}
-      </PhotoScreen>
+      <AdjustImage
+        isEmbedded
+        image={photo.image}
+        onDone={(scans) => {
+          keepScan(draft, photo, scans);
+          onScanned(photo.key);
+          if (waiting.length === 0) onClose();
+          else setKeys(waiting.map(({ key }) => key));
+        }}
+        onCancel={() => replacePhoto(draft, photo.key, [])}
+      />
     );
   }
 

@@ -9,6 +9,7 @@ import { ScanOverlay } from './ScanOverlay';
 
 interface Props {
   image: QuestionImage;
+  isEmbedded?: boolean;
   /** The image under its new path and, after No pen, its colour version as an answer photo. */
   onDone: (images: ImageInfo[]) => void | Promise<void>;
   onCancel: () => void;
@@ -29,7 +30,7 @@ async function prepare(image: QuestionImage) {
   return { ...(await cropStartOf(files, source, from)), adjustment };
 }
 
-export function AdjustImage({ image, onDone, onCancel }: Props): ReactNode {
+export function AdjustImage({ image, onDone, ...rest }: Props): ReactNode {
   return (
     <ScanOverlay
       key={image.path}
@@ -38,7 +39,7 @@ export function AdjustImage({ image, onDone, onCancel }: Props): ReactNode {
       onUse={async (recipe, { files, adjustment }) =>
         onDone(await finishAdjusting(files, adjustment, recipe))
       }
-      onCancel={onCancel}
+      {...rest}
     />
   );
 }

@@ -13,6 +13,8 @@ import { CropScreen, type CropStart } from './CropScreen';
 
 interface Props<Start> {
   title: string;
+  /** Fills the overlay that it is mounted in, instead of opening one of its own. */
+  isEmbedded?: boolean;
   /** Called when the overlay opens, and again after a failure if the learner asks. */
   prepare: () => Promise<Start>;
   onUse: (recipe: Recipe, start: Start) => void | Promise<void>;
@@ -42,33 +44,37 @@ export function ScanOverlay<Start extends CropStart>({
     setAttempt({ prepare: props.prepare });
   }
 
-  return (
+  const screen = start ? (
+    <CropScreen
+      {...start}
+      title={title}
+      onUse={(recipe) => onUse(recipe, start)}
+      onCancel={onCancel}
+    />
+  ) : (
+    <PhotoScreen title={title} leave="back" onLeave={onCancel}>
+      <View style={styles.centre}>
+        {problem ? (
+          <Banner tone="rose" message={problem}>
+            <TextButton label="Try again" onPress={retry} />
+          </Banner>
+        ) : (
+          <>
+            <ActivityIndicator aria-hidden size="large" color={colours.accentLight} />
+            <Text role="status" tone="soft" centred>
+              Opening the photo…
+            </Text>
+          </>
+        )}
+      </View>
+    </PhotoScreen>
+  );
+
+  return props.isEmbedded ? (
+    screen
+  ) : (
     <Overlay label={title} onClose={onCancel}>
-      {start ? (
-        <CropScreen
-          {...start}
-          title={title}
-          onUse={(recipe) => onUse(recipe, start)}
-          onCancel={onCancel}
-        />
-      ) : (
-        <PhotoScreen title={title} leave="back" onLeave={onCancel}>
-          <View style={styles.centre}>
-            {problem ? (
-              <Banner tone="rose" message={problem}>
-                <TextButton label="Try again" onPress={retry} />
-              </Banner>
-            ) : (
-              <>
-                <ActivityIndicator aria-hidden size="large" color={colours.accentLight} />
-                <Text role="status" tone="soft" centred>
-                  Opening the photo…
-                </Text>
-              </>
-            )}
-          </View>
-        </PhotoScreen>
-      )}
+      {screen}
     </Overlay>
   );
 }
