@@ -4,7 +4,7 @@ import { DAY, type Question, type ReviewLog } from '@mistake-journal/shared';
 import { A_MORNING, aLog, aQuestion } from '@mistake-journal/shared/testing';
 import type { Locator, Page } from '@playwright/test';
 import sharp from 'sharp';
-import { test as base, expect, type Seed } from '../support';
+import { button, expect, field, test as base, type Seed } from '../support';
 
 export const NOW = A_MORNING;
 export const TOMORROW = Date.UTC(2025, 2, 11);
@@ -71,14 +71,8 @@ export async function photoQuestion(): Promise<Required<Pick<Seed, 'questions' |
   return { questions: [question], images: { 'diagram.jpg': jpeg, 'answer.jpg': jpeg } };
 }
 
-export const button = (page: Page, name: string | RegExp): Locator =>
-  page.getByRole('button', { name, exact: true });
-
 export const gradeButton = (page: Page, grade: string): Locator =>
   button(page, new RegExp(`^${grade},`));
-
-export const field = (page: Page, name: string): Locator =>
-  page.getByRole('textbox', { name, exact: true });
 
 /** Screens underneath stay in the page, so only what can be seen counts. */
 export const shown = (page: Page, text: string | RegExp): Locator =>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { PART_LABELS, PARTS } from '../../features/reflection/reflection';
 import { themedStyles } from '../../theme/useTheme';
+import { Badge, PillRow } from '../Chip';
 import { Text } from '../Text';
 import { PartNumber } from './PartNumber';
 
@@ -22,9 +23,9 @@ export function ReflectionTexts({ reflection }: { reflection: Reflection }): Rea
           </Text>
           {text ? <Text selectable>{text}</Text> : null}
           {type && (
-            <Text look="smallStrong" tone="rose">
-              {MISTAKE_TYPE_LABELS[type]}
-            </Text>
+            <PillRow>
+              <Badge label={MISTAKE_TYPE_LABELS[type]} tone="rose" />
+            </PillRow>
           )}
         </View>
       </View>

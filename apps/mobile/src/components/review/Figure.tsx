@@ -9,7 +9,7 @@ import { themedStyles, useTheme } from '../../theme/useTheme';
 import { CoveredImage, sizeOf } from '../images/CoveredImage';
 import { useZoom } from '../images/useZoom';
 import { useLayoutSize } from '../useLayoutSize';
-import { Ink, usePen, useStrokes } from './Ink';
+import { Ink, usePen, useStrokes, type Touch } from './Ink';
 
 const UNMEASURED: Size = { width: 1, height: 1 };
 /** A question of one line still gets room for two fingers. */
@@ -41,12 +41,12 @@ export function Figure(props: Props): ReactNode {
   );
 
   const locate = useCallback(
-    (touchX: number, touchY: number): [number, number] => {
+    (touch: Touch): Touch => {
       const { width, height } = viewport;
-      return [
-        (width / 2 + (touchX - width / 2 - x.get()) / scale.get()) / width,
-        (height / 2 + (touchY - height / 2 - y.get()) / scale.get()) / width,
-      ];
+      return {
+        x: (width / 2 + (touch.x - width / 2 - x.get()) / scale.get()) / width,
+        y: (height / 2 + (touch.y - height / 2 - y.get()) / scale.get()) / width,
+      };
     },
     [viewport, scale, x, y],
   );
@@ -65,7 +65,7 @@ export function Figure(props: Props): ReactNode {
   const size = sizeOf(image);
   const isThin = size && size.width / size.height > WIDEST;
   return (
-    <View style={[styles.frame, isDrawing && styles.drawing]}>
+    <View testID="figure" style={[styles.frame, isDrawing && styles.drawing]}>
       <GestureDetector gesture={gesture} touchAction={isDrawing || isZoomed ? 'none' : 'pan-y'}>
         <View onLayout={onLayout} collapsable={false}>
           <Animated.View style={[styles.sheet, isThin && { aspectRatio: WIDEST }, zoom.style]}>

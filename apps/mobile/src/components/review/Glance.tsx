@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import { CoveredImage } from '../images/CoveredImage';
+import { Thumbnail } from '../images/Thumbnail';
 import { AnswerCard, hasAnswer } from '../question/AnswerCard';
 import { keepsFocus } from '../reflection/keepsFocus';
 import { Tappable } from '../Tappable';
@@ -21,6 +22,7 @@ interface StripProps {
 export function GlanceStrip({ question, isOpen, onPress }: StripProps): ReactNode {
   const { colours } = useTheme();
   const styles = useStyles();
+  const [image] = imagesOf(question, 'question');
   const Chevron = isOpen ? ChevronUp : ChevronDown;
   return (
     <View {...keepsFocus}>
@@ -30,6 +32,7 @@ export function GlanceStrip({ question, isOpen, onPress }: StripProps): ReactNod
         onPress={onPress}
         style={styles.strip}
       >
+        {image && <Thumbnail image={image} side={36} />}
         <Text look="small" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.title}>
           {questionTitle(question)}
         </Text>
@@ -73,13 +76,13 @@ const useStyles = themedStyles(({ colours, radii, spacing, touchTarget }) => ({
     minHeight: touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
+    gap: 6,
     borderRadius: radii.md,
   },
   title: { flex: 1 },
   panel: {
-    margin: spacing.sm,
-    marginBottom: 0,
+    marginTop: spacing.xs,
+    marginHorizontal: spacing.sm,
     borderRadius: radii.md,
     borderWidth: 1,
     borderColor: colours.outline,

@@ -1,5 +1,5 @@
 // Draws the strokes of one surface, and collects new ones from a finger, a pen or a mouse.
-import { memo, useMemo, useRef, useState, type ReactNode } from 'react';
+import { memo, useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import Svg, { G, Path } from 'react-native-svg';
@@ -10,6 +10,8 @@ import { selectDraft } from '../../features/review/selectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 
 const NIB = 7;
+// A view box with next to no height is scaled by the width alone.
+const BY_WIDTH = { top: 0, height: 1 };
 
 export function useStrokes(questionId: string, surface: string): Stroke[] {
   return useAppSelector(
@@ -24,41 +26,49 @@ export interface Pen {
   wet?: InkPoint[];
 }
 
+export interface Touch {
+  x: number;
+  y: number;
+}
+
 /** `locate` turns a touch into fractions of the surface's width. */
-export function usePen(
-  questionId: string,
-  surface: string,
-  locate: (x: number, y: number) => [number, number],
-): Pen {
+export function usePen(questionId: string, surface: string, locate: (touch: Touch) => Touch): Pen {
   const dispatch = useAppDispatch();
-  const [wet, setWet] = useState<InkPoint[]>();
-  const points = useRef<InkPoint[] | undefined>(undefined);
+  // Touches become ink only when drawn or stored, as a stroke can begin before its surface is measured.
+  const [touches, setTouches] = useState<Touch[]>();
+  const latest = useRef<Touch[] | undefined>(undefined);
+  const inkOf = useCallback(
+    (touch: Touch): InkPoint => {
+      const { x, y } = locate(touch);
+      return [Math.round(x * INK_WIDTH), Math.round(y * INK_WIDTH)];
+    },
+    [locate],
+  );
 
   const gesture = useMemo(() => {
-    const hold = (next?: InkPoint[]): void => {
-      points.current = next;
-      setWet(next);
+    const hold = (next?: Touch[]): void => {
+      latest.current = next;
+      setTouches(next);
     };
-    const pointAt = ({ x, y }: { x: number; y: number }): InkPoint =>
-      locate(x, y).map((fraction) => Math.round(fraction * INK_WIDTH)) as InkPoint;
     return (
       Gesture.Pan()
         .runOnJS(true)
         .withTestId(`pen ${surface}`)
         // Starts before the scroll view around it can take the touch.
         .minDistance(0)
-        .onBegin((event) => hold([pointAt(event)]))
+        .onBegin(({ x, y }) => hold([{ x, y }]))
         // A second finger means a pinch, which leaves no mark.
         .onTouchesDown((event) => void (event.numberOfTouches > 1 && hold(undefined)))
-        .onUpdate((event) => points.current && hold([...points.current, pointAt(event)]))
+        .onUpdate(({ x, y }) => latest.current && hold([...latest.current, { x, y }]))
         .onFinalize(() => {
-          if (points.current) dispatch(addStroke(questionId, { surface, points: points.current }));
+          const points = latest.current?.map(inkOf);
+          if (points) dispatch(addStroke(questionId, { surface, points }));
           hold(undefined);
         })
     );
-  }, [dispatch, questionId, surface, locate]);
+  }, [dispatch, questionId, surface, inkOf]);
 
-  return { gesture, wet };
+  return { gesture, wet: touches?.map(inkOf) };
 }
 
 const Line = memo(function Line({ points }: { points: readonly InkPoint[] }): ReactNode {
@@ -69,18 +79,19 @@ interface Props {
   strokes: readonly Stroke[];
   wet?: InkPoint[];
   colour: string;
+  /** The stretch of the surface to fit into the view. By default only the width is fitted. */
+  view?: { top: number; height: number };
 }
 
-export function Ink({ strokes, wet, colour }: Props): ReactNode {
+export function Ink({ strokes, wet, colour, view = BY_WIDTH }: Props): ReactNode {
   if (!strokes.length && !wet) return null;
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.untouchable]}>
-      {/* A view box with next to no height is scaled by the width alone. */}
       <Svg
         width="100%"
         height="100%"
-        viewBox={`0 0 ${INK_WIDTH} 1`}
-        preserveAspectRatio="xMinYMin meet"
+        viewBox={`0 ${view.top} ${INK_WIDTH} ${view.height}`}
+        preserveAspectRatio="xMidYMin meet"
       >
         <G
           fill="none"

@@ -36,6 +36,8 @@ export const QuestionPage = memo(function QuestionPage(props: Props): ReactNode 
   const images = imagesOf(question, 'question');
   // On a phone the finger is needed for scrolling once the reflection is there.
   const canDraw = isTablet || !isRevealed;
+  // A tablet gives the pad its second column until the answer needs it.
+  const isPadUnderQuestion = isTablet ? isRevealed : !isRevealed;
 
   function showAnswer(): void {
     // With no answer of its own, what there is to see lies under the covers.
@@ -72,6 +74,8 @@ export const QuestionPage = memo(function QuestionPage(props: Props): ReactNode 
     </>
   );
   const pad = <ScratchPad questionId={id} />;
+  const imageTools = { isPenOn: isPenOnImages, setPenOn: setPenOnImages, open: () => setViewed(0) };
+  const tools = <InkTools questionId={id} images={images.length > 0 ? imageTools : undefined} />;
   const afterReveal = (
     <>
       <View ref={answer} collapsable={false} onLayout={showAnswer}>
@@ -85,27 +89,24 @@ export const QuestionPage = memo(function QuestionPage(props: Props): ReactNode 
 
   return (
     <>
-      <View style={styles.panes}>
-        <Pane label="Question" ref={isTablet ? undefined : pane}>
-          {face}
-          {isTablet ? isRevealed && pad : isRevealed ? afterReveal : pad}
-        </Pane>
-        {isTablet && (
-          <Pane label="Your work" ref={pane}>
-            {isRevealed ? afterReveal : pad}
+      <View style={styles.columns}>
+        <View style={styles.column}>
+          <Pane label="Question" ref={isTablet ? undefined : pane}>
+            {face}
+            {isPadUnderQuestion && pad}
+            {!isTablet && isRevealed && afterReveal}
           </Pane>
+          {isPadUnderQuestion && tools}
+        </View>
+        {isTablet && (
+          <View style={styles.column}>
+            <Pane label="Your work" ref={pane}>
+              {isRevealed ? afterReveal : pad}
+            </Pane>
+            {!isRevealed && tools}
+          </View>
         )}
       </View>
-      {canDraw && (
-        <InkTools
-          questionId={id}
-          images={
-            images.length > 0
-              ? { isPenOn: isPenOnImages, setPenOn: setPenOnImages, open: () => setViewed(0) }
-              : undefined
-          }
-        />
-      )}
       {viewed !== undefined && (
         <ImageViewer
           images={images}
@@ -119,6 +120,7 @@ export const QuestionPage = memo(function QuestionPage(props: Props): ReactNode 
 });
 
 const styles = StyleSheet.create({
-  panes: { flex: 1, flexDirection: 'row' },
+  columns: { flex: 1, flexDirection: 'row' },
+  column: { flex: 1 },
   text: { fontSize: 18, lineHeight: 26 },
 });

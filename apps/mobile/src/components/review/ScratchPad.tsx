@@ -1,23 +1,16 @@
 // Room to work the question out, and that working as it stands after the reveal.
 import PenLine from 'lucide-react-native/icons/pen-line';
 import { useCallback, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { depthOf, INK_WIDTH, PAD, type Stroke } from '../../features/review/ink';
+import { INK_WIDTH, PAD, spanOf } from '../../features/review/ink';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import { DashedFrame } from '../Card';
 import { Text } from '../Text';
 import { useLayoutSize } from '../useLayoutSize';
-import { Ink, usePen, useStrokes } from './Ink';
+import { Ink, usePen, useStrokes, type Touch } from './Ink';
 
-const SHALLOWEST = 200;
-const MARGIN_UNDER_INK = 40;
-
-/** Holds the frame open down to the lowest stroke, at any width. */
-function Depth({ strokes }: { strokes: readonly Stroke[] }): ReactNode {
-  const depth = Math.max(SHALLOWEST, depthOf(strokes) + MARGIN_UNDER_INK);
-  return <View style={{ width: '100%', aspectRatio: INK_WIDTH / depth }} />;
-}
+const MARGIN_AROUND_INK = 30;
 
 function Heading({ label }: { label: string }): ReactNode {
   const { colours } = useTheme();
@@ -36,9 +29,10 @@ export function ScratchPad({ questionId }: { questionId: string }): ReactNode {
   const styles = useStyles();
   const strokes = useStrokes(questionId, PAD);
   const [size, onLayout] = useLayoutSize();
-  const { width = 1, height = Infinity } = size ?? {};
+  const screen = useWindowDimensions();
+  const { width, height } = size ?? screen;
   const locate = useCallback(
-    (x: number, y: number): [number, number] => [x / width, Math.min(y, height) / width],
+    ({ x, y }: Touch): Touch => ({ x: x / width, y: Math.min(Math.max(0, y), height) / width }),
     [width, height],
   );
   const pen = usePen(questionId, PAD, locate);
@@ -53,7 +47,8 @@ export function ScratchPad({ questionId }: { questionId: string }): ReactNode {
           style={styles.paper}
         >
           <Heading label="Scratch pad" />
-          <Depth strokes={strokes} />
+          {/* Holds the pad open down to the lowest stroke, at any width. */}
+          <View style={{ paddingTop: `${(100 * spanOf(strokes).bottom) / INK_WIDTH}%` }} />
           <Ink strokes={strokes} wet={pen.wet} colour={colours.tones.violet.ink} />
         </View>
       </GestureDetector>
@@ -61,23 +56,29 @@ export function ScratchPad({ questionId }: { questionId: string }): ReactNode {
   );
 }
 
+/** Without the blank paper above and below it, and smaller if it is long. */
 export function Working({ questionId }: { questionId: string }): ReactNode {
   const { colours } = useTheme();
   const styles = useStyles();
   const strokes = useStrokes(questionId, PAD);
+  const { width } = useWindowDimensions();
   if (!strokes.length) return null;
+  const { top, bottom } = spanOf(strokes);
+  const view = { top: top - MARGIN_AROUND_INK, height: bottom - top + 2 * MARGIN_AROUND_INK };
   return (
     <DashedFrame accessible role="img" aria-label="Your working" style={styles.frame}>
       <Heading label="Your working" />
-      <Depth strokes={strokes} />
-      <Ink strokes={strokes} colour={colours.tones.violet.ink} />
+      <View style={[styles.working, { height: (view.height * width) / INK_WIDTH }]}>
+        <Ink strokes={strokes} view={view} colour={colours.tones.violet.ink} />
+      </View>
     </DashedFrame>
   );
 }
 
 const useStyles = themedStyles(({ spacing }) => ({
   frame: { overflow: 'hidden' },
-  roomy: { flexGrow: 1, minHeight: 220 },
+  roomy: { flexGrow: 1, minHeight: 180 },
+  working: { maxHeight: 240, marginTop: spacing.xl },
   paper: { flexGrow: 1 },
   heading: {
     position: 'absolute',

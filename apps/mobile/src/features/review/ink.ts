@@ -22,7 +22,11 @@ export function pathOf(points: readonly InkPoint[]): string {
   return `M${points[0].join(' ')}${curves.join('')}`;
 }
 
-/** How far down the strokes reach. */
-export function depthOf(strokes: readonly Stroke[]): number {
-  return strokes.flatMap(({ points }) => points).reduce((most, [, y]) => Math.max(most, y), 0);
+/** The stretch of the surface, from top to bottom, that has ink on it. */
+export function spanOf(strokes: readonly Stroke[]): { top: number; bottom: number } {
+  const ys = strokes.flatMap(({ points }) => points.map(([, y]) => y));
+  return {
+    top: ys.reduce((a, b) => Math.min(a, b), Infinity),
+    bottom: ys.reduce((a, b) => Math.max(a, b), 0),
+  };
 }

@@ -1,0 +1,144 @@
+import { GRADES, HOUR, localDay, MINUTE, MISTAKE_TYPES } from '@mistake-journal/shared';
+import { A_MORNING, aJournal, aLog, aQuestion } from '@mistake-journal/shared/testing';
+import fc from 'fast-check';
+import { storeJournal } from '../../../test/launchApp';
+import { deviceMoment } from '../../lib/deviceTime';
+import { createStore } from '../../store/createStore';
+import { currentJournal, openJournal } from '../journal/currentJournal';
+import { selectLogs, selectQuestion, selectQuestions } from '../journal/selectors';
+import { EMPTY_REFLECTION } from '../reflection/reflection';
+import { addStroke, editDraft } from './draftActions';
+import { intervalWords } from './gradeWords';
+import { PAD } from './ink';
+import { selectDraft, selectSteps, selectTurn } from './selectors';
+import {
+  beginSession,
+  gradeTurn,
+  restoreSession,
+  reveal,
+  setPractice,
+  skip,
+  undo,
+} from './sessionActions';
+
+let now;
+beforeEach(() => {
+  now = A_MORNING;
+  jest.spyOn(Date, 'now').mockImplementation(() => now);
+});
+afterEach(() => jest.restoreAllMocks());
+
+async function start(accountId = currentJournal().accountId) {
+  const store = createStore();
+  await store.dispatch(openJournal(accountId));
+  await store.dispatch(restoreSession());
+  return store;
+}
+
+async function sessionOn(records) {
+  const store = await start((await storeJournal(records)).accountId);
+  store.dispatch(beginSession(records.questions.map(({ id }) => id)));
+  return store;
+}
+
+async function grade(store, chosen) {
+  store.dispatch(reveal());
+  await store.dispatch(gradeTurn(chosen));
+}
+
+const schedulesAndLogs = (state) =>
+  selectQuestions(state).map(({ id, srs }) => ({ srs, logs: selectLogs(state, id) }));
+
+const words = fc.string({ unit: 'grapheme', maxLength: 12 }).map((text) => text.trim());
+const aMove = fc.record({
+  grade: fc.option(fc.constantFrom(...GRADES), { freq: 6 }),
+  practice: fc.boolean(),
+  wait: fc.constantFrom(0, 0, MINUTE, 11 * MINUTE, 20 * HOUR),
+  reflection: fc.record({
+    whyMissed: words,
+    concept: words,
+    correctMethod: words,
+    mistakeType: fc.constantFrom(undefined, ...MISTAKE_TYPES),
+  }),
+});
+
+test('undo is a round trip: each step back restores the schedules, the logs and the texts', async () => {
+  const property = fc.asyncProperty(
+    fc.nat(),
+    fc.array(aMove, { maxLength: 8 }),
+    async (seed, moves) => {
+      const store = await sessionOn(aJournal(4, { seed, logsEach: seed % 4 }));
+      const trail = [];
+      for (const move of moves) {
+        const questionId = selectTurn(store.getState())?.questionId;
+        if (!questionId) break;
+        now += move.wait;
+        store.dispatch(setPractice(move.practice));
+        store.dispatch(editDraft(questionId, { reflection: move.reflection }));
+        trail.unshift({ questionId, move, before: schedulesAndLogs(store.getState()) });
+        if (move.grade) await grade(store, move.grade);
+        else store.dispatch(skip());
+      }
+      for (const { questionId, move, before } of trail) {
+        await store.dispatch(undo());
+        const state = store.getState();
+        expect(schedulesAndLogs(state)).toEqual(before);
+        expect(selectTurn(state).questionId).toBe(questionId);
+        expect(selectDraft(state, questionId).reflection).toEqual(move.reflection);
+      }
+      expect(selectSteps(store.getState())).toEqual([]);
+    },
+  );
+  await fc.assert(property, { seed: 5, numRuns: 60 });
+});
+
+test('a grade gives the wait that its button showed, also after a review from a fast clock', async () => {
+  const question = aQuestion();
+  const reviewLogs = [-200, -100, 1].map((hours) =>
+    aLog({ questionId: question.id, at: now + hours * HOUR, grade: hours > 0 ? 'easy' : 'good' }),
+  );
+  const store = await sessionOn({ questions: [question], reviewLogs });
+  const srs = () => selectQuestion(store.getState(), question.id).srs;
+  const { timezone } = deviceMoment();
+  const shown = intervalWords(srs(), 'hard', { now, timezone });
+  store.dispatch(setPractice(false));
+  await grade(store, 'hard');
+  expect(`${localDay(srs().dueAt, timezone) - localDay(srs().lastReviewedAt, timezone)} d`).toBe(
+    shown,
+  );
+  expect(selectLogs(store.getState(), question.id).at(-1).grade).toBe('hard');
+});
+
+test('a kill between storing a grade or an undo and noting it repeats and loses nothing', async () => {
+  const questions = [aQuestion(), aQuestion()];
+  const reflection = { ...EMPTY_REFLECTION, concept: 'Limits' };
+  const killedAfter = async (store, action) => {
+    jest.spyOn(currentJournal(), 'writeNote').mockResolvedValue();
+    await store.dispatch(action);
+    return start();
+  };
+  let store = await sessionOn({ questions });
+  store.dispatch(reveal());
+  store.dispatch(editDraft(questions[0].id, { reflection }));
+
+  store = await killedAfter(store, gradeTurn('good'));
+  expect(selectTurn(store.getState()).questionId).toBe(questions[1].id);
+  expect(selectLogs(store.getState(), questions[0].id)).toMatchObject([reflection]);
+
+  store = await killedAfter(store, undo());
+  expect(selectTurn(store.getState())).toMatchObject({
+    questionId: questions[0].id,
+    isRevealed: true,
+  });
+  expect(selectDraft(store.getState(), questions[0].id).reflection).toEqual(reflection);
+});
+
+test('a new session keeps what was typed for a question, but not its working', async () => {
+  const { id } = aQuestion();
+  const reflection = { ...EMPTY_REFLECTION, whyMissed: 'Half a tho' };
+  const store = await sessionOn({ questions: [aQuestion({ id })] });
+  store.dispatch(editDraft(id, { reflection }));
+  store.dispatch(addStroke(id, { surface: PAD, points: [[1, 2]] }));
+  store.dispatch(beginSession([id]));
+  expect(selectDraft((await start()).getState(), id)).toEqual({ reflection, ink: [] });
+});
