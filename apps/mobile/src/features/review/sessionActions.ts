@@ -7,7 +7,7 @@ import type { State, Thunk } from '../../store/hooks';
 import { currentJournal } from '../journal/currentJournal';
 import { selectQuestion } from '../journal/selectors';
 import { addLog, withdrawLog } from '../reflection/logActions';
-import { filledFrom, hasReflection } from '../reflection/reflection';
+import { hasReflection, reflectionOf } from '../reflection/reflection';
 import { addAnswer } from './draftActions';
 import { reviewChanged, type StoredReview } from './reviewSlice';
 import { selectDraft, selectIsLive, selectSteps } from './selectors';
@@ -130,8 +130,7 @@ const reopen =
       logId: newId(),
       ...(log && { isRevealed: true, practice: Boolean(log.practice) }),
     };
-    const { reflection, ink } = selectDraft(getState(), step.questionId);
-    const draft = log && { reflection: filledFrom(log, reflection), ink: step.ink ?? ink };
+    const draft = log && { reflection: reflectionOf(log), ink: step.ink ?? [] };
     dispatch(
       changeReview({
         progress: { ...progress, steps: progress.steps.filter((other) => other !== step), turn },
