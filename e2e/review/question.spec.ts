@@ -124,6 +124,33 @@ test('a question is marked, given an answer and edited without leaving the sessi
   expect(await stored(account, questions[0])).toMatchObject({ important: true, answer: 'x = 3' });
 });
 
+test('one of several images is given a cover without leaving the session', async ({
+  page,
+  account,
+  startReview,
+}) => {
+  const {
+    images,
+    questions: [photo],
+  } = await photoQuestion();
+  const question = {
+    ...photo,
+    imageInfo: photo.imageInfo?.map((info) => ({ ...info, role: 'question' as const })),
+  };
+  await startReview({ images, questions: [question] });
+  await button(page, 'Cover the answer').click();
+  await button(page, 'Image 2').click();
+  await button(page, 'Add a cover').click();
+  await button(page, 'Done').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.getByTestId('figure').getByTestId('covers')).toHaveCount(2);
+  await expect
+    .poll(async () =>
+      (await stored(account, question)).imageInfo?.map(({ covers }) => covers.length),
+    )
+    .toEqual([1, 1]);
+});
+
 test('the session and a half-written reflection survive a kill', async ({ page, startReview }) => {
   await startReview({ questions: questionsNamed('First', 'Second', 'Third') });
   await review(page, 'Good');
