@@ -3,3 +3,4 @@ export { photographed, type Photo, type PhotoOptions } from './photographed';
 export { seededRandom, type Random } from './random';
 export { smallCopy } from './smallCopy';
 export { MARKS, SHEET, pictureOf, testSheet, type Picture } from './testSheet';
+export { tapOutcome, type TapOutcome } from './tapOutcome';

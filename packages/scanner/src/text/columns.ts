@@ -1,7 +1,7 @@
 // Splits a page at its gutters into sections that each read from top to bottom.
 import type { Steps } from '../steps';
 import { boundsOf, centreX, centreY, heightOf, quantile, widthOf, type Box } from './box';
-import { isNumber, onSameRow, type ReadPage, type Section, type TextLine } from './readPage';
+import { isNumber, type ReadPage, type Section, type TextLine } from './readPage';
 
 /** How far a margin may lean, in pixels across for each pixel down. Photos keep some perspective. */
 export const LEANS = [0, -0.025, 0.025, -0.05, 0.05, -0.08, 0.08, -0.12, 0.12];
@@ -53,7 +53,7 @@ function linesBeside(gutter: Gutter, lines: TextLine[], size: number) {
         indentOf(line) > 0 &&
         indentOf(line) < 10 &&
         widthOf(line) < 10 * size &&
-        left.some((other) => other.label === 'option' && onSameRow(line, other)),
+        left.some((other) => other.label === 'option' && Math.abs(other.endY - line.startY) < size),
     ),
     atMargin: beside.filter((line) => line.isPrinted && indentOf(line) > 0 && indentOf(line) < 1.3)
       .length,
@@ -64,7 +64,7 @@ function linesBeside(gutter: Gutter, lines: TextLine[], size: number) {
 
 /** A worksheet's sums stand in pairs, with no numbers, and with room for working under each. */
 function sumsIn(left: TextLine[], sure: TextLine[], size: number): TextLine[] {
-  if (left.some((line) => line.label === 'number' && line.isSurelyPrinted)) return [];
+  if (left.filter((line) => line.label === 'number' && line.isSurelyPrinted).length >= 2) return [];
   const partners = left.filter((line) => line.isSurelyPrinted);
   const margin = quantile(partners, 0.3, (line) => line.left);
   const paired = sure.filter(
@@ -72,7 +72,7 @@ function sumsIn(left: TextLine[], sure: TextLine[], size: number): TextLine[] {
       widthOf(line) > 6 * size &&
       partners.some(
         (other) =>
-          other.left < margin + 2 * size && Math.abs(other.startY - line.startY) < 1.5 * size,
+          other.left < margin + 4 * size && Math.abs(other.startY - line.startY) < 1.5 * size,
       ),
   );
   const hasRoom = (line: TextLine): boolean =>
@@ -106,7 +106,8 @@ function weigh(
   ).length;
   const isTall = span > Math.max(0.25 * height, 14 * size);
   const support = printed.length + 2 * numbers + atMargin - 2 * across;
-  if (numbers >= 2 && numbers + long / 2 > options.length + 1) return { ...gutter, support };
+  if (numbers >= 2 && numbers + sure.length >= 5 && numbers + long / 2 > options.length + 1)
+    return { ...gutter, support };
   if (long >= 5 && (isTall || numbers > 0)) return { ...gutter, support };
   const sums = isTall ? sumsIn(left, sure, size) : [];
   return sums.length >= 3 ? { ...gutter, top: sums[0].top - size, support } : null;

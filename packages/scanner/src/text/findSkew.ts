@@ -3,7 +3,8 @@ import type { Pixels } from '../pixels';
 import type { Steps } from '../steps';
 import {
   cloudOf,
-  inHalves,
+  beyondGutter,
+  columnsApart,
   strokePixels,
   sweep,
   unfanned,
@@ -62,6 +63,7 @@ function fansOut(thirds: Peak[]): boolean {
 /** The slope of the middle line and its growth for each pixel across, which give the sharpest rows. */
 function* fitFan(
   cloud: Cloud,
+  gutter: Uint8Array | null,
   [top, middle, bottom]: Peak[],
   rowHeight: number,
 ): Steps<Peak & { rate: number }> {
@@ -70,7 +72,11 @@ function* fitFan(
   let best = { ...middle, height: 0, rate: 0 };
   if (Math.abs(guess) * cloud.radius > 2 * WIDEST_FAN) return best;
   for (const rate of [0.7, 0.85, 1, 1.2].map((share) => share * guess)) {
-    const { whole } = yield* sweep(unfanned(cloud, near.centre, rate), near, rowHeight);
+    const { whole } = yield* sweep(
+      columnsApart(unfanned(cloud, near.centre, rate), gutter),
+      near,
+      rowHeight,
+    );
     if (whole.height > best.height) best = { ...whole, rate };
   }
   return best;
@@ -90,10 +96,11 @@ export function* findSkew(small: Pixels): Steps<Skew> {
 
   const cloud = cloudOf(isSideways ? upright : level, small, FINE_POINTS, isSideways);
   const near = { centre: whole.angle, reach: 1.4, step: 0.2 };
+  const gutter = beyondGutter(cloud, whole.angle);
+  const fine = yield* sweep(columnsApart(cloud, gutter), near, 1.3 * unit);
   if (fansOut(thirds)) {
-    const { angle, rate, height } = yield* fitFan(cloud, thirds, 1.5 * unit);
-    const parallel = yield* sweep(cloud, { ...near, reach: 0.8, step: 0.4 }, 1.5 * unit);
-    const gain = height / parallel.whole.height;
+    const { angle, rate, height } = yield* fitFan(cloud, gutter, thirds, 1.3 * unit);
+    const gain = height / fine.whole.height;
     const skew = toHundredths(angle - rate * cloud.sixths[2]);
     const fan = toHundredths(rate * (isSideways ? -small.width : small.height));
 
@@ -102,16 +109,11 @@ export function* findSkew(small: Pixels): Steps<Skew> {
     }
     if (gain > 1.05) return levelling(angle);
   }
-  const fine = yield* sweep(cloud, near, 1.2 * unit);
+
   // Where one third is far clearer than the others, it holds the print and they hold handwriting.
   const print = thirds.findIndex((third) =>
     thirds.every((other) => other === third || third.clarity > 2 * other.clarity),
   );
-  const { angle } = fine.thirds[print] ?? fine.whole;
-  if (Math.abs(angle) > STRAIGHT && Math.abs(angle) < 3 * STRAIGHT) {
-    // The columns of a straight page may line up best at a slight angle, though neither has one.
-    const apart = yield* sweep(inHalves(cloud), { ...near, centre: 0 }, 1.2 * unit);
-    if (Math.abs(apart.whole.angle) < STRAIGHT / 2) return { skew: 0 };
-  }
+  const { angle } = gutter || print < 0 ? fine.whole : fine.thirds[print];
   return levelling(angle);
 }

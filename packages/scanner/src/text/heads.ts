@@ -37,12 +37,22 @@ function findOptionRows(rows: TextLine[][]): boolean[] {
   rows.forEach((row, index) => {
     const [first] = row;
     const labelled = row.filter(({ label }) => label !== null).length;
-    const isAcross = lettered[index] >= 2 || (lettered[index] === 1 && labelled >= 3);
-    const hasCompany =
-      labelled >= 2 ||
-      lettered[index - 1] > 0 ||
-      lettered[index + 1] > 0 ||
-      lettered[index + 2] > 0;
+    const isTerse =
+      row.filter((line) => line.label !== null && widthOf(line) < 4.5 * line.size).length >= 3;
+    const isAcross = isTerse || lettered[index] >= 2 || (lettered[index] === 1 && labelled >= 3);
+    const isPair = labelled >= 2 && widthOf(first) < 14 * first.size;
+    const below = rows
+      .slice(index + 1, index + 4)
+      .filter(
+        (other) =>
+          other.length === 1 &&
+          other[0].label === 'option' &&
+          Math.abs(other[0].left - first.left) < first.size,
+      );
+    const isListed =
+      listed.length > 0
+        ? listed.length < 5
+        : below.length >= 2 || (below.length === 1 && widthOf(first) < 1.5 * widthOf(below[0][0]));
     const endsList =
       first.label !== null &&
       (listed.length === 2 ||
@@ -50,8 +60,10 @@ function findOptionRows(rows: TextLine[][]): boolean[] {
         (listed.length === 1 && lettered[index + 1] > 0)) &&
       widthOf(first) < 1.5 * Math.max(...listed.map(widthOf)) + 2 * first.size &&
       Math.abs(first.left - listed[0].left) < first.size;
-    isOptions.push(isAcross || endsList || (first.label === 'option' && hasCompany));
-    listed = isOptions[index] && row.length === 1 ? [...listed, first] : [];
+    isOptions.push(isAcross || endsList || (first.label === 'option' && (isPair || isListed)));
+    const runsOn =
+      listed.length > 0 && first.label === null && first.left > listed[0].left + first.size / 2;
+    if (!runsOn) listed = isOptions[index] && row.length === 1 ? [...listed, first] : [];
   });
   return isOptions;
 }

@@ -84,12 +84,17 @@ export function labelOf(
   }
   const height = heightOf(first);
   if (height < Math.max(SMALLEST_LEGIBLE, 0.55 * size) || height > 1.6 * size) return null;
+  if (
+    widthOf(first) < 0.2 * height &&
+    height > 1.1 * size &&
+    second.left - first.right > 0.4 * size
+  )
+    return null;
   if (isLongTag(glyphs, size)) return 'number';
   const shape = shapeOf(first);
   if (shape === 'open-bracket' && !isDotAfter(first, second)) return 'part';
   if (shape === 'close-bracket') return null;
-  const isLowerCase =
-    height < 0.8 * size && widthOf(first) > 0.78 * height && widthOf(first) < 1.1 * height;
+  const isLowerCase = height < 0.8 * size && !isNarrow(first) && widthOf(first) < 1.1 * height;
   if (isLowerCase && (isDotAfter(first, second) || shapeOf(second) === 'close-bracket'))
     return 'option';
   const isPair =
@@ -112,7 +117,8 @@ export function labelOf(
   const isSpaced = next.left - last.right > wideSpace * height;
   const isClosed = isDotAfter(last, next) || (!isSpaced && shapeOf(next) === 'close-bracket');
   if (shape === 'option-letter') return isClosed || isSpaced ? 'option' : null;
-  if (!isClosed) return isSpaced && count < 3 ? 'bare-number' : null;
+  if (!isClosed)
+    return isSpaced && count < 3 && widthOf(last) > 0.24 * height ? 'bare-number' : null;
   if (!following) return null;
   const isDecimal =
     following.left - next.right < 0.33 * height &&

@@ -34,12 +34,22 @@ function numberedHeads(heads: Head[]): Head[] {
     ({ indent }) => indent,
     ({ line }) => line.glyphs.length,
   );
-  const numbered = heads.filter(({ indent, isNumbered }) => isNumbered && indent < body + 3.5);
-  const group = leftmostGroup(numbered, SAME_MARGIN, (count, most) => count >= most / 3);
+  const numbered = heads.filter(({ line, indent, isNumbered, isWrapped }, index) => {
+    const carriesOn =
+      line.label === 'bare-number' &&
+      isWrapped &&
+      !heads[index - 1].isNumbered &&
+      heads[index - 1].indent < indent + INDENTED;
+    return isNumbered && !carriesOn && indent < body + 3.5;
+  });
+  const near = leftmostGroup(numbered, SAME_MARGIN, (count, most) => count >= most / 3);
+  const group = near.filter(
+    ({ line, indent }) => line.label !== 'option' || indent < marginOf(near) + INDENTED,
+  );
   // Sums and handwriting also start with digits, so a number with no fellows must be beyond doubt.
   const sure = group.filter(({ line }) => line.isSurelyPrinted);
   const isPair = sure.length === 2 && sure[0].line.label === sure[1].line.label;
-  if (isPair || (sure.length >= 1 && group.length >= 3)) {
+  if (isPair || (sure.length >= 1 && group.filter(({ line }) => line.isPrinted).length >= 3)) {
     // A sentence that ends in a number can wrap just before it. It then lacks the usual space above.
     const clear = group.filter(({ isWrapped, spaceAbove }) => !isWrapped && spaceAbove < Infinity);
     const usualSpace =
@@ -54,7 +64,15 @@ function numberedHeads(heads: Head[]): Head[] {
         !isWrapped || spaceAbove > wrapSpace + 0.12 || usualSpace < wrapSpace + 0.3,
     );
   }
-  return sure.filter(({ line, isWrapped }) => line.label === 'number' && !isWrapped);
+  return sure.filter((head) => {
+    const above = heads[heads.indexOf(head) - 1];
+    const isInParagraph =
+      head.isWrapped ||
+      (head.spaceAbove < 1.8 &&
+        Math.abs(above.indent - head.indent) < SAME_MARGIN &&
+        !above.isOption);
+    return head.line.label === 'number' && !isInParagraph;
+  });
 }
 
 /** Where the lines inside questions start, if that is to the right of the margin. */
@@ -164,10 +182,16 @@ export function findStarts(lines: TextLine[], size: number): TextLine[] {
       numbered.length >= 2
         ? afterOptions
         : numbered.length === 0
-          ? spacedHeads(openers, heads, size)
+          ? spacedHeads(
+              openers,
+              heads.filter(({ indent }) => indent < margin + 6),
+              size,
+            )
           : [];
   }
-  if (numbered.length === 0 && others.length < 3) return [];
+  // Without numbers to vouch for the margin, a few outdents may be the parts of one question.
+  if (textIndent !== null && numbered.length < 2 && others.length < 4 + numbered.length)
+    others = [];
   return heads
     .filter((head) => numbered.includes(head) || others.includes(head))
     .map(({ line }) => line);

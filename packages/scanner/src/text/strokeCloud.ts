@@ -62,13 +62,15 @@ export function cloudOf(
   const count = Math.min(most, pixels.length);
   const along = new Float32Array(count);
   const across = new Float32Array(count);
+  let state = 1;
+  const scatter = (): number => (state = (state * 16807) % 2147483647) / 2147483647;
   for (let index = 0; index < count; index++) {
-    const pixel = pixels[(((index + ((index * 0.618034) % 1)) * pixels.length) / count) | 0];
-    // Spread within its pixel, or the pixel grid itself would look like level lines.
-    const x = (pixel % width) + ((index * 0.754878) % 1) - width / 2;
-    const y = ((pixel / width) | 0) + ((index * 0.56984) % 1) - height / 2;
+    const pixel = pixels[(((index + scatter()) * pixels.length) / count) | 0];
+    const x = (pixel % width) + 0.5 - width / 2;
+    const y = ((pixel / width) | 0) + 0.5 - height / 2;
     along[index] = isSideways ? y : x;
-    across[index] = isSideways ? -x : y;
+    // Spread within its pixel, or the pixel grid itself would look like level lines.
+    across[index] = (isSideways ? -x : y) + ((index * 0.618034) % 1) - 0.5;
   }
   const sorted = across.filter((_, index) => index % 8 === 0).sort();
   const sixths = [1, 2, 3, 4, 5].map((sixth) => sorted[((sixth * sorted.length) / 6) | 0]);
@@ -87,11 +89,33 @@ export function unfanned(cloud: Cloud, degrees: number, rate: number): Cloud {
   return { ...cloud, across };
 }
 
-/** The cloud with its two halves moved apart, so that one column's lines cannot line up with another's. */
-export function inHalves(cloud: Cloud): Cloud {
-  const { along, radius } = cloud;
-  const across = cloud.across.map((value, index) => value + (along[index] < 0 ? -radius : radius));
-  return { ...cloud, across, radius: 2 * radius };
+/** Which points lie beyond an empty strip down the middle of the text; null without such a strip. */
+export function beyondGutter({ along, across, radius }: Cloud, degrees: number): Uint8Array | null {
+  const count = along.length;
+  const slope = Math.tan(degrees * RADIANS);
+  const stripWidth = radius / 200;
+  const strips = new Int32Array(400);
+  const stripOf = new Int16Array(count);
+  for (let index = 0; index < count; index++) {
+    stripOf[index] = (along[index] + slope * across[index] + radius) / stripWidth;
+    strips[stripOf[index]]++;
+  }
+  const usual = count / strips.filter(Boolean).length;
+  let [gutter, least] = [0, 0.25 * usual];
+  for (let strip = 1, before = 0; strip < 399 && before < 0.85 * count; before += strips[strip++]) {
+    const ink = strips[strip] + strips[strip + 1];
+    if (before > 0.15 * count && ink < least) [gutter, least] = [strip, ink];
+  }
+  return gutter > 0 ? Uint8Array.from(stripOf, (strip) => Number(strip > gutter)) : null;
+}
+
+/** The cloud with its columns moved apart, so that one's lines cannot line up with the other's. */
+export function columnsApart(cloud: Cloud, beyond: Uint8Array | null): Cloud {
+  if (!beyond) return cloud;
+  const across = cloud.across.map(
+    (value, index) => value + (beyond[index] - 0.5) * 1.5 * cloud.radius,
+  );
+  return { ...cloud, across, radius: 1.75 * cloud.radius };
 }
 
 /** How abruptly the amount of ink changes from row to row, in each third of the text. */
