@@ -12,7 +12,7 @@ export interface Blot extends Box {
 }
 
 export interface Ink {
-  /** Everything visible, down to faint pencil. */
+  /** Everything darker than show-through. */
   marks: Blot[];
   /** The dark cores of the marks, in which neighbouring letters come apart. */
   cores: Blot[];
