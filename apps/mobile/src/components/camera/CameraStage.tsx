@@ -22,7 +22,7 @@ interface Props {
   /** Asked before each shot. */
   mayShoot?: () => boolean;
   /** Waits for the shots that the camera has not handed over yet. */
-  done?: { label: string; disabled: boolean; onPress: () => void };
+  done?: { label: string; onPress: () => void };
   actions?: ReactNode;
   /** Above the shutter. */
   controls?: ReactNode;

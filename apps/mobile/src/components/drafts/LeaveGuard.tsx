@@ -12,11 +12,9 @@ import { TextButton } from '../TextButton';
 interface Props {
   draft: OpenDraft;
   title: string;
-  /** While given, going back does this instead of leaving. */
-  onStepBack?: () => void;
 }
 
-export function LeaveGuard({ draft, title, onStepBack }: Props): ReactNode {
+export function LeaveGuard({ draft, title }: Props): ReactNode {
   useDraftState(draft);
   const navigation = useNavigation();
   const [asked, setAsked] = useState<{ leave(): void }>();
@@ -26,7 +24,6 @@ export function LeaveGuard({ draft, title, onStepBack }: Props): ReactNode {
       navigation.dispatch(data.action);
     };
     if (draft.signal.aborted) leave();
-    else if (onStepBack) onStepBack();
     else setAsked({ leave });
   });
   if (!asked) return null;

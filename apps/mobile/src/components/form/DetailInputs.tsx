@@ -1,7 +1,6 @@
 // Subject, chapter, exam range, tags and notebooks, for one question or a whole batch.
 import { useMemo, type ReactNode } from 'react';
-import { chaptersOf, type Details } from '../../features/form/details';
-import type { FormProblems } from '../../features/form/formDraft';
+import { chaptersOf, type Details, type Problems } from '../../features/form/details';
 import { selectKnownDetails, selectQuestions } from '../../features/journal/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { NotebookPicker } from '../notebooks/NotebookPicker';
@@ -10,7 +9,7 @@ import { TagField } from './TagField';
 
 interface Props {
   details: Details;
-  problems: FormProblems;
+  problems: Problems;
   onChange: (details: Partial<Details>) => void;
 }
 

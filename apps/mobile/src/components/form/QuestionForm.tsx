@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDraftState, type HeldDraft } from '../../features/drafts/useDraft';
-import { formStartingWith } from '../../features/form/formDraft';
-import type { FormDraft, FormProblems, FormValues } from '../../features/form/formDraft';
+import type { Problems } from '../../features/form/details';
+import { formStartingWith, type FormDraft, type FormValues } from '../../features/form/formDraft';
 import { saveForm } from '../../features/form/saveForm';
 import { showToast } from '../../lib/toast';
 import { useAppDispatch } from '../../store/hooks';
@@ -27,7 +27,7 @@ export function QuestionForm(props: HeldDraft<FormDraft> & { title: string }): R
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const { values, editedId, photos } = useDraftState(draft);
-  const [problems, setProblems] = useState<FormProblems>({});
+  const [problems, setProblems] = useState<Problems>({});
   const saving = useTask();
   useEffect(() => setProblems({}), [values, photos.length]);
 

@@ -1,6 +1,7 @@
 // The signed-in screens, and the work that runs behind them while a journal is open.
 import { Stack } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
+import { useSourceSweep } from '../../features/drafts/useSourceSweep';
 import { loadLogs } from '../../features/journal/currentJournal';
 import { useReminders } from '../../features/reminders/useReminders';
 import { restoreSession } from '../../features/review/sessionActions';
@@ -15,6 +16,7 @@ function BackgroundWork(): ReactNode {
   useEffect(() => void dispatch(restoreSession()), [dispatch]);
   useSync();
   useReminders();
+  useSourceSweep();
   return null;
 }
 

@@ -6,6 +6,7 @@ import { useMoment } from '../../features/clock/useMoment';
 import { useStartReview } from '../../features/review/useStartReview';
 import { useToday } from '../../features/today/useToday';
 import { UnlessSignedOut } from '../account/UnlessSignedOut';
+import { UnfinishedCards } from '../drafts/UnfinishedCards';
 import { IconButton } from '../IconButton';
 import { UnfinishedReview } from '../review/UnfinishedReview';
 import { Screen } from '../Screen';
@@ -38,6 +39,7 @@ export function TodayScreen(): ReactNode {
         <NothingDue today={today} now={moment.now} onAdd={addQuestion} />
       )}
       <UnfinishedReview now={moment.now} />
+      <UnfinishedCards />
       <SuggestedList moment={moment} />
     </Screen>
   );

@@ -21,6 +21,14 @@ export interface TakenDraft<D extends Draft> {
 
 const desks = new WeakMap<Journal, Map<string, Seat>>();
 
+const listeners = new Set<() => void>();
+
+/** Tells of each draft that its screen has left. */
+export function onPutDown(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
 function seatsOf(journal: Journal): Map<string, Seat> {
   const seats = desks.get(journal) ?? new Map<string, Seat>();
   desks.set(journal, seats);
@@ -79,6 +87,7 @@ export async function putDown(draft: OpenDraft): Promise<void> {
   const here = seats.get(draft.state.id);
   if (!here) return;
   here.isShown = false;
+  listeners.forEach((listener) => listener());
   await draft.settled();
   if (here.isShown) return;
   seats.delete(draft.state.id);

@@ -41,6 +41,17 @@ export function removePhoto(draft: OpenDraft, photo: DraftPhoto, message: string
   showToast(message, photo.image && { action: { label: 'Undo', onPress: putBack } });
 }
 
+/** Waits for the photos before a save, and fails if the save would quietly leave one out. */
+export async function awaitPhotos(draft: OpenDraft): Promise<void> {
+  const noticesSeen = draft.state.notices.length;
+  await draft.settled();
+  const { notices, photos } = draft.state;
+  const failed = photos.find((photo) => !photo.image);
+  if (failed) throw new Error(`“${failed.name}” is not ready. Try it again, or leave it out.`);
+  if (notices.length > noticesSeen)
+    throw new Error('A photo was left out. Save again to go on without it.');
+}
+
 export interface Rescan {
   /** The new image with its covers carried over and, after No pen, the colour version. */
   scans: Scan[];
@@ -52,14 +63,14 @@ export function rescanPhoto(
   draft: OpenDraft,
   { key, image }: DraftPhoto,
   recipeFor: (current: Recipe) => Recipe,
-  use: (rescan: Rescan) => void,
+  keep: (rescan: Rescan) => void,
 ): Promise<void> {
   async function work(): Promise<void> {
     if (!image) return;
     changePhoto(draft, key, { isBusy: true });
     try {
       const before = await beginAdjusting(draft.files, image);
-      use({ before, scans: await finishAdjusting(draft.files, before, recipeFor(before.recipe)) });
+      keep({ before, scans: await finishAdjusting(draft.files, before, recipeFor(before.recipe)) });
     } finally {
       changePhoto(draft, key, { isBusy: false });
     }

@@ -1,5 +1,6 @@
 // The details that the form gives one question, and a batch gives all of its questions.
 import { addTags, distinctNames, knownSpelling, nameKey } from '@mistake-journal/shared';
+import { questionContentSchema } from '@mistake-journal/shared';
 import type { Question, QuestionContent } from '@mistake-journal/shared';
 
 export interface Details {
@@ -36,6 +37,20 @@ export function settleDetails(details: Details, others: readonly Question[]): De
     fields[key] = knownSpelling(details[key], known) || undefined;
   }
   return fields;
+}
+
+/** What stands in the way of saving, by field. */
+export type Problems = Partial<Record<string, string>>;
+
+export function problemsOfContent(content: Partial<QuestionContent>): Problems {
+  const issues = questionContentSchema.safeParse(content).error?.issues ?? [];
+  return Object.fromEntries(issues.map(({ path, message }) => [path[0], message]));
+}
+
+export function problemsOfDetails(details: Details): Problems {
+  const { text: _noBody, ...problems } = problemsOfContent(settleDetails(details, []));
+  const refusal = addTags(details.tags, details.tagText).problem;
+  return refusal ? { ...problems, tags: refusal } : problems;
 }
 
 /** The chapters used with a subject or, while there is none, all of them. */

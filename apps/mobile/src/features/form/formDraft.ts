@@ -1,10 +1,10 @@
 // The Add and Edit form's draft, and what it saves.
-import { addTags, counted, imagesOf, questionContentSchema } from '@mistake-journal/shared';
-import { LIMITS, tidySpacing, TOO_MANY_IMAGES } from '@mistake-journal/shared';
+import { counted, imagesOf, LIMITS, tidySpacing, TOO_MANY_IMAGES } from '@mistake-journal/shared';
 import type { Question, QuestionContent, QuestionImage } from '@mistake-journal/shared';
 import { readyImages, type Draft, type DraftKind } from '../drafts/draft';
 import { isMeasured } from '../images/measure';
-import { NO_DETAILS, settleDetails, type Details } from './details';
+import { NO_DETAILS, problemsOfContent, problemsOfDetails, settleDetails } from './details';
+import type { Details, Problems } from './details';
 
 export type FormValues = Details &
   Pick<QuestionContent, 'text' | 'answer' | 'difficulty' | 'mistakeType' | 'markIds' | 'important'>;
@@ -16,8 +16,6 @@ export interface FormDraft extends Draft {
   /** What the form opened with, so that only what differs is saved. */
   start: { values: FormValues; images: QuestionImage[] };
 }
-
-export type FormProblems = Partial<Record<string, string>>;
 
 const EMPTY: FormValues = { ...NO_DETAILS, text: '', answer: '', markIds: [], important: false };
 const SUMMARY_LENGTH = 80;
@@ -90,15 +88,6 @@ export function changesOf(draft: FormDraft, content: QuestionContent): Partial<Q
   return Object.fromEntries(changedKeys(draft).map((key) => [key, content[key]]));
 }
 
-/** What stands in the way of saving, by field. */
-export function problemsOf({ values, photos }: FormDraft, content: QuestionContent): FormProblems {
-  const problems: FormProblems = {};
-  for (const { path, message } of questionContentSchema.safeParse(content).error?.issues ?? []) {
-    problems[String(path[0])] ??= message;
-  }
-  const refusal = addTags(values.tags, values.tagText).problem;
-  if (refusal) problems.tags = refusal;
-  const failed = photos.find((photo) => !photo.image);
-  if (failed) problems.photos = `“${failed.name}” is not ready. Try it again, or remove it.`;
-  return problems;
+export function problemsOf({ values }: FormDraft, content: QuestionContent): Problems {
+  return { ...problemsOfContent(content), ...problemsOfDetails(values) };
 }

@@ -1,20 +1,19 @@
 // Saves the form's draft as a question.
 import type { Thunk } from '../../store/hooks';
 import type { OpenDraft } from '../drafts/OpenDraft';
+import { awaitPhotos } from '../drafts/photoEdits';
 import { selectQuestions } from '../journal/selectors';
 import { createQuestions, editQuestions } from '../questions/questionActions';
-import { changesOf, contentOf, problemsOf, type FormDraft, type FormProblems } from './formDraft';
+import { changesOf, contentOf, problemsOf, type FormDraft } from './formDraft';
+import type { Problems } from './details';
 
 /** Waits for photos that are still being prepared. A refused or failed save keeps the draft. */
 export const saveForm =
-  (draft: OpenDraft<FormDraft>): Thunk<Promise<{ id?: string; problems: FormProblems }>> =>
+  (draft: OpenDraft<FormDraft>): Thunk<Promise<{ id?: string; problems: Problems }>> =>
   async (_dispatch, getState) => {
-    const noticesSeen = draft.state.notices.length;
-    await draft.settled();
+    await awaitPhotos(draft);
     const { state } = draft;
     if (draft.signal.aborted) return { problems: {} };
-    // A file that was refused during the wait must not go unnoticed.
-    if (state.notices.length > noticesSeen) return { problems: { photos: state.notices.at(-1) } };
 
     const id = state.editedId ?? state.id;
     const others = selectQuestions(getState()).filter((question) => question.id !== id);

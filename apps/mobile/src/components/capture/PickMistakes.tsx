@@ -1,0 +1,123 @@
+// "Pick your mistakes": boxes the questions on each page, covers their answers and saves them.
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Undo from 'lucide-react-native/icons/undo-2';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Batch } from '../../features/capture/batch';
+import { describeBox, placedBoxes, type PlacedBox } from '../../features/capture/boxes';
+import { usePicking, type Picking } from '../../features/capture/usePicking';
+import type { Tool } from '../../features/covers/touches';
+import type { OpenDraft } from '../../features/drafts/OpenDraft';
+import { useDraftState } from '../../features/drafts/useDraft';
+import { themedStyles } from '../../theme/useTheme';
+import { MarkupCanvas } from '../covers/MarkupCanvas';
+import type { ShapeLook } from '../covers/ShapeOutline';
+import { PhotoTrouble } from '../drafts/PhotoTrouble';
+import { Preparing } from '../drafts/Preparing';
+import { IconButton } from '../IconButton';
+import { Screen } from '../Screen';
+import { Text } from '../Text';
+import { BatchDetails } from './BatchDetails';
+import { FoundQuestions } from './FoundQuestions';
+import { PageBar } from './PageBar';
+import { PageMenu } from './PageMenu';
+import { PickTools } from './PickTools';
+import { SaveBatch } from './SaveBatch';
+
+function hintFor(tool: Tool, { selected, markup }: Picking): string {
+  if (tool === 'brush') return 'Paint over what should stay hidden.';
+  if (selected?.kind === 'cover') return 'Drag the cover to move it, or a dot to resize.';
+  if (tool === 'cover') return 'Drag over what should stay hidden.';
+  if (!selected) return 'Tap a question or drag a box around it.';
+  return markup.covers.length < 2
+    ? 'Drag inside the box to cover your answer.'
+    : 'Drag its number to move it, or a dot to resize.';
+}
+
+function lookOf(box?: PlacedBox): ShapeLook {
+  // A box that is still being drawn has no number yet.
+  if (!box) return { label: 'New box', badge: '+' };
+  return { ...describeBox(box), tone: box.role === 'answer' ? 'emerald' : 'violet' };
+}
+
+export function PickMistakes({ draft }: { draft: OpenDraft<Batch> }): ReactNode {
+  const styles = useStyles();
+  const batch = useDraftState(draft);
+  const picking = usePicking(draft);
+  const [tool, setTool] = useState<Tool>('box');
+  const [opened, open] = useState<'menu' | 'crop'>();
+  const { page, index } = picking;
+  const placed = placedBoxes(batch);
+
+  const bar = <PageBar picking={picking} count={batch.photos.length} onCrop={() => open('crop')} />;
+  const actions = (
+    <>
+      <IconButton icon={Undo} label="Undo" disabled={!picking.canUndo} onPress={picking.undo} />
+      <IconButton icon={Ellipsis} label="More for this page" onPress={() => open('menu')} />
+    </>
+  );
+  const footer = (
+    <View style={styles.narrow}>
+      <PickTools
+        photos={batch.photos}
+        picking={picking}
+        placed={placed}
+        tool={tool}
+        onTool={setTool}
+      />
+      <BatchDetails draft={draft} />
+      <SaveBatch draft={draft} placed={placed} onShowPage={picking.turnTo} />
+    </View>
+  );
+  return (
+    <Screen
+      title="Pick your mistakes"
+      leave="close"
+      layout="bare"
+      wide
+      actions={actions}
+      footer={footer}
+    >
+      <View style={[styles.narrow, styles.top]}>
+        <Text look="small" tone="soft" numberOfLines={1} maxFontSizeMultiplier={1.15}>
+          {hintFor(tool, picking)}
+        </Text>
+        <PhotoTrouble draft={draft} />
+      </View>
+      {page ? (
+        <MarkupCanvas
+          key={page.image.path}
+          image={page.image}
+          label={`Page ${index + 1}`}
+          markup={picking.markup}
+          selected={picking.selected}
+          tool={tool}
+          lookOf={(id) => lookOf(placed.find((box) => box.id === id))}
+          onChange={picking.change}
+          onSelect={picking.select}
+          onTap={tool === 'box' ? picking.boxQuestionAt : undefined}
+          bar={bar}
+        >
+          <FoundQuestions draft={draft} page={page} picking={picking} />
+        </MarkupCanvas>
+      ) : (
+        <>
+          {batch.photos[index].problem ? (
+            <View style={styles.fill} />
+          ) : (
+            <Preparing message={`Preparing page ${index + 1}…`} />
+          )}
+          <View style={[styles.narrow, styles.bar]}>{bar}</View>
+        </>
+      )}
+      <PageMenu draft={draft} picking={picking} opened={opened} onOpen={open} />
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles(({ spacing }) => ({
+  fill: { flex: 1 },
+  narrow: { width: '100%', maxWidth: 720, alignSelf: 'center' },
+  top: { gap: spacing.xs, paddingHorizontal: spacing.gutter },
+  bar: { flexDirection: 'row', paddingHorizontal: spacing.sm },
+}));

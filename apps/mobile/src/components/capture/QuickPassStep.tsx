@@ -1,0 +1,105 @@
+// One question of the quick pass. Its covers are off, so that the correction can be copied.
+import { imagesOf, questionTitle } from '@mistake-journal/shared';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { saveEntry, type PassEntry, type QuickPass } from '../../features/capture/quickPass';
+import type { OpenDraft } from '../../features/drafts/OpenDraft';
+import { useDraftState } from '../../features/drafts/useDraft';
+import { selectQuestion } from '../../features/journal/selectors';
+import { useAppSelector } from '../../store/hooks';
+import { themedStyles } from '../../theme/useTheme';
+import { Field, ProblemLine } from '../Field';
+import { ImageStack } from '../images/ImageStack';
+import { ProgressTrack } from '../ProgressTrack';
+import { RaisedButton } from '../RaisedButton';
+import { ReflectionFields } from '../reflection/ReflectionFields';
+import { goBack, Screen } from '../Screen';
+import { Text } from '../Text';
+import { useTask } from '../useTask';
+
+interface Props {
+  draft: OpenDraft<QuickPass>;
+  ids: string[];
+  index: number;
+}
+
+export function QuickPassStep({ draft, ids, index }: Props): ReactNode {
+  const styles = useStyles();
+  const id = ids[index];
+  const entry = useDraftState(draft).entries[id];
+  const question = useAppSelector((state) => selectQuestion(state, id));
+  const saving = useTask();
+  const isLast = index === ids.length - 1;
+
+  function change(changed: Partial<PassEntry>): void {
+    const { entries } = draft.state;
+    draft.update({ entries: { ...entries, [id]: { ...entries[id], ...changed } } });
+  }
+
+  /** Every way out saves what has been typed. */
+  const goTo = (next?: number) => (): void =>
+    saving.run(async () => {
+      await saveEntry(draft, id);
+      if (next !== undefined) return draft.update({ index: next });
+      await draft.finish();
+      goBack();
+    });
+
+  const footer = (
+    <>
+      <ProblemLine problem={saving.problem} />
+      <View style={styles.line}>
+        <RaisedButton
+          label="Previous"
+          icon={ChevronLeft}
+          shape="square"
+          tone="plain"
+          disabled={index === 0}
+          onPress={goTo(index - 1)}
+        />
+        <RaisedButton
+          label={isLast ? 'Done' : 'Next'}
+          busy={saving.busy}
+          onPress={goTo(isLast ? undefined : index + 1)}
+          style={styles.fill}
+        />
+      </View>
+    </>
+  );
+  return (
+    <Screen title="Quick pass" leave="close" onLeave={goTo()} footer={footer}>
+      <View style={styles.line}>
+        <Text look="smallStrong" tone="soft" numberOfLines={1} style={styles.fill}>
+          {question ? questionTitle(question) : 'This question has been deleted.'}
+        </Text>
+        <Text look="smallStrong" tone="soft">
+          {index + 1} of {ids.length}
+        </Text>
+      </View>
+      <ProgressTrack label="Quick pass" fraction={(index + 1) / ids.length} />
+      {question && (
+        <>
+          <ImageStack images={imagesOf(question)} isCovered={false} />
+          <Field
+            label="Answer"
+            placeholder="The right answer"
+            multiline
+            value={entry.answer ?? question.answer}
+            onChangeText={(answer) => change({ answer })}
+          />
+          <ReflectionFields
+            value={entry.reflection}
+            subject={question.subject}
+            onChange={(reflection) => change({ reflection })}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles(({ spacing }) => ({
+  line: { flexDirection: 'row', gap: spacing.sm },
+  fill: { flex: 1 },
+}));

@@ -1,0 +1,49 @@
+// The slow work on a batch's pages. Each result is remembered, so that it can be started early.
+import type { PageLayout } from '@mistake-journal/scanner';
+import type { ImageInfo } from '@mistake-journal/shared';
+import { layoutOfPage, saveScans, type StoredPhoto } from '../../lib/scanner';
+import type { OpenDraft } from '../drafts/OpenDraft';
+import type { Batch } from './batch';
+import { planQuestions, type Cut, type Page } from './plan';
+
+const results = new WeakMap<OpenDraft, Map<string, Promise<unknown>>>();
+
+/** A failure is forgotten, so that the next call tries again. */
+function once<Result>(draft: OpenDraft, key: string, work: () => Promise<Result>): Promise<Result> {
+  const known = results.get(draft) ?? new Map<string, Promise<unknown>>();
+  results.set(draft, known);
+  if (!known.has(key)) {
+    const result = work();
+    known.set(key, result);
+    result.catch(() => known.delete(key));
+  }
+  return known.get(key) as Promise<Result>;
+}
+
+const sourceOf = ({ image, name }: Page): StoredPhoto => ({ path: image.source, name });
+
+export function layoutOf(draft: OpenDraft, page: Page): Promise<PageLayout> {
+  return once(draft, page.image.path, () =>
+    layoutOfPage(draft.files, sourceOf(page), page.image.recipe),
+  );
+}
+
+/** Cuts from the full-size photo. A whole page is its own image already. */
+export async function imageOf(
+  draft: OpenDraft,
+  { page, recipe, role, covers }: Cut,
+): Promise<ImageInfo> {
+  if (recipe === page.image.recipe) return { ...page.image, role, covers };
+  const [scan] = await once(draft, JSON.stringify([page.image.source, recipe]), () =>
+    draft.track(saveScans(draft.files, sourceOf(page), [recipe])),
+  );
+  return { ...scan, role, covers };
+}
+
+/** Cuts a finished page's boxes while the learner works on the next, so that saving is quick. */
+export function cutAhead(draft: OpenDraft<Batch>, pageKey: string): void {
+  for (const { cuts } of planQuestions(draft.state, 'each-page')) {
+    // Saving meets any failure again, and reports it.
+    for (const cut of cuts) if (cut.page.key === pageKey) imageOf(draft, cut).catch(() => {});
+  }
+}

@@ -1,0 +1,53 @@
+// The pass through a batch's new questions, for their answers and first reflections.
+import type { Reflection } from '@mistake-journal/shared';
+import { newId } from '../../lib/ids';
+import type { Draft, DraftKind } from '../drafts/draft';
+import type { OpenDraft } from '../drafts/OpenDraft';
+import { currentJournal } from '../journal/currentJournal';
+import { editQuestions } from '../questions/questionActions';
+import { savePracticeLog } from '../reflection/logActions';
+import { EMPTY_REFLECTION, hasReflection } from '../reflection/reflection';
+
+export interface PassEntry {
+  /** Absent until it is typed in, so that an answer given elsewhere is left alone. */
+  answer?: string;
+  reflection: Reflection;
+  /** Chosen beforehand, so that saving an entry again replaces its log. */
+  logId: string;
+}
+
+export interface QuickPass extends Draft {
+  /** Absent until the learner has chosen to start. */
+  index?: number;
+  /** By question id. */
+  entries: Record<string, PassEntry>;
+}
+
+export const quickPassPlace = (ids: readonly string[]): string =>
+  `/quick-pass?ids=${ids.join(',')}`;
+
+export function quickPassOf(ids: readonly string[]): DraftKind<QuickPass> {
+  return {
+    place: quickPassPlace(ids),
+    limit: { photos: 0, message: '' },
+    fresh: () => ({
+      entries: Object.fromEntries(
+        ids.map((id) => [id, { reflection: EMPTY_REFLECTION, logId: newId() }]),
+      ),
+    }),
+    summarise: ({ index = 0, entries }) =>
+      Object.values(entries).some(({ answer, reflection }) => answer || hasReflection(reflection))
+        ? `Answers and reflections · ${index + 1} of ${ids.length}`
+        : undefined,
+  };
+}
+
+export async function saveEntry(draft: OpenDraft<QuickPass>, id: string): Promise<void> {
+  const { answer, reflection, logId } = draft.state.entries[id];
+  if (currentJournal().entry('questions', id)?.record.deleted !== false) return;
+  await editQuestions([id], (question) => ({
+    ...(answer !== undefined && answer !== question.answer && { answer }),
+    ...(!question.mistakeType && reflection.mistakeType && { mistakeType: reflection.mistakeType }),
+  }));
+  await savePracticeLog(id, reflection, logId);
+}

@@ -1,0 +1,194 @@
+import { imagesOf } from '@mistake-journal/shared';
+import { button, expect, expectAccessible, field, pickPhotos, test, touch } from '../support';
+import { captureExam, countTaps, coverWriting, examPhoto, middleOf, openCamera } from './exam';
+import { pickPages, savedQuestions, scanOneQuestion, sheet, tapQuestion } from './exam';
+import { storedFiles } from './storage';
+
+test.beforeEach(({ openApp }) => openApp());
+
+test('14 covered questions from 5 pages take at most 50 taps', async ({
+  page,
+  account,
+  showToCamera,
+}) => {
+  test.slow();
+  const photo = await examPhoto(1);
+  await showToCamera(photo.file.buffer);
+  const taps = await countTaps(page);
+  await captureExam(page, photo);
+  expect(await taps()).toBeLessThanOrEqual(50);
+  await expect(page.getByText('Mock 2 · page 1 · 3')).toBeVisible();
+
+  const questions = await savedQuestions(account, 14);
+  expect(questions.map(({ origin }) => origin?.page).join('')).toBe('11122233344455');
+  for (const question of questions) {
+    expect(question).toMatchObject({ subject: 'Maths', examRange: 'Mock 2' });
+    expect(imagesOf(question)).toMatchObject([{ covers: [{ kind: 'area' }] }]);
+  }
+  const images = async () => (await storedFiles(page)).filter((name) => name.startsWith('images/'));
+  await expect.poll(images, 'only the cut questions stay').toHaveLength(14);
+});
+
+test('one scanned question takes 4 taps, and the quick pass adds to it', async ({
+  page,
+  account,
+  showToCamera,
+}) => {
+  await showToCamera((await examPhoto(2)).file.buffer);
+  const taps = await countTaps(page);
+  await scanOneQuestion(page);
+  expect(await taps()).toBe(4);
+
+  await button(page, 'Add the answer now').click();
+  await field(page, 'Answer').fill('x = 3');
+  await field(page, 'Why I missed it').fill('Dropped a sign');
+  await expectAccessible(page);
+  await page.reload();
+  await expect(field(page, 'Why I missed it')).toHaveValue('Dropped a sign');
+  await button(page, 'Done').click();
+  await expect
+    .poll(async () => (await account.get('/sync/pull?since=0')).body)
+    .toMatchObject({
+      questions: [
+        { answer: 'x = 3', srs: { reps: 0 }, imageInfo: [{ recipe: { filter: 'clean' } }] },
+      ],
+      reviewLogs: [{ whyMissed: 'Dropped a sign', practice: true }],
+    });
+});
+
+test('a batch comes back after a reload, and discarding it leaves no file', async ({ page }) => {
+  const [first, second] = await Promise.all([examPhoto(3, 2), examPhoto(4)]);
+  await pickPages(page, [first.file, second.file]);
+  await tapQuestion(page, first.questions[1], 1);
+  await coverWriting(page, first.questions[1]);
+  await expectAccessible(page);
+
+  await page.reload();
+  await expect(button(page, 'Question 1')).toBeVisible();
+  await expect(button(page, 'Cover 1')).toBeVisible();
+  await page.goto('/');
+  await button(page, 'Carry on: Photographed · 2 pages').click();
+  await button(page, 'Save 1 question').click();
+  await button(page, 'Go to page 2').click();
+  await expect(page.getByRole('img', { name: 'Page 2' })).toBeVisible();
+
+  await button(page, 'Close').click();
+  await button(page, 'Discard').click();
+  await expect(page.getByRole('heading', { name: 'Today' })).toBeVisible();
+  await expect.poll(() => storedFiles(page)).toEqual([]);
+  await expect(button(page, /^Carry on/)).toBeHidden();
+});
+
+test('boxes join across pages, share a figure and hold an answer', async ({ page, account }) => {
+  const { file } = await examPhoto(1);
+  await pickPages(page, [file, file]);
+  const drag = (top: number) => touch(sheet(page), [0.1, top], [0.8, top + 0.12]);
+  async function joinTo(...names: string[]) {
+    await button(page, 'Join').click();
+    for (const name of names) await page.getByRole('checkbox', { name }).click();
+    await expectAccessible(page);
+    await button(page, 'Done').click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+  }
+  await drag(0.4);
+  await drag(0.7);
+  await drag(0.1);
+  await joinTo('Question 2', 'Question 3');
+  await expect(button(page, 'Part of questions 1, 2')).toBeVisible();
+  await button(page, 'Next page').click();
+  await drag(0.1);
+  await joinTo('Question 2');
+  await drag(0.4);
+  await page.getByRole('switch', { name: 'Answer' }).click();
+  await button(page, 'Save 2 questions').click();
+
+  const [one, two] = await savedQuestions(account, 2);
+  expect(imagesOf(one).map(({ role }) => role)).toEqual(['question', 'question']);
+  expect(imagesOf(two).map(({ role }) => role)).toEqual([
+    'question',
+    'question',
+    'question',
+    'answer',
+  ]);
+  expect(two.imagePaths[0]).toBe(one.imagePaths[0]);
+});
+
+test('a box is moved, resized, removed and restored, also zoomed in and after a turn', async ({
+  page,
+}) => {
+  await pickPages(page, [(await examPhoto(1)).file]);
+  async function expectBoxAt(...edges: number[]) {
+    const edgesNow = async () => {
+      const [box, all] = await Promise.all([
+        button(page, 'Question 1').boundingBox(),
+        sheet(page).boundingBox(),
+      ]);
+      if (!box || !all) return [];
+      const [left, top] = [(box.x - all.x) / all.width, (box.y - all.y) / all.height];
+      return [left, top, left + box.width / all.width, top + box.height / all.height];
+    };
+    await expect.poll(edgesNow).toEqual(edges.map((edge) => expect.closeTo(edge, 2)));
+  }
+  await touch(sheet(page), [0.2, 0.3], [0.6, 0.4]);
+  await expectBoxAt(0.2, 0.3, 0.6, 0.4);
+  await touch(sheet(page), [0.6, 0.3], [0.7, 0.4]);
+  await expectBoxAt(0.3, 0.4, 0.7, 0.5);
+
+  const width = async () => (await sheet(page).boundingBox())?.width ?? 0;
+  const zoomedWidth = (await width()) * 1.6;
+  await button(page, 'Zoom in').click();
+  await expect.poll(width).toBeCloseTo(zoomedWidth);
+  await touch(sheet(page), [0.7, 0.5], [0.6, 0.6]);
+  await expectBoxAt(0.3, 0.4, 0.6, 0.6);
+
+  await button(page, 'Question 1').press('Shift+ArrowRight');
+  await expectBoxAt(0.3, 0.4, 0.62, 0.6);
+  await button(page, 'Remove').click();
+  await expect(button(page, 'Question 1')).toBeHidden();
+  await button(page, 'Undo').click();
+  await button(page, 'More for this page').click();
+  await button(page, 'Rotate').click();
+  await expectBoxAt(0.4, 0.3, 0.6, 0.62);
+});
+
+test('a tap fits the box to a question in either column', async ({ page, account }) => {
+  const { file, questions } = await examPhoto(5, 2);
+  const picked = [questions[0], questions[questions.length - 2]];
+  await pickPages(page, [file]);
+  await tapQuestion(page, picked[1], 1);
+  await tapQuestion(page, picked[0], 2);
+  await button(page, 'Save 2 questions').click();
+  const saved = await savedQuestions(account, 2);
+  expect(saved.map((question) => middleOf(imagesOf(question)[0].recipe!.region!))).toEqual(
+    picked.map(({ rect }) => middleOf(rect).map((value) => expect.closeTo(value, 1))),
+  );
+});
+
+test('without a camera there is a banner, and the library still makes questions', async ({
+  page,
+  account,
+}) => {
+  const { file } = await examPhoto(1);
+  await openCamera(page);
+  await expect(page.getByRole('alert')).toContainText(/permission .* denied/);
+  await expectAccessible(page);
+  await pickPhotos(page, [file, file, file]);
+  await button(page, /^Save all pages/).click();
+  const [question] = await savedQuestions(account, 1);
+  expect(question.imagePaths).toHaveLength(3);
+});
+
+test('the camera shows the last shot with its page, and retakes it', async ({
+  page,
+  showToCamera,
+}) => {
+  await showToCamera((await examPhoto(1)).file.buffer);
+  await openCamera(page);
+  await button(page, 'Take photo').click();
+  await expect(button(page, 'Last shot, with its page found')).toBeVisible({ timeout: 60_000 });
+  await expect(page.getByRole('heading', { name: '1 page' })).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Retake').click();
+  await button(page, 'Type instead').click();
+  await expect(field(page, 'Question')).toBeVisible();
+});
