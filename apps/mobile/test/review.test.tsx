@@ -45,7 +45,7 @@ test('checks 5, 6 and 7: Good is due tomorrow, Again in 10 minutes, and detail s
   expect(await screen.findByText('1 of 2')).toBeVisible();
   expect(screen.queryByText('x = 3')).toBeNull();
   act(() =>
-    fireGestureHandler(getByGestureTestId(`pen ${PAD}`), [
+    fireGestureHandler(getByGestureTestId(`pen ${first.id} ${PAD}`), [
       { x: 10, y: 10 },
       { x: 40, y: 30 },
       { x: 80, y: 90 },
@@ -82,10 +82,13 @@ test('a full disk keeps the reflection on screen, and a restart brings it back',
   await press('Show answer');
   await press('Reuse');
 
-  jest.spyOn(keyValue, 'setMany').mockRejectedValueOnce(new Error('database or disk is full'));
+  const writes = jest.spyOn(keyValue, 'setMany').mockRejectedValue(new Error('disk is full'));
   await press(/^Good/);
   expect(await screen.findByText(/not saved.*out of storage space/)).toBeVisible();
   expect(srsOf(questions[0]).reps).toBe(1);
+
+  expect(screen.getByLabelText('Concept I forgot')).toHaveDisplayValue('Limits');
+  writes.mockRestore();
 
   screen.unmount();
   await startApp();

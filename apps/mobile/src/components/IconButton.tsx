@@ -1,7 +1,7 @@
 // A flat button that is an icon, with its name under it if there is room.
 import type { Tone } from '@mistake-journal/shared';
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { themedStyles, useTheme } from '../theme/useTheme';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
@@ -31,6 +31,11 @@ export function IconButton({
   const styles = useStyles();
   const shownTone = tone ?? (isOn ? 'violet' : undefined);
   const color = shownTone ? colours.tones[shownTone].ink : colours.text;
+  // An icon is several SVG views, which need not be drawn again for a new `onPress`.
+  const icon = useMemo(
+    () => <Icon size={22} color={color} fill={filled ? color : 'none'} />,
+    [Icon, color, filled],
+  );
   return (
     <Tappable
       aria-label={label}
@@ -38,7 +43,7 @@ export function IconButton({
       style={[styles.button, style]}
       {...rest}
     >
-      <Icon size={22} color={color} fill={filled ? color : 'none'} />
+      {icon}
       {caption ? (
         <Text look="caption" tone={shownTone} centred maxFontSizeMultiplier={1.3}>
           {caption === true ? label : caption}

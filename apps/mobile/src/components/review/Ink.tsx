@@ -53,7 +53,7 @@ export function usePen(questionId: string, surface: string, locate: (touch: Touc
     return (
       Gesture.Pan()
         .runOnJS(true)
-        .withTestId(`pen ${surface}`)
+        .withTestId(`pen ${questionId} ${surface}`)
         // Starts before the scroll view around it can take the touch.
         .minDistance(0)
         .onBegin(({ x, y }) => hold([{ x, y }]))

@@ -20,7 +20,8 @@ import { ScratchPad, Working } from './ScratchPad';
 interface Props {
   question: Question;
   isRevealed: boolean;
-  onTyping: (isTyping: boolean) => void;
+  /** Given the question's id while one of its fields is being typed in. */
+  onTyping: (questionId?: string) => void;
   onSkip: () => void;
 }
 
@@ -48,7 +49,7 @@ export const QuestionPage = memo(function QuestionPage(props: Props): ReactNode 
 
   function follow(part: View | null): void {
     pane.current?.follow(part);
-    onTyping(part !== null);
+    onTyping(part ? id : undefined);
   }
 
   const face = (

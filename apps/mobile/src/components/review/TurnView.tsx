@@ -2,6 +2,7 @@
 import type { Moment, Question } from '@mistake-journal/shared';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { selectQuestion } from '../../features/journal/selectors';
 import { markViewed } from '../../features/questions/questionActions';
 import { selectPlace } from '../../features/review/selectors';
 import type { Turn } from '../../features/review/session';
@@ -12,6 +13,8 @@ import { GlancePanel, GlanceStrip } from './Glance';
 import { LoadAhead } from './LoadAhead';
 import { QuestionPage } from './QuestionPage';
 import { StatusRow } from './StatusRow';
+
+const READING_AFTER_MS = 250;
 
 interface Props {
   turn: Turn;
@@ -26,19 +29,29 @@ export function TurnView({ turn, question, moment, onSkip }: Props): ReactNode {
   const { number, total, nextId } = useAppSelector((state) => selectPlace(state, moment.now));
   const { logId, questionId } = turn;
 
-  // Named by turn, because a field that is removed while focused reports no blur.
-  const [typing, setTyping] = useState<{ logId: string; isGlancing?: boolean }>();
-  const onTyping = useCallback(
-    (isTyping: boolean) => setTyping(isTyping ? { logId } : undefined),
-    [logId],
-  );
-  const glance = !isTablet && typing?.logId === logId ? typing : undefined;
+  const [typing, setTyping] = useState<{ questionId: string; isGlancing?: boolean }>();
+  const onTyping = useCallback((id?: string) => setTyping(id ? { questionId: id } : undefined), []);
+  // A field that is removed while focused reports no blur.
+  if (typing && (typing.questionId !== questionId || !turn.isRevealed)) setTyping(undefined);
+  const glance = isTablet ? undefined : typing;
 
+  // What can wait is done once the question is on screen, and being read.
+  const [readId, setReadId] = useState<string>();
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`Question ${number}`);
-    // A device that cannot store this says so when the grade is given.
-    markViewed(questionId).catch(() => {});
-  }, [questionId, number]);
+    const timer = setTimeout(() => {
+      setReadId(logId);
+      // A device that cannot store this says so when the grade is given.
+      markViewed(questionId).catch(() => {});
+    }, READING_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [logId, questionId, number]);
+
+  // The next page is built out of sight, so that a grade has only to show it.
+  const next = useAppSelector((state) =>
+    readId === logId && nextId ? selectQuestion(state, nextId) : undefined,
+  );
+  const pages = next ? [question, next] : [question];
 
   return (
     <>
@@ -47,7 +60,7 @@ export function TurnView({ turn, question, moment, onSkip }: Props): ReactNode {
           <GlanceStrip
             question={question}
             isOpen={Boolean(glance.isGlancing)}
-            onPress={() => setTyping({ logId, isGlancing: !glance.isGlancing })}
+            onPress={() => setTyping({ questionId, isGlancing: !glance.isGlancing })}
           />
         ) : (
           <StatusRow question={question} moment={moment} place={`${number} of ${total}`} />
@@ -55,17 +68,20 @@ export function TurnView({ turn, question, moment, onSkip }: Props): ReactNode {
         <ProgressTrack label="Progress" fraction={(number - 1) / total} />
       </View>
       <View style={styles.fill}>
-        <QuestionPage
-          key={logId}
-          question={question}
-          isRevealed={Boolean(turn.isRevealed)}
-          onTyping={onTyping}
-          onSkip={onSkip}
-        />
+        {pages.map((shown, ahead) => (
+          <View key={`${number + ahead} ${shown.id}`} style={ahead ? styles.hidden : styles.fill}>
+            <QuestionPage
+              question={shown}
+              isRevealed={!ahead && Boolean(turn.isRevealed)}
+              onTyping={onTyping}
+              onSkip={onSkip}
+            />
+          </View>
+        ))}
         {glance?.isGlancing && <GlancePanel question={question} />}
       </View>
       <LoadAhead questionId={questionId} role="answer" />
-      {nextId && <LoadAhead questionId={nextId} role="question" />}
+      {next && <LoadAhead questionId={next.id} role="question" />}
     </>
   );
 }
@@ -73,4 +89,5 @@ export function TurnView({ turn, question, moment, onSkip }: Props): ReactNode {
 const useStyles = themedStyles(({ spacing }) => ({
   status: { marginTop: -spacing.sm, paddingHorizontal: spacing.gutter },
   fill: { flex: 1 },
+  hidden: { display: 'none' },
 }));

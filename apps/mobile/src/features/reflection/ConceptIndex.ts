@@ -10,16 +10,27 @@ export interface Concept {
   questionIds: Set<string>;
 }
 
+const conceptsOf = (history?: History): string | undefined =>
+  history && `${history.id} ${history.logs.flatMap((log) => log.concept || []).join('\0')}`;
+
 export class ConceptIndex {
   readonly concepts = new Map<string, Concept>();
+  /** Goes up whenever the concepts change. */
+  version = 0;
   private histories: readonly History[] = [];
 
   /** Reads only the histories that changed, so a grade costs little however many logs there are. */
   update(histories: readonly History[]): this {
     const before = this.histories;
     if (histories === before) return this;
-    before.forEach((history, index) => history !== histories[index] && this.forget(history));
-    histories.forEach((history, index) => history !== before[index] && this.learn(history));
+    const changed: number[] = [];
+    for (let index = 0; index < Math.max(before.length, histories.length); index += 1) {
+      const [old, current] = [before[index], histories[index]];
+      if (old !== current && conceptsOf(old) !== conceptsOf(current)) changed.push(index);
+    }
+    changed.forEach((index) => before[index] && this.forget(before[index]));
+    changed.forEach((index) => histories[index] && this.learn(histories[index]));
+    this.version += changed.length;
     this.histories = histories;
     return this;
   }

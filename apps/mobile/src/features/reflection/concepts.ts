@@ -10,9 +10,19 @@ const index = new ConceptIndex();
 const conceptsIn = (state: State): Map<string, Concept> =>
   index.update(selectHistories(state)).concepts;
 
+let rankings = { version: -1, bySubject: new Map<string, Concept[]>() };
+
 /** This subject's concepts first, and among equals those missed on the most questions. */
 export function rankConcepts(state: State, subject = ''): Concept[] {
-  const subjectKey = nameKey(subject);
+  const { version } = index.update(selectHistories(state));
+  // Ranking reads every use of every concept, so it is kept until a concept is written.
+  if (rankings.version !== version) rankings = { version, bySubject: new Map() };
+  const ranked = rankings.bySubject.get(subject) ?? rank(state, nameKey(subject));
+  rankings.bySubject.set(subject, ranked);
+  return ranked;
+}
+
+function rank(state: State, subjectKey: string): Concept[] {
   const verdicts = new Map<string, boolean>();
   const isThisSubject = (name = ''): boolean => {
     if (!verdicts.has(name)) verdicts.set(name, nameKey(name) === subjectKey);

@@ -1,8 +1,9 @@
 // Reads the review session. Questions that were deleted in the meantime are left out everywhere.
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import type { State } from '../../store/hooks';
+import { shallowEqual } from 'react-redux';
 import { rowOf } from '../journal/table';
-import { EMPTY_DRAFT, stillToDo } from './session';
+import { countAfter, EMPTY_DRAFT, nextToDo } from './session';
 import type { Draft, Plan, Progress, Step, Turn } from './session';
 
 export const selectPlan = (state: State): Plan | undefined => state.review.plan;
@@ -23,15 +24,36 @@ export const selectSteps = createSelector([selectProgress, selectIsLive], (progr
   (progress?.steps ?? []).filter((step: Step) => isLive(step.questionId)),
 );
 
+/** The same array until a question is deleted or brought back, however many are graded. */
+const selectDeletedIds = createSelector(
+  [(state: State) => state.journal.questions.rows],
+  (rows) => rows.filter((question) => question.deleted).map(({ id }) => id),
+  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
+);
+
+const selectPlanned = createSelector([selectPlan, selectDeletedIds], (plan, deletedIds) => {
+  const planned = new Set(plan?.questionIds);
+  for (const id of deletedIds) planned.delete(id);
+  return planned;
+});
+
 /** Where the current question stands in the session, counted from 1, and which one follows it. */
 export const selectPlace = createSelector(
-  [selectPlan, selectSteps, selectTurn, selectIsLive, (_: State, now: number) => now],
-  (plan, steps, turn, isLive, now): { number: number; total: number; nextId?: string } => {
-    const toDo = plan ? stillToDo(plan, steps, now) : [];
-    const after = toDo.filter((id) => id !== turn?.questionId && isLive(id));
+  [
+    selectPlan,
+    selectPlanned,
+    selectSteps,
+    selectTurn,
+    selectIsLive,
+    (_: State, now: number) => now,
+  ],
+  (plan, planned, steps, turn, isLive, now): { number: number; total: number; nextId?: string } => {
     const number = steps.length + 1;
-    return { number, total: number + after.length, nextId: after[0] };
+    if (!plan || !turn) return { number, total: number };
+    const nextId = nextToDo(plan, steps, now, (id) => id !== turn.questionId && isLive(id));
+    return { number, total: number + countAfter(turn, planned, steps, now), nextId };
   },
+  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
 /** Whether a session was left part-way, with something in it to come back to. */

@@ -51,7 +51,10 @@ export interface Draft {
 
 export const EMPTY_DRAFT: Draft = { reflection: EMPTY_REFLECTION, ink: [] };
 
-export function stepOf({ id, questionId, grade, practice, at }: ReviewLog): Step {
+export function stepOf(
+  log: Pick<ReviewLog, 'id' | 'questionId' | 'grade' | 'practice' | 'at'>,
+): Step {
+  const { id, questionId, grade, practice, at } = log;
   const comesBack = grade === 'again' && !practice;
   return { questionId, logId: id, ...(comesBack && { backAt: at + RETRY_DELAY }) };
 }
@@ -64,11 +67,33 @@ export function comingBack(steps: readonly Step[]): { questionId: string; backAt
     .sort((a, b) => a.backAt - b.backAt);
 }
 
-/** What is left, in order: those whose ten minutes are up, then those not yet seen. */
-export function stillToDo(plan: Plan, steps: readonly Step[], now: number): string[] {
+const backBy = (steps: readonly Step[], now: number): string[] =>
+  comingBack(steps).flatMap(({ questionId, backAt }) => (backAt <= now ? questionId : []));
+
+/** The first wanted question among those whose ten minutes are up, or else among those not yet seen. */
+export function nextToDo(
+  plan: Plan,
+  steps: readonly Step[],
+  now: number,
+  isWanted: (questionId: string) => boolean,
+): string | undefined {
   const seen = new Set(steps.map((step) => step.questionId));
-  const back = comingBack(steps).filter(({ backAt }) => backAt <= now);
-  return back.map((step) => step.questionId).concat(plan.questionIds.filter((id) => !seen.has(id)));
+  return (
+    backBy(steps, now).find(isWanted) ??
+    plan.questionIds.find((id) => !seen.has(id) && isWanted(id))
+  );
+}
+
+/** How many questions follow this turn. It walks the steps only, as a plan can hold thousands. */
+export function countAfter(
+  turn: Turn,
+  planned: ReadonlySet<string>,
+  steps: readonly Step[],
+  now: number,
+): number {
+  const taken = new Set([turn, ...steps].map(({ questionId }) => questionId));
+  const unseen = planned.size - [...taken].filter((id) => planned.has(id)).length;
+  return unseen + backBy(steps, now).filter((id) => id !== turn.questionId).length;
 }
 
 /** Again is the only grade that leaves the interval at 0. */

@@ -1,5 +1,5 @@
 // Starting, moving through and ending a review session.
-import type { Grade, ReviewLog } from '@mistake-journal/shared';
+import { reflectionSchema, type Grade, type ReviewLog } from '@mistake-journal/shared';
 import { deviceMoment } from '../../lib/deviceTime';
 import { newId } from '../../lib/ids';
 import { showProblem } from '../../lib/toast';
@@ -11,7 +11,7 @@ import { hasReflection, reflectionOf } from '../reflection/reflection';
 import { addAnswer } from './draftActions';
 import { reviewChanged, type StoredReview } from './reviewSlice';
 import { selectDraft, selectIsLive, selectSteps } from './selectors';
-import { isPractice, stepOf, stillToDo, type Step, type Turn } from './session';
+import { isPractice, nextToDo, stepOf, type Step, type Turn } from './session';
 import { changeReview, readReview } from './storedReview';
 
 export interface SessionOptions {
@@ -66,19 +66,21 @@ export const leaveSession = (): Thunk => (dispatch, getState) => {
   if (progress && !progress.turn) dispatch(endSession());
 };
 
-/** Shows the next question, or the end screen, after noting the step that was taken, if any. */
+/** The session at its next question, or its end, after the step that was taken, if any. */
+function movedOn(state: State, step?: Step): Partial<StoredReview> {
+  const { plan, progress } = state.review;
+  if (!plan || !progress) return {};
+  const steps = progress.steps.map(({ ink: _ink, ...earlier }): Step => earlier);
+  if (step) steps.push({ ...step, ink: selectDraft(state, step.questionId).ink });
+  const turn = turnFor(nextToDo(plan, steps, Date.now(), selectIsLive(state)));
+  const drafts = step?.logId ? { [step.questionId]: undefined } : {};
+  return { progress: { ...progress, steps, turn }, drafts };
+}
+
 export const moveOn =
   (step?: Step): Thunk =>
-  (dispatch, getState) => {
-    const state = getState();
-    const { plan, progress } = state.review;
-    if (!plan || !progress) return;
-    const steps = progress.steps.map(({ ink: _ink, ...earlier }): Step => earlier);
-    if (step) steps.push({ ...step, ink: selectDraft(state, step.questionId).ink });
-    const turn = turnFor(stillToDo(plan, steps, Date.now()).find(selectIsLive(state)));
-    const drafts = step?.logId ? { [step.questionId]: undefined } : {};
-    dispatch(changeReview({ progress: { ...progress, steps, turn }, drafts }));
-  };
+  (dispatch, getState) =>
+    dispatch(changeReview(movedOn(getState(), step)));
 
 export const reveal = (): Thunk => (dispatch, getState) => {
   const { progress } = getState().review;
@@ -102,7 +104,10 @@ export const skip = (): Thunk => (dispatch, getState) => {
   if (turn) dispatch(moveOn({ questionId: turn.questionId }));
 };
 
-/** Only stores the log; `followLogs` then moves on. If it fails, the turn and its draft stay. */
+/**
+ * Shows the next question while the log is being stored. The stored session and the draft move on
+ * only after it, so a failure or a kill comes back to this turn with nothing lost.
+ */
 export const gradeTurn =
   (grade: Grade): Thunk<Promise<void>> =>
   async (dispatch, getState) => {
@@ -111,12 +116,29 @@ export const gradeTurn =
     const question = turn && selectQuestion(getState(), turn.questionId);
     if (!progress || !turn?.isRevealed || !question) return;
     const { reflection, answer } = selectDraft(getState(), question.id);
-    const practice = isPractice(progress, question.srs, deviceMoment());
-    const fields = { id: turn.logId, questionId: question.id, grade };
-    await currentJournal().transact((transaction) => {
-      addAnswer(transaction, question.id, answer);
-      addLog(transaction, { ...fields, ...(practice && { practice }) }, reflection);
-    });
+    // Text that is too long is refused here, before the question leaves the screen.
+    reflectionSchema.parse(reflection);
+    const moment = deviceMoment();
+    const practice = isPractice(progress, question.srs, moment) || undefined;
+    const log = { id: turn.logId, questionId: question.id, grade, practice };
+
+    const next = movedOn(getState(), stepOf({ ...log, at: moment.now }));
+    // The end screen says that all is saved, so it waits for `followLogs`.
+    const isEarly = Boolean(next.progress?.turn);
+    if (isEarly) dispatch(reviewChanged({ progress: next.progress }));
+    const isSameSession = (): boolean => getState().review.progress?.planId === progress.planId;
+    try {
+      await currentJournal().transact((transaction) => {
+        addAnswer(transaction, question.id, answer);
+        addLog(transaction, log, reflection);
+      });
+    } catch (error) {
+      if (isSameSession()) dispatch(reviewChanged({ progress }));
+      throw error;
+    }
+    if (isEarly && isSameSession()) {
+      dispatch(changeReview({ progress: getState().review.progress, drafts: next.drafts }));
+    }
   };
 
 /** Goes back to a step's question: as it was before the grade if there was one, else unrevealed. */
@@ -146,8 +168,8 @@ export const undo = (): Thunk<Promise<void>> => async (dispatch, getState) => {
 };
 
 /**
- * The logs are the truth, so the session follows them: at once after a grade or an undo, and at the
- * next start if the app was killed in between.
+ * The logs are the truth, so the session follows them: as soon as one is stored, and at the next
+ * start if the app was killed in between.
  */
 const followLogs = (): Thunk => (dispatch, getState) => {
   const logOf = (id?: string): ReviewLog | undefined =>
