@@ -16,6 +16,7 @@ import { inspectPhoto } from '../photo/inspect';
 import { PhotoError, type PhotoProblem } from '../photo/photoError';
 import { openWithinLimit, type PhotoInput } from '../photo/photoInput';
 import type { Host } from './host';
+import { OutOfMemory } from './skia';
 
 const SMALL_LONG_EDGE = 1024;
 /** Bounds memory and fits a graphics chip; a 24 megapixel photo still stays as it is. */
@@ -39,9 +40,11 @@ export interface OpenPhoto {
 }
 
 export async function openPhoto(host: Host, input: PhotoInput): Promise<OpenPhoto> {
-  const refuse = (problem: PhotoProblem) => (): never => {
-    throw new PhotoError(input.name, problem);
-  };
+  const refuse =
+    (problem: PhotoProblem) =>
+    (error: unknown): never => {
+      throw error instanceof OutOfMemory ? error : new PhotoError(input.name, problem);
+    };
   const handle = await openWithinLimit(host.open, input);
   const file = inspectPhoto(await handle.read().catch(refuse('unreadable')), input.name);
   const { focalLength, format } = file;

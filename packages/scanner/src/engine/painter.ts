@@ -7,7 +7,7 @@ import type { Lighting } from '../light/lighting';
 import { shaderSource } from './filters';
 import type { SkiaApi } from './host';
 import { paintCovers, pathThrough } from './paintCovers';
-import { CLAMP, LINEAR, NO_MIPMAPS, imageOfPixels, made, type Keep } from './skia';
+import { CLAMP, LINEAR, NO_MIPMAPS, REPLACE, imageOfPixels, made, type Keep } from './skia';
 
 export interface Scene {
   size: Size;
@@ -69,6 +69,8 @@ export function createPainter(Skia: SkiaApi): Painter {
       canvas.drawColor(Skia.Color(fixedColours.paper));
       canvas.drawPath(keep(pathThrough(Skia, outline, size)), paint);
     } else {
+      // Nothing lies underneath, and not blending saves time.
+      paint.setBlendMode(REPLACE);
       canvas.drawPaint(paint);
     }
     paintCovers(Skia, canvas, scene.covers ?? [], size, keep);

@@ -8,7 +8,6 @@ import type { Photo } from '../geometry/proportions';
 import { slicesOf } from '../geometry/slices';
 import {
   WHOLE_PHOTO,
-  between,
   fitWithin,
   isLevelled,
   longEdgeOf,
@@ -19,7 +18,8 @@ import {
 import {
   LIGHTING_LONG_EDGE,
   SPECKS_LONG_EDGE,
-  measureLighting,
+  lightingFrom,
+  measureLight,
   type Lighting,
 } from '../light/lighting';
 import { PhotoError } from '../photo/photoError';
@@ -95,9 +95,11 @@ export function createScanner(host: Host): Scanner {
 
   async function lightingOf(open: OpenPhoto, page: View): Promise<Lighting> {
     const small = await pixelsOf(await sceneOf(open, page, LIGHTING_LONG_EDGE));
+    // Asked for first, so that a graphics chip takes in the full photo while the light is measured.
     const full = await sceneOf(open, page, LIMITS.imageLongEdge);
+    const light = await host.run(measureLight(small));
     const specks = await pixelsOf({ ...full, size: fitWithin(page.size, SPECKS_LONG_EDGE) });
-    return host.run(measureLighting(small, specks));
+    return host.run(lightingFrom(light, specks));
   }
 
   async function encode(scene: Scene, quality: number): Promise<Jpeg> {
@@ -106,13 +108,17 @@ export function createScanner(host: Host): Scanner {
   }
 
   /** Light is measured over the whole page, so that every box cut from it comes out alike. */
-  async function cleanUpOf(open: OpenPhoto, recipe: Recipe, view: View): Promise<Scene['cleanUp']> {
+  async function cleanUpOf(open: OpenPhoto, recipe: Recipe): Promise<Scene['cleanUp']> {
     if (recipe.filter === 'original') return undefined;
+    const { rotation, region } = recipe;
     const page = viewOf(open.photo, { corners: recipe.corners, rotation: 0 });
     const corners = JSON.stringify(recipe.corners);
     if (measured?.corners !== corners)
       measured = { corners, lighting: await lightingOf(open, page) };
-    return { filter: recipe.filter, lighting: measured.lighting, toPage: between(view, page) };
+    // Worked out without the corners, whose rounding errors would cost the shader a perspective.
+    const onPage = recipe.corners ? { corners: null, rotation, region } : recipe;
+    const toPage = viewOf(open.photo, onPage).toPhoto;
+    return { filter: recipe.filter, lighting: measured.lighting, toPage };
   }
 
   return {
@@ -134,20 +140,17 @@ export function createScanner(host: Host): Scanner {
 
     async find(input) {
       const open = await opened(input);
-      const corners = await host.run(
-        findPage(await smallCopy(open, WHOLE_PHOTO, DETECTION_LONG_EDGE)),
-      );
+      const page = await smallCopy(open, WHOLE_PHOTO, DETECTION_LONG_EDGE);
+      const corners = await host.run(findPage(page));
       if (corners) return { corners, skew: 0 };
-      return {
-        corners,
-        ...(await host.run(findSkew(await smallCopy(open, WHOLE_PHOTO, SKEW_LONG_EDGE)))),
-      };
+      const text = await smallCopy(open, WHOLE_PHOTO, SKEW_LONG_EDGE);
+      return { corners, ...(await host.run(findSkew(text))) };
     },
 
     async render(input, recipe, { longEdge = LIMITS.imageLongEdge, covers } = {}) {
       const open = await opened(input);
       const view = viewOf(open.photo, recipe);
-      const cleanUp = await cleanUpOf(open, recipe, view);
+      const cleanUp = await cleanUpOf(open, recipe);
       const whiteOutside = isLevelled(recipe);
       const scene = await sceneOf(open, view, longEdge);
       return encode({ ...scene, cleanUp, whiteOutside, covers }, LIMITS.jpegQuality);

@@ -8,6 +8,7 @@ import type { SkiaApi } from './host';
 export const CLAMP = 0;
 export const LINEAR = 1;
 export const NO_MIPMAPS = 0;
+export const REPLACE = 1;
 export const STROKE = 1;
 export const ROUND = 1;
 const PREMULTIPLIED = 2;
@@ -29,8 +30,11 @@ export async function disposing<Result>(work: (keep: Keep) => Promise<Result>): 
   }
 }
 
+/** No fault of the photo, which is therefore kept for another try. */
+export class OutOfMemory extends Error {}
+
 export function made<Made>(value: Made | null | undefined): Made {
-  if (value == null) throw new Error('There is not enough memory to work on this photo.');
+  if (value == null) throw new OutOfMemory('There is not enough memory to work on this photo.');
   return value;
 }
 

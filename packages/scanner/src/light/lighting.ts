@@ -86,16 +86,23 @@ function levelsOf(specks: Packed, paper: Packed): Pick<Lighting, 'black' | 'whit
   };
 }
 
-/** `specks` are single pixels of the full-size page, which show grain and ink as they really are. */
-export function* measureLighting(small: Pixels, specks: Pixels): Steps<Lighting> {
+/** Null for a page whose light is best left alone. */
+export type Light = { paper: Packed; ground: Packed } | null;
+
+export function* measureLight(small: Pixels): Steps<Light> {
   const page = yield* pack(small);
-  if (isLightOnDark(page)) return UNCHANGED;
+  if (isLightOnDark(page)) return null;
   const ground = yield* closed(page, STROKE_RADIUS);
-  const paper = yield* paperOf(ground);
+  return { ground, paper: yield* paperOf(ground) };
+}
+
+/** `specks` are single pixels of the full-size page, which show grain and ink as they really are. */
+export function* lightingFrom(light: Light, specks: Pixels): Steps<Lighting> {
+  if (!light) return UNCHANGED;
   return {
-    paper: yield* unpackSmoothly(paper, DARKEST_PAPER),
-    ground: yield* unpackSmoothly(ground, DARKEST_PAPER),
-    ...levelsOf(yield* pack(specks), paper),
+    paper: yield* unpackSmoothly(light.paper, DARKEST_PAPER),
+    ground: yield* unpackSmoothly(light.ground, DARKEST_PAPER),
+    ...levelsOf(yield* pack(specks), light.paper),
     depth: DEPTH,
   };
 }

@@ -15,3 +15,8 @@ export function withScanner<Result>(
 ): Promise<Result> {
   return enqueue(() => work(engine()), options);
 }
+
+/** Loads Skia ahead of the first photo. A failure shows again, with a message, when one arrives. */
+export function prepareScanner(): void {
+  withScanner(async (scanner) => scanner.release()).catch(() => {});
+}

@@ -78,8 +78,9 @@ export function createPhoneScanner(): Scanner {
     const { bytes, orientation } = await readableBySkia(file, uri);
     const data = Skia.Data.fromBytes(bytes);
     // This reads the header only; the pixels are decoded when they are first drawn.
-    const encoded = made(Skia.Image.MakeImageFromEncoded(data));
+    const encoded = Skia.Image.MakeImageFromEncoded(data);
     data.dispose();
+    if (!encoded) throw new Error('Skia cannot read this file.');
     const size = { width: encoded.width(), height: encoded.height() };
     const whole = surfaceOf(size);
     await runOnRuntimeAsync(runtime, drawImage, whole, encoded, { x: 0, y: 0, ...size }, size);

@@ -24,8 +24,12 @@ export function openGraphics(): Graphics | null {
   const uploads = made(CanvasKit.MakeRenderTarget(context, 1, 1));
 
   return {
-    upload: (bitmap) =>
-      new JsiSkImage(CanvasKit, made(uploads.makeImageFromTextureSource(bitmap, undefined, true))),
+    upload(bitmap) {
+      const image = made(uploads.makeImageFromTextureSource(bitmap, undefined, true));
+      // Starts the transfer now, beside whatever the worker does next.
+      gl.flush();
+      return new JsiSkImage(CanvasKit, image);
+    },
     draw(picture, { width, height }) {
       const surface = made(CanvasKit.MakeRenderTarget(context, width, height));
       const pixels = pixelsOn(new JsiSkSurface(CanvasKit, surface), picture);
