@@ -184,7 +184,7 @@ test('a saved scan is adjusted again: from its source here, from the image elsew
   ] as const) {
     await button(device, 'Edit').click();
     await device.getByRole('radio', { name: 'Image 1' }).click();
-    await button(device, /^(Crop and clean|Clean up)/).click();
+    await button(device, 'Crop and clean').click();
     await expectHandleAt(device, CORNERS[0], [...corner]);
   }
 

@@ -17,9 +17,8 @@ test('the scanner is fetched with the first photo, and odd files come out uprigh
   const { png } = await testSheet();
   const located = { IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1' } };
   const files = await Promise.all([
-    sharp(png)
+    sharp(await sharp(png).rotate(-90).toBuffer())
       .resize(2400)
-      .rotate(270)
       .withExif(located)
       .withMetadata({ orientation: 6 })
       .jpeg()
@@ -37,8 +36,8 @@ test('the scanner is fetched with the first photo, and odd files come out uprigh
 
   const images = await savedImages(page, account);
   expect(images.map(({ height }) => height)).toEqual([2000, 848, 848, 848, 848]);
-  for (const { greyAt, bytes } of images) {
-    expect(greyAt(MARKS.blackSquare)).toBeLessThan(70);
+  for (const [at, { greyAt, bytes }] of images.entries()) {
+    expect(greyAt(MARKS.blackSquare), `image ${at + 1}`).toBeLessThan(70);
     expect(greyAt(MARKS.blankRight)).toBeGreaterThan(245);
     expect((await sharp(bytes).metadata()).exif).toBeUndefined();
   }

@@ -119,7 +119,7 @@ describe('true proportions', () => {
 
   test('A4 tilted by 35° comes out within 6% without it', () => {
     fc.assert(
-      fc.property(shot(fc.constant(Math.SQRT1_2), between(22, 32)), (scene) => {
+      fc.property(shot(fc.constant(Math.SQRT1_2), between(22, 38)), (scene) => {
         expect(errorOf(scene, {})).toBeLessThan(0.06);
       }),
     );

@@ -17,7 +17,7 @@ const COSINE_NOISE = 0.012;
 /** The A sizes. They only settle what the corners leave open. */
 const USUAL_PAPER = Math.SQRT2;
 const PAPER_NOISE = 0.015;
-const OTHER_PAPER_COST = 1.2;
+const OTHER_PAPER_COST = 2.2;
 /** A shape this far from square is no rectangle: a side of it is the frame, or a free crop. */
 const NO_RECTANGLE_COSINE = 0.3;
 const MOST_FORESHORTENING = 2;

@@ -6,6 +6,7 @@ import { AppState, View } from 'react-native';
 import { tapFeedback } from '../../lib/haptics';
 import type { CameraTrouble, Shutter } from '../../lib/photos/types';
 import { Viewfinder } from '../../lib/photos/Viewfinder';
+import { prepareScanner } from '../../lib/scanner';
 import { showProblem } from '../../lib/toast';
 import { themedStyles } from '../../theme/useTheme';
 import { IconButton } from '../IconButton';
@@ -40,6 +41,8 @@ export function CameraStage(props: Props): ReactNode {
   const [camera, setCamera] = useState<{ hasTorch: boolean }>();
   const [trouble, setTrouble] = useState<CameraTrouble>();
   const [isTorchOn, setTorchOn] = useState(false);
+
+  useEffect(prepareScanner, []);
 
   // Coming back from the settings tries again by itself.
   useEffect(() => {

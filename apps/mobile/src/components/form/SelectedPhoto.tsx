@@ -69,7 +69,7 @@ export function SelectedPhoto({ draft, photo, onSelect }: Props): ReactNode {
         <ToolButton
           icon={Crop}
           label="Crop and clean"
-          caption="Clean up"
+          caption="Crop"
           disabled={disabled}
           onPress={() => setOpen('crop')}
         />
