@@ -3,6 +3,5 @@ export * from './adjust';
 export { prepareScanner } from './jobs';
 export * from './lastFilter';
 export * from './previews';
-export { JobDropped } from './queue';
 export * from './scans';
 export { inputOf, storePhoto, trimSources, type Source, type StoredPhoto } from './sources';
