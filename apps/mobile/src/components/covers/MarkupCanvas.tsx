@@ -100,7 +100,7 @@ export function MarkupCanvas(props: Props): ReactNode {
   return (
     <View style={styles.fill}>
       <GestureDetector gesture={gesture}>
-        <View testID="canvas" collapsable={false} onLayout={onLayout} style={styles.viewport}>
+        <View collapsable={false} onLayout={onLayout} style={styles.viewport}>
           {measured && (
             <Animated.View testID="sheet" style={[styles.sheet, fitted, zoom.style]}>
               <CoveredImage

@@ -18,6 +18,50 @@ export interface Drawing {
   onTap(target: Target | undefined, at: Point): void;
 }
 
+type Finger = { x: number; y: number };
+
+/**
+ * Made apart from the gestures: Babel turns a function written inside a gesture into a worklet,
+ * which would get a copy of `drag` of its own.
+ */
+function fingerHandlers(latest: { current: Drawing }, show: (preview?: Markup) => void) {
+  let drag: { scene: Scene; grip: Grip; path: Point[] } | undefined;
+  const pointOf = ({ x, y }: Finger): Point => latest.current.toImage(x, y);
+  const drop = (): void => {
+    drag = undefined;
+    show(undefined);
+  };
+  return {
+    drop,
+    // The shape starts where the finger came down, not where the drag was recognised.
+    begin(finger: Finger) {
+      const [scene, at] = [latest.current.scene(), pointOf(finger)];
+      drag = { scene, grip: gripAt(scene, at, newId()), path: [at] };
+    },
+    touch({ numberOfTouches }: { numberOfTouches: number }) {
+      if (numberOfTouches > 1) drop();
+    },
+    move(finger: Finger) {
+      if (!drag) return;
+      drag.path.push(pointOf(finger));
+      show(dragged(drag.scene, drag.grip, drag.path));
+    },
+    lift(finger: Finger, isDone: boolean) {
+      if (!drag || !isDone) return;
+      const { scene, grip, path } = drag;
+      const markup = dragged(scene, grip, [...path, pointOf(finger)]);
+      if (markup === scene.markup) return;
+      latest.current.onChange(markup, selectionAfter(scene, grip, path[0]));
+    },
+    tap(finger: Finger & { numberOfPointers: number }, isDone: boolean) {
+      if (!isDone || finger.numberOfPointers > 1) return;
+      const [scene, at] = [latest.current.scene(), pointOf(finger)];
+      if (scene.tool === 'brush') latest.current.onChange(dragged(scene, { does: 'stroke' }, [at]));
+      else latest.current.onTap(targetAt(scene, at), at);
+    },
+  };
+}
+
 /** Also gives the markup as it would be if the finger were lifted now. */
 export function useDrawing(
   drawing: Drawing,
@@ -28,51 +72,23 @@ export function useDrawing(
   latest.current = drawing;
 
   const gesture = useMemo(() => {
-    let drag: { scene: Scene; grip: Grip; path: Point[] } | undefined;
-    const drop = (): void => {
-      drag = undefined;
-      setPreview(undefined);
-    };
+    const handlers = fingerHandlers(latest, setPreview);
     const pan = Gesture.Pan()
-      .withTestId('draw')
       .enabled(isEnabled)
       .runOnJS(true)
       .maxPointers(1)
       .minDistance(SLOP)
-      // The shape starts where the finger came down, not where the drag was recognised.
-      .onBegin(({ x, y }) => {
-        const [scene, at] = [latest.current.scene(), latest.current.toImage(x, y)];
-        drag = { scene, grip: gripAt(scene, at, newId()), path: [at] };
-      })
-      .onTouchesDown(({ numberOfTouches }) => {
-        if (numberOfTouches > 1) drop();
-      })
-      .onUpdate(({ x, y }) => {
-        if (!drag) return;
-        drag.path.push(latest.current.toImage(x, y));
-        setPreview(dragged(drag.scene, drag.grip, drag.path));
-      })
-      .onEnd(({ x, y }, isDone) => {
-        if (!drag || !isDone) return;
-        const { scene, grip, path } = drag;
-        const markup = dragged(scene, grip, [...path, latest.current.toImage(x, y)]);
-        if (markup !== scene.markup)
-          latest.current.onChange(markup, selectionAfter(scene, grip, path[0]));
-      })
-      .onFinalize(drop);
+      .onBegin(handlers.begin)
+      .onTouchesDown(handlers.touch)
+      .onUpdate(handlers.move)
+      .onEnd(handlers.lift)
+      .onFinalize(handlers.drop);
     const tap = Gesture.Tap()
-      .withTestId('point')
       .enabled(isEnabled)
       .runOnJS(true)
       .maxDistance(SLOP)
       .maxDuration(LONGEST_TAP_MS)
-      .onEnd(({ x, y, numberOfPointers }, isDone) => {
-        if (!isDone || numberOfPointers > 1) return;
-        const [scene, at] = [latest.current.scene(), latest.current.toImage(x, y)];
-        if (scene.tool === 'brush')
-          latest.current.onChange(dragged(scene, { does: 'stroke' }, [at]));
-        else latest.current.onTap(targetAt(scene, at), at);
-      });
+      .onEnd(handlers.tap);
     return Gesture.Race(pan, tap);
   }, [isEnabled]);
 

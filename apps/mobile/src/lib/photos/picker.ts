@@ -6,8 +6,8 @@ import { Linking } from 'react-native';
 import { requireCamera } from './permission';
 import { CameraError, type PhotoPicker } from './types';
 
-// iOS says that there is no camera, and Android that no app can take a photo.
-const NO_CAMERA = /not available|failed to resolve activity/i;
+// Android's words where no app can take a photo. Every iPhone and iPad has a camera.
+const NO_CAMERA = /failed to resolve activity/i;
 
 // At full quality the picker copies the file instead of decoding and compressing it again.
 const UNTOUCHED: ImagePicker.ImagePickerOptions = { mediaTypes: ['images'], quality: 1 };

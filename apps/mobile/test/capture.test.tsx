@@ -1,0 +1,125 @@
+/** @jest-environment @shopify/react-native-skia/jestEnv.js */
+import '@shopify/react-native-skia/jestSetup';
+import { Camera } from 'expo-camera';
+import { File } from 'expo-file-system';
+import * as ImagePicker from 'expo-image-picker';
+import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { Linking } from 'react-native';
+import { currentJournal } from '../src/features/journal/currentJournal';
+import { launchApp, startApp } from './launchApp';
+import { cached, deskPhoto } from './photos';
+
+// The real queue would keep Jest waiting until its time to rest.
+jest.mock('../src/lib/scanner/jobs', () => {
+  let turn = Promise.resolve();
+  const run = (work) => work(require('../src/lib/scanner/engine').engine());
+  return { withScanner: (work) => (turn = turn.catch(() => {}).then(() => run(work))) };
+});
+jest.mock('expo-image-picker', () => ({
+  launchImageLibraryAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
+  getCameraPermissionsAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(),
+}));
+jest.mock('expo-camera', () => {
+  const { useEffect, useImperativeHandle } = require('react');
+  const { cached, deskPhoto } = require('./photos');
+  const takePictureAsync = async () => cached('shot.jpg', deskPhoto());
+  return {
+    Camera: { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() },
+    CameraView({ ref, onCameraReady }) {
+      useImperativeHandle(ref, () => ({ takePictureAsync }));
+      // eslint-disable-next-line react-hooks/exhaustive-deps -- a camera gets ready once
+      useEffect(() => onCameraReady(), []);
+      return null;
+    },
+  };
+});
+
+const NOT_ASKED = { granted: false, canAskAgain: true };
+const BLOCKED = { granted: false, canAskAgain: false };
+
+function answerPermission(module, answer) {
+  module.getCameraPermissionsAsync.mockResolvedValue(NOT_ASKED);
+  module.requestCameraPermissionsAsync.mockResolvedValue(answer);
+}
+
+const picked = (name) => ({ assets: [{ uri: cached(name, deskPhoto()).uri, fileName: name }] });
+const savedImages = () =>
+  currentJournal()
+    .entries('questions')
+    .flatMap(({ record }) => record.imageInfo);
+
+async function press(name) {
+  await waitFor(() => expect(screen.getByRole('button', { name })).toBeEnabled());
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+beforeEach(() => jest.clearAllMocks());
+
+test('with the camera denied, a library photo is scanned and saved', async () => {
+  const pick = picked('page.jpg');
+  answerPermission(Camera, NOT_ASKED);
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue(pick);
+  await launchApp({}, '/add');
+  expect(Camera.requestCameraPermissionsAsync).not.toHaveBeenCalled();
+  await press('Scan');
+  await screen.findByText(/Camera permission was denied/);
+  await press('Library');
+  await press('Use scan');
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Use scan' })).toBeNull());
+  await press('Save');
+  await screen.findByRole('button', { name: 'Show answer' });
+
+  expect(ImagePicker.launchImageLibraryAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ orderedSelection: true, selectionLimit: 10 }),
+  );
+  expect(savedImages()).toMatchObject([
+    { recipe: { filter: 'clean', corners: expect.any(Array) } },
+  ]);
+  expect(new File(pick.assets[0].uri).exists).toBe(false);
+});
+
+test('the in-app camera saves a shot as a scanned question', async () => {
+  answerPermission(Camera, { granted: true });
+  await launchApp();
+  for (const name of ['Photograph questions', 'Take photo', 'Done (1)', 'Save page as 1 question'])
+    await press(name);
+  await screen.findByText('1 question saved');
+  expect(savedImages()).toMatchObject([{ recipe: { corners: expect.any(Array) } }]);
+});
+
+test('a camera denied for good leads to Settings, and a missing one says so', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  answerPermission(ImagePicker, BLOCKED);
+  await launchApp({}, '/add');
+  await press('Camera');
+  await press('Open Settings');
+  expect(openSettings).toHaveBeenCalled();
+  expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
+
+  answerPermission(ImagePicker, { granted: true });
+  ImagePicker.launchCameraAsync.mockRejectedValue(new Error('Failed to resolve activity'));
+  await press('Try again');
+  expect(await screen.findByText(/No camera was found/)).toBeVisible();
+});
+
+test('a pick during which the system ended the app returns to its form', async () => {
+  ImagePicker.launchImageLibraryAsync.mockReturnValue(new Promise(() => {}));
+  await launchApp({}, '/add');
+  fireEvent.changeText(screen.getByLabelText('Question'), 'Half typed');
+  await press('Choose photos');
+  await waitFor(async () => {
+    const [name] = await currentJournal().noteNames('drafts/');
+    expect((await currentJournal().readNote(name)).draft.picking).toBeDefined();
+  });
+  screen.unmount();
+
+  ImagePicker.getPendingResultAsync.mockResolvedValueOnce(picked('late.jpg'));
+  await startApp();
+  expect(await screen.findByDisplayValue('Half typed')).toBeVisible();
+  await press('Save');
+  await screen.findByRole('button', { name: 'Show answer' });
+  expect(savedImages()).toHaveLength(1);
+});
