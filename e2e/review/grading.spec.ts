@@ -178,6 +178,17 @@ test('a suggestion and "Review now" each start a session on their one question',
   await expect(shown(page, 'Due tomorrow')).toBeVisible();
 });
 
+test('a selection in the Library is reviewed, due or not', async ({ page, openJournal }) => {
+  const questions = questionsNamed('First', 'Second', 'Third');
+  await openJournal({ questions, reviewLogs: [logOf(questions[0], 1, { grade: 'easy' })] });
+  await page.getByRole('tab', { name: 'Library' }).click();
+  await button(page, 'Select').click();
+  for (const name of ['First', 'Third']) await page.getByRole('checkbox', { name }).click();
+  await button(page, 'Review').click();
+  await expect(shown(page, '1 of 2')).toBeVisible();
+  await expect(page.getByRole('switch', { name: 'Practice' })).not.toBeChecked();
+});
+
 test('the end screen counts grades, mistake types and concepts, and practises the missed ones', async ({
   page,
   startReview,

@@ -7,7 +7,7 @@ import { selectQuestion } from '../../features/journal/selectors';
 import { useAppSelector } from '../../store/hooks';
 
 // The rest lie below the fold, and ten decoded pages would crowd a phone's memory.
-const IMAGES_AHEAD = 2;
+export const IMAGES_AHEAD = 3;
 
 function Prefetch({ path }: { path: string }): ReactNode {
   const uri = useImageUri(path);

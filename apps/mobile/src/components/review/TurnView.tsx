@@ -1,7 +1,7 @@
 // One question's turn: the status row and progress bar, and the question's own page under them.
 import type { Moment, Question } from '@mistake-journal/shared';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { selectQuestion } from '../../features/journal/selectors';
 import { markViewed } from '../../features/questions/questionActions';
 import { selectPlace } from '../../features/review/selectors';
@@ -10,7 +10,7 @@ import { useAppSelector } from '../../store/hooks';
 import { themedStyles, useIsTablet } from '../../theme/useTheme';
 import { ProgressTrack } from '../ProgressTrack';
 import { GlancePanel, GlanceStrip } from './Glance';
-import { LoadAhead } from './LoadAhead';
+import { IMAGES_AHEAD, LoadAhead } from './LoadAhead';
 import { QuestionPage } from './QuestionPage';
 import { StatusRow } from './StatusRow';
 
@@ -51,7 +51,7 @@ export function TurnView({ turn, question, moment, onSkip }: Props): ReactNode {
   const next = useAppSelector((state) =>
     readId === logId && nextId ? selectQuestion(state, nextId) : undefined,
   );
-  const pages = next ? [question, next] : [question];
+  const pages = next && next.imagePaths.length <= IMAGES_AHEAD ? [question, next] : [question];
 
   return (
     <>
@@ -69,7 +69,11 @@ export function TurnView({ turn, question, moment, onSkip }: Props): ReactNode {
       </View>
       <View style={styles.fill}>
         {pages.map((shown, ahead) => (
-          <View key={`${number + ahead} ${shown.id}`} style={ahead ? styles.hidden : styles.fill}>
+          <View
+            key={`${number + ahead} ${shown.id}`}
+            aria-hidden={ahead > 0}
+            style={[StyleSheet.absoluteFill, ahead > 0 && styles.unseen]}
+          >
             <QuestionPage
               question={shown}
               isRevealed={!ahead && Boolean(turn.isRevealed)}
@@ -89,5 +93,6 @@ export function TurnView({ turn, question, moment, onSkip }: Props): ReactNode {
 const useStyles = themedStyles(({ spacing }) => ({
   status: { marginTop: -spacing.sm, paddingHorizontal: spacing.gutter },
   fill: { flex: 1 },
-  hidden: { display: 'none' },
+  // Laid out all the same. Only browsers know `visibility`, which also keeps the Tab key out.
+  unseen: { opacity: 0, pointerEvents: 'none', ...{ visibility: 'hidden' } },
 }));
