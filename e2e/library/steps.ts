@@ -1,8 +1,6 @@
 // What the Library's tests and its benchmark do again and again.
 import type { Locator, Page } from '@playwright/test';
-
-export const button = (page: Page, name: string | RegExp): Locator =>
-  page.getByRole('button', { name, exact: true });
+import { button } from '../support/capture';
 
 export const choice = (page: Page, name: string): Locator =>
   page.getByRole('checkbox', { name, exact: true });

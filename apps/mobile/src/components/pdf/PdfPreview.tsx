@@ -16,7 +16,7 @@ export function PdfPreview({
   const styles = useStyles();
   const [size, onLayout] = useLayoutSize();
   return (
-    <View style={styles.frame} onLayout={onLayout}>
+    <View testID="pdf-frame" style={styles.frame} onLayout={onLayout}>
       {html && size ? (
         <HtmlView html={html} label="PDF preview" width={size.width} />
       ) : (
