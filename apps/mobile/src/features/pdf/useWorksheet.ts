@@ -36,9 +36,10 @@ const keyOf = ({ path, covers }: Figure): string => path + JSON.stringify(covers
 /** Downloads an image that is not on this device. */
 async function addressOf(path: string): Promise<string> {
   const { files } = currentJournal();
-  const uri =
-    (await files.uri('images', path)) ??
-    (await readImage(path).then(() => files.uri('images', path)));
+  const stored = await files.uri('images', path);
+  if (stored) return stored;
+  await files.write('images', path, await readImage(path));
+  const uri = await files.uri('images', path);
   if (!uri) throw new Error('An image could not be kept on this device. Free some storage space.');
   return uri;
 }
