@@ -24,9 +24,9 @@ jest.mock('expo-secure-store', () => {
 });
 jest.mock('expo-notifications', () => require('./notificationCentre').expoNotifications);
 // Android's dialogs ask for their native modules as soon as they are imported.
-jest.mock('@react-native-community/datetimepicker/src/DateTimePickerAndroid', () => ({
-  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
-}));
+for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${dialog}`, () => ({}));
+}
 // Unit tests make no network call; the ones about sync undo this.
 jest.mock('../src/features/sync/useSync', () => ({ useSync() {} }));
 
