@@ -77,10 +77,6 @@ export class SyncServer {
   /** Cancels what is under way and refuses more. */
   close(): void {
     this.isClosed = true;
-    this.cancel();
-  }
-
-  cancel(): void {
     this.underWay.forEach((request) => request.abort());
   }
 
