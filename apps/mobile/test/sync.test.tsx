@@ -1,7 +1,7 @@
 // The whole app as on a phone, syncing with the in-memory stand-in.
 import { groupChanges } from '@mistake-journal/shared';
 import { aQuestion, StandInServer } from '@mistake-journal/shared/testing';
-import axios from 'axios';
+import axios, { AxiosError } from 'axios';
 import { screen, waitFor } from 'expo-router/testing-library';
 import { startApp, storeJournal } from './launchApp';
 
@@ -25,7 +25,7 @@ test('it pushes, pulls, and uploads an image by its file address', async () => {
     const body = path === '/media' ? { file: jpeg, path: 'page.jpg' } : data && JSON.parse(data);
     const answer = await server.answer({ method, path, query, body });
     const response = { ...answer, data: answer.body, statusText: '', headers: {}, config };
-    if (answer.status >= 400) throw Object.assign(new Error('Refused'), { response });
+    if (answer.status >= 400) throw new AxiosError('Refused', undefined, config, {}, response);
     return response;
   };
 

@@ -20,6 +20,9 @@ function bodyOf(data: unknown): unknown {
   return { path: data.get('path'), file: (data.get('file') as BytesFile).content };
 }
 
+const failure = (response?: object): Error =>
+  Object.assign(new Error('The request failed.'), { isAxiosError: true, response });
+
 export function clientOver(link: Link) {
   const client = createApiClient('http://stand-in');
   client.defaults.adapter = async (config) => {
@@ -32,10 +35,10 @@ export function clientOver(link: Link) {
         query: Object.fromEntries(params.map(([name, value]) => [name, String(value)])),
         body: bodyOf(config.data),
       }).then(resolve, reject);
-    });
+    }).catch(() => Promise.reject(failure()));
     const response = { status, data: body, statusText: '', headers: {}, config };
     if (config.validateStatus!(status)) return response;
-    throw Object.assign(new Error(`Status ${status}`), { response });
+    throw failure(response);
   };
   return client;
 }

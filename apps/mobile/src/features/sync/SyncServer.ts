@@ -60,8 +60,7 @@ export class SyncServer {
     const { status, data } = await this.send({
       url: `/media/${path}`,
       responseType: 'arraybuffer',
-      // The reason for a 401 is unreadable as bytes, so the next pull is left to meet it.
-      validateStatus: (code) => [200, 401, 404].includes(code),
+      validateStatus: (code) => code === 200 || code === 404,
     });
     if (status === 404) return null;
     const bytes = new Uint8Array(data);
