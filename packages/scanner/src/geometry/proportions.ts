@@ -1,5 +1,5 @@
 // The true proportions of a rectangle seen in perspective, by the pinhole model of Zhang and He.
-import type { Quad, Size } from '@mistake-journal/shared';
+import type { Point, Quad, Size } from '@mistake-journal/shared';
 import { chain, sideLengths, squareToQuad } from './matrix';
 
 /** An upright photo, as far as geometry needs to know it. */
@@ -17,6 +17,7 @@ const COSINE_NOISE = 0.012;
 /** The A sizes. They only settle what the corners leave open. */
 const USUAL_PAPER = Math.SQRT2;
 const PAPER_NOISE = 0.015;
+const ON_FRAME = 0.003;
 const OTHER_PAPER_COST = 2.2;
 /** A shape this far from square is no rectangle: a side of it is the frame, or a free crop. */
 const NO_RECTANGLE_COSINE = 0.3;
@@ -45,8 +46,14 @@ function paperCost(ratio: number): number {
   return Math.min(OTHER_PAPER_COST, (off / PAPER_NOISE) ** 2);
 }
 
+/** A page that runs off the frame shows only a part, which has no usual proportions. */
+function isOnFrame([x, y]: Point, { width, height }: Size): boolean {
+  return Math.min(x / width, 1 - x / width, y / height, 1 - y / height) < ON_FRAME;
+}
+
 /** Solving for the focal length fails when two sides look parallel, so weigh each one instead. */
 function likeliestShape(corners: Quad, photo: Size): Shape {
+  const isWholeSheet = !corners.some((corner) => isOnFrame(corner, photo));
   let best = { cost: Infinity, shape: shapeInSpace(corners, photo, USUAL_FOCAL_LENGTH) };
   for (let zoom = -0.8; zoom <= 1.2; zoom += 0.01) {
     const shape = shapeInSpace(corners, photo, USUAL_FOCAL_LENGTH * Math.exp(zoom));
@@ -54,7 +61,7 @@ function likeliestShape(corners: Quad, photo: Size): Shape {
       (zoom / FOCAL_SCATTER) ** 2 +
       // Heavy-tailed, so that a shape that is no rectangle cannot drag the lens to an extreme.
       3 * Math.log1p((shape.cosine / COSINE_NOISE) ** 2 / 3) +
-      paperCost(shape.ratio);
+      (isWholeSheet ? paperCost(shape.ratio) : 0);
     if (cost < best.cost) best = { cost, shape };
   }
   return best.shape;
