@@ -1,5 +1,5 @@
 // What every browser test is given: a server, a fresh account, devices and a watched console.
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { startTestServer, type TestAccount, type TestServer } from '@mistake-journal/api/testing';
@@ -87,10 +87,10 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
   showToCamera: ({ context, cameraFile }, use) =>
     use(async (picture) => {
-      await writeFile(
-        cameraFile,
-        await sharp(picture).autoOrient().jpeg({ quality: 92 }).toBuffer(),
-      );
+      // Chromium's fake camera shows black for a picture with an odd side.
+      const { width, height } = (await sharp(picture).metadata()).autoOrient;
+      const even = { left: 0, top: 0, width: width & ~1, height: height & ~1 };
+      await sharp(picture).autoOrient().extract(even).jpeg({ quality: 92 }).toFile(cameraFile);
       await context.grantPermissions(['camera']);
     }),
 

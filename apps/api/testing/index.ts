@@ -1,3 +1,4 @@
 export * from './client';
 export * from './testServer';
 export * from './openId';
+export * from './documents';
