@@ -1,7 +1,7 @@
 // The filter sheet. Each choice applies at once, and its button counts what is left.
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { counted } from '@mistake-journal/shared';
-import type { ReactNode } from 'react';
+import { createContext, memo, use, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FACETS } from '../../features/library/filters';
@@ -20,13 +20,46 @@ function Handle(): ReactNode {
   return <View style={useStyles().handle} />;
 }
 
-interface Props {
-  library: Library;
-  onClose: () => void;
+type Choices = Pick<Library, 'shown' | 'offered' | 'active' | 'toggleFilter' | 'clearFilters'>;
+
+// The sheet itself is slow to redraw, so a choice reaches its contents by going around it.
+const Choosing = createContext<Choices>({
+  shown: [],
+  offered: [],
+  active: [],
+  toggleFilter() {},
+  clearFilters() {},
+});
+
+function Header(): ReactNode {
+  const { active, clearFilters } = use(Choosing);
+  return (
+    <View style={useStyles().header}>
+      <Text look="subheading">Filters</Text>
+      {active.length > 0 && <TextButton label="Clear all" onPress={clearFilters} />}
+    </View>
+  );
 }
 
-export function FilterSheet({ library, onClose }: Props): ReactNode {
-  const { shown, offered, active, toggleFilter, clearFilters } = library;
+function Facets(): ReactNode {
+  const { offered, active, toggleFilter } = use(Choosing);
+  return FACETS.map((facet) => (
+    <FacetChips
+      key={facet}
+      facet={facet}
+      offered={offered}
+      active={active}
+      onToggle={toggleFilter}
+    />
+  ));
+}
+
+function ShowButton({ onPress }: { onPress: () => void }): ReactNode {
+  const { shown } = use(Choosing);
+  return <RaisedButton label={`Show ${counted(shown.length, 'question')}`} onPress={onPress} />;
+}
+
+const Panel = memo(function Panel({ onClose }: { onClose: () => void }): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -51,27 +84,24 @@ export function FilterSheet({ library, onClose }: Props): ReactNode {
           accessibilityLabel={null}
           style={styles.panel}
         >
-          <View style={styles.header}>
-            <Text look="subheading">Filters</Text>
-            {active.length > 0 && <TextButton label="Clear all" onPress={clearFilters} />}
-          </View>
+          <Header />
           <BottomSheetScrollView contentContainerStyle={styles.facets}>
-            {FACETS.map((facet) => (
-              <FacetChips
-                key={facet}
-                facet={facet}
-                offered={offered}
-                active={active}
-                onToggle={toggleFilter}
-              />
-            ))}
+            <Facets />
           </BottomSheetScrollView>
           <View style={[styles.footer, { marginBottom: bottom }]}>
-            <RaisedButton label={`Show ${counted(shown.length, 'question')}`} onPress={onClose} />
+            <ShowButton onPress={onClose} />
           </View>
         </BottomSheet>
       </View>
     </Overlay>
+  );
+});
+
+export function FilterSheet(props: { library: Choices; onClose: () => void }): ReactNode {
+  return (
+    <Choosing value={props.library}>
+      <Panel onClose={props.onClose} />
+    </Choosing>
   );
 }
 

@@ -71,6 +71,7 @@ export function LibraryScreen(): ReactNode {
   const tabBarSpace = use(TabBarSpace);
   const [isFiltering, setFiltering] = useState(false);
   const openFilters = useCallback(() => setFiltering(true), []);
+  const closeFilters = useCallback(() => setFiltering(false), []);
   const renderRow = useCallback(
     (question: Question) => (
       <QuestionRow
@@ -128,7 +129,7 @@ export function LibraryScreen(): ReactNode {
         scope={[query, ...active.map(({ id }) => id)].join('\n')}
         bottomSpace={ids ? 0 : tabBarSpace}
       />
-      {isFiltering && <FilterSheet library={library} onClose={() => setFiltering(false)} />}
+      {isFiltering && <FilterSheet library={library} onClose={closeFilters} />}
     </Screen>
   );
 }

@@ -17,6 +17,8 @@ interface Props {
 
 // Keeping a row in place would hide a new question, or a better match, above the top.
 const NO_ANCHORING = { disabled: true };
+// The phones' default. The web's is twice that, and every key press redraws those rows too.
+const DRAWN_BEYOND_SCREEN = 250;
 
 const idOf = ({ id }: Question): string => id;
 const kindOf = ({ imagePaths }: Question): string => (imagePaths.length ? 'photo' : 'text');
@@ -44,6 +46,7 @@ export function QuestionList(props: Props): ReactNode {
         renderItem={renderItem}
         keyExtractor={idOf}
         getItemType={kindOf}
+        drawDistance={DRAWN_BEYOND_SCREEN}
         maintainVisibleContentPosition={NO_ANCHORING}
         {...scrolling}
       />
