@@ -3,18 +3,12 @@ import '@shopify/react-native-skia/jestSetup';
 import { Camera } from 'expo-camera';
 import { File } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 import { currentJournal } from '../src/features/journal/currentJournal';
 import { launchApp, startApp } from './launchApp';
 import { cached, deskPhoto } from './photos';
 
-// The real queue would keep Jest waiting until its time to rest.
-jest.mock('../src/lib/scanner/jobs', () => {
-  let turn = Promise.resolve();
-  const run = (work) => work(require('../src/lib/scanner/engine').engine());
-  return { withScanner: (work) => (turn = turn.catch(() => {}).then(() => run(work))) };
-});
 jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
@@ -53,7 +47,7 @@ const savedImages = () =>
 
 async function press(name) {
   await waitFor(() => expect(screen.getByRole('button', { name })).toBeEnabled());
-  fireEvent.press(screen.getByRole('button', { name }));
+  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 
 beforeEach(() => jest.clearAllMocks());

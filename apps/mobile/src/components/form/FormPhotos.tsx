@@ -7,7 +7,7 @@ import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { addPhotos, pickInto, requireRoom } from '../../features/drafts/intake';
 import type { OpenDraft } from '../../features/drafts/OpenDraft';
-import { useDraftState } from '../../features/drafts/useDraft';
+import { useDraftPhotos } from '../../features/drafts/useDraft';
 import { useHandedOver } from '../../features/drafts/useHandedOver';
 import { CameraError, type CameraTrouble } from '../../lib/photos/types';
 import { showProblem } from '../../lib/toast';
@@ -23,7 +23,7 @@ import { SelectedPhoto } from './SelectedPhoto';
 
 export const FormPhotos = memo(function FormPhotos({ draft }: { draft: OpenDraft }): ReactNode {
   const styles = useStyles();
-  const { photos } = useDraftState(draft);
+  const photos = useDraftPhotos(draft);
   const [selectedKey, select] = useState<string>();
   const [trouble, setTrouble] = useState<CameraTrouble>();
   const [isScanning, setScanning] = useState(false);

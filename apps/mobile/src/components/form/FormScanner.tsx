@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { addPhotos, pickInto } from '../../features/drafts/intake';
 import type { OpenDraft } from '../../features/drafts/OpenDraft';
 import { replacePhoto } from '../../features/drafts/photoEdits';
-import { useDraftState } from '../../features/drafts/useDraft';
+import { useDraftPhotos } from '../../features/drafts/useDraft';
 import { keepScan } from '../../features/form/formPhotos';
 import { showProblem } from '../../lib/toast';
 import { CameraStage } from '../camera/CameraStage';
@@ -23,7 +23,7 @@ interface Props {
 }
 
 export function FormScanner({ draft, onScanned, onClose }: Props): ReactNode {
-  const { photos } = useDraftState(draft);
+  const photos = useDraftPhotos(draft);
   const [keys, setKeys] = useState<string[]>([]);
   const [photo, ...waiting] = photos.filter(({ key }) => keys.includes(key));
 

@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { describeProblem } from '../../lib/problems';
 import { currentJournal } from '../journal/currentJournal';
-import type { Draft, DraftKind } from './draft';
+import type { Draft, DraftKind, DraftPhoto } from './draft';
 import { putDown, startDraft, takeDraft, type TakenDraft } from './draftDesk';
 import { resumePhotos } from './intake';
 import type { OpenDraft } from './OpenDraft';
@@ -47,4 +47,9 @@ export function useDraft<D extends Draft>(
 
 export function useDraftState<D extends Draft>(draft: OpenDraft<D>): D {
   return useSyncExternalStore(draft.subscribe, () => draft.state);
+}
+
+/** Only the photos, so that typing does not redraw them. */
+export function useDraftPhotos(draft: OpenDraft): DraftPhoto[] {
+  return useSyncExternalStore(draft.subscribe, () => draft.state.photos);
 }
