@@ -3,11 +3,12 @@ import '@shopify/react-native-skia/jestSetup';
 import { Camera } from 'expo-camera';
 import { File } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 import { currentJournal } from '../src/features/journal/currentJournal';
 import { launchApp, startApp } from './launchApp';
 import { cached, deskPhoto } from './photos';
+import { press } from './press';
 
 jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
@@ -45,11 +46,6 @@ const savedImages = () =>
     .entries('questions')
     .flatMap(({ record }) => record.imageInfo);
 
-async function press(name) {
-  await waitFor(() => expect(screen.getByRole('button', { name })).toBeEnabled());
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
-}
-
 beforeEach(() => jest.clearAllMocks());
 
 test('with the camera denied, a library photo is scanned and saved', async () => {
@@ -82,6 +78,27 @@ test('the in-app camera saves a shot as a scanned question', async () => {
     await press(name);
   await screen.findByText('1 question saved');
   expect(savedImages()).toMatchObject([{ recipe: { corners: expect.any(Array) } }]);
+});
+
+test('the main loop: photo, scan, save, Today, review, reflection, and detail after a restart', async () => {
+  answerPermission(Camera, { granted: true });
+  await launchApp();
+  for (const name of ['Add', 'Scan', 'Take photo', 'Use scan']) await press(name);
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Use scan' })).toBeNull());
+  await press('Save');
+  await screen.findByRole('button', { name: 'Review now' });
+  for (const name of ['Back', 'Start review', 'Show answer']) await press(name);
+  const parts = ['Why I missed it', 'Concept I forgot', 'Correct method'];
+  for (const part of parts) fireEvent.changeText(screen.getByLabelText(part), `My words: ${part}`);
+  for (const name of [/^Good/, 'Done']) await press(name);
+  await screen.findByText('Nothing due — add a question');
+  const [{ record }] = currentJournal().entries('questions');
+  screen.unmount();
+
+  await startApp(`/question/${record.id}`);
+  expect(await screen.findByText('Due tomorrow')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Zoom into question image 1' })).toBeVisible();
+  for (const part of parts) expect(await screen.findByText(`My words: ${part}`)).toBeVisible();
 });
 
 test('a camera denied for good leads to Settings, and a missing one says so', async () => {

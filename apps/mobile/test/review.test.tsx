@@ -1,23 +1,19 @@
 import { DAY, MINUTE } from '@mistake-journal/shared';
 import { aLog, aQuestion } from '@mistake-journal/shared/testing';
 import { router } from 'expo-router';
-import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { currentJournal } from '../src/features/journal/currentJournal';
 import { PAD } from '../src/features/review/ink';
 import { keyValue } from '../src/lib/keyValue';
 import { launchApp, startApp } from './launchApp';
+import { press } from './press';
 
 const TEXTS = {
   'Why I missed it': 'Rushed',
   'Concept I forgot': 'Product rule',
   'Correct method': 'Name u and v',
 };
-
-async function press(name) {
-  await waitFor(() => expect(screen.getByRole('button', { name })).toBeEnabled());
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
-}
 
 const srsOf = ({ id }) => currentJournal().entry('questions', id).record.srs;
 const strokes = () => screen.queryAllByTestId('stroke', { includeHiddenElements: true });

@@ -58,12 +58,12 @@ function furniture(title: string, style: PageStyle, columns: number, random: Ran
   const drawings = [
     print(title, MARGIN, 68, 21, 'bold'),
     print('Higher tier · Answer all questions', MARGIN, 88, 10.5, 'italic'),
-    print('Name', right - 150, 88, 10.5),
+    print('Class', right - 150, 88, 10.5),
     print(footer, right - widthOf(footer, 9, 'italic'), 810, 9, 'italic'),
   ];
   if (style.marked) {
     drawings.push(
-      handwrite('Sam Okafor', right - 112, 87, 18, style.pen, random),
+      handwrite('10B, seat 17', right - 112, 87, 18, style.pen, random),
       handwrite(`${random.whole(58, 74)}%`, right - 50, 60, 27, RED_INK, random),
     );
   }
