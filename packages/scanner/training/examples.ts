@@ -18,7 +18,7 @@ export interface Example {
 /** Keeping the whole photo is worth this much at least: more than a clumsy crop. */
 const WHOLE_PHOTO_WORTH = 0.72;
 const NEGLIGIBLE_LOSS = 0.004;
-const CONTENT_POINTS = 500;
+const CONTENT_POINTS = 400;
 
 /** The first example is the whole photo. */
 export function examplesFrom({ pixels, page, content }: Scene): Example[] {
@@ -28,10 +28,10 @@ export function examplesFrom({ pixels, page, content }: Scene): Example[] {
   const sample = { content: content.filter((_, index) => index % every === 0) };
   return runToEnd(gatherEvidence(survey)).map(({ sides, whole }, index) => {
     const crop = survey.outlines[index].corners.map(([x, y]): Point => [x * scale, y * scale]);
-    const fit = overlapRatio(overlap(crop, frameOf(pixels)), page) || 0;
+    const fit = page.length > 0 ? overlapRatio(overlap(crop, frameOf(pixels)), page) || 0 : 0;
     const lost = index === 0 ? 0 : contentLost(sample, crop);
     const losesContent = lost > NEGLIGIBLE_LOSS;
-    const penalty = losesContent ? 0.15 + Math.min(0.5, 5 * lost) : 0;
+    const penalty = losesContent ? 0.15 + Math.min(0.8, 6 * lost) : 0;
     return {
       packed: Float32Array.from([...sides.flat(), ...whole]),
       sideLength: sides[0].length,

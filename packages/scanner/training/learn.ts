@@ -4,8 +4,8 @@ import { judge, type Layer, type Network, type Workings } from '../src/detect/ju
 import type { Random } from '../testing/random';
 import { evidenceOf, type Example } from './examples';
 
-const SIDE_UNITS = 20;
-const OUTLINE_UNITS = 32;
+const SIDE_UNITS = 24;
+const OUTLINE_UNITS = 40;
 const EPOCHS = 10;
 const SCENES_PER_STEP = 16;
 const LEARNING_RATE = 0.006;

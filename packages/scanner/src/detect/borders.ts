@@ -11,7 +11,7 @@ export const SAMPLE_STEP = 3;
 
 /**
  * What a sample records about the line itself: whether it is seen at all, and as which kind of
- * edge; how strong and how sharp that is; and whether writing runs across it.
+ * edge; how strong and how sharp that is; and whether writing runs across or along it.
  */
 export const ALONG = {
   seen: 0,
@@ -21,6 +21,7 @@ export const ALONG = {
   contrast: 4,
   sharpness: 5,
   crossed: 6,
+  busy: 7,
 } as const;
 /** What it records on each side; `far` is well away from the line. */
 export const BESIDE = {
@@ -32,6 +33,7 @@ export const BESIDE = {
   farWriting: 5,
   paper: 6,
   farPaper: 7,
+  drift: 8,
 } as const;
 const ALONG_COUNT = Object.keys(ALONG).length;
 const BESIDE_COUNT = Object.keys(BESIDE).length;
@@ -132,7 +134,9 @@ export function traceBorder(line: Line, isFrame: boolean, scenery: Scenery): Bor
     nearWriting = writing[cell];
     add(slot + BESIDE.writing, nearWriting);
     add(slot + BESIDE.paper, paper[cell]);
-    step(sign * FAR);
+    const far = step(sign * FAR);
+    const drift = Math.abs(ground[at] - ground[far]) + Math.abs(blue[at] - blue[far]);
+    add(slot + BESIDE.drift, drift / (drift + 20));
     add(slot + BESIDE.farWriting, writing[cell]);
     add(slot + BESIDE.farPaper, paper[cell]);
     return middle;
@@ -143,6 +147,7 @@ export function traceBorder(line: Line, isFrame: boolean, scenery: Scenery): Bor
     x = nx * offset + ny * along;
     y = ny * offset - nx * along;
     const centre = step(0);
+    add(slot + ALONG.busy, writing[cell]);
     const band = edgeNear(bands, cell, 1);
     const contrast = edgeNear(steps, centre, 2);
     const crease = edgeNear(creases, centre, 2);

@@ -20,9 +20,12 @@ const MOST_LINES = { steps: 28, bands: 8, creases: 6 };
 const SAME_LINE = 3.5;
 /** Among more writing than this, a thin line is a stroke of it. */
 const MAX_WRITING = 0.12;
+/** A bright wire spiral hardly darkens its cells, but fills them with strokes. In plane units. */
+const WIRE_DARKNESS = 25;
 
-export function* findBands({ columns, rows, tone }: Cells): Steps<Edges> {
-  const ground = Int16Array.from(blurred(tone, columns));
+export function* findBands({ columns, rows, tone, writing }: Cells): Steps<Edges> {
+  const shade = tone.map((value, cell) => value - WIRE_DARKNESS * writing[cell]);
+  const ground = Int16Array.from(blurred(shade, columns));
   const flat = new Int16Array(ground.length);
   return yield* findEdges({ width: columns, height: rows, ground, blue: flat, red: flat });
 }
@@ -53,7 +56,7 @@ export function* linesOfEveryKind({ steps, bands, creases }: EdgeKinds): Steps<L
       }
     }
   };
-  addNew(yield* findLines(creases, 3 * MOST_LINES.creases), MOST_LINES.creases);
+  addNew(yield* findLines(creases, 2 * MOST_LINES.creases), MOST_LINES.creases);
   const coarse = yield* findLines(bands, 2 * MOST_LINES.bands);
   addNew(
     coarse.map((line) => ({ ...line, offset: line.offset * CELL })),

@@ -45,7 +45,13 @@ function apply(layer: Layer, inputs: number[], floor: number): number[] {
   const count = inputs.length;
   return layer.map((weights) => {
     let sum = weights[0];
-    for (let index = 0; index < count;) sum += inputs[index++] * weights[index];
+    let at = 0;
+    // Four at a time: without a JIT, the loop itself costs as much as a multiplication.
+    while (at + 4 <= count) {
+      sum += inputs[at++] * weights[at] + inputs[at++] * weights[at];
+      sum += inputs[at++] * weights[at] + inputs[at++] * weights[at];
+    }
+    while (at < count) sum += inputs[at++] * weights[at];
     return sum > floor ? sum : floor;
   });
 }

@@ -11,7 +11,7 @@ export interface Outline {
   support: number;
 }
 
-const SHORTLIST = 160;
+const SHORTLIST = 140;
 /** The sine of the sharpest and the bluntest corner, 30° and 150°. */
 const MIN_TURN = 0.5;
 /** How far outside the photo a corner may lie, as a share of its size. */

@@ -23,8 +23,8 @@ interface Probe {
   inward: number;
 }
 
-/** Both corners are in pixels of the small copy, clockwise. */
-export function refineSide(small: Pixels, from: Point, to: Point): Line {
+/** The corners are in pixels of the small copy. A side with no margin keeps all of the paper. */
+export function refineSide(small: Pixels, from: Point, to: Point, hasMargin: boolean): Line {
   const side = lineThrough(from, to);
   const pointAt = (along: number, inward: number): Point => [
     from[0] + (to[0] - from[0]) * along + side.nx * inward,
@@ -49,7 +49,9 @@ export function refineSide(small: Pixels, from: Point, to: Point): Line {
   const middle = quantile(offsets, 0.5);
   const onEdge = offsets.filter((offset) => Math.abs(offset - middle) <= MAX_BOW);
   if (onEdge.length < PROBES / 3) return side;
-  const start = quantile(onEdge, SHARE_OUTSIDE) + INSET;
+  const start = hasMargin
+    ? quantile(onEdge, SHARE_OUTSIDE) + INSET
+    : quantile(onEdge, 1 - SHARE_OUTSIDE);
   return lineThrough(pointAt(0, start), pointAt(1, start + slope));
 }
 

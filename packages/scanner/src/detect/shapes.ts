@@ -9,8 +9,8 @@ export interface Line {
 }
 
 /** How far a point lies on the inner side of a line. */
-export function depth({ nx, ny, offset }: Line, [x, y]: Point): number {
-  return nx * x + ny * y - offset;
+export function depth({ nx, ny, offset }: Line, point: Point): number {
+  return nx * point[0] + ny * point[1] - offset;
 }
 
 export function reversed({ nx, ny, offset }: Line): Line {

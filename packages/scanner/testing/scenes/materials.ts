@@ -29,13 +29,14 @@ export function tinted(random: Random, colour: Rgb, amount: number): Rgb {
 export function anyColour(random: Random): Rgb {
   if (random.chance(0.35)) return tinted(random, grey(random.between(12, 60)), 0.15);
   if (random.chance(0.3)) return warmed(grey(random.between(50, 170)), random.between(0.2, 0.9));
-  return tinted(random, grey(random.between(50, 210)), random.pick([0.04, 0.2, 0.6]));
+  return tinted(random, grey(random.between(50, 225)), random.pick([0.02, 0.05, 0.2, 0.6]));
 }
 
 export function paperColour(random: Random): Rgb {
   const white = warmed(grey(random.between(205, 240)), random.between(-0.1, 0.06));
   if (random.chance(0.82)) return tinted(random, white, 0.012);
-  return tinted(random, warmed(scaled(white, 0.92), random.between(-0.2, 0.45)), 0.06);
+  const shade = scaled(white, random.between(0.78, 0.95));
+  return tinted(random, warmed(shade, random.between(-0.25, 0.6)), 0.06);
 }
 
 /** A desk that differs from the paper by a few percent in lightness, warmth or both. */

@@ -24,7 +24,7 @@ const PENS: Rgb[] = [grey(30), grey(70), grey(150), [40, 60, 170], [90, 110, 200
 /** Returns points on everything that a crop must keep, in pixels. */
 export function fillPage(stage: Stage, isRuled: boolean): Point[] {
   const { random, tall } = stage;
-  const margin = (): number => random.between(0.04, 0.13);
+  const margin = (): number => random.between(random.pick([0.015, 0.05, 0.05]), 0.13);
   const area = { left: margin(), top: margin(), right: 1 - margin(), bottom: tall - margin() };
   if (isRuled) rulePage(stage, area);
   else if (random.chance(0.3)) decorate(stage, area);
@@ -46,15 +46,18 @@ export function fillPage(stage: Stage, isRuled: boolean): Point[] {
   const ink: Point[][] = [];
   const pen: Point[][] = [];
   const pictures: Point[][] = [];
+  const isSlides = isPrint && random.chance(0.1);
   for (const column of columns) {
     for (let top = column.top; top < column.bottom - 0.04;) {
       const part = {
         ...column,
         top,
-        bottom: Math.min(column.bottom, top + magnitude(random, 0.06, 0.55)),
+        bottom: Math.min(column.bottom, top + magnitude(random, isSlides ? 0.35 : 0.06, 0.6)),
       };
       const kind = random.between(0, 1);
-      if (kind < 0.55) ink.push(...writeLines(stage, part, hand));
+      if (isSlides) ink.push(...drawSlide(stage, part, hand, pictures));
+      else if (kind < 0.07) ink.push(...writeHeading(stage, part));
+      else if (kind < 0.55) ink.push(...writeLines(stage, part, hand));
       else if (kind < 0.66) ink.push(...drawTable(stage, part, hand));
       else if (kind < 0.74) ink.push(...drawDiagram(stage, part, hand));
       else if (kind < 0.83 && isPrint) pictures.push(drawPicture(stage, part));
@@ -62,7 +65,7 @@ export function fillPage(stage: Stage, isRuled: boolean): Point[] {
         const answer = { size: 0.03, weight: 0.0025, leading: 0.055, isPrint: false };
         pen.push(...writeLines(stage, part, answer));
       }
-      top = part.bottom + random.between(0, 0.05);
+      top = part.bottom + random.between(0, isSlides ? 0.2 : 0.05);
     }
   }
   const inkColour = isPrint ? grey(random.between(15, 120)) : random.pick(PENS);
@@ -91,6 +94,32 @@ function writeLines({ random }: Stage, area: Area, hand: Hand): Point[][] {
     }
   }
   return marks;
+}
+
+function writeHeading(stage: Stage, area: Area): Point[][] {
+  const size = magnitude(stage.random, 0.035, 0.13);
+  const weight = size * stage.random.between(0.1, 0.28);
+  return writeLines(stage, area, { size, weight, leading: size * 1.7, isPrint: true });
+}
+
+/** A ruled box with wide margins of its own: the likeliest thing to be taken for a page. */
+function drawSlide(stage: Stage, area: Area, hand: Hand, pictures: Point[][]): Point[][] {
+  const { random } = stage;
+  const inset = (by: number): Area => {
+    const across = by * (area.right - area.left);
+    const down = by * (area.bottom - area.top);
+    return {
+      left: area.left + across,
+      top: area.top + down / 2,
+      right: area.right - across,
+      bottom: area.bottom - down,
+    };
+  };
+  const margin = random.between(0, 0.12);
+  const frame = grid(inset(margin), 1, 1, magnitude(random, 0.0012, 0.005));
+  if (random.chance(0.5)) return [...frame, ...writeLines(stage, inset(margin + 0.1), hand)];
+  pictures.push(drawPicture(stage, inset(margin + 0.15)));
+  return frame;
 }
 
 function grid(area: Area, across: number, down: number, weight: number): Point[][] {

@@ -26,7 +26,7 @@ export function drawPapers(
   if (isBound && random.chance(0.7)) drawCover(stage, paper, isOpen);
   if (binding !== 'sheet') drawLeaves(stage, paper, isBound);
 
-  const gap = binding === 'pad' ? random.between(0.005, 0.03) : 0;
+  const gap = binding === 'pad' ? random.between(0.005, 0.05) : 0;
   const sides = isOpen ? [-1, 1] : [1];
   const pages = sides.map((side) => {
     const bend = curl(random, stage.tall, binding === 'book');
@@ -71,7 +71,7 @@ function drawPage(stage: Stage, paper: Rgb, binding: Binding, side: number): Dra
     draw(stage, [half], grey(0), { opacity: random.between(0.02, 0.14) });
   }
   const isRuled = random.chance(binding === 'pad' ? 0.7 : 0.12);
-  const content = side < 0 && random.chance(0.2) ? [] : fillPage(stage, isRuled);
+  const content = side < 0 && random.chance(0.3) ? [] : fillPage(stage, isRuled);
   return { corners: outline.map((corner) => stage.project(corner)), content };
 }
 
@@ -117,9 +117,10 @@ function drawLeaves(stage: Stage, paper: Rgb, isBound: boolean): void {
 function drawSpiral(stage: Stage, gap: number): void {
   const { random, tall } = stage;
   const pitch = magnitude(random, 0.02, 0.06);
-  const reach = random.between(0.015, 0.045);
+  const reach = random.between(0.012, 0.05);
   const slant = random.between(-0.6, 0.6) * pitch;
   const thickness = pitch * random.between(0.12, 0.4);
+  const isDouble = random.chance(0.4);
   const holes: Point[][] = [];
   const wire: Point[][] = [];
   for (let v = pitch; v < tall - pitch / 2; v += pitch) {
@@ -129,9 +130,14 @@ function drawSpiral(stage: Stage, gap: number): void {
       [-gap / 2, v + slant],
       [-gap - reach, v + slant],
     ];
-    wire.push(...stroke(loop, thickness));
+    const twin = loop.map(([x, y]): Point => [x, y + pitch / 3]);
+    wire.push(
+      ...(isDouble
+        ? [loop, twin].flatMap((path) => stroke(path, thickness / 2))
+        : stroke(loop, thickness)),
+    );
   }
   draw(stage, holes, grey(random.between(20, 120)));
   draw(stage, wire, grey(0), { opacity: random.between(0, 0.6), blur: 4 });
-  draw(stage, wire, random.chance(0.7) ? grey(random.between(15, 90)) : anyColour(random));
+  draw(stage, wire, random.chance(0.7) ? grey(random.between(15, 150)) : anyColour(random));
 }

@@ -31,7 +31,7 @@ export interface Scene {
 const LONG_EDGE = 512;
 const repeated = <Name extends string>(counts: Record<Name, number>): Name[] =>
   (Object.keys(counts) as Name[]).flatMap((name) => Array<Name>(counts[name]).fill(name));
-const FRAMINGS = repeated({ whole: 11, 'off-frame': 4, 'close-up': 5, screenshot: 1 });
+const FRAMINGS = repeated({ whole: 11, 'off-frame': 4, 'close-up': 6, screenshot: 1 });
 const BINDINGS = repeated({ sheet: 4, stack: 1, pad: 3, book: 2 });
 
 export function generateScene(options: SceneOptions): Scene {
@@ -39,7 +39,7 @@ export function generateScene(options: SceneOptions): Scene {
   const framing = options.framing ?? random.pick(FRAMINGS);
   const isPhoto = framing !== 'screenshot';
   const binding = options.binding ?? (isPhoto ? random.pick(BINDINGS) : 'sheet');
-  const isOpen = binding === 'book' || (binding === 'pad' && random.chance(0.5));
+  const isOpen = binding === 'book' || (binding === 'pad' && random.chance(0.6));
   const isSpread = isOpen && random.chance(0.2);
   const tall = random.chance(0.85) ? random.between(1.25, 1.5) : random.between(0.65, 2.2);
   const size = photoSize(random, framing, isSpread);
@@ -82,7 +82,7 @@ function subjectOf([page, facing]: DrawnPage[], size: Size): Pick<Scene, 'page' 
   let { corners, content } = page;
   if (
     facing &&
-    (shown(facing) > 0.7 || (shown(page) < 0.85 && shown(facing) > 0.2 * shown(page)))
+    (shown(facing) > 0.7 || (shown(page) < 0.93 && shown(facing) > 0.2 * shown(page)))
   ) {
     corners = [facing.corners[0], corners[1], corners[2], facing.corners[3]];
     content = [...content, ...facing.content];
@@ -97,6 +97,11 @@ function subjectOf([page, facing]: DrawnPage[], size: Size): Pick<Scene, 'page' 
 /** The share of a scene's content that lies more than a pixel outside a crop. */
 export function contentLost({ content }: Pick<Scene, 'content'>, crop: Point[]): number {
   const sides = sidesOf(crop);
-  const lost = content.filter((point) => sides.some((side) => depth(side, point) < -1));
-  return lost.length / Math.max(1, content.length);
+  let lost = 0;
+  for (const point of content) {
+    let side = 0;
+    while (side < sides.length && depth(sides[side], point) >= -1) side++;
+    if (side < sides.length) lost++;
+  }
+  return lost / Math.max(1, content.length);
 }

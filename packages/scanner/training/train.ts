@@ -1,0 +1,23 @@
+// Trains new weights for src/detect/weights.json on generated scenes. The committed ones have these
+// scenes and layer sizes but unrecorded learning settings, so a run does not give the same numbers.
+import { writeFileSync } from 'node:fs';
+import { seededRandom } from '../testing/random';
+import { generateScene } from '../testing/scenes/scene';
+import { examplesFrom } from './examples';
+import { learn } from './learn';
+
+/** Tests and benchmarks use seeds outside this range. */
+const FIRST_SEED = 800;
+const SCENES = 12_000;
+
+const scenes = Array.from({ length: SCENES }, (_, index) => {
+  if (index % 500 === 0) console.log(`Scene ${index} of ${SCENES}`);
+  return examplesFrom(generateScene({ seed: FIRST_SEED + index }));
+});
+console.log('Learning');
+const rounded = (_: string, value: unknown) =>
+  typeof value === 'number' ? Number(value.toFixed(3)) : value;
+writeFileSync(
+  new URL('../src/detect/weights.json', import.meta.url),
+  JSON.stringify(learn(scenes, seededRandom(1)), rounded),
+);
