@@ -235,3 +235,13 @@ test('settings reach the server, and the daily limit shapes Today', async ({
     .poll(async () => (await account.get('/sync/pull?since=0')).body.user)
     .toMatchObject({ reminderEnabled: true, reminderTime: '07:30', dailyLimit: 2 });
 });
+
+test('the newest come first, and a batch keeps its page order', async ({ page, seed, openApp }) => {
+  const batch = [1, 2, 3].map((number) =>
+    aQuestion({ text: `Batch ${number}`, createdAt: DAY + number, origin: { page: 1, number } }),
+  );
+  await seed({ questions: [...batch, aQuestion({ text: 'Later', createdAt: 2 * DAY })] });
+  await openApp();
+  await openTab(page, 'Library');
+  await expect(rows(page)).toContainText(['Later', 'Batch 1', 'Batch 2', 'Batch 3']);
+});

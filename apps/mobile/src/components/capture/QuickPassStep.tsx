@@ -2,7 +2,7 @@
 import { imagesOf, questionTitle } from '@mistake-journal/shared';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { saveEntry, type PassEntry, type QuickPass } from '../../features/capture/quickPass';
 import type { OpenDraft } from '../../features/drafts/OpenDraft';
 import { useDraftState } from '../../features/drafts/useDraft';
@@ -26,6 +26,7 @@ interface Props {
 
 export function QuickPassStep({ draft, ids, index }: Props): ReactNode {
   const styles = useStyles();
+  const { height } = useWindowDimensions();
   const id = ids[index];
   const entry = useDraftState(draft).entries[id];
   const question = useAppSelector((state) => selectQuestion(state, id));
@@ -80,7 +81,7 @@ export function QuickPassStep({ draft, ids, index }: Props): ReactNode {
       <ProgressTrack label="Quick pass" fraction={(index + 1) / ids.length} />
       {question && (
         <>
-          <ImageStack images={imagesOf(question)} isCovered={false} />
+          <ImageStack images={imagesOf(question)} isCovered={false} tallest={height / 3} />
           <Field
             label="Answer"
             placeholder="The right answer"

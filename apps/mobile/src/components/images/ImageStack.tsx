@@ -3,15 +3,22 @@ import type { QuestionImage } from '@mistake-journal/shared';
 import { useState, type ReactNode } from 'react';
 import { themedStyles } from '../../theme/useTheme';
 import { Tappable } from '../Tappable';
-import { CoveredImage } from './CoveredImage';
+import { CoveredImage, sizeOf } from './CoveredImage';
 import { ImageViewer } from './ImageViewer';
 
 interface Props {
   images: readonly QuestionImage[];
   isCovered: boolean;
+  /** Narrows a tall image to this height, to keep what follows in view. */
+  tallest?: number;
 }
 
-export function ImageStack({ images, isCovered }: Props): ReactNode {
+function widestFor(image: QuestionImage, tallest?: number): number | undefined {
+  const size = sizeOf(image);
+  return size && tallest && (tallest * size.width) / size.height;
+}
+
+export function ImageStack({ images, isCovered, tallest }: Props): ReactNode {
   const styles = useStyles();
   const [viewed, setViewed] = useState<number>();
   return (
@@ -23,7 +30,11 @@ export function ImageStack({ images, isCovered }: Props): ReactNode {
           onPress={() => setViewed(index)}
           style={styles.frame}
         >
-          <CoveredImage image={image} isCovered={isCovered} />
+          <CoveredImage
+            image={image}
+            isCovered={isCovered}
+            style={{ maxWidth: widestFor(image, tallest) }}
+          />
         </Tappable>
       ))}
       {viewed !== undefined && (
@@ -41,6 +52,7 @@ export function ImageStack({ images, isCovered }: Props): ReactNode {
 const useStyles = themedStyles(({ colours, radii, spacing, touchTarget }) => ({
   frame: {
     minHeight: touchTarget,
+    alignItems: 'center',
     justifyContent: 'center',
     padding: spacing.sm,
     borderRadius: radii.md,

@@ -10,7 +10,7 @@ import { filterQuestions, selectFilters, type Filter } from './filters';
 import { prepareSearch, searchQuestions } from './search';
 
 export interface Library {
-  /** Newest first, as is `shown`. */
+  /** Newest first, with each batch in its page order, as is `shown`. */
   all: readonly Question[];
   shown: readonly Question[];
   query: string;
@@ -21,8 +21,11 @@ export interface Library {
   clearFilters(): void;
 }
 
+/** A batch's questions are created a millisecond apart, so this is the same for all of them. */
+const savedAt = ({ createdAt, origin }: Question): number => createdAt - (origin?.number ?? 0);
+
 const selectNewestFirst = createSelector([selectQuestions], (questions) =>
-  [...questions].sort((a, b) => oldestFirst(b, a)),
+  [...questions].sort((a, b) => savedAt(b) - savedAt(a) || oldestFirst(a, b)),
 );
 
 export function useLibrary(): Library {
