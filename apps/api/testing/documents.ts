@@ -1,38 +1,22 @@
-// Copies a server's documents out and in, below the API.
+// Puts documents into a server's database, below the API.
 import mongoose from 'mongoose';
 
 const { BSON, MongoClient } = mongoose.mongo;
 
-/** Extended JSON, by collection. */
-export type Documents = Record<string, object[]>;
-
-async function withDatabase<Result>(
+/** The documents are in Extended JSON, by collection. */
+export async function insertDocuments(
   uri: string,
-  work: (database: mongoose.mongo.Db) => Promise<Result>,
-): Promise<Result> {
+  documents: Record<string, object[]>,
+): Promise<void> {
   const client = await MongoClient.connect(uri);
   try {
-    return await work(client.db());
+    for (const [name, list] of Object.entries(documents)) {
+      await client
+        .db()
+        .collection(name)
+        .insertMany(list.map((json) => BSON.EJSON.deserialize(json)));
+    }
   } finally {
     await client.close();
   }
-}
-
-export function readDocuments(uri: string, collections: string[]): Promise<Documents> {
-  return withDatabase(uri, async (database) => {
-    const documents: Documents = {};
-    for (const name of collections) {
-      const found = await database.collection(name).find().toArray();
-      documents[name] = found.map((document) => BSON.EJSON.serialize(document));
-    }
-    return documents;
-  });
-}
-
-export function insertDocuments(uri: string, documents: Documents): Promise<void> {
-  return withDatabase(uri, async (database) => {
-    for (const [name, list] of Object.entries(documents)) {
-      await database.collection(name).insertMany(list.map((json) => BSON.EJSON.deserialize(json)));
-    }
-  });
 }

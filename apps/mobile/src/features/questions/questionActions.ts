@@ -71,15 +71,13 @@ export function duplicateQuestion(id: string): Promise<Question> {
 }
 
 /** Viewing is no edit: it leaves `updatedAt` alone, so it cannot undo an edit made elsewhere. */
-export function noteViewed(transaction: Transaction, id: string): void {
-  const entry = transaction.entry('questions', id);
-  if (!entry) return;
-  const { srs } = entry.record;
-  const lastViewedAt = Math.max(transaction.now, srs.lastViewedAt ?? 0);
-  const record = { ...entry.record, srs: { ...srs, lastViewedAt } };
-  transaction.putEntry('questions', { ...entry, record, unsynced: true });
-}
-
 export function markViewed(id: string): Promise<void> {
-  return currentJournal().transact((transaction) => noteViewed(transaction, id));
+  return currentJournal().transact((transaction) => {
+    const entry = transaction.entry('questions', id);
+    if (!entry) return;
+    const { srs } = entry.record;
+    const lastViewedAt = Math.max(transaction.now, srs.lastViewedAt ?? 0);
+    const record = { ...entry.record, srs: { ...srs, lastViewedAt } };
+    transaction.putEntry('questions', { ...entry, record, unsynced: true });
+  });
 }
