@@ -66,7 +66,8 @@ test('a batch comes back after a reload, and discarding it leaves no file', asyn
   await page.reload();
   await expect(button(page, 'Question 1')).toBeVisible();
   await expect(button(page, 'Cover 1')).toBeVisible();
-  await page.goto('/');
+  await button(page, 'Close').click();
+  await button(page, 'Keep for later').click();
   await button(page, 'Carry on: Photographed · 2 pages').click();
   await button(page, 'Save 1 question').click();
   await button(page, 'Go to page 2').click();
@@ -189,6 +190,8 @@ test('the camera shows the last shot with its page, and retakes it', async ({
   await expect(page.getByRole('heading', { name: '1 page' })).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Retake').click();
+  // The message slides in across the header, so it has to come to rest first.
+  await button(page, 'Undo').click({ trial: true });
   await button(page, 'Type instead').click();
   await expect(field(page, 'Question')).toBeVisible();
 });

@@ -25,7 +25,6 @@ jest.mock('expo-camera', () => {
     Camera: { getCameraPermissionsAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() },
     CameraView({ ref, onCameraReady }) {
       useImperativeHandle(ref, () => ({ takePictureAsync }));
-      // eslint-disable-next-line react-hooks/exhaustive-deps -- a camera gets ready once
       useEffect(() => onCameraReady(), []);
       return null;
     },

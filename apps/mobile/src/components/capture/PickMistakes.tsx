@@ -118,6 +118,6 @@ export function PickMistakes({ draft }: { draft: OpenDraft<Batch> }): ReactNode 
 const useStyles = themedStyles(({ spacing }) => ({
   fill: { flex: 1 },
   narrow: { width: '100%', maxWidth: 720, alignSelf: 'center' },
-  top: { gap: spacing.xs, paddingHorizontal: spacing.gutter },
+  top: { gap: spacing.xs, paddingBottom: spacing.xs, paddingHorizontal: spacing.gutter },
   bar: { flexDirection: 'row', paddingHorizontal: spacing.sm },
 }));
