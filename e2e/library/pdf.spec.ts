@@ -96,7 +96,10 @@ test('offline and without answers, covers are in the pixels and answer photos ar
       role: 'question',
       width: 1500,
       height: 2000,
-      covers: [{ kind: 'area', points }],
+      covers: [
+        { kind: 'area', points },
+        { kind: 'stroke', points: [[0.5, 0.1]], width: 0.05 },
+      ],
     },
     { path: 'solved.jpg', role: 'answer', width: 2000, height: 500, covers: [] },
   ];
@@ -138,10 +141,9 @@ test('offline and without answers, covers are in the pixels and answer photos ar
   expect(redAt(withAnswers.images[0], 0.75)).toBeLessThan(8);
   expect(sizes(without.images)).toEqual([[1050, 1400]]);
   expect(redAt(without.images[0], 0.25)).toBeLessThan(8);
-  expect(redAt(without.images[0], 0.75)).toBeCloseTo(
-    parseInt(fixedColours.cover.slice(1, 3), 16),
-    -1,
-  );
+  const coverRed = parseInt(fixedColours.cover.slice(1, 3), 16);
+  expect(redAt(without.images[0], 0.75)).toBeCloseTo(coverRed, -1);
+  expect(redAt(without.images[0], 0.1)).toBeCloseTo(coverRed, -1);
 });
 
 test('an image that has not arrived is named as missing, and can be tried again', async ({

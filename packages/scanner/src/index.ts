@@ -11,6 +11,7 @@ export {
   WHOLE_QUAD,
   carryPoint,
   carryRect,
+  fitWithin,
   isLevelled,
   outputSize,
   turnedClockwise,

@@ -2,7 +2,7 @@
 import type { Tone } from '@mistake-journal/shared';
 import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { themedStyles, useTheme } from '../theme/useTheme';
 import { Tappable, type TappableProps } from './Tappable';
@@ -29,9 +29,9 @@ function Pill(props: PillProps & Pick<ViewProps, 'style'> & { endIcon?: LucideIc
   );
 }
 
-export function Badge(props: PillProps): ReactNode {
+export const Badge = memo(function Badge(props: PillProps): ReactNode {
   return <Pill {...props} />;
-}
+});
 
 interface ChipProps extends PillProps, TappableProps {
   /** Makes it a checkbox, or with `role="radio"` one of a choice. */

@@ -2,7 +2,7 @@
 import type { Tone } from '@mistake-journal/shared';
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
-import { themedStyles, useTheme } from '../theme/useTheme';
+import { themedStyles } from '../theme/useTheme';
 
 export type TextLook = keyof ReturnType<typeof useLooks>;
 
@@ -15,19 +15,27 @@ interface Props extends TextProps {
 const HEADING_LEVELS: Partial<Record<TextLook, number>> = { title: 1, heading: 1, subheading: 2 };
 
 export function Text({ look = 'body', tone, centred, style, ...rest }: Props): ReactNode {
-  const { colours } = useTheme();
   const looks = useLooks();
-  const color = tone === 'soft' ? colours.textSoft : tone ? colours.tones[tone].ink : colours.text;
+  const ink = useInks()[tone ?? 'usual'];
   const level = HEADING_LEVELS[look];
   return (
     <NativeText
       // Headings are large already; doubling them would push the content off a small screen.
       {...(level && { role: 'heading', 'aria-level': level, maxFontSizeMultiplier: 1.4 })}
-      style={[looks[look], { color }, centred && { textAlign: 'center' }, style]}
+      style={[looks[look], ink, centred && { textAlign: 'center' }, style]}
       {...rest}
     />
   );
 }
+
+// Ready-made, since the web would work out an inline colour again on every render.
+const useInks = themedStyles(({ colours }): Record<string, TextStyle> => ({
+  ...Object.fromEntries(
+    Object.entries(colours.tones).map(([tone, { ink }]) => [tone, { color: ink }]),
+  ),
+  soft: { color: colours.textSoft },
+  usual: { color: colours.text },
+}));
 
 const face = (fontFamily: string, fontSize: number, leading: number): TextStyle => ({
   fontFamily,

@@ -13,6 +13,20 @@ interface Props {
   onClear: () => void;
 }
 
+const ActiveChip = memo(function ActiveChip(
+  props: { filter: Filter } & Pick<Props, 'onRemove'>,
+): ReactNode {
+  const { id, facet, label, icon } = props.filter;
+  return (
+    <Chip
+      label={facet === 'difficulty' ? `Difficulty ${label}` : label}
+      icon={icon ? markIcon(icon) : undefined}
+      removes
+      onPress={() => props.onRemove(id)}
+    />
+  );
+});
+
 export const ActiveFilters = memo(function ActiveFilters(props: Props): ReactNode {
   const { filters, onRemove, onClear } = props;
   const styles = useStyles();
@@ -24,14 +38,8 @@ export const ActiveFilters = memo(function ActiveFilters(props: Props): ReactNod
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.chips}
       >
-        {filters.map(({ id, facet, label, icon }) => (
-          <Chip
-            key={id}
-            label={facet === 'difficulty' ? `Difficulty ${label}` : label}
-            icon={icon ? markIcon(icon) : undefined}
-            removes
-            onPress={() => onRemove(id)}
-          />
+        {filters.map((filter) => (
+          <ActiveChip key={filter.id} filter={filter} onRemove={onRemove} />
         ))}
       </ScrollView>
       <TextButton label="Clear" aria-label="Clear filters" onPress={onClear} />

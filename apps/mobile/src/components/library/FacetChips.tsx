@@ -1,5 +1,6 @@
 // One facet's choices in the filter sheet.
 import { memo, useState, type ReactNode } from 'react';
+import { shallowEqual } from 'react-redux';
 import { FACET_RULES, type Facet, type Filter } from '../../features/library/filters';
 import { Chip } from '../Chip';
 import { ChipGroup } from '../ChipGroup';
@@ -33,7 +34,17 @@ interface Props extends Pick<ChoiceProps, 'onToggle'> {
   active: readonly Filter[];
 }
 
-export function FacetChips({ facet, offered, active, onToggle }: Props): ReactNode {
+/** A choice redraws its own facet only. */
+function looksTheSame(before: Props, after: Props): boolean {
+  const own = ({ facet, active }: Props) => active.filter((filter) => filter.facet === facet);
+  return (
+    shallowEqual({ ...before, active: null }, { ...after, active: null }) &&
+    shallowEqual(own(before), own(after))
+  );
+}
+
+export const FacetChips = memo(function FacetChips(props: Props): ReactNode {
+  const { facet, offered, active, onToggle } = props;
   const [room, setRoom] = useState(SHOWN_AT_FIRST);
   const choices = offered.filter((filter) => filter.facet === facet);
   if (!choices.length) return null;
@@ -56,4 +67,4 @@ export function FacetChips({ facet, offered, active, onToggle }: Props): ReactNo
       )}
     </ChipGroup>
   );
-}
+}, looksTheSame);

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import LibraryIcon from 'lucide-react-native/icons/library';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { use, useCallback, useState, type ReactNode } from 'react';
+import { memo, use, useCallback, useState, type ReactNode } from 'react';
 import { useMoment } from '../../features/clock/useMoment';
 import { useLibrary, type Library } from '../../features/library/useLibrary';
 import { useSelection, type Selection } from '../../features/library/useSelection';
@@ -22,17 +22,19 @@ import { SelectionBar } from './SelectionBar';
 
 const addQuestion = (): void => router.push('/add');
 
+const BrowseActions = memo(function BrowseActions(props: { onSelect: () => void }): ReactNode {
+  return (
+    <>
+      <TextButton label="Select" onPress={props.onSelect} />
+      <TextButton label="Add" icon={Plus} onPress={addQuestion} />
+    </>
+  );
+});
+
 function HeaderActions(props: { shown: readonly Question[]; selection: Selection }): ReactNode {
   const { shown, selection } = props;
   const { ids } = selection;
-  if (!ids) {
-    return (
-      <>
-        <TextButton label="Select" onPress={selection.start} />
-        <TextButton label="Add" icon={Plus} onPress={addQuestion} />
-      </>
-    );
-  }
+  if (!ids) return <BrowseActions onSelect={selection.start} />;
   const hasAll = shown.length > 0 && shown.every(({ id }) => ids.has(id));
   return (
     <TextButton

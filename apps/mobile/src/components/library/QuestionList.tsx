@@ -1,7 +1,14 @@
 // A recycled list of questions, for a screen with the `fixed` layout.
 import type { Question } from '@mistake-journal/shared';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useCallback,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { ScrollView, View } from 'react-native';
 import { themedStyles } from '../../theme/useTheme';
 
@@ -17,8 +24,8 @@ interface Props {
 
 // Keeping a row in place would hide a new question, or a better match, above the top.
 const NO_ANCHORING = { disabled: true };
-// The phones' default. The web's is twice that, and every key press redraws those rows too.
-const DRAWN_BEYOND_SCREEN = 250;
+// Every key press and filter redraws the rows beyond the screen too, so those wait for a scroll.
+const DRAWN_BEYOND_SCREEN = { atTop: 10, scrolled: 250 };
 
 const idOf = ({ id }: Question): string => id;
 const kindOf = ({ imagePaths }: Question): string => (imagePaths.length ? 'photo' : 'text');
@@ -27,6 +34,7 @@ export function QuestionList(props: Props): ReactNode {
   const { questions, renderRow, empty, scope, bottomSpace = 0 } = props;
   const styles = useStyles();
   const list = useRef<FlashListRef<Question>>(null);
+  const [place, setPlace] = useState<keyof typeof DRAWN_BEYOND_SCREEN>('atTop');
   useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [scope]);
   const renderItem = useCallback(
     ({ item }: { item: Question }) => <View style={styles.row}>{renderRow(item)}</View>,
@@ -46,7 +54,8 @@ export function QuestionList(props: Props): ReactNode {
         renderItem={renderItem}
         keyExtractor={idOf}
         getItemType={kindOf}
-        drawDistance={DRAWN_BEYOND_SCREEN}
+        drawDistance={DRAWN_BEYOND_SCREEN[place]}
+        onScroll={({ nativeEvent }) => setPlace(nativeEvent.contentOffset.y ? 'scrolled' : 'atTop')}
         maintainVisibleContentPosition={NO_ANCHORING}
         {...scrolling}
       />

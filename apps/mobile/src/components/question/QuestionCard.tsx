@@ -1,7 +1,7 @@
 // A question in a list. It shows nothing of the answer.
 import { imagesOf, questionTitle, questionTopic, type Question } from '@mistake-journal/shared';
 import FileText from 'lucide-react-native/icons/file-text';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import { Card } from '../Card';
@@ -12,6 +12,15 @@ import { Text } from '../Text';
 
 const THUMBNAIL_SIDE = 72;
 
+// Drawn once for a row, however often the row is recycled.
+const TypedTile = memo(function TypedTile(): ReactNode {
+  return (
+    <View style={useStyles().typed}>
+      <FileText size={26} color={useTheme().colours.tones.violet.ink} />
+    </View>
+  );
+});
+
 interface Props extends Omit<TappableProps, 'children'> {
   question: Question;
   /** Badges under the title. */
@@ -21,20 +30,13 @@ interface Props extends Omit<TappableProps, 'children'> {
 }
 
 export function QuestionCard({ question, children, end, ...rest }: Props): ReactNode {
-  const { colours } = useTheme();
   const styles = useStyles();
   const [image] = imagesOf(question, 'question');
   const topic = questionTopic(question);
   return (
     <Card style={styles.card}>
       <Tappable style={styles.main} {...rest}>
-        {image ? (
-          <Thumbnail image={image} side={THUMBNAIL_SIDE} />
-        ) : (
-          <View style={styles.typed}>
-            <FileText size={26} color={colours.tones.violet.ink} />
-          </View>
-        )}
+        {image ? <Thumbnail image={image} side={THUMBNAIL_SIDE} /> : <TypedTile />}
         <View style={styles.words}>
           {topic ? (
             <Text look="small" tone="soft" numberOfLines={1}>

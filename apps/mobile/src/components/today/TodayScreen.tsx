@@ -1,7 +1,7 @@
 // The home tab: what is due, and what is worth a look.
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useMoment } from '../../features/clock/useMoment';
 import { useStartReview } from '../../features/review/useStartReview';
 import { useToday } from '../../features/today/useToday';
@@ -21,6 +21,8 @@ export function TodayScreen(): ReactNode {
   const moment = useMoment();
   const today = useToday(moment);
   const startReview = useStartReview();
+  // The day's review can be started without waiting for the suggestions' cards to be built.
+  const isDrawn = useDeferredValue(true, false);
   const isAnythingDue = today.due.length + today.fresh.length > 0;
   return (
     <Screen
@@ -40,7 +42,7 @@ export function TodayScreen(): ReactNode {
       )}
       <UnfinishedReview now={moment.now} />
       <UnfinishedCards />
-      <SuggestedList moment={moment} />
+      {isDrawn && <SuggestedList moment={moment} />}
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-// Prepares the PDF's document: each picture in turn, then the HTML.
+// Prepares the PDF's document: its pictures, then the HTML.
 import type { Question } from '@mistake-journal/shared';
 import { useEffect, useState } from 'react';
 import { describeProblem } from '../../lib/problems';
@@ -24,6 +24,8 @@ type State = Omit<Worksheet, 'retry'> & { options?: PdfOptions };
 
 const SHARPEST = { longEdge: 1400, upToPictures: 60 };
 const SMALLEST_LONG_EDGE = 600;
+// Their look-ups and downloads overlap, and the progress is drawn once for them all.
+const PICTURES_AT_ONCE = 4;
 
 /** The document has to fit in a phone's memory, so many pictures share the pixels of a few. */
 function longEdgeFor(pictures: number): number {
@@ -65,16 +67,17 @@ export function useWorksheet(questions: readonly Question[], options: PdfOptions
 
     async function prepare(): Promise<void> {
       const problems: unknown[] = [];
-      for (const [done, figure] of figures.entries()) {
-        if (pictures.has(keyOf(figure))) continue;
+      const add = async (figure: Figure): Promise<void> => {
+        const uri = await addressOf(figure.path);
+        const { covers } = figure;
+        pictures.set(keyOf(figure), await shrinkImage(uri, { longEdge, covers, signal }));
+      };
+      for (let done = 0; done < total; done += PICTURES_AT_ONCE) {
+        const batch = figures.slice(done, done + PICTURES_AT_ONCE);
+        const wanted = batch.filter((figure) => !pictures.has(keyOf(figure)));
+        if (!wanted.length) continue;
         setState({ options, done, total });
-        try {
-          const uri = await addressOf(figure.path);
-          const { covers } = figure;
-          pictures.set(keyOf(figure), await shrinkImage(uri, { longEdge, covers, signal }));
-        } catch (error) {
-          problems.push(error);
-        }
+        await Promise.all(wanted.map((one) => add(one).catch((error) => problems.push(error))));
         if (signal.aborted) return;
       }
       const html = worksheetHtml(exercises, options.perPage, (one) => pictures.get(keyOf(one)));

@@ -16,14 +16,14 @@ function ask(request: JobRequest): Promise<JobReply> {
   });
 }
 
-async function run(request: JobRequest, triesLeft = 1): Promise<unknown> {
+export async function runInWorker(request: JobRequest, triesLeft = 1): Promise<unknown> {
   const reply = await ask(request);
   if ('result' in reply) return reply.result;
   if ('refusal' in reply) throw new PhotoError(reply.refusal.fileName, reply.refusal.problem);
   // A new worker gets a new graphics context and fresh memory.
   worker?.terminate();
   worker = null;
-  if (triesLeft > 0) return run(request, triesLeft - 1);
+  if (triesLeft > 0) return runInWorker(request, triesLeft - 1);
   const message = navigator.onLine
     ? 'The scanner stopped. Try again, or reload the page.'
     : 'The scanner needs a connection the first time it is used in this browser.';
@@ -31,7 +31,7 @@ async function run(request: JobRequest, triesLeft = 1): Promise<unknown> {
 }
 
 const remote = <Job extends keyof Scanner>(job: Job) =>
-  ((...args: unknown[]) => run({ job, args })) as Scanner[Job];
+  ((...args: unknown[]) => runInWorker({ job, args })) as Scanner[Job];
 
 const scanner: Scanner = {
   measure: remote('measure'),

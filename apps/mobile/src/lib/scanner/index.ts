@@ -2,6 +2,8 @@
 export * from './adjust';
 export { prepareScanner } from './jobs';
 export * from './lastFilter';
+export type { Preview } from './previewOf';
 export * from './previews';
 export * from './scans';
+export { shrinkImage } from './shrinkImage';
 export { inputOf, storePhoto, trimSources, type Source, type StoredPhoto } from './sources';

@@ -22,7 +22,10 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
 // The real queue would keep Jest waiting until its time to rest.
-jest.mock('./jobs', () => ({ withScanner: (work) => work(require('./engine').engine()) }));
+jest.mock('./jobs', () => ({
+  inImageQueue: (job) => job(),
+  withScanner: (work) => work(require('./engine').engine()),
+}));
 
 const files = imageFilesOf('ada');
 const SQUARE = [0.25, 0.25];
@@ -87,6 +90,28 @@ test('a copy for the PDF is smaller and has its covers painted in', async () => 
   });
   expect(copy.height).toBe(100);
   expect(levelAt(Buffer.from(copy.uri.split(',')[1], 'base64'), SQUARE)).toBeGreaterThan(200);
+});
+
+test('a copy without covers is made by the phone’s own resizer, which leaves nothing behind', async () => {
+  const saved = cached('small.jpg', Uint8Array.of(1, 2, 3));
+  const release = jest.fn();
+  const imageOf = (size) => async () => ({
+    ...size,
+    release,
+    saveAsync: async ({ base64 }) => ({ ...size, uri: saved.uri, base64: base64 && 'AQID' }),
+  });
+  ImageManipulator.manipulate.mockReturnValue({
+    release,
+    renderAsync: imageOf({ width: 1500, height: 2000 }),
+    resize: (size) => ({ renderAsync: imageOf(size) }),
+  });
+  expect(await shrinkImage('file:///a', { longEdge: 100, covers: [] })).toEqual({
+    uri: 'data:image/jpeg;base64,AQID',
+    width: 75,
+    height: 100,
+  });
+  expect(release).toHaveBeenCalledTimes(3);
+  expect(new File(saved.uri).exists).toBe(false);
 });
 
 test('a bad file is named and removed; a full disk keeps the source and leaves no image', async () => {

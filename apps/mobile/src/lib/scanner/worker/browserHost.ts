@@ -8,7 +8,7 @@ import { openFile } from '../openFile.web';
 import { openGraphics } from './graphics';
 
 /** Emptying the canvas frees its memory now, not at the next garbage collection. */
-async function onCanvas<Result>(
+export async function onCanvas<Result>(
   { width, height }: Size,
   work: (context: OffscreenCanvasRenderingContext2D) => Result | Promise<Result>,
 ): Promise<Result> {

@@ -3,7 +3,7 @@ import type { PhotoProblem } from '@mistake-journal/scanner';
 import type { Scanner } from '@mistake-journal/scanner/engine';
 
 export interface JobRequest {
-  job: keyof Scanner;
+  job: keyof Scanner | 'shrink';
   args: unknown[];
 }
 

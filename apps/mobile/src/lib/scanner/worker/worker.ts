@@ -1,14 +1,16 @@
 // The scanner's web worker, bundled by scripts/prepare-web.mjs.
 import { PhotoError } from '@mistake-journal/scanner';
-import { createScanner } from '@mistake-journal/scanner/engine';
+import { createScanner, type Scanner } from '@mistake-journal/scanner/engine';
 import { createBrowserHost } from './browserHost';
 import type { JobReply, JobRequest } from './messages';
+import { shrinkOnCanvas } from './shrinkOnCanvas';
 
-const ready = createBrowserHost().then(createScanner);
+let ready: Promise<Scanner> | undefined;
 
 async function answer({ job, args }: JobRequest): Promise<JobReply> {
   try {
-    const scanner = await ready;
+    if (job === 'shrink') return { result: await Reflect.apply(shrinkOnCanvas, null, args) };
+    const scanner = await (ready ??= createBrowserHost().then(createScanner));
     return { result: await Reflect.apply(scanner[job], scanner, args) };
   } catch (error) {
     if (!(error instanceof PhotoError)) return { failure: String(error) };
