@@ -17,6 +17,7 @@ import { Preparing } from '../drafts/Preparing';
 import { IconButton } from '../IconButton';
 import { Screen } from '../Screen';
 import { Text } from '../Text';
+import { useTask } from '../useTask';
 import { BatchDetails } from './BatchDetails';
 import { FoundQuestions } from './FoundQuestions';
 import { PageBar } from './PageBar';
@@ -48,6 +49,9 @@ export function PickMistakes({ draft }: { draft: OpenDraft<Batch> }): ReactNode 
   const [opened, open] = useState<'menu' | 'crop'>();
   const { page, index } = picking;
   const placed = placedBoxes(batch);
+  const saving = useTask();
+  // A change made while the batch is being saved would be left out of it.
+  const lock = saving.busy && styles.locked;
 
   const bar = <PageBar picking={picking} count={batch.photos.length} onCrop={() => open('crop')} />;
   const actions = (
@@ -58,15 +62,17 @@ export function PickMistakes({ draft }: { draft: OpenDraft<Batch> }): ReactNode 
   );
   const footer = (
     <View style={styles.narrow}>
-      <PickTools
-        photos={batch.photos}
-        picking={picking}
-        placed={placed}
-        tool={tool}
-        onTool={setTool}
-      />
-      <BatchDetails draft={draft} />
-      <SaveBatch draft={draft} placed={placed} onShowPage={picking.turnTo} />
+      <View style={lock} {...{ inert: saving.busy }}>
+        <PickTools
+          photos={batch.photos}
+          picking={picking}
+          placed={placed}
+          tool={tool}
+          onTool={setTool}
+        />
+        <BatchDetails draft={draft} />
+      </View>
+      <SaveBatch draft={draft} placed={placed} saving={saving} onShowPage={picking.turnTo} />
     </View>
   );
   return (
@@ -75,7 +81,7 @@ export function PickMistakes({ draft }: { draft: OpenDraft<Batch> }): ReactNode 
       leave="close"
       layout="bare"
       wide
-      actions={actions}
+      actions={!saving.busy && actions}
       footer={footer}
     >
       <View style={[styles.narrow, styles.top]}>
@@ -84,32 +90,34 @@ export function PickMistakes({ draft }: { draft: OpenDraft<Batch> }): ReactNode 
         </Text>
         <PhotoTrouble draft={draft} />
       </View>
-      {page ? (
-        <MarkupCanvas
-          key={page.image.path}
-          image={page.image}
-          label={`Page ${index + 1}`}
-          markup={picking.markup}
-          selected={picking.selected}
-          tool={tool}
-          lookOf={(id) => lookOf(placed.find((box) => box.id === id))}
-          onChange={picking.change}
-          onSelect={picking.select}
-          onTap={tool === 'box' ? picking.boxQuestionAt : undefined}
-          bar={bar}
-        >
-          <FoundQuestions draft={draft} page={page} picking={picking} />
-        </MarkupCanvas>
-      ) : (
-        <>
-          {batch.photos[index].problem ? (
-            <View style={styles.fill} />
-          ) : (
-            <Preparing message={`Preparing page ${index + 1}…`} />
-          )}
-          <View style={[styles.narrow, styles.bar]}>{bar}</View>
-        </>
-      )}
+      <View style={[styles.fill, lock]} {...{ inert: saving.busy }}>
+        {page ? (
+          <MarkupCanvas
+            key={page.image.path}
+            image={page.image}
+            label={`Page ${index + 1}`}
+            markup={picking.markup}
+            selected={picking.selected}
+            tool={tool}
+            lookOf={(id) => lookOf(placed.find((box) => box.id === id))}
+            onChange={picking.change}
+            onSelect={picking.select}
+            onTap={tool === 'box' ? picking.boxQuestionAt : undefined}
+            bar={bar}
+          >
+            <FoundQuestions draft={draft} page={page} picking={picking} />
+          </MarkupCanvas>
+        ) : (
+          <>
+            {batch.photos[index].problem ? (
+              <View style={styles.fill} />
+            ) : (
+              <Preparing message={`Preparing page ${index + 1}…`} />
+            )}
+            <View style={[styles.narrow, styles.bar]}>{bar}</View>
+          </>
+        )}
+      </View>
       <PageMenu draft={draft} picking={picking} opened={opened} onOpen={open} />
     </Screen>
   );
@@ -117,6 +125,7 @@ export function PickMistakes({ draft }: { draft: OpenDraft<Batch> }): ReactNode 
 
 const useStyles = themedStyles(({ spacing }) => ({
   fill: { flex: 1 },
+  locked: { pointerEvents: 'none' },
   narrow: { width: '100%', maxWidth: 720, alignSelf: 'center' },
   top: { gap: spacing.xs, paddingBottom: spacing.xs, paddingHorizontal: spacing.gutter },
   bar: { flexDirection: 'row', paddingHorizontal: spacing.sm },

@@ -15,19 +15,19 @@ import { ProblemLine } from '../Field';
 import { ProgressTrack } from '../ProgressTrack';
 import { RaisedButton } from '../RaisedButton';
 import { Text } from '../Text';
-import { useTask } from '../useTask';
+import type { Task } from '../useTask';
 import { BarePagesSheet } from './BarePagesSheet';
 
 interface Props {
   draft: OpenDraft<Batch>;
   placed: PlacedBox[];
+  saving: Task;
   onShowPage: (index: number) => void;
 }
 
-export function SaveBatch({ draft, placed, onShowPage }: Props): ReactNode {
+export function SaveBatch({ draft, placed, saving, onShowPage }: Props): ReactNode {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const saving = useTask();
   const [progress, setProgress] = useState(0);
   const [isAsking, setAsking] = useState(false);
   const pageNumbers = draft.state.photos.map((_, index) => index + 1);
