@@ -1,8 +1,9 @@
 // A layer over the whole screen. Mount it to show it; Android's back button and Escape close it.
-import type { ReactNode } from 'react';
-import { Modal, StyleSheet } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Modal, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
+import { FullWindowOverlay } from 'react-native-screens';
 import { TabBarSpace } from './Screen';
 import { Toasts } from './Toasts';
 
@@ -12,22 +13,43 @@ interface Props {
   children: ReactNode;
 }
 
+let openOverlays = 0;
+
+/**
+ * iOS refuses a modal beside another, and closing two at once leaves an empty one that takes every
+ * touch. So there only the first overlay is a modal. Later ones also lie above the system's pickers,
+ * and must not open one.
+ */
+function useIsModal(): boolean {
+  const [isModal] = useState(() => Platform.OS !== 'ios' || openOverlays === 0);
+  useEffect(() => {
+    openOverlays++;
+    return () => void openOverlays--;
+  }, []);
+  return isModal;
+}
+
 export function Overlay({ label, onClose, children }: Props): ReactNode {
+  const animation = useReducedMotion() ? 'none' : 'fade';
+  // On Android a modal is a window of its own, which the app's gesture root does not reach.
+  const content = (
+    <GestureHandlerRootView style={styles.fill}>
+      <TabBarSpace value={0}>{children}</TabBarSpace>
+      <Toasts />
+    </GestureHandlerRootView>
+  );
+  if (!useIsModal()) return <FullWindowOverlay>{content}</FullWindowOverlay>;
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
-      animationType={useReducedMotion() ? 'none' : 'fade'}
+      animationType={animation}
       aria-label={label}
       onRequestClose={onClose}
     >
-      {/* On Android a modal is a window of its own, which the app's gesture root does not reach. */}
-      <GestureHandlerRootView style={styles.fill}>
-        <TabBarSpace value={0}>{children}</TabBarSpace>
-        <Toasts />
-      </GestureHandlerRootView>
+      {content}
     </Modal>
   );
 }
