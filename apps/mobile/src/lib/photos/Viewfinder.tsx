@@ -35,6 +35,8 @@ export function Viewfinder({ ref, isTorchOn, onReady, onTrouble }: ViewfinderPro
       ref={camera}
       testID="viewfinder"
       facing="back"
+      // Held flat over a page, an iPhone would otherwise take every photo as an upright one.
+      responsiveOrientationWhenOrientationLocked
       enableTorch={isTorchOn}
       onCameraReady={() => onReady({ hasTorch: true })}
       onMountError={() => onTrouble('missing')}

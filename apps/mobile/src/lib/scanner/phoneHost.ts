@@ -42,8 +42,10 @@ async function inShortSteps<Result>(steps: Steps<Result>): Promise<Result> {
 
 function drawImage(surface: SkSurface, image: SkImage, part: Rect, size: Size) {
   'worklet';
-  const target = { x: 0, y: 0, width: size.width, height: size.height };
-  surface.getCanvas().drawImageRectOptions(image, part, target, Linear, SMOOTH_MIPMAPS);
+  // On phones `drawImageRectOptions` ignores mipmaps, and small print would break up as it shrinks.
+  const canvas = surface.getCanvas();
+  canvas.scale(size.width / part.width, size.height / part.height);
+  canvas.drawImageOptions(image, -part.x, -part.y, Linear, SMOOTH_MIPMAPS);
 }
 
 function drawPixels(surface: SkSurface, picture: SkPicture, info: ReturnType<typeof rgbaInfo>) {
