@@ -44,9 +44,18 @@ export function isTimeZone(name: string): boolean {
   }
 }
 
+/** A phone may lack a name that another device wrote, such as Europe/Kyiv. Its own zone stands in. */
+function zoneOrOwn(name: string): Zone {
+  try {
+    return zoneNamed(name);
+  } catch {
+    return zoneNamed(Intl.DateTimeFormat().resolvedOptions().timeZone);
+  }
+}
+
 /** Clocks change only on a quarter hour, so one slow Intl call serves the whole quarter. */
 function utcOffset(at: number, timeZone: string): number {
-  const { clock, offsets } = zoneNamed(timeZone);
+  const { clock, offsets } = zoneOrOwn(timeZone);
   const quarter = Math.floor(at / OFFSET_STEP) * OFFSET_STEP;
   let offset = offsets.get(quarter);
   if (offset === undefined) {

@@ -130,3 +130,12 @@ describe('replay', () => {
     });
   });
 });
+
+test('a log from a time zone that this device does not know is scheduled in the device’s own', () => {
+  const own = Intl.DateTimeFormat().resolvedOptions().timeZone;
+  const gradedIn = (timezone) =>
+    replayLogs(question, [
+      aLog({ questionId: question.id, grade: 'good', at: A_MORNING, timezone }),
+    ]);
+  expect(gradedIn('Europe/Newtown')).toEqual(gradedIn(own));
+});
