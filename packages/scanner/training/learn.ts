@@ -6,10 +6,10 @@ import { evidenceOf, type Example } from './examples';
 
 const SIDE_UNITS = 24;
 const OUTLINE_UNITS = 40;
-const EPOCHS = 10;
+const EPOCHS = 26;
 const SCENES_PER_STEP = 16;
 const LEARNING_RATE = 0.006;
-const WEIGHT_DECAY = 0.03;
+const WEIGHT_DECAY = 0.01;
 /** Real photos never measure quite like generated ones, so no single number may be trusted. */
 const JITTER = 0.1;
 /** Outlines this much less worthy than the best are wanted e times less. */

@@ -1,5 +1,4 @@
-// Trains new weights for src/detect/weights.json on generated scenes. The committed ones have these
-// scenes and layer sizes but unrecorded learning settings, so a run does not give the same numbers.
+// Trains the network on generated scenes and writes src/detect/weights.json.
 import { writeFileSync } from 'node:fs';
 import { seededRandom } from '../testing/random';
 import { generateScene } from '../testing/scenes/scene';
