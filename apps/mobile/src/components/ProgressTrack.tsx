@@ -1,10 +1,15 @@
 // A gradient bar that shows how far something has come.
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { themedStyles, useTheme } from '../theme/useTheme';
 
-export function ProgressTrack({ label, fraction }: { label: string; fraction: number }): ReactNode {
+interface Props {
+  label: string;
+  fraction: number;
+}
+
+export const ProgressTrack = memo(function ProgressTrack({ label, fraction }: Props): ReactNode {
   const { colours } = useTheme();
   const styles = useStyles();
   const percent = Math.round(Math.min(1, Math.max(0, fraction || 0)) * 100);
@@ -26,7 +31,7 @@ export function ProgressTrack({ label, fraction }: { label: string; fraction: nu
       />
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(({ colours, radii }) => ({
   track: {

@@ -3,7 +3,7 @@
 import type { QuestionImage, Size } from '@mistake-journal/shared';
 import { Image } from 'expo-image';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useImageUri } from '../../features/images/useImageUri';
 import { themedStyles, useTheme } from '../../theme/useTheme';
@@ -39,12 +39,14 @@ export function CoveredImage({
   const uri = useImageUri(image.path);
   const [loadedSize, setLoadedSize] = useState(UNKNOWN_SIZE);
   const size = sizeOf(image) ?? loadedSize;
+  // In a browser, a new source makes the image measure itself again, which forces a layout.
+  const source = useMemo(() => ({ uri: uri ?? undefined }), [uri]);
   return (
     <View style={[styles.paper, { aspectRatio: size.width / size.height }, style]}>
       {uri ? (
         <Image
           key={uri}
-          source={{ uri }}
+          source={source}
           alt={label ?? ''}
           accessibilityLabel={label ?? ''}
           accessible={Boolean(label)}
@@ -52,7 +54,7 @@ export function CoveredImage({
           allowDownscaling={!sharp}
           cachePolicy="memory"
           draggable={false}
-          onLoad={sizeOf(image) ? undefined : ({ source }) => setLoadedSize(source)}
+          onLoad={sizeOf(image) ? undefined : (event) => setLoadedSize(event.source)}
           style={StyleSheet.absoluteFill}
         />
       ) : null}

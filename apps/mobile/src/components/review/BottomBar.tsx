@@ -1,26 +1,28 @@
 // The session's raised buttons, always in the same place: Show answer, then the grades, then Done.
-import { GRADES, type Moment, type Question } from '@mistake-journal/shared';
+import { GRADES, type Moment } from '@mistake-journal/shared';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { GRADE_LOOKS, intervalWords } from '../../features/review/gradeWords';
-import { isPractice, type Progress } from '../../features/review/session';
+import { selectProgress, selectTurnQuestion } from '../../features/review/selectors';
+import { isPractice } from '../../features/review/session';
 import type { SessionControls } from '../../features/review/useSessionControls';
+import { useAppSelector } from '../../store/hooks';
 import { themedStyles } from '../../theme/useTheme';
 import { RaisedButton } from '../RaisedButton';
 import { goBack } from '../Screen';
 import { useSettling } from './useSettling';
 
 interface Props {
-  progress: Progress;
-  question?: Question;
   moment: Moment;
   controls: SessionControls;
 }
 
-export function BottomBar({ progress, question, moment, controls }: Props): ReactNode {
+export function BottomBar({ moment, controls }: Props): ReactNode {
   const styles = useStyles();
-  const { turn } = progress;
+  const progress = useAppSelector(selectProgress);
+  const question = useAppSelector(selectTurnQuestion);
+  const turn = progress?.turn;
   const { isSettling, guarded } = useSettling(`${turn?.logId} ${turn?.isRevealed}`);
   return (
     <View role="group" aria-disabled={isSettling} style={styles.bar}>
@@ -41,7 +43,7 @@ export function BottomBar({ progress, question, moment, controls }: Props): Reac
           />
         </>
       )}
-      {turn?.isRevealed &&
+      {progress?.turn?.isRevealed &&
         question &&
         GRADES.map((grade) => (
           <RaisedButton

@@ -2,7 +2,7 @@
 // column on a phone, and side by side on a tablet.
 import { imagesOf, type Question } from '@mistake-journal/shared';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
-import { memo, useRef, useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsTablet } from '../../theme/useTheme';
 import { Card } from '../Card';
@@ -33,6 +33,8 @@ export const QuestionPage = memo(function QuestionPage(props: Props): ReactNode 
   const wasAnswerShown = useRef(false);
   const [isPenOnImages, setPenOnImages] = useState(false);
   const [viewed, setViewed] = useState<number>();
+  // The answer is painted first. The form under it takes longer to build, and follows.
+  const isReflecting = useDeferredValue(isRevealed);
   const { id } = question;
   const images = imagesOf(question, 'question');
   // On a phone the finger is needed for scrolling once the reflection is there.
@@ -83,8 +85,12 @@ export const QuestionPage = memo(function QuestionPage(props: Props): ReactNode 
         <RevealedAnswer question={question} onTyping={follow} />
       </View>
       {!isTablet && <Working questionId={id} />}
-      <ReflectionPanel question={question} onTyping={follow} />
-      <TextButton label="Skip" icon={SkipForward} tone="plain" onPress={onSkip} />
+      {isReflecting && (
+        <>
+          <ReflectionPanel question={question} onTyping={follow} />
+          <TextButton label="Skip" icon={SkipForward} tone="plain" onPress={onSkip} />
+        </>
+      )}
     </>
   );
 

@@ -1,12 +1,16 @@
 // The review session's frame: header, then the current question or the summary, then the bottom bar.
+import type { Moment } from '@mistake-journal/shared';
 import Sun from 'lucide-react-native/icons/sun';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useEffect, type ReactNode } from 'react';
 import { useMoment } from '../../features/clock/useMoment';
-import { selectQuestion } from '../../features/journal/selectors';
 import { reviewChanged } from '../../features/review/reviewSlice';
-import { selectProgress, selectSteps } from '../../features/review/selectors';
-import type { Progress } from '../../features/review/session';
+import {
+  selectProgress,
+  selectSteps,
+  selectTurn,
+  selectTurnQuestion,
+} from '../../features/review/selectors';
 import { leaveSession, moveOn } from '../../features/review/sessionActions';
 import { useSessionControls } from '../../features/review/useSessionControls';
 import { showToast } from '../../lib/toast';
@@ -23,9 +27,9 @@ import { SessionSummary } from './SessionSummary';
 import { TurnView } from './TurnView';
 
 export function ReviewScreen(): ReactNode {
-  const progress = useAppSelector(selectProgress);
+  const isUnderWay = useAppSelector((state) => Boolean(selectProgress(state)));
   const isRestored = useAppSelector((state) => state.review.isRestored);
-  if (progress) return <Session progress={progress} />;
+  if (isUnderWay) return <Session />;
   return (
     <Screen title="Review" leave="close">
       {isRestored && (
@@ -41,14 +45,17 @@ export function ReviewScreen(): ReactNode {
   );
 }
 
-function Session({ progress }: { progress: Progress }): ReactNode {
+// Each part reads the turn for itself, so that a tap redraws only what it changes.
+function Session(): ReactNode {
   const dispatch = useAppDispatch();
   const isTablet = useIsTablet();
   const moment = useMoment();
   const [controls, problem] = useSessionControls();
-  const { turn } = progress;
-  const question = useAppSelector((state) => turn && selectQuestion(state, turn.questionId));
+  const hasTurn = useAppSelector((state) => Boolean(selectTurn(state)));
   const canUndo = useAppSelector((state) => selectSteps(state).length > 0);
+  const deletedId = useAppSelector((state) =>
+    selectTurnQuestion(state) ? undefined : selectTurn(state)?.questionId,
+  );
 
   useEffect(() => {
     dispatch(reviewChanged({ isOpen: true }));
@@ -56,34 +63,46 @@ function Session({ progress }: { progress: Progress }): ReactNode {
   }, [dispatch]);
 
   useEffect(() => {
-    if (!turn || question) return;
+    if (!deletedId) return;
     showToast('That question was deleted, so it is left out.');
     dispatch(moveOn());
-  }, [dispatch, turn, question]);
+  }, [dispatch, deletedId]);
 
   return (
     <Screen
       title="Review"
       leave="close"
-      layout={turn ? 'bare' : 'scroll'}
-      wide={isTablet && Boolean(turn)}
+      layout={hasTurn ? 'bare' : 'scroll'}
+      wide={isTablet && hasTurn}
       actions={
         <>
-          {question && <QuestionTools question={question} />}
+          <CurrentTools />
           <IconButton icon={Undo} label="Undo" disabled={!canUndo} onPress={controls.undo} />
         </>
       }
       footer={
         <>
           {problem ? <Banner message={problem} tone="rose" /> : null}
-          <BottomBar progress={progress} question={question} moment={moment} controls={controls} />
+          <BottomBar moment={moment} controls={controls} />
         </>
       }
     >
-      {!turn && <SessionSummary moment={moment} />}
-      {turn && question && (
-        <TurnView turn={turn} question={question} moment={moment} onSkip={controls.skip} />
+      {hasTurn ? (
+        <CurrentTurn moment={moment} onSkip={controls.skip} />
+      ) : (
+        <SessionSummary moment={moment} />
       )}
     </Screen>
   );
+}
+
+function CurrentTools(): ReactNode {
+  const question = useAppSelector(selectTurnQuestion);
+  return question && <QuestionTools question={question} />;
+}
+
+function CurrentTurn(props: { moment: Moment; onSkip: () => void }): ReactNode {
+  const turn = useAppSelector(selectTurn);
+  const question = useAppSelector(selectTurnQuestion);
+  return turn && question && <TurnView turn={turn} question={question} {...props} />;
 }

@@ -2,7 +2,7 @@
 import { questionTopic, type Moment, type Question } from '@mistake-journal/shared';
 import Check from 'lucide-react-native/icons/check';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { selectPlan, selectProgress } from '../../features/review/selectors';
 import { isPractice, wasPassedToday } from '../../features/review/session';
@@ -18,12 +18,14 @@ interface Props {
   place: string;
 }
 
-export function StatusRow({ question, moment, place }: Props): ReactNode {
+export const StatusRow = memo(function StatusRow({ question, moment, place }: Props): ReactNode {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const isToday = useAppSelector((state) => selectPlan(state)?.isToday);
-  const progress = useAppSelector(selectProgress);
-  const isOn = Boolean(progress && isPractice(progress, question.srs, moment));
+  const isOn = useAppSelector((state) => {
+    const progress = selectProgress(state);
+    return Boolean(progress && isPractice(progress, question.srs, moment));
+  });
   const wasPassed = wasPassedToday(question.srs, moment);
   const topic = questionTopic(question);
   return (
@@ -54,7 +56,7 @@ export function StatusRow({ question, moment, place }: Props): ReactNode {
       </Text>
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(({ spacing, touchTarget }) => ({
   row: { minHeight: touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

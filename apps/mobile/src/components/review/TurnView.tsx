@@ -1,6 +1,6 @@
 // One question's turn: the status row and progress bar, and the question's own page under them.
 import type { Moment, Question } from '@mistake-journal/shared';
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { startTransition, useCallback, useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { selectQuestion } from '../../features/journal/selectors';
 import { markViewed } from '../../features/questions/questionActions';
@@ -40,7 +40,7 @@ export function TurnView({ turn, question, moment, onSkip }: Props): ReactNode {
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`Question ${number}`);
     const timer = setTimeout(() => {
-      setReadId(logId);
+      startTransition(() => setReadId(logId));
       // A device that cannot store this says so when the grade is given.
       markViewed(questionId).catch(() => {});
     }, READING_AFTER_MS);

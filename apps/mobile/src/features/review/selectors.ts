@@ -1,7 +1,9 @@
 // Reads the review session. Questions that were deleted in the meantime are left out everywhere.
+import type { Question } from '@mistake-journal/shared';
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import type { State } from '../../store/hooks';
 import { shallowEqual } from 'react-redux';
+import { selectQuestion } from '../journal/selectors';
 import { rowOf } from '../journal/table';
 import { countAfter, EMPTY_DRAFT, nextToDo } from './session';
 import type { Draft, Plan, Progress, Step, Turn } from './session';
@@ -11,6 +13,11 @@ export const selectPlan = (state: State): Plan | undefined => state.review.plan;
 export const selectProgress = (state: State): Progress | undefined => state.review.progress;
 
 export const selectTurn = (state: State): Turn | undefined => state.review.progress?.turn;
+
+export function selectTurnQuestion(state: State): Question | undefined {
+  const turn = selectTurn(state);
+  return turn && selectQuestion(state, turn.questionId);
+}
 
 export const selectDraft = (state: State, questionId: string): Draft =>
   state.review.drafts[questionId] ?? EMPTY_DRAFT;
