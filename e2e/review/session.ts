@@ -114,9 +114,15 @@ export async function drag(target: Locator, from = [0.2, 0.3], to = [0.5, 0.6]):
 }
 
 /** What the server holds of one question; poll it, since the device syncs in its own time. */
-export async function stored(account: TestAccount, { id }: Question) {
+export async function stored(
+  account: TestAccount,
+  wanted: Question,
+): Promise<Question & { logs: ReviewLog[] }> {
+  const { id } = wanted;
   const { body } = await account.get('/sync/pull?since=0');
-  const question = (body.questions as Question[]).find((other) => other.id === id)!;
+  const question = (body.questions as Question[]).find((other) => other.id === id);
+  // A record that is rewritten during a pull comes with the next one.
+  if (!question) return stored(account, wanted);
   const logs = (body.reviewLogs as ReviewLog[]).filter((log) => log.questionId === id);
   return { ...question, logs: logs.filter((log) => !log.deleted).sort((a, b) => a.at - b.at) };
 }
