@@ -1,5 +1,6 @@
 import { DAY, MINUTE } from '@mistake-journal/shared';
 import { aLog, aQuestion } from '@mistake-journal/shared/testing';
+import { impactAsync } from 'expo-haptics';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -8,6 +9,11 @@ import { PAD } from '../src/features/review/ink';
 import { keyValue } from '../src/lib/keyValue';
 import { launchApp, startApp } from './launchApp';
 import { press } from './press';
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(),
+}));
 
 const TEXTS = {
   'Why I missed it': 'Rushed',
@@ -32,6 +38,10 @@ function twoQuestions() {
   ];
 }
 
+beforeEach(() => {
+  // Every tap of feedback fails here, and the review must go on all the same.
+  impactAsync.mockReset().mockRejectedValue(new Error('This device has no motor.'));
+});
 afterEach(() => jest.restoreAllMocks());
 
 test('checks 5, 6 and 7: Good is due tomorrow, Again in 10 minutes, and detail shows the reflection', async () => {
@@ -92,4 +102,17 @@ test('a full disk keeps the reflection on screen, and a restart brings it back',
   expect(await screen.findByLabelText('Concept I forgot')).toHaveDisplayValue('Limits');
   await press(/^Good/);
   expect(await screen.findByText('2 of 2')).toBeVisible();
+});
+
+test('the reveal, Reuse, a grade, Skip and Undo each give one light tap of feedback', async () => {
+  const questions = [...twoQuestions(), aQuestion({ text: 'Third', createdAt: 3 })];
+  const log = aLog({ questionId: questions[0].id, at: Date.now() - 3 * DAY, concept: 'Limits' });
+  await launchApp({ questions, reviewLogs: [log] });
+  await press('Start review');
+  for (const name of ['Show answer', 'Reuse', /^Good/, 'Skip', 'Undo']) {
+    impactAsync.mockClear();
+    await press(name);
+    expect(impactAsync.mock.calls).toEqual([['light']]);
+  }
+  expect(await screen.findByText('2 of 3')).toBeVisible();
 });
