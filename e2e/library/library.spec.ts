@@ -138,7 +138,7 @@ test('a notebook is renamed, gains and loses a question, and is reviewed', async
   await rows(page).getByText('Loose').click();
   await button(page, 'Add to notebook').click();
   await button(page, 'Finals 1 question').click();
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByRole('heading', { name: 'Add to notebook' })).toBeHidden();
   await expect(page.getByText('Finals', { exact: true })).toBeVisible();
   await button(page, 'Back').click();
 
