@@ -5,6 +5,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { themedStyles, useTheme } from '../theme/useTheme';
+import { RowWords } from './RowWords';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 
@@ -26,14 +27,7 @@ function Face({ label, detail, icon: Icon, tone = 'violet', value }: Look): Reac
           <Icon size={22} color={ink} />
         </View>
       )}
-      <View style={styles.words}>
-        <Text look="strong">{label}</Text>
-        {detail ? (
-          <Text look="small" tone="soft">
-            {detail}
-          </Text>
-        ) : null}
-      </View>
+      <RowWords label={label} detail={detail} />
       {value ? (
         <Text look="strong" tone="violet">
           {value}
@@ -85,5 +79,4 @@ const useStyles = themedStyles(({ radii, spacing, touchTarget }) => ({
     justifyContent: 'center',
     borderRadius: radii.md,
   },
-  words: { flex: 1 },
 }));

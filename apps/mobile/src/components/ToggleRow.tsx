@@ -2,8 +2,8 @@
 import type { ReactNode } from 'react';
 import { Switch, View } from 'react-native';
 import { themedStyles, useTheme } from '../theme/useTheme';
+import { RowWords } from './RowWords';
 import { Tappable } from './Tappable';
-import { Text } from './Text';
 
 interface Props {
   label: string;
@@ -25,14 +25,7 @@ export function ToggleRow({ label, detail, isOn, onChange, disabled }: Props): R
       onPress={() => onChange(!isOn)}
       style={styles.row}
     >
-      <View style={styles.words}>
-        <Text look="strong">{label}</Text>
-        {detail ? (
-          <Text look="small" tone="soft">
-            {detail}
-          </Text>
-        ) : null}
-      </View>
+      <RowWords label={label} detail={detail} />
       {/* The whole row is the control, so the switch only shows the state. */}
       <View aria-hidden style={styles.shown} {...{ inert: true }}>
         <Switch
@@ -54,6 +47,5 @@ const useStyles = themedStyles(({ radii, spacing, touchTarget }) => ({
     gap: spacing.md,
     borderRadius: radii.sm,
   },
-  words: { flex: 1 },
   shown: { pointerEvents: 'none' },
 }));
