@@ -17,7 +17,7 @@ const project = (platform) => {
     },
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
-      '/node_modules/(?!(.pnpm|@?react-native|@?expo|@?react-navigation|standard-navigation|@shopify|@gorhom|@reduxjs|react-redux|immer|reselect|redux|image-meta))',
+      '/node_modules/(?!(.pnpm|@?react-native|@?expo|@?react-navigation|standard-navigation|@shopify|@gorhom|@reduxjs|react-redux|immer|reselect|redux|image-meta|p-limit|yocto-queue))',
       '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
     ],
   };

@@ -2,7 +2,7 @@
 import { aUser, testId } from '@mistake-journal/shared/testing';
 import { renderRouter, screen } from 'expo-router/testing-library';
 import { journalOf } from '../src/features/journal/currentJournal';
-import { KINDS, type Changes } from '../src/lib/journal/kinds';
+import { KINDS, type Changes } from '../src/storage/kinds';
 import { keyValue } from '../src/lib/keyValue';
 import { writeJson } from '../src/lib/storedJson';
 import { writeToken } from '../src/lib/tokenStore';

@@ -8,7 +8,7 @@ import { exchangeCodeAsync } from 'expo-auth-session';
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
-import { apiFor } from '../src/features/session/accountApi';
+import { apiFor } from '../src/features/auth/accountApi';
 import { readToken, writeToken } from '../src/lib/tokenStore';
 import { createStore } from '../src/store/createStore';
 import { startApp, storeJournal } from './launchApp';

@@ -2,7 +2,7 @@
 import { freshSrs, type Grade, type Question, type User } from '@mistake-journal/shared';
 import { testId } from '@mistake-journal/shared/testing';
 import { SyncEngine, type SyncStatus } from '../../../apps/mobile/src/features/sync/SyncEngine';
-import { Journal } from '../../../apps/mobile/src/lib/journal/Journal';
+import { Journal } from '../../../apps/mobile/src/storage/Journal';
 import { Disk } from './Disk';
 import { BytesFile, clientOver, type Link } from './link';
 

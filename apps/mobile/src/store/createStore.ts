@@ -3,14 +3,14 @@ import { combineReducers, configureStore, type ThunkDispatch } from '@reduxjs/to
 import type { Store as PlainStore, UnknownAction } from '@reduxjs/toolkit';
 import { journalClosed, journalReducer } from '../features/journal/journalSlice';
 import { reviewReducer } from '../features/review/reviewSlice';
-import { sessionReducer } from '../features/session/sessionSlice';
+import { authReducer } from '../features/auth/authSlice';
 import { suggestionsReducer } from '../features/suggestions/suggestionsSlice';
 import { syncReducer } from '../features/sync/syncSlice';
 
 const slices = combineReducers({
   journal: journalReducer,
   review: reviewReducer,
-  session: sessionReducer,
+  auth: authReducer,
   suggestions: suggestionsReducer,
   sync: syncReducer,
 });
@@ -21,7 +21,7 @@ export type Store = PlainStore<State> & { dispatch: Dispatch };
 
 /** Closing a journal resets every slice but the session, so the next account sees nothing of it. */
 function reducer(state: State | undefined, action: UnknownAction): State {
-  return slices(state && journalClosed.match(action) ? { session: state.session } : state, action);
+  return slices(state && journalClosed.match(action) ? { auth: state.auth } : state, action);
 }
 
 export function createStore(): Store {

@@ -9,8 +9,8 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { selectUser } from '../../features/journal/selectors';
-import { deleteAccount, signOutOtherDevices } from '../../features/session/accountApi';
-import { showLapsed } from '../../features/session/signOut';
+import { deleteAccount, signOutOtherDevices } from '../../features/auth/accountApi';
+import { showLapsed } from '../../features/auth/signOut';
 import { showToast } from '../../lib/toast';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { Card } from '../Card';
@@ -103,12 +103,12 @@ const ACTIONS: Action[] = [
 ];
 
 export function AccountSection(): ReactNode {
-  const session = useAppSelector((state) => state.session);
+  const auth = useAppSelector((state) => state.auth);
   const name = useAppSelector((state) => selectUser(state)?.displayName);
   const [open, setOpen] = useState<Action>();
-  if (session.stage !== 'signedIn') return null;
+  if (auth.stage !== 'signedIn') return null;
 
-  const { account, hasToken } = session;
+  const { account, hasToken } = auth;
   return (
     <>
       <Text look="subheading">Account</Text>

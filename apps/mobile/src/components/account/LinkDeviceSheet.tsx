@@ -2,8 +2,8 @@
 import { format } from 'date-fns/format';
 import type { PairingCodeAnswer } from '@mistake-journal/shared';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { requestPairingCode } from '../../features/session/accountApi';
-import type { Account } from '../../features/session/sessionSlice';
+import { requestPairingCode } from '../../features/auth/accountApi';
+import type { Account } from '../../features/auth/authSlice';
 import { useAppDispatch } from '../../store/hooks';
 import { themedStyles } from '../../theme/useTheme';
 import { DashedFrame } from '../Card';

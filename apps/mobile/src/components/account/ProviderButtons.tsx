@@ -7,7 +7,7 @@ import {
 } from 'expo-apple-authentication';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { googleRequest, type ServerOffer } from '../../features/session/providers';
+import { googleRequest, type ServerOffer } from '../../features/auth/providers';
 import { askApple } from '../../lib/identity/apple';
 import { useTheme } from '../../theme/useTheme';
 import { RaisedButton } from '../RaisedButton';

@@ -2,9 +2,9 @@
 import type { SessionRequest } from '@mistake-journal/shared';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState, type ReactNode } from 'react';
-import { useServerOffer } from '../../features/session/providers';
-import type { Account, SignedOut } from '../../features/session/sessionSlice';
-import { enter, NOT_A_SERVER, pairingRequest, signIn } from '../../features/session/signIn';
+import { useServerOffer } from '../../features/auth/providers';
+import type { Account, SignedOut } from '../../features/auth/authSlice';
+import { enter, NOT_A_SERVER, pairingRequest, signIn } from '../../features/auth/signIn';
 import { launch } from '../../lib/launch';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { Banner } from '../Banner';
@@ -39,8 +39,8 @@ function Lapsed({ account, isMoving }: { account: Account; isMoving?: boolean })
 
 export function SignInScreen(): ReactNode {
   const dispatch = useAppDispatch();
-  const session = useAppSelector((state) => state.session);
-  const { notice, lapsed, isMoving } = session.stage === 'signedOut' ? session : NOTHING;
+  const auth = useAppSelector((state) => state.auth);
+  const { notice, lapsed, isMoving } = auth.stage === 'signedOut' ? auth : NOTHING;
   const address = useServerAddress(lapsed?.serverUrl ?? launch.defaultServerUrl());
   const offer = useServerOffer(address.url);
   const [code, setCode] = useState('');

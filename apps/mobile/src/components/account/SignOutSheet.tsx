@@ -2,7 +2,7 @@
 import { counted } from '@mistake-journal/shared';
 import { useEffect, useState, type ReactNode } from 'react';
 import { currentJournal } from '../../features/journal/currentJournal';
-import { signOut } from '../../features/session/signOut';
+import { signOut } from '../../features/auth/signOut';
 import { countUnsynced } from '../../features/sync/backlog';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { Banner } from '../Banner';

@@ -1,22 +1,18 @@
 // Shows its children while there is a session, and the way back to one while there is not.
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
-import { showLapsed } from '../../features/session/signOut';
+import { showLapsed } from '../../features/auth/signOut';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { Banner } from '../Banner';
 import { TextButton } from '../TextButton';
 
 export function UnlessSignedOut({ children }: { children: ReactNode }): ReactNode {
   const dispatch = useAppDispatch();
-  const session = useAppSelector((state) => state.session);
-  if (session.stage !== 'signedIn' || session.hasToken) return children;
+  const auth = useAppSelector((state) => state.auth);
+  if (auth.stage !== 'signedIn' || auth.hasToken) return children;
   return (
     <Banner icon={CloudOff} message="Signed out. Changes stay on this device until you sign in.">
-      <TextButton
-        label="Sign in"
-        tone="amber"
-        onPress={() => dispatch(showLapsed(session.account))}
-      />
+      <TextButton label="Sign in" tone="amber" onPress={() => dispatch(showLapsed(auth.account))} />
     </Banner>
   );
 }

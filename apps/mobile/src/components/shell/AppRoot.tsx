@@ -7,7 +7,7 @@ import { Provider } from 'react-redux';
 import { createStore } from '../../store/createStore';
 import { Themed } from '../../theme/useTheme';
 import { Toasts } from '../Toasts';
-import { SessionGate } from './SessionGate';
+import { AuthGate } from './AuthGate';
 
 export function AppRoot(): ReactNode {
   const [store] = useState(createStore);
@@ -16,7 +16,7 @@ export function AppRoot(): ReactNode {
       <Provider store={store}>
         <Themed>
           <StatusBar style="auto" />
-          <SessionGate />
+          <AuthGate />
           <Toasts />
         </Themed>
       </Provider>

@@ -1,6 +1,6 @@
 // A draft that is being worked on. Every change is written to the device at once.
 import type { ImageFiles } from '../../lib/imageFiles.types';
-import type { Journal } from '../../lib/journal/Journal';
+import type { Journal } from '../../storage/Journal';
 import { showProblem } from '../../lib/toast';
 import { DRAFT_NOTES, filesOfDraft, type Draft, type DraftKind, type KeptDraft } from './draft';
 import { removeUnused } from './unusedFiles';

@@ -1,7 +1,7 @@
 // Hands drafts to screens, each to one screen of one browser tab at a time.
 import { claim, claimedNames } from '../../lib/claims';
 import { newId } from '../../lib/ids';
-import type { Journal } from '../../lib/journal/Journal';
+import type { Journal } from '../../storage/Journal';
 import { DRAFT_NOTES, type Draft, type DraftKind, type KeptDraft } from './draft';
 import { keptDrafts } from './keptDrafts';
 import { OpenDraft } from './OpenDraft';

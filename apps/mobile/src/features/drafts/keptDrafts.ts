@@ -1,5 +1,5 @@
 // Reads the drafts that are kept on this device.
-import type { Journal } from '../../lib/journal/Journal';
+import type { Journal } from '../../storage/Journal';
 import { DRAFT_NOTES, type KeptDraft } from './draft';
 
 /** The most recently changed first. */

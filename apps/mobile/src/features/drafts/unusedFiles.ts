@@ -1,7 +1,7 @@
 // Removes image files that neither a question nor a draft names.
 import { DAY, imagesInUse } from '@mistake-journal/shared';
 import type { ImageFolder } from '../../lib/imageFiles.types';
-import type { Journal } from '../../lib/journal/Journal';
+import type { Journal } from '../../storage/Journal';
 import { trimSources } from '../../lib/scanner';
 import { filesOfDraft } from './draft';
 import { keptDrafts } from './keptDrafts';

@@ -1,7 +1,7 @@
 // Opens the signed-in account's journal, and keeps the store in step with it.
 import { imageFilesOf } from '../../lib/imageFiles';
-import { Journal } from '../../lib/journal/Journal';
-import type { Changes } from '../../lib/journal/kinds';
+import { Journal } from '../../storage/Journal';
+import type { Changes } from '../../storage/kinds';
 import { keyValue } from '../../lib/keyValue';
 import { showProblem } from '../../lib/toast';
 import type { Thunk } from '../../store/hooks';

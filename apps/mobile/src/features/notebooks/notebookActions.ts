@@ -1,7 +1,7 @@
 // Every change that a learner can make to notebooks.
 import { nameKey, tidySpacing, type Notebook } from '@mistake-journal/shared';
 import { newId } from '../../lib/ids';
-import type { Journal } from '../../lib/journal/Journal';
+import type { Journal } from '../../storage/Journal';
 import { currentJournal } from '../journal/currentJournal';
 import { editQuestions } from '../questions/questionActions';
 

@@ -2,7 +2,7 @@
 import { COPY_SUFFIX, freshSrs, LIMITS, questionContentSchema } from '@mistake-journal/shared';
 import type { Question, QuestionContent } from '@mistake-journal/shared';
 import { newId } from '../../lib/ids';
-import type { Transaction } from '../../lib/journal/Transaction';
+import type { Transaction } from '../../storage/Transaction';
 import { currentJournal } from '../journal/currentJournal';
 
 type Edit = Partial<QuestionContent>;

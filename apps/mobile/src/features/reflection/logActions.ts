@@ -2,7 +2,7 @@
 import type { Reflection, ReviewLog } from '@mistake-journal/shared';
 import { deviceMoment } from '../../lib/deviceTime';
 import { newId } from '../../lib/ids';
-import type { Transaction } from '../../lib/journal/Transaction';
+import type { Transaction } from '../../storage/Transaction';
 import { currentJournal } from '../journal/currentJournal';
 import { hasReflection, reflectionOf } from './reflection';
 

@@ -20,7 +20,7 @@ function replan(store: Store): void {
     .then(async () => {
       const state = store.getState();
       const settings = selectSettings(state);
-      const isWanted = state.session.stage === 'signedIn' && settings.reminderEnabled;
+      const isWanted = state.auth.stage === 'signedIn' && settings.reminderEnabled;
       if (!isWanted || (await reminders.permissionState()) !== 'granted') return reminders.cancel();
       const [dueCount, ...forecast] = dueForecast(selectQuestions(state), settings, deviceMoment());
       await reminders.schedule(settings.reminderTime, dueCount, forecast);

@@ -1,5 +1,5 @@
 // Changes to the work on a question that has no grade yet.
-import type { Transaction } from '../../lib/journal/Transaction';
+import type { Transaction } from '../../storage/Transaction';
 import type { Thunk } from '../../store/hooks';
 import { currentJournal } from '../journal/currentJournal';
 import type { Stroke } from './ink';

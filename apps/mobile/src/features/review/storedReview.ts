@@ -1,5 +1,5 @@
 // Keeps the session and its drafts in the journal's notes, so that they survive the app being killed.
-import type { Journal } from '../../lib/journal/Journal';
+import type { Journal } from '../../storage/Journal';
 import { showProblem } from '../../lib/toast';
 import type { Thunk } from '../../store/hooks';
 import { currentJournal } from '../journal/currentJournal';

@@ -2,7 +2,7 @@
 import { suggestAnswerSchema, type Suggestion } from '@mistake-journal/shared';
 import type { Thunk } from '../../store/hooks';
 import { currentJournal } from '../journal/currentJournal';
-import { apiFor } from '../session/accountApi';
+import { apiFor } from '../auth/accountApi';
 import { saveRanking } from './suggestionsSlice';
 
 const TIMEOUT_MS = 5000;
@@ -11,13 +11,13 @@ const TIMEOUT_MS = 5000;
 export const requestRanking =
   (local: Suggestion[], signal: AbortSignal): Thunk<Promise<boolean>> =>
   async (dispatch, getState) => {
-    const { session } = getState();
-    if (session.stage !== 'signedIn') return false;
+    const { auth } = getState();
+    if (auth.stage !== 'signedIn') return false;
     const journal = currentJournal();
     const generatedAt = Date.now();
     const candidates = local.map(({ questionId, score }) => ({ questionId, score }));
     try {
-      const client = dispatch(apiFor(session.account));
+      const client = dispatch(apiFor(auth.account));
       const { data } = await client.post(
         '/suggest',
         { candidates },

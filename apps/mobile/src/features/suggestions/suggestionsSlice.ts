@@ -1,7 +1,7 @@
 // The server's last ranking, which is kept on the device between starts.
 import type { Suggestion } from '@mistake-journal/shared';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Journal } from '../../lib/journal/Journal';
+import type { Journal } from '../../storage/Journal';
 import type { Thunk } from '../../store/hooks';
 
 const NOTE = 'suggestions';

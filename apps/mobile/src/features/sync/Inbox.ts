@@ -1,8 +1,8 @@
 // Takes in the server's changes, a page at a time, and notices when the server has lost some.
 import { listChanges, mergeChanges, RECEIPTS_PER_PULL, sayTheSame } from '@mistake-journal/shared';
 import type { Change, PullAnswer } from '@mistake-journal/shared';
-import type { Journal } from '../../lib/journal/Journal';
-import type { Transaction } from '../../lib/journal/Transaction';
+import type { Journal } from '../../storage/Journal';
+import type { Transaction } from '../../storage/Transaction';
 import { changeOf, localCopy, putChange, shelfOf, SYNC_KINDS } from './changes';
 import { keepReceipt, readProgress, updateProgress, type Progress } from './progress';
 import type { SyncServer } from './SyncServer';

@@ -1,7 +1,7 @@
 // Sends a journal's unsynced records, a batch at a time.
 import { changeKey, groupChanges, jsonBytes, LIMITS, sayTheSame } from '@mistake-journal/shared';
 import type { Change, Rejection } from '@mistake-journal/shared';
-import type { Journal } from '../../lib/journal/Journal';
+import type { Journal } from '../../storage/Journal';
 import { changeOf, localCopy, putChange, shelfOf, SYNC_KINDS } from './changes';
 import { keepReceipt } from './progress';
 import type { Refusals } from './Refusals';

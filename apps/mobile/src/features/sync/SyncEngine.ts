@@ -1,12 +1,12 @@
 // Keeps one journal in step with its server. It knows nothing of React or of the device.
 import { EVENT_LEEWAY, LIMITS, stampEdit } from '@mistake-journal/shared';
 import type { AxiosInstance } from 'axios';
-import type { Journal } from '../../lib/journal/Journal';
+import type { Journal } from '../../storage/Journal';
 import { describeProblem } from '../../lib/problems';
 import { ImageSync } from './images/ImageSync';
 import type { FormFileReader } from './images/Uploads';
 import { Inbox } from './Inbox';
-import { Lane } from './Lane';
+import { RetryLoop } from './RetryLoop';
 import { Outbox } from './Outbox';
 import { readProgress } from './progress';
 import { Refusals } from './Refusals';
@@ -41,7 +41,7 @@ export class SyncEngine {
   private readonly refusals = new Refusals();
   private readonly outbox: Outbox;
   private readonly inbox: Inbox;
-  private readonly records: Lane;
+  private readonly records: RetryLoop;
   private readonly images: ImageSync;
   private readonly unsubscribe: () => void;
   private poll?: ReturnType<typeof setInterval>;
@@ -60,7 +60,7 @@ export class SyncEngine {
     this.inbox = new Inbox(journal, this.server, clock);
     // Browser tabs take turns, so that none stores an older page over a newer one.
     const round = (): Promise<boolean> => journal.alone('sync', () => this.exchange());
-    this.records = new Lane(round, () => this.report());
+    this.records = new RetryLoop(round, () => this.report());
     this.images = new ImageSync({
       journal,
       server: this.server,

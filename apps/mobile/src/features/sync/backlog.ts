@@ -1,5 +1,5 @@
 // What would be lost with this device.
-import type { Journal } from '../../lib/journal/Journal';
+import type { Journal } from '../../storage/Journal';
 import { isOnServer, usedImages } from './images/ImageStock';
 
 /** The records and images that the server does not have yet. */

@@ -1,7 +1,7 @@
 // Translates between a journal's entries and the changes that travel to and from the server.
 import { LIST_KINDS, type Change, type SyncKind, type SyncRecord } from '@mistake-journal/shared';
-import type { Entry, SyncedKind } from '../../lib/journal/kinds';
-import type { Transaction } from '../../lib/journal/Transaction';
+import type { Entry, SyncedKind } from '../../storage/kinds';
+import type { Transaction } from '../../storage/Transaction';
 
 /** In the order of sending. */
 export const SYNC_KINDS: SyncKind[] = ['user', ...LIST_KINDS];

@@ -1,7 +1,7 @@
 // Moves a journal whose server is gone into the learner's new account.
 import { LIST_KINDS, mergeChanges } from '@mistake-journal/shared';
-import type { Journal } from '../../lib/journal/Journal';
-import type { Transaction } from '../../lib/journal/Transaction';
+import type { Journal } from '../../storage/Journal';
+import type { Transaction } from '../../storage/Transaction';
 import { changeOf, localCopy, putChange } from './changes';
 import { PROGRESS_NOTE } from './progress';
 

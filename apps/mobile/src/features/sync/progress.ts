@@ -1,6 +1,6 @@
 // How far a journal has got with its server, kept in one note.
 import type { Receipted } from '@mistake-journal/shared';
-import type { Journal } from '../../lib/journal/Journal';
+import type { Journal } from '../../storage/Journal';
 
 export const PROGRESS_NOTE = 'sync';
 

@@ -7,8 +7,8 @@ import { formFile } from '../../lib/formFile';
 import { showToast } from '../../lib/toast';
 import { useAppDispatch, useAppSelector, type Thunk } from '../../store/hooks';
 import { currentJournal } from '../journal/currentJournal';
-import { apiFor } from '../session/accountApi';
-import type { Account } from '../session/sessionSlice';
+import { apiFor } from '../auth/accountApi';
+import type { Account } from '../auth/authSlice';
 import { setCurrentSync } from './currentSync';
 import { SyncEngine } from './SyncEngine';
 import { syncChanged } from './syncSlice';
@@ -47,8 +47,8 @@ const startSync =
 
 export function useSync(): void {
   const dispatch = useAppDispatch();
-  const account = useAppSelector(({ session }) =>
-    session.stage === 'signedIn' && session.hasToken ? session.account : undefined,
+  const account = useAppSelector(({ auth }) =>
+    auth.stage === 'signedIn' && auth.hasToken ? auth.account : undefined,
   );
   useEffect(() => account && dispatch(startSync(account)), [account, dispatch]);
 }

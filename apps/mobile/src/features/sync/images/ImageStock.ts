@@ -1,7 +1,7 @@
 // Which images the questions use, which of them this device holds, and what the server has.
 import { imagesInUse, type Question } from '@mistake-journal/shared';
-import type { Journal } from '../../../lib/journal/Journal';
-import type { ImageStatus } from '../../../lib/journal/kinds';
+import type { Journal } from '../../../storage/Journal';
+import type { ImageStatus } from '../../../storage/kinds';
 import { keepReceipt } from '../progress';
 import type { SyncServer } from '../SyncServer';
 

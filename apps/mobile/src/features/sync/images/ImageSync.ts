@@ -1,7 +1,7 @@
 // Keeps image files in step with the questions. Sending never waits for fetching, nor the reverse.
 import { MINUTE, type Question } from '@mistake-journal/shared';
-import type { Journal } from '../../../lib/journal/Journal';
-import { Lane } from '../Lane';
+import type { Journal } from '../../../storage/Journal';
+import { RetryLoop } from '../RetryLoop';
 import type { Refusals } from '../Refusals';
 import type { SyncServer } from '../SyncServer';
 import { Downloads } from './Downloads';
@@ -25,8 +25,8 @@ export interface ImageSyncParts {
 }
 
 export class ImageSync {
-  readonly sending: Lane;
-  private readonly fetching: Lane;
+  readonly sending: RetryLoop;
+  private readonly fetching: RetryLoop;
   private readonly stock: ImageStock;
   private readonly uploads: Uploads;
   private readonly removals: Removals;
@@ -39,8 +39,8 @@ export class ImageSync {
     this.uploads = new Uploads(this.stock, server, refusals, formFile);
     this.removals = new Removals(this.stock, server, now);
     this.downloads = new Downloads(this.stock, server, cacheBytes, now);
-    this.sending = new Lane(() => this.send(), onProgress);
-    this.fetching = new Lane(() => this.downloads.fetchSome(), onProgress);
+    this.sending = new RetryLoop(() => this.send(), onProgress);
+    this.fetching = new RetryLoop(() => this.downloads.fetchSome(), onProgress);
   }
 
   countUploads(): number {

@@ -1,6 +1,6 @@
 // The order in which a learner will need their images. Downloads follow it and eviction reverses it.
 import { DAY, imagesInUse, isNew, oldestFirst, type Question } from '@mistake-journal/shared';
-import type { Journal } from '../../../lib/journal/Journal';
+import type { Journal } from '../../../storage/Journal';
 
 // New questions come after what is due by then, so that a large backlog crowds out nothing due.
 const NEW_QUESTIONS_AFTER = 2 * DAY;

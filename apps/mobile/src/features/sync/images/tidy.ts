@@ -1,6 +1,6 @@
 // Clears out image files that nothing uses, and keeps the downloaded ones within the cache's cap.
 import { DAY, MINUTE } from '@mistake-journal/shared';
-import type { ImageStatus } from '../../../lib/journal/kinds';
+import type { ImageStatus } from '../../../storage/kinds';
 import type { ImageStock } from './ImageStock';
 import { imagesByNeed } from './need';
 

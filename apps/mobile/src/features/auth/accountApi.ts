@@ -5,10 +5,10 @@ import { createApiClient, type ApiProblem } from '../../lib/api';
 import { showProblem } from '../../lib/toast';
 import { readToken } from '../../lib/tokenStore';
 import type { Thunk } from '../../store/hooks';
-import type { Account } from './sessionSlice';
+import type { Account } from './authSlice';
 import { ACCOUNT_DELETED, leave } from './signOut';
-import { followStoredSession } from './startSession';
-import { replaceToken } from './storedSession';
+import { followStoredAuth } from './startAuth';
+import { replaceToken } from './storedAuth';
 
 const forgetDeleted = (account: Account): Thunk<Promise<void>> =>
   leave(account, { erase: true, notice: ACCOUNT_DELETED });
@@ -19,7 +19,7 @@ const takeRefusal =
   async (dispatch) => {
     if (code === 'account_deleted') return dispatch(forgetDeleted(account));
     if (used !== null) await replaceToken(account.id, used, null);
-    await dispatch(followStoredSession());
+    await dispatch(followStoredAuth());
   };
 
 /** A client that only ever carries this account's token. */

@@ -3,19 +3,19 @@ import { keyValue } from '../../lib/keyValue';
 import { readJson, writeJson } from '../../lib/storedJson';
 import { readToken, writeToken } from '../../lib/tokenStore';
 import { journalOf } from '../journal/currentJournal';
-import type { Account } from './sessionSlice';
+import type { Account } from './authSlice';
 
 const LAST_ACCOUNT = 'account';
 const TO_ERASE = 'erase/';
-const SESSIONS = 'sessions';
+const SIGN_INS = 'sign-ins';
 
 const readLastAccount = (): Promise<Account | undefined> => readJson(keyValue, LAST_ACCOUNT);
 
 /** The last account to sign in, or a given one, with how it stands. */
-export function readSession(
+export function readSignIn(
   wanted?: Account,
 ): Promise<{ account: Account; hasToken: boolean } | undefined> {
-  return keyValue.exclusively(SESSIONS, async () => {
+  return keyValue.exclusively(SIGN_INS, async () => {
     const last = await readLastAccount();
     const account = wanted ?? last;
     if (!account) return undefined;
@@ -24,14 +24,14 @@ export function readSession(
   });
 }
 
-export const onSessionsChanged = (listener: () => void): (() => void) =>
-  keyValue.onAnnounced(SESSIONS, listener);
+export const onAuthChanged = (listener: () => void): (() => void) =>
+  keyValue.onAnnounced(SIGN_INS, listener);
 
 async function change<Result>(work: () => Promise<Result>): Promise<Result> {
   try {
-    return await keyValue.exclusively(SESSIONS, work);
+    return await keyValue.exclusively(SIGN_INS, work);
   } finally {
-    keyValue.announce(SESSIONS);
+    keyValue.announce(SIGN_INS);
   }
 }
 
@@ -40,7 +40,7 @@ export const eraseJournal = async (accountId: string): Promise<void> =>
 
 /** Repeats each erasure once, in case a crash cut it short or a late write came after it. */
 export function finishErasures(): Promise<void> {
-  return keyValue.exclusively(SESSIONS, async () => {
+  return keyValue.exclusively(SIGN_INS, async () => {
     for (const key of await keyValue.keysStartingWith(TO_ERASE)) {
       await eraseJournal(key.slice(TO_ERASE.length));
       await keyValue.removeMany([key]);
@@ -48,7 +48,7 @@ export function finishErasures(): Promise<void> {
   });
 }
 
-export function rememberSession(account: Account, token: string): Promise<void> {
+export function rememberSignIn(account: Account, token: string): Promise<void> {
   return change(async () => {
     await writeToken(account.id, token);
     await writeJson(keyValue, LAST_ACCOUNT, account);
@@ -63,7 +63,7 @@ export function replaceToken(accountId: string, used: string, next: string | nul
 }
 
 /** With `erase`, the journal is marked, so that it goes even if the app ends this moment. */
-export function forgetSession(accountId: string, { erase }: { erase: boolean }): Promise<void> {
+export function forgetSignIn(accountId: string, { erase }: { erase: boolean }): Promise<void> {
   return change(async () => {
     if (erase) await writeJson(keyValue, TO_ERASE + accountId, true);
     if ((await readLastAccount())?.id === accountId) await keyValue.removeMany([LAST_ACCOUNT]);

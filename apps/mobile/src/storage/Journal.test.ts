@@ -1,7 +1,7 @@
 import { aJournal, aLog, aQuestion } from '@mistake-journal/shared/testing';
 import fc from 'fast-check';
-import { imageFilesOf } from '../imageFiles';
-import { describeProblem } from '../problems';
+import { imageFilesOf } from '../lib/imageFiles';
+import { describeProblem } from '../lib/problems';
 import { Journal } from './Journal';
 import { KINDS } from './kinds';
 

@@ -3,8 +3,8 @@ import { createApiClient } from '../../lib/api';
 import { readToken } from '../../lib/tokenStore';
 import type { Thunk } from '../../store/hooks';
 import { closeJournal } from '../journal/currentJournal';
-import { sessionChanged, shownAccount, type Account } from './sessionSlice';
-import { eraseJournal, forgetSession } from './storedSession';
+import { authChanged, shownAccount, type Account } from './authSlice';
+import { eraseJournal, forgetSignIn } from './storedAuth';
 
 export const ACCOUNT_DELETED =
   'The account has been deleted, and its journal removed from this device.';
@@ -12,7 +12,7 @@ export const ACCOUNT_DELETED =
 export const showSignedOut =
   (notice?: string): Thunk<Promise<void>> =>
   (dispatch) => {
-    dispatch(sessionChanged({ stage: 'signedOut', notice }));
+    dispatch(authChanged({ stage: 'signedOut', notice }));
     return dispatch(closeJournal());
   };
 
@@ -20,7 +20,7 @@ export const showSignedOut =
 export const showLapsed =
   (lapsed: Account, options?: { notice?: string; isMoving?: boolean }): Thunk =>
   (dispatch) =>
-    void dispatch(sessionChanged({ stage: 'signedOut', lapsed, ...options }));
+    void dispatch(authChanged({ stage: 'signedOut', lapsed, ...options }));
 
 export const leave =
   (
@@ -28,9 +28,9 @@ export const leave =
     { erase, notice }: { erase: boolean; notice?: string },
   ): Thunk<Promise<void>> =>
   async (dispatch, getState) => {
-    await forgetSession(account.id, { erase });
+    await forgetSignIn(account.id, { erase });
     // A late answer for this account must not close the one that has signed in since.
-    const shown = shownAccount(getState().session) ?? account;
+    const shown = shownAccount(getState().auth) ?? account;
     if (shown.id === account.id) await dispatch(showSignedOut(notice));
     if (erase) await eraseJournal(account.id);
   };

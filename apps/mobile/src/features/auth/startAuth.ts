@@ -4,12 +4,12 @@ import { launch } from '../../lib/launch';
 import { describeProblem } from '../../lib/problems';
 import { showProblem } from '../../lib/toast';
 import type { Thunk } from '../../store/hooks';
-import { sessionChanged, shownAccount } from './sessionSlice';
+import { authChanged, shownAccount } from './authSlice';
 import { enter, signIn } from './signIn';
 import { showLapsed, showSignedOut } from './signOut';
-import { finishErasures, onSessionsChanged, readSession } from './storedSession';
+import { finishErasures, onAuthChanged, readSignIn } from './storedAuth';
 
-export const resumeSession =
+export const resumeSignIn =
   (linked?: SessionRequest): Thunk<Promise<void>> =>
   async (dispatch) => {
     try {
@@ -21,36 +21,36 @@ export const resumeSession =
         if (!linkProblem) return;
       }
       await finishErasures();
-      const stored = await readSession();
+      const stored = await readSignIn();
       if (!stored) await dispatch(showSignedOut(linkProblem));
       else if (stored.hasToken) await dispatch(enter(stored.account));
       else dispatch(showLapsed(stored.account, { notice: linkProblem }));
     } catch (error) {
-      dispatch(sessionChanged({ stage: 'unreadable', problem: describeProblem(error) }));
+      dispatch(authChanged({ stage: 'unreadable', problem: describeProblem(error) }));
     }
   };
 
 /** Catches up with a change to this tab's own account. It never switches to another account. */
-export const followStoredSession = (): Thunk<Promise<void>> => async (dispatch, getState) => {
-  const { session } = getState();
-  const account = shownAccount(session);
+export const followStoredAuth = (): Thunk<Promise<void>> => async (dispatch, getState) => {
+  const { auth } = getState();
+  const account = shownAccount(auth);
   if (!account) return;
-  const stored = await readSession(account);
-  if (getState().session !== session) return;
+  const stored = await readSignIn(account);
+  if (getState().auth !== auth) return;
   if (!stored) await dispatch(showSignedOut());
-  else if (session.stage !== 'signedIn' || stored.hasToken === session.hasToken) return;
-  else if (stored.hasToken) dispatch(sessionChanged({ ...session, hasToken: true }));
+  else if (auth.stage !== 'signedIn' || stored.hasToken === auth.hasToken) return;
+  else if (stored.hasToken) dispatch(authChanged({ ...auth, hasToken: true }));
   else dispatch(showLapsed(account));
 };
 
 /** Gives back the way to stop following. */
-export const startSession = (): Thunk<() => void> => (dispatch) => {
-  void dispatch(resumeSession(launch.takeLinkedSignIn()));
+export const startAuth = (): Thunk<() => void> => (dispatch) => {
+  void dispatch(resumeSignIn(launch.takeLinkedSignIn()));
   const stops = [
-    onSessionsChanged(() => void dispatch(followStoredSession()).catch(showProblem)),
+    onAuthChanged(() => void dispatch(followStoredAuth()).catch(showProblem)),
     launch.onLinkFollowed((request) => {
-      dispatch(sessionChanged({ stage: 'starting' }));
-      void dispatch(resumeSession(request));
+      dispatch(authChanged({ stage: 'starting' }));
+      void dispatch(resumeSignIn(request));
     }),
   ];
   return () => stops.forEach((stop) => stop());

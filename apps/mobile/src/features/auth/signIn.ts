@@ -1,14 +1,14 @@
 // The ways into a journal.
 import { userSchema, type SessionAnswer, type SessionRequest } from '@mistake-journal/shared';
 import { createApiClient } from '../../lib/api';
-import type { Journal } from '../../lib/journal/Journal';
+import type { Journal } from '../../storage/Journal';
 import { readToken } from '../../lib/tokenStore';
 import type { Thunk } from '../../store/hooks';
 import { journalOf, openJournal } from '../journal/currentJournal';
 import { loadRanking } from '../suggestions/suggestionsSlice';
 import { moveJournal } from '../sync/moveJournal';
-import { sessionChanged, type Account } from './sessionSlice';
-import { finishErasures, forgetSession, rememberSession } from './storedSession';
+import { authChanged, type Account } from './authSlice';
+import { finishErasures, forgetSignIn, rememberSignIn } from './storedAuth';
 
 export const NOT_A_SERVER = 'That address is not a Mistake Journal server.';
 
@@ -20,14 +20,14 @@ export const enter =
     await prepare?.(journal);
     await dispatch(loadRanking(journal));
     const hasToken = (await readToken(account.id)) !== null;
-    dispatch(sessionChanged({ stage: 'signedIn', account, hasToken }));
+    dispatch(authChanged({ stage: 'signedIn', account, hasToken }));
   };
 
 export const signIn =
   (serverUrl: string, request: SessionRequest): Thunk<Promise<void>> =>
   async (dispatch, getState) => {
-    const { session } = getState();
-    const moving = session.stage === 'signedOut' && session.isMoving ? session.lapsed : undefined;
+    const { auth } = getState();
+    const moving = auth.stage === 'signedOut' && auth.isMoving ? auth.lapsed : undefined;
     const { data } = await createApiClient(serverUrl).post<SessionAnswer>('/auth/session', request);
     const user = userSchema.safeParse(data?.user).data;
     if (!user) throw new Error(NOT_A_SERVER);
@@ -39,8 +39,8 @@ export const signIn =
       // Until the move is whole, the next start still opens the old journal.
       const old = moving && moving.id !== account.id ? await journalOf(moving.id) : undefined;
       if (old) await moveJournal(old, journal).finally(() => old.close());
-      await rememberSession(account, data.token);
-      if (old) await forgetSession(old.accountId, { erase: false });
+      await rememberSignIn(account, data.token);
+      if (old) await forgetSignIn(old.accountId, { erase: false });
     }
     await finishErasures();
     await dispatch(enter(account, prepare));

@@ -3,7 +3,7 @@ import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
-import { resumeSession, startSession } from '../../features/session/startSession';
+import { resumeSignIn, startAuth } from '../../features/auth/startAuth';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { FONT_FILES } from '../../theme/fonts';
 import { TroubleScreen } from './TroubleScreen';
@@ -11,34 +11,34 @@ import { useStackOptions } from './useStackOptions';
 
 void SplashScreen.preventAutoHideAsync();
 
-export function SessionGate(): ReactNode {
+export function AuthGate(): ReactNode {
   const dispatch = useAppDispatch();
-  const session = useAppSelector((state) => state.session);
+  const auth = useAppSelector((state) => state.auth);
   const options = useStackOptions();
   const [areFontsLoaded, fontProblem] = useFonts(FONT_FILES);
-  const isReady = session.stage !== 'starting' && (areFontsLoaded || fontProblem !== null);
+  const isReady = auth.stage !== 'starting' && (areFontsLoaded || fontProblem !== null);
 
-  useEffect(() => dispatch(startSession()), [dispatch]);
+  useEffect(() => dispatch(startAuth()), [dispatch]);
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
 
   if (!isReady) return null;
-  if (session.stage === 'unreadable') {
+  if (auth.stage === 'unreadable') {
     return (
       <TroubleScreen
         title="Your journal could not be opened"
-        message={`${session.problem} Nothing in it has been changed.`}
-        onRetry={() => void dispatch(resumeSession())}
+        message={`${auth.problem} Nothing in it has been changed.`}
+        onRetry={() => void dispatch(resumeSignIn())}
       />
     );
   }
   return (
     <Stack screenOptions={options}>
-      <Stack.Protected guard={session.stage === 'signedIn'}>
+      <Stack.Protected guard={auth.stage === 'signedIn'}>
         <Stack.Screen name="(signed-in)" />
       </Stack.Protected>
-      <Stack.Protected guard={session.stage !== 'signedIn'}>
+      <Stack.Protected guard={auth.stage !== 'signedIn'}>
         <Stack.Screen name="(signed-out)/sign-in" />
       </Stack.Protected>
     </Stack>

@@ -15,7 +15,7 @@ export interface SignedOut {
   isMoving?: boolean;
 }
 
-export type SessionState =
+export type AuthState =
   | { stage: 'starting' }
   | { stage: 'unreadable'; problem: string }
   | SignedOut
@@ -23,18 +23,18 @@ export type SessionState =
   | { stage: 'signedIn'; account: Account; hasToken: boolean };
 
 /** The account whose journal is open, or is offered by Sign-in. */
-export function shownAccount(session: SessionState): Account | undefined {
-  if (session.stage === 'signedIn') return session.account;
-  return session.stage === 'signedOut' ? session.lapsed : undefined;
+export function shownAccount(auth: AuthState): Account | undefined {
+  if (auth.stage === 'signedIn') return auth.account;
+  return auth.stage === 'signedOut' ? auth.lapsed : undefined;
 }
 
 const slice = createSlice({
-  name: 'session',
-  initialState: { stage: 'starting' } as SessionState,
+  name: 'auth',
+  initialState: { stage: 'starting' } as AuthState,
   reducers: {
-    sessionChanged: (_state, action: PayloadAction<SessionState>) => action.payload,
+    authChanged: (_state, action: PayloadAction<AuthState>) => action.payload,
   },
 });
 
-export const { sessionChanged } = slice.actions;
-export const sessionReducer = slice.reducer;
+export const { authChanged } = slice.actions;
+export const authReducer = slice.reducer;

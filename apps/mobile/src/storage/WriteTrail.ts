@@ -1,7 +1,7 @@
 // Which buckets the latest writes changed, so that a browser tab can catch up with the others
 // before it writes.
-import type { KeyValueStore } from '../keyValue.types';
-import { readJson } from '../storedJson';
+import type { KeyValueStore } from '../lib/keyValue.types';
+import { readJson } from '../lib/storedJson';
 
 const WRITES_REMEMBERED = 32;
 

@@ -12,7 +12,7 @@ export function retryDelay(failures: number, error: unknown): number {
   return Math.min(FIRST_DELAY_MS * 2 ** (failures - 1), longest) * (0.75 + Math.random() / 4);
 }
 
-export class Lane {
+export class RetryLoop {
   /** Why the last step failed, until one succeeds. */
   failure?: { error: unknown; count: number };
   private isWanted = false;

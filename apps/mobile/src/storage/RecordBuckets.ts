@@ -25,13 +25,13 @@ interface Bucket {
 
 export interface PlannedWrite {
   pairs: [key: string, json: string][];
-  /** Call once the pairs are stored; until then the shelf is unchanged. */
+  /** Call once the pairs are stored; until then nothing here has changed. */
   commit(): void;
 }
 
 const lengthOf = (value: unknown): number => JSON.stringify(value).length;
 
-export class Shelf<R extends { id: string }> {
+export class RecordBuckets<R extends { id: string }> {
   private readonly placed = new Map<string, Placed<R>>();
   private readonly buckets = new Map<number, Bucket>();
   private lastBucket = 0;

@@ -1,10 +1,10 @@
 // One account's journal on this device. Every change is stored before anything shows it.
 import { compareLogs, countsForSchedule, sameJson, type ReviewLog } from '@mistake-journal/shared';
-import type { ImageFiles } from '../imageFiles.types';
-import type { KeyValueStore } from '../keyValue.types';
-import { readJson, writeJson } from '../storedJson';
+import type { ImageFiles } from '../lib/imageFiles.types';
+import type { KeyValueStore } from '../lib/keyValue.types';
+import { readJson, writeJson } from '../lib/storedJson';
 import { KINDS, type Changes, type Entry, type Kind, type Records } from './kinds';
-import { Shelf } from './Shelf';
+import { RecordBuckets } from './RecordBuckets';
 import { Transaction, type JournalReader } from './Transaction';
 import { WriteTrail } from './WriteTrail';
 
@@ -30,7 +30,7 @@ export class Journal implements JournalReader {
   private readonly clock: () => number;
   private readonly prefix: string;
   private readonly trail: WriteTrail;
-  private readonly shelves: { [K in Kind]: Shelf<Records[K]> };
+  private readonly buckets: { [K in Kind]: RecordBuckets<Records[K]> };
   private readonly logsByQuestion = new Map<string, readonly ReviewLog[]>();
   private readonly listeners = new Set<(changes: Changes) => void>();
   private turn: Promise<unknown> = Promise.resolve();
@@ -45,8 +45,8 @@ export class Journal implements JournalReader {
     this.clock = clock;
     this.prefix = `journal/${accountId}/`;
     this.trail = new WriteTrail(store, `${this.prefix}trail`);
-    const shelves = KINDS.map((kind) => [kind, new Shelf(`${this.prefix}${kind}/`)]);
-    this.shelves = Object.fromEntries(shelves) as Journal['shelves'];
+    const buckets = KINDS.map((kind) => [kind, new RecordBuckets(`${this.prefix}${kind}/`)]);
+    this.buckets = Object.fromEntries(buckets) as Journal['buckets'];
   }
 
   /** Reads everything but the logs. If a read fails so does this, and nothing can be written. */
@@ -64,11 +64,11 @@ export class Journal implements JournalReader {
   }
 
   entry<K extends Kind>(kind: K, id: string): Entry<Records[K]> | undefined {
-    return this.shelves[kind].get(id);
+    return this.buckets[kind].get(id);
   }
 
   entries<K extends Kind>(kind: K): Entry<Records[K]>[] {
-    return this.shelves[kind].entries();
+    return this.buckets[kind].entries();
   }
 
   /** A question's logs, oldest first, deleted ones included. */
@@ -82,16 +82,16 @@ export class Journal implements JournalReader {
   }
 
   countDamagedBuckets(): number {
-    return KINDS.reduce((count, kind) => count + this.shelves[kind].damagedKeys.size, 0);
+    return KINDS.reduce((count, kind) => count + this.buckets[kind].damagedKeys.size, 0);
   }
 
   /** Logs are among them only once they are loaded. */
   unsynced<K extends Kind>(kind: K): Iterable<Records[K]> {
-    return this.shelves[kind].unsynced.values();
+    return this.buckets[kind].unsynced.values();
   }
 
   countUnsynced(): number {
-    return KINDS.reduce((count, kind) => count + this.shelves[kind].unsynced.size, 0);
+    return KINDS.reduce((count, kind) => count + this.buckets[kind].unsynced.size, 0);
   }
 
   subscribe(listener: (changes: Changes) => void): () => void {
@@ -210,7 +210,7 @@ export class Journal implements JournalReader {
       (await this.store.getMany(batch)).forEach((json, index) => {
         if (json === null) throw new Error('Part of the journal could not be read.');
         const kind = this.kindOf(batch[index]);
-        (changes[kind] ??= []).push(...this.shelves[kind].absorb(batch[index], json));
+        (changes[kind] ??= []).push(...this.buckets[kind].absorb(batch[index], json));
       });
     }
     this.publish(changes as Changes);
@@ -223,7 +223,7 @@ export class Journal implements JournalReader {
       <K extends Kind>(kind: K) => {
         const entries = [...transaction.staged[kind].values()];
         Object.assign(changes, { [kind]: entries.map((entry) => entry.record) });
-        return this.shelves[kind].plan(entries);
+        return this.buckets[kind].plan(entries);
       },
     );
     if (!plans.length) return;
