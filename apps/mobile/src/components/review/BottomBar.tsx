@@ -1,12 +1,12 @@
-// The session's raised buttons, always in the same place: Show answer, then the grades, then Done.
+// The sitting's raised buttons, always in the same place: Show answer, then the grades, then Done.
 import { GRADES, type Moment } from '@mistake-journal/shared';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { GRADE_LOOKS, intervalWords } from '../../features/review/gradeWords';
 import { selectProgress, selectTurnQuestion } from '../../features/review/selectors';
-import { isPractice } from '../../features/review/session';
-import type { SessionControls } from '../../features/review/useSessionControls';
+import { isPractice } from '../../features/review/sitting';
+import type { SittingControls } from '../../features/review/useSittingControls';
 import { useAppSelector } from '../../store/hooks';
 import { themedStyles } from '../../theme/useTheme';
 import { RaisedButton } from '../RaisedButton';
@@ -15,7 +15,7 @@ import { useSettling } from './useSettling';
 
 interface Props {
   moment: Moment;
-  controls: SessionControls;
+  controls: SittingControls;
 }
 
 export function BottomBar({ moment, controls }: Props): ReactNode {

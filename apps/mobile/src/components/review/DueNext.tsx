@@ -1,4 +1,4 @@
-// What comes after the session: the questions on their ten minutes, the rest of today, the next day.
+// What comes after the sitting: the questions on their ten minutes, the rest of today, the next day.
 import { counted, MINUTE, type Moment } from '@mistake-journal/shared';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -9,8 +9,8 @@ import { View } from 'react-native';
 import { untilWords } from '../../features/clock/dateWords';
 import { selectQuestions } from '../../features/journal/selectors';
 import { selectSteps } from '../../features/review/selectors';
-import { comingBack } from '../../features/review/session';
-import { moveOn } from '../../features/review/sessionActions';
+import { comingBack } from '../../features/review/sitting';
+import { moveOn } from '../../features/review/sittingActions';
 import { nextDueDay } from '../../features/review/summary';
 import { useToday } from '../../features/today/useToday';
 import { useAppDispatch, useAppSelector, useFocusedSelector } from '../../store/hooks';

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import Svg, { G, Path } from 'react-native-svg';
 import { shallowEqual } from 'react-redux';
-import { addStroke } from '../../features/review/draftActions';
+import { addStroke } from '../../features/review/attemptActions';
 import { INK_WIDTH, pathOf, type InkPoint, type Stroke } from '../../features/review/ink';
-import { selectDraft } from '../../features/review/selectors';
+import { selectAttempt } from '../../features/review/selectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 
 const NIB = 7;
@@ -15,7 +15,7 @@ const BY_WIDTH = { top: 0, height: 1 };
 
 export function useStrokes(questionId: string, surface: string): Stroke[] {
   return useAppSelector(
-    (state) => selectDraft(state, questionId).ink.filter((stroke) => stroke.surface === surface),
+    (state) => selectAttempt(state, questionId).ink.filter((stroke) => stroke.surface === surface),
     shallowEqual,
   );
 }

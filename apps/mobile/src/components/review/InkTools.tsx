@@ -5,9 +5,9 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { editDraft } from '../../features/review/draftActions';
+import { editAttempt } from '../../features/review/attemptActions';
 import type { Stroke } from '../../features/review/ink';
-import { selectDraft } from '../../features/review/selectors';
+import { selectAttempt } from '../../features/review/selectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { themedStyles } from '../../theme/useTheme';
 import { IconButton } from '../IconButton';
@@ -21,11 +21,11 @@ interface Props {
 export function InkTools({ questionId, images }: Props): ReactNode {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const ink = useAppSelector((state) => selectDraft(state, questionId).ink);
+  const ink = useAppSelector((state) => selectAttempt(state, questionId).ink);
   const [cleared, setCleared] = useState<readonly Stroke[]>([]);
 
   function setInk(next: readonly Stroke[], nowCleared: readonly Stroke[]): void {
-    dispatch(editDraft(questionId, { ink: next }));
+    dispatch(editAttempt(questionId, { ink: next }));
     setCleared(nowCleared);
   }
 

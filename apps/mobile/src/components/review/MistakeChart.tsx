@@ -1,4 +1,4 @@
-// A bar for each type of mistake that the session met.
+// A bar for each type of mistake that the sitting met.
 import { MISTAKE_TYPE_LABELS } from '@mistake-journal/shared';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';

@@ -1,4 +1,4 @@
-// Marks, covers or edits the question without leaving the session.
+// Marks, covers or edits the question without leaving the sitting.
 import { imagesOf, type ImageInfo, type Question } from '@mistake-journal/shared';
 import { router } from 'expo-router';
 import EyeOff from 'lucide-react-native/icons/eye-off';

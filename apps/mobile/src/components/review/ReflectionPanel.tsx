@@ -5,8 +5,8 @@ import type { ReactNode } from 'react';
 import type { View } from 'react-native';
 import { selectLogs } from '../../features/journal/selectors';
 import { filledFrom, hasReflection } from '../../features/reflection/reflection';
-import { editDraft } from '../../features/review/draftActions';
-import { selectDraft } from '../../features/review/selectors';
+import { editAttempt } from '../../features/review/attemptActions';
+import { selectAttempt } from '../../features/review/selectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { Banner } from '../Banner';
 import { ConceptPattern } from '../reflection/ConceptPattern';
@@ -23,9 +23,9 @@ interface Props {
 export function ReflectionPanel({ question, onTyping }: Props): ReactNode {
   const dispatch = useAppDispatch();
   const { id, subject, srs } = question;
-  const reflection = useAppSelector((state) => selectDraft(state, id).reflection);
+  const reflection = useAppSelector((state) => selectAttempt(state, id).reflection);
   const earlier = useAppSelector((state) => selectLogs(state, id)).filter(hasReflection);
-  const change = (next: Reflection): void => dispatch(editDraft(id, { reflection: next }));
+  const change = (next: Reflection): void => dispatch(editAttempt(id, { reflection: next }));
   const concept = reflection.concept.trim() || earlier.findLast((log) => log.concept)?.concept;
   return (
     <>

@@ -3,8 +3,8 @@ import { imagesOf, type Question } from '@mistake-journal/shared';
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { editDraft, saveAnswer } from '../../features/review/draftActions';
-import { selectDraft } from '../../features/review/selectors';
+import { editAttempt, saveAnswer } from '../../features/review/attemptActions';
+import { selectAttempt } from '../../features/review/selectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { Field } from '../Field';
 import { AnswerCard, hasAnswer } from '../question/AnswerCard';
@@ -23,7 +23,7 @@ export function RevealedAnswer({ question, onTyping }: Props): ReactNode {
   const task = useTask();
   const form = useRef<View>(null);
   const { id } = question;
-  const typed = useAppSelector((state) => selectDraft(state, id).answer);
+  const typed = useAppSelector((state) => selectAttempt(state, id).answer);
   const [wasAsked, setAsked] = useState(false);
   const hadCovers = imagesOf(question, 'question').some((image) => image.covers.length > 0);
 
@@ -45,7 +45,7 @@ export function RevealedAnswer({ question, onTyping }: Props): ReactNode {
             placeholder="The correct answer"
             value={typed ?? ''}
             problem={task.problem}
-            onChangeText={(answer) => dispatch(editDraft(id, { answer }))}
+            onChangeText={(answer) => dispatch(editAttempt(id, { answer }))}
             onFocus={() => onTyping(form.current)}
             onBlur={() => onTyping(null)}
           />

@@ -1,4 +1,4 @@
-// The review session's frame: header, then the current question or the summary, then the bottom bar.
+// The review sitting's frame: header, then the current question or the summary, then the bottom bar.
 import type { Moment } from '@mistake-journal/shared';
 import Sun from 'lucide-react-native/icons/sun';
 import Undo from 'lucide-react-native/icons/undo-2';
@@ -11,8 +11,8 @@ import {
   selectTurn,
   selectTurnQuestion,
 } from '../../features/review/selectors';
-import { leaveSession, moveOn } from '../../features/review/sessionActions';
-import { useSessionControls } from '../../features/review/useSessionControls';
+import { leaveSitting, moveOn } from '../../features/review/sittingActions';
+import { useSittingControls } from '../../features/review/useSittingControls';
 import { showToast } from '../../lib/toast';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useIsTablet } from '../../theme/useTheme';
@@ -23,13 +23,13 @@ import { RaisedButton } from '../RaisedButton';
 import { goBack, Screen } from '../Screen';
 import { BottomBar } from './BottomBar';
 import { QuestionTools } from './QuestionTools';
-import { SessionSummary } from './SessionSummary';
+import { SittingSummary } from './SittingSummary';
 import { TurnView } from './TurnView';
 
 export function ReviewScreen(): ReactNode {
   const isUnderWay = useAppSelector((state) => Boolean(selectProgress(state)));
   const isRestored = useAppSelector((state) => state.review.isRestored);
-  if (isUnderWay) return <Session />;
+  if (isUnderWay) return <Sitting />;
   return (
     <Screen title="Review" leave="close">
       {isRestored && (
@@ -46,11 +46,11 @@ export function ReviewScreen(): ReactNode {
 }
 
 // Each part reads the turn for itself, so that a tap redraws only what it changes.
-function Session(): ReactNode {
+function Sitting(): ReactNode {
   const dispatch = useAppDispatch();
   const isTablet = useIsTablet();
   const moment = useMoment();
-  const [controls, problem] = useSessionControls();
+  const [controls, problem] = useSittingControls();
   const hasTurn = useAppSelector((state) => Boolean(selectTurn(state)));
   const canUndo = useAppSelector((state) => selectSteps(state).length > 0);
   const deletedId = useAppSelector((state) =>
@@ -59,7 +59,7 @@ function Session(): ReactNode {
 
   useEffect(() => {
     dispatch(reviewChanged({ isOpen: true }));
-    return () => dispatch(leaveSession());
+    return () => dispatch(leaveSitting());
   }, [dispatch]);
 
   useEffect(() => {
@@ -90,7 +90,7 @@ function Session(): ReactNode {
       {hasTurn ? (
         <CurrentTurn moment={moment} onSkip={controls.skip} />
       ) : (
-        <SessionSummary moment={moment} />
+        <SittingSummary moment={moment} />
       )}
     </Screen>
   );

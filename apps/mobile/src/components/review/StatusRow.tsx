@@ -1,12 +1,12 @@
-// The question's topic, the Practice switch and the place in the session.
+// The question's topic, the Practice switch and the place in the sitting.
 import { questionTopic, type Moment, type Question } from '@mistake-journal/shared';
 import Check from 'lucide-react-native/icons/check';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { selectPlan, selectProgress } from '../../features/review/selectors';
-import { isPractice, wasPassedToday } from '../../features/review/session';
-import { setPractice } from '../../features/review/sessionActions';
+import { isPractice, wasPassedToday } from '../../features/review/sitting';
+import { setPractice } from '../../features/review/sittingActions';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { themedStyles } from '../../theme/useTheme';
 import { Chip } from '../Chip';

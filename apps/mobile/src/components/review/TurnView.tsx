@@ -5,7 +5,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { selectQuestion } from '../../features/journal/selectors';
 import { markViewed } from '../../features/questions/questionActions';
 import { selectPlace } from '../../features/review/selectors';
-import type { Turn } from '../../features/review/session';
+import type { Turn } from '../../features/review/sitting';
 import { useAppSelector } from '../../store/hooks';
 import { themedStyles, useIsTablet } from '../../theme/useTheme';
 import { ProgressTrack } from '../ProgressTrack';

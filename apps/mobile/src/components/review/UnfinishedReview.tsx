@@ -1,9 +1,9 @@
-// Leads back into a session that was closed or killed part-way.
+// Leads back into a sitting that was closed or killed part-way.
 import { router, useIsFocused } from 'expo-router';
 import History from 'lucide-react-native/icons/history';
 import type { ReactNode } from 'react';
 import { selectIsUnfinished, selectPlace } from '../../features/review/selectors';
-import { endSession } from '../../features/review/sessionActions';
+import { endSitting } from '../../features/review/sittingActions';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { Banner } from '../Banner';
 import { TextButton } from '../TextButton';
@@ -21,7 +21,7 @@ export function UnfinishedReview({ now }: { now: number }): ReactNode {
       icon={History}
       message={`You stopped a review at question ${place.number} of ${place.total}.`}
     >
-      <TextButton label="Dismiss" tone="plain" onPress={() => dispatch(endSession())} />
+      <TextButton label="Dismiss" tone="plain" onPress={() => dispatch(endSitting())} />
       <TextButton label="Continue review" onPress={() => router.navigate('/review')} />
     </Banner>
   );

@@ -4,7 +4,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useSourceSweep } from '../../features/drafts/useSourceSweep';
 import { loadLogs } from '../../features/journal/currentJournal';
 import { useReminders } from '../../features/reminders/useReminders';
-import { restoreSession } from '../../features/review/sessionActions';
+import { restoreSitting } from '../../features/review/sittingActions';
 import { useSync } from '../../features/sync/useSync';
 import { useAppDispatch } from '../../store/hooks';
 import { useStackOptions } from './useStackOptions';
@@ -13,7 +13,7 @@ import { useStackOptions } from './useStackOptions';
 function BackgroundWork(): ReactNode {
   const dispatch = useAppDispatch();
   useEffect(() => void dispatch(loadLogs()), [dispatch]);
-  useEffect(() => void dispatch(restoreSession()), [dispatch]);
+  useEffect(() => void dispatch(restoreSitting()), [dispatch]);
   useSync();
   useReminders();
   useSourceSweep();

@@ -3,7 +3,7 @@ import { questionContentSchema, type ImageInfo } from '@mistake-journal/shared';
 import type { Thunk } from '../../store/hooks';
 import type { OpenDraft } from '../drafts/OpenDraft';
 import { awaitPhotos } from '../drafts/photoEdits';
-import { problemsOfDetails, settleDetails } from '../form/details';
+import { problemsOfDetails, detailsToSave } from '../form/details';
 import { selectQuestions } from '../journal/selectors';
 import { createQuestions } from '../questions/questionActions';
 import type { Batch } from './batch';
@@ -35,7 +35,7 @@ export const saveBatch =
     }
     if (draft.signal.aborted) return [];
 
-    const shared = settleDetails(details, selectQuestions(getState()));
+    const shared = detailsToSave(details, selectQuestions(getState()));
     const contents = planned.map(({ id, origin, cuts: own }) => {
       const imageInfo = own.flatMap((cut) => images.get(cut) ?? []);
       const imagePaths = imageInfo.map(({ path }) => path);

@@ -52,7 +52,7 @@ export class OpenDraft<D extends Draft = Draft> {
     void this.write();
   }
 
-  /** Notes work that `settled` waits for. */
+  /** Notes work that `whenIdle` waits for. */
   track<Result>(job: Promise<Result>): Promise<Result> {
     const ended: Promise<unknown> = job.catch(() => {}).then(() => this.jobs.delete(ended));
     this.jobs.add(ended);
@@ -60,7 +60,7 @@ export class OpenDraft<D extends Draft = Draft> {
   }
 
   /** Resolves once no photo is being worked on and the last change is stored. */
-  async settled(): Promise<void> {
+  async whenIdle(): Promise<void> {
     while (this.jobs.size > 0 || this.writing) await Promise.all([...this.jobs, this.writing]);
   }
 
@@ -69,7 +69,7 @@ export class OpenDraft<D extends Draft = Draft> {
     this.ending.abort();
     await this.write();
     const isOwn = (name: string): boolean => !this.state.borrowed?.includes(name);
-    this.settled()
+    this.whenIdle()
       .then(() => removeUnused(this.journal, [...this.ownFiles].filter(isOwn)))
       .catch(() => {}); // The sweep at a later start finds them.
   }

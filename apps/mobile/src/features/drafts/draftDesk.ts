@@ -88,7 +88,7 @@ export async function putDown(draft: OpenDraft): Promise<void> {
   if (!here) return;
   here.isShown = false;
   listeners.forEach((listener) => listener());
-  await draft.settled();
+  await draft.whenIdle();
   if (here.isShown) return;
   seats.delete(draft.state.id);
   here.release();

@@ -44,7 +44,7 @@ export function removePhoto(draft: OpenDraft, photo: DraftPhoto, message: string
 /** Waits for the photos before a save, and fails if the save would quietly leave one out. */
 export async function awaitPhotos(draft: OpenDraft): Promise<void> {
   const noticesSeen = draft.state.notices.length;
-  await draft.settled();
+  await draft.whenIdle();
   const { notices, photos } = draft.state;
   const failed = photos.find((photo) => !photo.image);
   if (failed) throw new Error(`“${failed.name}” is not ready. Try it again, or leave it out.`);

@@ -27,7 +27,7 @@ const NAMES = ['subject', 'chapter', 'examRange'] as const;
 export type DetailFields = Pick<QuestionContent, (typeof NAMES)[number] | 'tags' | 'notebookIds'>;
 
 /** The details as they are saved: each name in the spelling that the other questions use. */
-export function settleDetails(details: Details, others: readonly Question[]): DetailFields {
+export function detailsToSave(details: Details, others: readonly Question[]): DetailFields {
   const fields: DetailFields = {
     tags: addTags(details.tags, details.tagText).tags,
     notebookIds: details.notebookIds,
@@ -48,7 +48,7 @@ export function problemsOfContent(content: Partial<QuestionContent>): Problems {
 }
 
 export function problemsOfDetails(details: Details): Problems {
-  const { text: _noBody, ...problems } = problemsOfContent(settleDetails(details, []));
+  const { text: _noBody, ...problems } = problemsOfContent(detailsToSave(details, []));
   const refusal = addTags(details.tags, details.tagText).problem;
   return refusal ? { ...problems, tags: refusal } : problems;
 }

@@ -3,7 +3,7 @@ import { counted, imagesOf, LIMITS, tidySpacing, TOO_MANY_IMAGES } from '@mistak
 import type { Question, QuestionContent, QuestionImage } from '@mistake-journal/shared';
 import { readyImages, type Draft, type DraftKind } from '../drafts/draft';
 import { isMeasured } from '../images/measure';
-import { NO_DETAILS, problemsOfContent, problemsOfDetails, settleDetails } from './details';
+import { NO_DETAILS, problemsOfContent, problemsOfDetails, detailsToSave } from './details';
 import type { Details, Problems } from './details';
 
 export type FormValues = Details &
@@ -77,7 +77,7 @@ export function contentOf(draft: FormDraft, others: readonly Question[]): Questi
   const images = readyImages(draft.photos);
   return {
     ...values,
-    ...settleDetails(draft.values, others),
+    ...detailsToSave(draft.values, others),
     imagePaths: images.map((image) => image.path),
     imageInfo: images.length > 0 ? images.filter(isMeasured) : undefined,
   };

@@ -1,12 +1,12 @@
-// The review session in the store. The thunks in sessionActions work out each change.
+// The review sitting in the store. The thunks in sittingActions work out each change.
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
-import type { Draft, Plan, Progress } from './session';
+import type { Attempt, Plan, Progress } from './sitting';
 
 export interface StoredReview {
   plan?: Plan;
   progress?: Progress;
   /** By question. */
-  drafts: Readonly<Record<string, Draft | undefined>>;
+  attempts: Readonly<Record<string, Attempt | undefined>>;
 }
 
 export interface ReviewState extends StoredReview {
@@ -17,7 +17,7 @@ export interface ReviewState extends StoredReview {
 
 export const reviewChanged = createAction<Partial<ReviewState>>('review/changed');
 
-const NO_REVIEW: ReviewState = { drafts: {}, isRestored: false, isOpen: false };
+const NO_REVIEW: ReviewState = { attempts: {}, isRestored: false, isOpen: false };
 
 // Not createSlice: Immer would walk a plan of thousands of ids and every point of ink.
 export function reviewReducer(state: ReviewState = NO_REVIEW, action: UnknownAction): ReviewState {

@@ -1,12 +1,12 @@
-// Reads the review session. Questions that were deleted in the meantime are left out everywhere.
+// Reads the review sitting. Questions that were deleted in the meantime are left out everywhere.
 import type { Question } from '@mistake-journal/shared';
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import type { State } from '../../store/hooks';
 import { shallowEqual } from 'react-redux';
 import { selectQuestion } from '../journal/selectors';
 import { rowOf } from '../journal/table';
-import { countAfter, EMPTY_DRAFT, nextToDo } from './session';
-import type { Draft, Plan, Progress, Step, Turn } from './session';
+import { countAfter, EMPTY_ATTEMPT, nextToDo } from './sitting';
+import type { Attempt, Plan, Progress, Step, Turn } from './sitting';
 
 export const selectPlan = (state: State): Plan | undefined => state.review.plan;
 
@@ -19,8 +19,8 @@ export function selectTurnQuestion(state: State): Question | undefined {
   return turn && selectQuestion(state, turn.questionId);
 }
 
-export const selectDraft = (state: State, questionId: string): Draft =>
-  state.review.drafts[questionId] ?? EMPTY_DRAFT;
+export const selectAttempt = (state: State, questionId: string): Attempt =>
+  state.review.attempts[questionId] ?? EMPTY_ATTEMPT;
 
 export const selectIsLive = createSelector(
   [(state: State) => state.journal.questions],
@@ -44,7 +44,7 @@ const selectPlanned = createSelector([selectPlan, selectDeletedIds], (plan, dele
   return planned;
 });
 
-/** Where the current question stands in the session, counted from 1, and which one follows it. */
+/** Where the current question stands in the sitting, counted from 1, and which one follows it. */
 export const selectPlace = createSelector(
   [
     selectPlan,
@@ -63,11 +63,11 @@ export const selectPlace = createSelector(
   { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
-/** Whether a session was left part-way, with something in it to come back to. */
+/** Whether a sitting was left part-way, with something in it to come back to. */
 export function selectIsUnfinished(state: State): boolean {
   const turn = selectTurn(state);
   if (!turn) return false;
   return Boolean(
-    turn.isRevealed || state.review.drafts[turn.questionId] || selectSteps(state).length,
+    turn.isRevealed || state.review.attempts[turn.questionId] || selectSteps(state).length,
   );
 }

@@ -1,4 +1,4 @@
-// What the end screen says about a session, and about what comes next.
+// What the end screen says about a sitting, and about what comes next.
 import { distinctNames, GRADES, isNew, localDay, MISTAKE_TYPES } from '@mistake-journal/shared';
 import { startOfLocalDay } from '@mistake-journal/shared';
 import type { Grade, MistakeType, Moment, Question } from '@mistake-journal/shared';

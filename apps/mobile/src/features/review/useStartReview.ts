@@ -1,25 +1,25 @@
-// The one way into a review session.
+// The one way into a review sitting.
 import { router } from 'expo-router';
 import { useCallback } from 'react';
 import { useAppStore } from '../../store/hooks';
-import { beginSession, interruptSession, type SessionOptions } from './sessionActions';
+import { beginSitting, interruptSitting, type SittingOptions } from './sittingActions';
 
 /** Reviews the questions in the order given, due or not. */
 export function useStartReview(): (
   questions: readonly { id: string }[],
-  options?: SessionOptions,
+  options?: SittingOptions,
 ) => void {
   const store = useAppStore();
   return useCallback(
     (questions, options) => {
       const ids = questions.map((question) => question.id);
       if (!ids.length) return;
-      // A question reached from inside a session joins it.
+      // A question reached from inside a sitting joins it.
       if (store.getState().review.isOpen) {
-        store.dispatch(interruptSession(ids));
+        store.dispatch(interruptSitting(ids));
         router.dismissTo('/review');
       } else {
-        store.dispatch(beginSession(ids, options));
+        store.dispatch(beginSitting(ids, options));
         router.navigate('/review');
       }
     },

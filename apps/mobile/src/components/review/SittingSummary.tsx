@@ -1,10 +1,10 @@
-// The end screen: how the session went, what kept going wrong, and what comes next.
+// The end screen: how the sitting went, what kept going wrong, and what comes next.
 import { counted, type Moment } from '@mistake-journal/shared';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { GRADE_LOOKS } from '../../features/review/gradeWords';
-import { beginSession } from '../../features/review/sessionActions';
+import { beginSitting } from '../../features/review/sittingActions';
 import { selectSummary, type Summary } from '../../features/review/summary';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { themedStyles, useTheme } from '../../theme/useTheme';
@@ -24,7 +24,7 @@ function tally({ reviewed, practised, skipped }: Summary): string {
   return parts.filter(Boolean).join(' · ');
 }
 
-export function SessionSummary({ moment }: { moment: Moment }): ReactNode {
+export function SittingSummary({ moment }: { moment: Moment }): ReactNode {
   const styles = useStyles();
   const ink = { color: useTheme().colours.onAccent };
   const dispatch = useAppDispatch();
@@ -68,7 +68,7 @@ export function SessionSummary({ moment }: { moment: Moment }): ReactNode {
           label="Practise the missed ones"
           icon={Dumbbell}
           tone="plain"
-          onPress={() => dispatch(beginSession(missedIds, { isPractising: true }))}
+          onPress={() => dispatch(beginSitting(missedIds, { isPractising: true }))}
         />
       )}
       {mistakeTypes.length > 0 && <MistakeChart mistakeTypes={mistakeTypes} />}

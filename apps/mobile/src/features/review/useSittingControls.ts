@@ -1,4 +1,4 @@
-// What the buttons and keys of a session do.
+// What the buttons and keys of a sitting do.
 import { GRADES, type Grade } from '@mistake-journal/shared';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
@@ -6,9 +6,9 @@ import { tapFeedback } from '../../lib/haptics';
 import { listenToKeys } from '../../lib/keys';
 import { describeProblem } from '../../lib/problems';
 import { useAppDispatch, type Thunk } from '../../store/hooks';
-import { gradeTurn, reveal, skip, undo } from './sessionActions';
+import { gradeTurn, reveal, skip, undo } from './sittingActions';
 
-export interface SessionControls {
+export interface SittingControls {
   reveal(): void;
   grade(grade: Grade): void;
   skip(): void;
@@ -16,11 +16,11 @@ export interface SessionControls {
 }
 
 /** The controls, and why the last one failed if it did. */
-export function useSessionControls(): [SessionControls, string | undefined] {
+export function useSittingControls(): [SittingControls, string | undefined] {
   const dispatch = useAppDispatch();
   const [problem, setProblem] = useState<string>();
 
-  const controls = useMemo((): SessionControls => {
+  const controls = useMemo((): SittingControls => {
     // In turn, so that quick keys all count and a repeated grade finds its question gone.
     let queue: Promise<unknown> = Promise.resolve();
     const run = (action: Thunk<unknown>): void => {

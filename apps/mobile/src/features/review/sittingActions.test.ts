@@ -7,19 +7,19 @@ import { createStore } from '../../store/createStore';
 import { currentJournal, openJournal } from '../journal/currentJournal';
 import { selectLogs, selectQuestion, selectQuestions } from '../journal/selectors';
 import { EMPTY_REFLECTION } from '../reflection/reflection';
-import { addStroke, editDraft } from './draftActions';
+import { addStroke, editAttempt } from './attemptActions';
 import { intervalWords } from './gradeWords';
 import { PAD } from './ink';
-import { selectDraft, selectSteps, selectTurn } from './selectors';
+import { selectAttempt, selectSteps, selectTurn } from './selectors';
 import {
-  beginSession,
+  beginSitting,
   gradeTurn,
-  restoreSession,
+  restoreSitting,
   reveal,
   setPractice,
   skip,
   undo,
-} from './sessionActions';
+} from './sittingActions';
 
 let now;
 beforeEach(() => {
@@ -31,13 +31,13 @@ afterEach(() => jest.restoreAllMocks());
 async function start(accountId = currentJournal().accountId) {
   const store = createStore();
   await store.dispatch(openJournal(accountId));
-  await store.dispatch(restoreSession());
+  await store.dispatch(restoreSitting());
   return store;
 }
 
-async function sessionOn(records) {
+async function sittingOn(records) {
   const store = await start((await storeJournal(records)).accountId);
-  store.dispatch(beginSession(records.questions.map(({ id }) => id)));
+  store.dispatch(beginSitting(records.questions.map(({ id }) => id)));
   return store;
 }
 
@@ -67,14 +67,14 @@ test('undo is a round trip: each step back restores the schedules, the logs and 
     fc.nat(),
     fc.array(aMove, { maxLength: 8 }),
     async (seed, moves) => {
-      const store = await sessionOn(aJournal(4, { seed, logsEach: seed % 4 }));
+      const store = await sittingOn(aJournal(4, { seed, logsEach: seed % 4 }));
       const trail = [];
       for (const move of moves) {
         const questionId = selectTurn(store.getState())?.questionId;
         if (!questionId) break;
         now += move.wait;
         store.dispatch(setPractice(move.practice));
-        store.dispatch(editDraft(questionId, { reflection: move.reflection }));
+        store.dispatch(editAttempt(questionId, { reflection: move.reflection }));
         trail.unshift({ questionId, move, before: schedulesAndLogs(store.getState()) });
         if (move.grade) await grade(store, move.grade);
         else store.dispatch(skip());
@@ -84,7 +84,7 @@ test('undo is a round trip: each step back restores the schedules, the logs and 
         const state = store.getState();
         expect(schedulesAndLogs(state)).toEqual(before);
         expect(selectTurn(state).questionId).toBe(questionId);
-        expect(selectDraft(state, questionId).reflection).toEqual(move.reflection);
+        expect(selectAttempt(state, questionId).reflection).toEqual(move.reflection);
       }
       expect(selectSteps(store.getState())).toEqual([]);
     },
@@ -97,7 +97,7 @@ test('a grade gives the wait that its button showed, also after a review from a 
   const reviewLogs = [-200, -100, 1].map((hours) =>
     aLog({ questionId: question.id, at: now + hours * HOUR, grade: hours > 0 ? 'easy' : 'good' }),
   );
-  const store = await sessionOn({ questions: [question], reviewLogs });
+  const store = await sittingOn({ questions: [question], reviewLogs });
   const srs = () => selectQuestion(store.getState(), question.id).srs;
   const { timezone } = deviceMoment();
   const shown = intervalWords(srs(), 'hard', { now, timezone });
@@ -117,9 +117,9 @@ test('a kill between storing a grade or an undo and noting it repeats and loses 
     await store.dispatch(action);
     return start();
   };
-  let store = await sessionOn({ questions });
+  let store = await sittingOn({ questions });
   store.dispatch(reveal());
-  store.dispatch(editDraft(questions[0].id, { reflection }));
+  store.dispatch(editAttempt(questions[0].id, { reflection }));
 
   store = await killedAfter(store, gradeTurn('good'));
   expect(selectTurn(store.getState()).questionId).toBe(questions[1].id);
@@ -130,15 +130,15 @@ test('a kill between storing a grade or an undo and noting it repeats and loses 
     questionId: questions[0].id,
     isRevealed: true,
   });
-  expect(selectDraft(store.getState(), questions[0].id).reflection).toEqual(reflection);
+  expect(selectAttempt(store.getState(), questions[0].id).reflection).toEqual(reflection);
 });
 
-test('a new session keeps what was typed for a question, but not its working', async () => {
+test('a new sitting keeps what was typed for a question, but not its working', async () => {
   const { id } = aQuestion();
   const reflection = { ...EMPTY_REFLECTION, whyMissed: 'Half a tho' };
-  const store = await sessionOn({ questions: [aQuestion({ id })] });
-  store.dispatch(editDraft(id, { reflection }));
+  const store = await sittingOn({ questions: [aQuestion({ id })] });
+  store.dispatch(editAttempt(id, { reflection }));
   store.dispatch(addStroke(id, { surface: PAD, points: [[1, 2]] }));
-  store.dispatch(beginSession([id]));
-  expect(selectDraft((await start()).getState(), id)).toEqual({ reflection, ink: [] });
+  store.dispatch(beginSitting([id]));
+  expect(selectAttempt((await start()).getState(), id)).toEqual({ reflection, ink: [] });
 });

@@ -3,21 +3,23 @@ import type { Transaction } from '../../storage/Transaction';
 import type { Thunk } from '../../store/hooks';
 import { currentJournal } from '../journal/currentJournal';
 import type { Stroke } from './ink';
-import { selectDraft } from './selectors';
-import type { Draft } from './session';
+import { selectAttempt } from './selectors';
+import type { Attempt } from './sitting';
 import { changeReview } from './storedReview';
 
-export const editDraft =
-  (questionId: string, fields: Partial<Draft>): Thunk =>
+export const editAttempt =
+  (questionId: string, fields: Partial<Attempt>): Thunk =>
   (dispatch, getState) => {
-    const draft = { ...selectDraft(getState(), questionId), ...fields };
-    dispatch(changeReview({ drafts: { [questionId]: draft } }));
+    const attempt = { ...selectAttempt(getState(), questionId), ...fields };
+    dispatch(changeReview({ attempts: { [questionId]: attempt } }));
   };
 
 export const addStroke =
   (questionId: string, stroke: Stroke): Thunk =>
   (dispatch, getState) =>
-    dispatch(editDraft(questionId, { ink: [...selectDraft(getState(), questionId).ink, stroke] }));
+    dispatch(
+      editAttempt(questionId, { ink: [...selectAttempt(getState(), questionId).ink, stroke] }),
+    );
 
 /** An answer that arrived from another device in the meantime stays above the typed one. */
 export function addAnswer(transaction: Transaction, questionId: string, typed = ''): void {
@@ -30,7 +32,7 @@ export function addAnswer(transaction: Transaction, questionId: string, typed = 
 export const saveAnswer =
   (questionId: string): Thunk<Promise<void>> =>
   async (dispatch, getState) => {
-    const { answer } = selectDraft(getState(), questionId);
+    const { answer } = selectAttempt(getState(), questionId);
     await currentJournal().transact((transaction) => addAnswer(transaction, questionId, answer));
-    dispatch(editDraft(questionId, { answer: undefined }));
+    dispatch(editAttempt(questionId, { answer: undefined }));
   };

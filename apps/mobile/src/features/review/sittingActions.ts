@@ -1,4 +1,4 @@
-// Starting, moving through and ending a review session.
+// Starting, moving through and ending a review sitting.
 import { reflectionSchema, type Grade, type ReviewLog } from '@mistake-journal/shared';
 import { deviceMoment } from '../../lib/deviceTime';
 import { newId } from '../../lib/ids';
@@ -8,13 +8,13 @@ import { currentJournal } from '../journal/currentJournal';
 import { selectQuestion } from '../journal/selectors';
 import { addLog, withdrawLog } from '../reflection/logActions';
 import { hasReflection, reflectionOf } from '../reflection/reflection';
-import { addAnswer } from './draftActions';
+import { addAnswer } from './attemptActions';
 import { reviewChanged, type StoredReview } from './reviewSlice';
-import { selectDraft, selectIsLive, selectSteps } from './selectors';
-import { isPractice, nextToDo, stepOf, type Step, type Turn } from './session';
+import { selectAttempt, selectIsLive, selectSteps } from './selectors';
+import { isPractice, nextToDo, stepOf, type Step, type Turn } from './sitting';
 import { changeReview, readReview } from './storedReview';
 
-export interface SessionOptions {
+export interface SittingOptions {
   isToday?: boolean;
   isPractising?: boolean;
 }
@@ -22,30 +22,31 @@ export interface SessionOptions {
 const turnFor = (questionId?: string): Turn | undefined =>
   questionId ? { questionId, logId: newId() } : undefined;
 
-/** Typed text outlives its session. Ink does not: next time it would give the working away. */
-function draftsWithoutInk(state: State): StoredReview['drafts'] {
-  const drafts = Object.entries(state.review.drafts).flatMap(([id, draft]) => {
-    if (!draft) return [];
-    const isWanted = (hasReflection(draft.reflection) || draft.answer) && selectQuestion(state, id);
-    return [[id, isWanted ? { ...draft, ink: [] } : undefined]];
+/** Typed text outlives its sitting. Ink does not: next time it would give the working away. */
+function attemptsWithoutInk(state: State): StoredReview['attempts'] {
+  const attempts = Object.entries(state.review.attempts).flatMap(([id, attempt]) => {
+    if (!attempt) return [];
+    const isWanted =
+      (hasReflection(attempt.reflection) || attempt.answer) && selectQuestion(state, id);
+    return [[id, isWanted ? { ...attempt, ink: [] } : undefined]];
   });
-  return Object.fromEntries(drafts);
+  return Object.fromEntries(attempts);
 }
 
-export const beginSession =
-  (questionIds: readonly string[], { isToday, isPractising }: SessionOptions = {}): Thunk =>
+export const beginSitting =
+  (questionIds: readonly string[], { isToday, isPractising }: SittingOptions = {}): Thunk =>
   (dispatch, getState) => {
     const plan = { id: newId(), questionIds: [...new Set(questionIds)], isToday };
     const progress = { planId: plan.id, steps: [], turn: turnFor(questionIds[0]), isPractising };
-    dispatch(changeReview({ plan, progress, drafts: draftsWithoutInk(getState()) }));
+    dispatch(changeReview({ plan, progress, attempts: attemptsWithoutInk(getState()) }));
   };
 
-/** Puts questions in front of the running session, which carries on after them. */
-export const interruptSession =
+/** Puts questions in front of the running sitting, which carries on after them. */
+export const interruptSitting =
   (questionIds: readonly string[]): Thunk =>
   (dispatch, getState) => {
     const { plan, progress } = getState().review;
-    if (!plan || !progress) return dispatch(beginSession(questionIds));
+    if (!plan || !progress) return dispatch(beginSitting(questionIds));
     dispatch(
       changeReview({
         plan: { ...plan, questionIds: [...new Set([...questionIds, ...plan.questionIds])] },
@@ -54,27 +55,27 @@ export const interruptSession =
     );
   };
 
-export const endSession = (): Thunk => (dispatch, getState) => {
-  const drafts = draftsWithoutInk(getState());
-  dispatch(changeReview({ plan: undefined, progress: undefined, drafts }));
+export const endSitting = (): Thunk => (dispatch, getState) => {
+  const attempts = attemptsWithoutInk(getState());
+  dispatch(changeReview({ plan: undefined, progress: undefined, attempts }));
 };
 
-/** A finished session is over once its screen closes; an unfinished one waits on Today. */
-export const leaveSession = (): Thunk => (dispatch, getState) => {
+/** A finished sitting is over once its screen closes; an unfinished one waits on Today. */
+export const leaveSitting = (): Thunk => (dispatch, getState) => {
   const { progress } = getState().review;
   dispatch(reviewChanged({ isOpen: false }));
-  if (progress && !progress.turn) dispatch(endSession());
+  if (progress && !progress.turn) dispatch(endSitting());
 };
 
-/** The session at its next question, or its end, after the step that was taken, if any. */
+/** The sitting at its next question, or its end, after the step that was taken, if any. */
 function movedOn(state: State, step?: Step): Partial<StoredReview> {
   const { plan, progress } = state.review;
   if (!plan || !progress) return {};
   const steps = progress.steps.map(({ ink: _ink, ...earlier }): Step => earlier);
-  if (step) steps.push({ ...step, ink: selectDraft(state, step.questionId).ink });
+  if (step) steps.push({ ...step, ink: selectAttempt(state, step.questionId).ink });
   const turn = turnFor(nextToDo(plan, steps, Date.now(), selectIsLive(state)));
-  const drafts = step?.logId ? { [step.questionId]: undefined } : {};
-  return { progress: { ...progress, steps, turn }, drafts };
+  const attempts = step?.logId ? { [step.questionId]: undefined } : {};
+  return { progress: { ...progress, steps, turn }, attempts };
 }
 
 export const moveOn =
@@ -105,7 +106,7 @@ export const skip = (): Thunk => (dispatch, getState) => {
 };
 
 /**
- * Shows the next question while the log is being stored. The stored session and the draft move on
+ * Shows the next question while the log is being stored. The stored sitting and the attempt move on
  * only after it, so a failure or a kill comes back to this turn with nothing lost.
  */
 export const gradeTurn =
@@ -115,7 +116,7 @@ export const gradeTurn =
     const turn = progress?.turn;
     const question = turn && selectQuestion(getState(), turn.questionId);
     if (!progress || !turn?.isRevealed || !question) return;
-    const { reflection, answer } = selectDraft(getState(), question.id);
+    const { reflection, answer } = selectAttempt(getState(), question.id);
     // Text that is too long is refused here, before the question leaves the screen.
     reflectionSchema.parse(reflection);
     const moment = deviceMoment();
@@ -126,18 +127,18 @@ export const gradeTurn =
     // The end screen says that all is saved, so it waits for `followLogs`.
     const isEarly = Boolean(next.progress?.turn);
     if (isEarly) dispatch(reviewChanged({ progress: next.progress }));
-    const isSameSession = (): boolean => getState().review.progress?.planId === progress.planId;
+    const isSameSitting = (): boolean => getState().review.progress?.planId === progress.planId;
     try {
       await currentJournal().transact((transaction) => {
         addAnswer(transaction, question.id, answer);
         addLog(transaction, log, reflection);
       });
     } catch (error) {
-      if (isSameSession()) dispatch(reviewChanged({ progress }));
+      if (isSameSitting()) dispatch(reviewChanged({ progress }));
       throw error;
     }
-    if (isEarly && isSameSession()) {
-      dispatch(changeReview({ progress: getState().review.progress, drafts: next.drafts }));
+    if (isEarly && isSameSitting()) {
+      dispatch(changeReview({ progress: getState().review.progress, attempts: next.attempts }));
     }
   };
 
@@ -152,11 +153,11 @@ const reopen =
       logId: newId(),
       ...(log && { isRevealed: true, practice: Boolean(log.practice) }),
     };
-    const draft = log && { reflection: reflectionOf(log), ink: step.ink ?? [] };
+    const attempt = log && { reflection: reflectionOf(log), ink: step.ink ?? [] };
     dispatch(
       changeReview({
         progress: { ...progress, steps: progress.steps.filter((other) => other !== step), turn },
-        drafts: draft ? { [step.questionId]: draft } : {},
+        attempts: attempt ? { [step.questionId]: attempt } : {},
       }),
     );
   };
@@ -168,7 +169,7 @@ export const undo = (): Thunk<Promise<void>> => async (dispatch, getState) => {
 };
 
 /**
- * The logs are the truth, so the session follows them: as soon as one is stored, and at the next
+ * The logs are the truth, so the sitting follows them: as soon as one is stored, and at the next
  * start if the app was killed in between.
  */
 const followLogs = (): Thunk => (dispatch, getState) => {
@@ -181,15 +182,17 @@ const followLogs = (): Thunk => (dispatch, getState) => {
   else if (lastStep && undone?.deleted) dispatch(reopen(lastStep, undone));
 };
 
-export const restoreSession = (): Thunk<Promise<void>> => async (dispatch, getState) => {
+export const restoreSitting = (): Thunk<Promise<void>> => async (dispatch, getState) => {
   const journal = currentJournal();
   journal.subscribe(({ reviewLogs }) => reviewLogs && dispatch(followLogs()));
   try {
     const [stored] = await Promise.all([readReview(journal), journal.loadLogs()]);
     if (journal !== currentJournal()) return;
-    // A session that was begun in the meantime is the newer one.
-    const { plan, drafts } = getState().review;
-    dispatch(reviewChanged({ ...(!plan && stored), drafts: { ...stored.drafts, ...drafts } }));
+    // A sitting that was begun in the meantime is the newer one.
+    const { plan, attempts } = getState().review;
+    dispatch(
+      reviewChanged({ ...(!plan && stored), attempts: { ...stored.attempts, ...attempts } }),
+    );
     dispatch(followLogs());
   } catch (error) {
     showProblem(error);

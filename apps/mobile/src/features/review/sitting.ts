@@ -1,10 +1,10 @@
-// A review session as plain values, and the rules for what comes next in one.
+// A review sitting as plain values, and the rules for what comes next in one.
 import { RETRY_DELAY, startOfToday } from '@mistake-journal/shared';
 import type { Moment, Reflection, ReviewLog, SrsState } from '@mistake-journal/shared';
 import { EMPTY_REFLECTION } from '../reflection/reflection';
 import type { Stroke } from './ink';
 
-/** What a session is to cover. It is stored apart, because it is long and a grade leaves it alone. */
+/** What a sitting is to cover. It is stored apart, because it is long and a grade leaves it alone. */
 export interface Plan {
   id: string;
   questionIds: readonly string[];
@@ -16,7 +16,7 @@ export interface Plan {
 export interface Step {
   questionId: string;
   logId?: string;
-  /** When it rejoins the session, after Again. */
+  /** When it rejoins the sitting, after Again. */
   backAt?: number;
   /** Only the latest step keeps its working, for undoing a slip of the thumb. */
   ink?: readonly Stroke[];
@@ -41,15 +41,15 @@ export interface Progress {
   isPractising?: boolean;
 }
 
-/** Work on a question that has no grade yet. It waits for that question, also in a later session. */
-export interface Draft {
+/** Work on a question that has no grade yet. It waits for that question, also in a later sitting. */
+export interface Attempt {
   reflection: Reflection;
   ink: readonly Stroke[];
   /** An answer that is being added on the spot. */
   answer?: string;
 }
 
-export const EMPTY_DRAFT: Draft = { reflection: EMPTY_REFLECTION, ink: [] };
+export const EMPTY_ATTEMPT: Attempt = { reflection: EMPTY_REFLECTION, ink: [] };
 
 export function stepOf(
   log: Pick<ReviewLog, 'id' | 'questionId' | 'grade' | 'practice' | 'at'>,
