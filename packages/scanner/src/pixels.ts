@@ -5,3 +5,8 @@ import type { Size } from '@mistake-journal/shared';
 export interface Pixels extends Size {
   data: Uint8Array;
 }
+
+/** One integer a pixel, with lightness in its high bits, so that comparing two carries colour. */
+export interface Packed extends Size {
+  pixels: Int32Array;
+}

@@ -1,5 +1,5 @@
 // `npm run scan`: the app's own scanner on photo files, one JSON line for each.
-import { realpath } from 'node:fs/promises';
+import { existsSync, realpathSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { SCAN_FILTERS } from '@mistake-journal/shared';
 import { createScanner } from '../engine';
@@ -42,7 +42,7 @@ function readArguments() {
 }
 
 const { files, ...options } = readArguments();
-const taken = new Set(await Promise.all(files.map((file) => realpath(file).catch(() => file))));
+const taken = new Set(files.filter(existsSync).map((file) => realpathSync.native(file)));
 const scanner = createScanner(await createNodeHost());
 
 for (const file of files) {

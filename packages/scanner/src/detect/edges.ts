@@ -1,7 +1,7 @@
 // Thin, directed edges between surfaces (Canny's method on three planes, with the ink removed).
 import type { Size } from '@mistake-journal/shared';
-import type { Steps } from '../steps';
-import { ROWS_PER_STEP, type Surfaces } from './planes';
+import { ROWS_PER_STEP, type Steps } from '../steps';
+import type { Surfaces } from './planes';
 
 /** Directions are counted in steps of two degrees. */
 export const DIRECTIONS = 180;

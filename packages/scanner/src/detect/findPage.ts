@@ -5,7 +5,7 @@ import type { Steps } from '../steps';
 import { chooseOutline } from './choose';
 import { intoFrame } from './intoFrame';
 import { WORKING_EDGE } from './planes';
-import { settleSides } from './settle';
+import { placeSides } from './placeSides';
 import { surveyPhoto } from './survey';
 
 /** The long edge of the small copy that `findPage` reads best. */
@@ -24,6 +24,6 @@ export function* findPage(small: Pixels): Steps<Quad | null> {
   if (!outline) return null;
 
   const { planes, totalsIn } = survey;
-  const page = intoFrame(yield* settleSides(small, survey, outline), planes, totalsIn);
+  const page = intoFrame(yield* placeSides(small, survey, outline), planes, totalsIn);
   return page && (page.map(([x, y]) => [x / planes.width, y / planes.height]) as Quad);
 }

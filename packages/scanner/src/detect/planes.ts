@@ -1,11 +1,10 @@
 // The photo at working size, as logarithmic planes: a difference means the same under any light.
 import type { Size } from '@mistake-journal/shared';
+import { closed } from '../closing';
 import type { Pixels } from '../pixels';
-import type { Steps } from '../steps';
+import { ROWS_PER_STEP, type Steps } from '../steps';
 
 export const WORKING_EDGE = 256;
-/** Rows between two yields. */
-export const ROWS_PER_STEP = 16;
 
 /** Plane values lie within this, either side of 0. One unit is a change of about half a percent. */
 export const PLANE_RANGE = 512;
@@ -66,9 +65,9 @@ export function* readPlanes(small: Pixels): Steps<Planes> {
   }
 
   const ground = new Int16Array(width * height);
-  const closed = yield* closeStrokes(packed, width, height);
-  for (let at = 0; at < closed.length; at++) {
-    const colour = closed[at];
+  const { pixels: inkless } = yield* closed({ pixels: packed, width, height });
+  for (let at = 0; at < inkless.length; at++) {
+    const colour = inkless[at];
     ground[at] = colour >> 20;
     if (at % (2 * ROWS_PER_STEP * width) === 0) yield;
     if ((colour >> 20) - light[at] < MIN_INK) continue;
@@ -83,41 +82,4 @@ function blockStarts(from: number, to: number): Int32Array {
   return Int32Array.from({ length: to }, (_, index) =>
     Math.max(0, Math.min(from - 2, Math.round(((index + 0.5) * from) / to - 1))),
   );
-}
-
-/** A 5×5 morphological closing: dilate, then dilate the negative. */
-function* closeStrokes(colours: Int32Array, width: number, height: number): Steps<Int32Array> {
-  const across = yield* widenAndTranspose(colours, width, height, 1);
-  const negative = yield* widenAndTranspose(across, height, width, -1);
-  const back = yield* widenAndTranspose(negative, width, height, 1);
-  return yield* widenAndTranspose(back, height, width, -1);
-}
-
-/** The largest of five neighbours in a row, times `sign`, written as a column. */
-function* widenAndTranspose(
-  plane: Int32Array,
-  width: number,
-  height: number,
-  sign: number,
-): Steps<Int32Array> {
-  const result = new Int32Array(plane.length);
-  for (let y = 0; y < height; y++) {
-    const last = (y + 1) * width - 1;
-    let previous = plane[y * width];
-    // Each holds the larger of two neighbours, ending one, two and three pixels back.
-    let pair1 = previous;
-    let pair2 = previous;
-    let pair3 = previous;
-    for (let at = y * width, to = y - 2 * height; at <= last + 2; at++, to += height) {
-      const value = at < last ? plane[at] : plane[last];
-      const older = pair1 > pair3 ? pair1 : pair3;
-      if (to >= 0) result[to] = sign * (value > older ? value : older);
-      pair3 = pair2;
-      pair2 = pair1;
-      pair1 = value > previous ? value : previous;
-      previous = value;
-    }
-    if (y % (2 * ROWS_PER_STEP) === 0) yield;
-  }
-  return result;
 }

@@ -1,6 +1,7 @@
 // Moves a side onto the paper's edge to a fraction of a pixel, then just inside it.
 import type { Point } from '@mistake-journal/shared';
 import type { Pixels } from '../pixels';
+import { median, quantile } from '../quantile';
 import { lineThrough, type Line } from './shapes';
 
 const PROBES = 32;
@@ -44,9 +45,9 @@ export function refineSide(small: Pixels, from: Point, to: Point, hasMargin: boo
   const slopes = probes.slice(half).map((probe, index) => {
     return (probe.inward - probes[index].inward) / (probe.along - probes[index].along);
   });
-  const slope = quantile(slopes, 0.5);
+  const slope = median(slopes);
   const offsets = probes.map(({ along, inward }) => inward - slope * along);
-  const middle = quantile(offsets, 0.5);
+  const middle = median(offsets);
   const onEdge = offsets.filter((offset) => Math.abs(offset - middle) <= MAX_BOW);
   if (onEdge.length < PROBES / 3) return side;
   const start = hasMargin
@@ -100,8 +101,4 @@ function nearestPeak(rises: number[]): number | undefined {
     if (score > bestScore) [best, bestScore] = [inward, score];
   }
   return best;
-}
-
-function quantile(values: number[], share: number): number {
-  return [...values].sort((a, b) => a - b)[Math.floor(share * values.length)];
 }

@@ -43,7 +43,7 @@ export async function openPhoto(host: Host, input: PhotoInput): Promise<OpenPhot
   const refuse =
     (problem: PhotoProblem) =>
     (error: unknown): never => {
-      throw error instanceof OutOfMemory ? error : new PhotoError(input.name, problem);
+      throw error instanceof OutOfMemory ? error : new PhotoError(input.name, problem, error);
     };
   const handle = await openWithinLimit(host.open, input);
   const file = inspectPhoto(await handle.read().catch(refuse('unreadable')), input.name);

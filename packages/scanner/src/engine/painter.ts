@@ -1,12 +1,13 @@
 // Records a scan as one Skia picture: warp, resize and filter in a single pass over the pixels.
 import { fixedColours, type Cover, type ScanFilter, type Size } from '@mistake-journal/shared';
 import type { SkImage, SkPicture, SkRuntimeEffect } from '@shopify/react-native-skia';
+import { pathThrough } from '../geometry/covers';
 import { chain, invert, squareToRect, transformQuad, type Matrix } from '../geometry/matrix';
 import { WHOLE_QUAD } from '../geometry/view';
 import type { Lighting } from '../light/lighting';
 import { shaderSource } from './filters';
 import type { SkiaApi } from './host';
-import { paintCovers, pathThrough } from './paintCovers';
+import { paintCovers } from './paintCovers';
 import { CLAMP, LINEAR, NO_MIPMAPS, REPLACE, imageOfPixels, made, type Keep } from './skia';
 
 export interface Scene {
@@ -65,9 +66,9 @@ export function createPainter(Skia: SkiaApi): Painter {
     const recorder = keep(Skia.PictureRecorder());
     const canvas = recorder.beginRecording({ x: 0, y: 0, ...size });
     if (scene.whiteOutside) {
-      const outline = transformQuad(invert(scene.toImage), WHOLE_QUAD);
+      const outline = pathThrough(transformQuad(invert(scene.toImage), WHOLE_QUAD), size);
       canvas.drawColor(Skia.Color(fixedColours.paper));
-      canvas.drawPath(keep(pathThrough(Skia, outline, size)), paint);
+      canvas.drawPath(keep(made(Skia.Path.MakeFromSVGString(outline))), paint);
     } else {
       // Nothing lies underneath, and not blending saves time.
       paint.setBlendMode(REPLACE);

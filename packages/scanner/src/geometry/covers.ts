@@ -1,8 +1,31 @@
-// Keeps covers on the same pixels when an image is turned, cropped again or cut from a page.
+// A cover's shape, and how it stays on the same pixels when its image is turned, cropped or cut.
 import type { Cover, Point, Rect, Size } from '@mistake-journal/shared';
 import { boundsOf, chain, distance, invert, squareToRect, transform, type Matrix } from './matrix';
 import type { Photo } from './proportions';
 import { WHOLE_PHOTO, between, longEdgeOf, viewOf, type Framing } from './view';
+
+/** An area's outline is stroked too, which rounds its corners without uncovering anything. */
+const AREA_ROUNDING = 0.008;
+
+/** What every surface draws for a cover, in pixels: a line with round ends and joins. */
+export interface CoverShape {
+  path: string;
+  lineWidth: number;
+  isFilled: boolean;
+}
+
+/** An SVG path through points given in fractions. */
+export function pathThrough(points: Point[], { width, height }: Size): string {
+  const places = points.map(([x, y]) => `${(x * width).toFixed(2)} ${(y * height).toFixed(2)}`);
+  // A canvas drops a line of no length, and a single tap has to leave a dot.
+  return `M${places.join('L')}${new Set(places).size === 1 ? 'h0.01' : ''}`;
+}
+
+export function coverShape(cover: Cover, size: Size): CoverShape {
+  const isFilled = cover.kind === 'area';
+  const path = pathThrough(cover.points, size) + (isFilled ? 'Z' : '');
+  return { path, isFilled, lineWidth: (isFilled ? AREA_ROUNDING : cover.width) * longEdgeOf(size) };
+}
 
 /** The most that the map stretches any direction at these points, so a stroke never thins. */
 function stretchAt(points: Point[], map: Matrix, from: Size, to: Size): number {

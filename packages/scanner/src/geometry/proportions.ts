@@ -14,7 +14,7 @@ const USUAL_FOCAL_LENGTH = 27;
 const FOCAL_SCATTER = 0.35;
 /** How far from square a real page's corners come out, given corners that are a little off. */
 const COSINE_NOISE = 0.012;
-/** The A sizes. They only settle what the corners leave open. */
+/** The A sizes. They only decide what the corners leave open. */
 const USUAL_PAPER = Math.SQRT2;
 const PAPER_NOISE = 0.015;
 const ON_FRAME = 0.003;

@@ -1,8 +1,10 @@
 // Tells figures from shadows. A shadow comes in from outside the page or deepens softly; a figure
 // is reached only by a sudden step down. So the page is flooded from its rim, darkest parts first.
+import type { Packed } from '../pixels';
+import { median } from '../quantile';
 import type { Steps } from '../steps';
 import { LAST_LEVEL, LevelQueue } from './LevelQueue';
-import { blueOf, packedOf, redOf, sumOf, type Packed } from './packed';
+import { blueOf, packedOf, redOf, sumOf } from './packed';
 
 /** Below this share of the light expected there, a pixel is a figure. */
 const FIGURE_LIGHT = 0.96;
@@ -45,11 +47,8 @@ function usualColour({ pixels }: Packed): number {
     { length: COLOUR_SAMPLES },
     (_, index) => pixels[Math.floor(((index * 0.618034) % 1) * pixels.length)],
   );
-  const [red, blue] = [redOf, blueOf].map(
-    (channelOf) =>
-      some.map((pixel) => channelOf(pixel) / (sumOf(pixel) + 1)).sort((a, b) => a - b)[
-        COLOUR_SAMPLES >> 1
-      ],
+  const [red, blue] = [redOf, blueOf].map((channelOf) =>
+    median(some.map((pixel) => channelOf(pixel) / (sumOf(pixel) + 1))),
   );
   return packedOf(255, red * 255, blue * 255);
 }

@@ -1,9 +1,10 @@
 // Measures how a page was lit: the colour that blank paper has at each point, and how dark ink is.
-import type { Pixels } from '../pixels';
+import { closed, CLOSING_RADIUS } from '../closing';
+import type { Packed, Pixels } from '../pixels';
+import { median, quantiles } from '../quantile';
 import type { Steps } from '../steps';
-import { closed } from './closing';
 import { withoutFigures } from './figures';
-import { pack, sumOf, unpackSmoothly, type Packed } from './packed';
+import { pack, sumOf, unpackSmoothly } from './packed';
 import { findSoftShadows } from './softShadows';
 import { trendOf } from './trend';
 
@@ -21,7 +22,6 @@ export interface Lighting {
   depth: number;
 }
 
-const STROKE_RADIUS = 2;
 /** Dividing by less would only magnify noise. */
 const DARKEST_PAPER = 14;
 const SAMPLE_STRIDE = 17;
@@ -36,8 +36,6 @@ const LIGHTEST_BLACK = 0.4;
 const DEPTH = 0.3;
 const DARK_PAGE = 3 * 110;
 
-const quantile = (sorted: Float32Array, share: number) => sorted[Math.floor(share * sorted.length)];
-
 function sampled({ pixels }: Packed, valueAt: (at: number) => number): Float32Array {
   const length = Math.ceil(pixels.length / SAMPLE_STRIDE);
   return Float32Array.from({ length }, (_, index) => valueAt(index * SAMPLE_STRIDE));
@@ -46,8 +44,8 @@ function sampled({ pixels }: Packed, valueAt: (at: number) => number): Float32Ar
 /** A dark-mode screenshot or a blackboard: dark, with marks that are lighter than their ground. */
 function isLightOnDark(page: Packed): boolean {
   const sumAt = (at: number) => sumOf(page.pixels[at % page.pixels.length]);
-  if (quantile(sampled(page, sumAt).sort(), 0.5) > DARK_PAGE) return false;
-  const gap = (STROKE_RADIUS + 1) * page.width;
+  if (median(sampled(page, sumAt)) > DARK_PAGE) return false;
+  const gap = (CLOSING_RADIUS + 1) * page.width;
   // Cubed, so that the few pixels that stand out decide, and not the many around them.
   const marks = sampled(page, (at) => (2 * sumAt(at + gap) - sumAt(at) - sumAt(at + 2 * gap)) ** 3);
   const total = (values: Float32Array) => values.reduce((sum, value) => sum + value, 0);
@@ -75,13 +73,13 @@ function levelsOf(specks: Packed, paper: Packed): Pick<Lighting, 'black' | 'whit
     const x = Math.floor((((at % specks.width) + 0.5) * paper.width) / specks.width);
     const y = Math.floor(((Math.floor(at / specks.width) + 0.5) * paper.height) / specks.height);
     return (sumOf(speck) + 1) / (sumOf(paper.pixels[y * paper.width + x]) + 1);
-  }).sort();
-  const usual = quantile(shares, 0.7);
+  });
+  const [ink, usual, light] = quantiles(shares, [0.004, 0.7, 0.9]);
   // Ink only darkens, so the spread on the light side is all grain.
-  const grain = quantile(shares, 0.9) - usual;
+  const grain = light - usual;
   const fade = Math.min(Math.max(grain * FADE_PER_GRAIN, LEAST_FADE), MOST_FADE);
   return {
-    black: Math.min(quantile(shares, 0.004) * INK_SHARE, LIGHTEST_BLACK),
+    black: Math.min(ink * INK_SHARE, LIGHTEST_BLACK),
     white: Math.min(Math.max(usual, DARKEST_WHITE), 1) - fade,
   };
 }
@@ -92,7 +90,7 @@ export type Light = { paper: Packed; ground: Packed } | null;
 export function* measureLight(small: Pixels): Steps<Light> {
   const page = yield* pack(small);
   if (isLightOnDark(page)) return null;
-  const ground = yield* closed(page, STROKE_RADIUS);
+  const ground = yield* closed(page);
   return { ground, paper: yield* paperOf(ground) };
 }
 

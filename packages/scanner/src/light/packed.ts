@@ -1,14 +1,6 @@
-// A picture with one integer a pixel. Brightness leads, so comparing two pixels compares their
-// brightness and carries their colour along, at a third of the cost of three channels.
-import type { Size } from '@mistake-journal/shared';
-import type { Pixels } from '../pixels';
-import type { Steps } from '../steps';
-
-export interface Packed extends Size {
-  pixels: Int32Array;
-}
-
-export const ROWS_PER_STEP = 16;
+// Packs a pixel's brightness, red and blue into one integer, at a third of the cost of three channels.
+import type { Packed, Pixels } from '../pixels';
+import { ROWS_PER_STEP, type Steps } from '../steps';
 
 export const packedOf = (sum: number, red: number, blue: number): number =>
   (sum << 16) | (red << 8) | blue;

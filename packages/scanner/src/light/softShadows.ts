@@ -1,7 +1,9 @@
 // Finds shadows that were taken for figures because they do not reach the page's rim. Print has
 // edges as sharp as the writing's, while a shadow fades in over several pixels.
+import type { Packed } from '../pixels';
+import { median } from '../quantile';
 import type { Steps } from '../steps';
-import { sumOf, type Packed } from './packed';
+import { sumOf } from './packed';
 
 /** A pixel belongs to a patch when it has less than this share of the paper's light. */
 const PATCH_LIGHT = 0.9;
@@ -40,7 +42,7 @@ function hasSoftEdges({ pixels, width }: Packed, states: Uint8Array, patch: numb
 
 /** The patch's pixels of middling light, which leaves out any figure that lies in the shadow. */
 function floorOf({ pixels }: Packed, patch: number[]): number[] {
-  const middle = Uint16Array.from(patch, (at) => sumOf(pixels[at])).sort()[patch.length >> 1];
+  const middle = median(patch.map((at) => sumOf(pixels[at])));
   return patch.filter((at) => Math.abs(sumOf(pixels[at]) - middle) <= middle * SAME_LIGHT);
 }
 

@@ -1,11 +1,11 @@
 // The broad fall of the light across a page, with figures and small shadows left out.
-import type { Steps } from '../steps';
-import { closed } from './closing';
+import { closed } from '../closing';
+import type { Packed } from '../pixels';
+import { ROWS_PER_STEP, type Steps } from '../steps';
 import { withoutFigures } from './figures';
-import { ROWS_PER_STEP, sumOf, type Packed } from './packed';
+import { sumOf } from './packed';
 
 const CELL = 8;
-const CLOSING_CELLS = 2;
 const BLUR_CELLS = 2;
 const WHITE = 3 * 255;
 
@@ -48,7 +48,7 @@ function* stretched(cells: Float32Array, columns: number, length: number): Steps
 
 /** For each pixel, as red, green and blue added up; never 0. */
 export function* trendOf(page: Packed): Steps<Float32Array> {
-  const cells = yield* closed(brightestPerCell(page), CLOSING_CELLS);
+  const cells = yield* closed(brightestPerCell(page));
   const paper = yield* withoutFigures(cells, new Float32Array(cells.pixels.length).fill(WHITE));
   const sums = Float32Array.from(paper.pixels, (pixel) => sumOf(pixel) + 1);
   const wide = yield* stretched(sums, cells.width, page.width);

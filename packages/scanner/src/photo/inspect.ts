@@ -55,10 +55,10 @@ const IS_WHOLE: Partial<Record<PhotoFormat, (bytes: Uint8Array) => boolean>> = {
 function headerOf(bytes: Uint8Array, name: string): ImageMeta {
   try {
     return imageMeta(bytes);
-  } catch {
+  } catch (error) {
     const isJpeg = bytes[0] === 0xff && bytes[1] === 0xd8;
-    if (!isJpeg) throw new PhotoError(name, 'not-an-image');
-    throw new PhotoError(name, isWholeJpeg(bytes) ? 'damaged' : 'cut-short');
+    if (!isJpeg) throw new PhotoError(name, 'not-an-image', error);
+    throw new PhotoError(name, isWholeJpeg(bytes) ? 'damaged' : 'cut-short', error);
   }
 }
 

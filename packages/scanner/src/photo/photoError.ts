@@ -20,8 +20,8 @@ export class PhotoError extends Error {
   readonly fileName: string;
   readonly problem: PhotoProblem;
 
-  constructor(fileName: string, problem: PhotoProblem) {
-    super(`“${fileName}” ${CAUSES[problem]}.`);
+  constructor(fileName: string, problem: PhotoProblem, cause?: unknown) {
+    super(`“${fileName}” ${CAUSES[problem]}.`, { cause });
     this.fileName = fileName;
     this.problem = problem;
   }

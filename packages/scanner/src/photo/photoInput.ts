@@ -16,8 +16,8 @@ export interface FileHandle {
 export type OpenFile = (uri: string) => Promise<FileHandle>;
 
 export async function openWithinLimit(open: OpenFile, input: PhotoInput): Promise<FileHandle> {
-  const handle = await open(input.uri).catch(() => {
-    throw new PhotoError(input.name, 'unreadable');
+  const handle = await open(input.uri).catch((error: unknown) => {
+    throw new PhotoError(input.name, 'unreadable', error);
   });
   if (handle.length > LIMITS.sourcePhotoBytes) throw new PhotoError(input.name, 'too-many-bytes');
   return handle;

@@ -1,17 +1,7 @@
 // Shares a column's ink out among its questions, and draws a box round each share.
+import { quantileBy } from '../quantile';
 import type { Steps } from '../steps';
-import {
-  boundsOf,
-  centreX,
-  centreY,
-  gapX,
-  gapY,
-  grow,
-  heightOf,
-  quantile,
-  widthOf,
-  type Box,
-} from './box';
+import { boundsOf, centreX, centreY, gapX, gapY, grow, heightOf, widthOf, type Box } from './box';
 import { onSameRow, type Section, type TextLine } from './readPage';
 
 /** Print in this last share of the page, well below the text, is a footer. */
@@ -22,7 +12,7 @@ function depthBelow(start: TextLine, lines: TextLine[], size: number): (box: Box
   const near = lines.filter(
     (line) => line.isPrinted && Math.abs(line.startY - start.startY) < 5 * size,
   );
-  const slope = quantile(
+  const slope = quantileBy(
     near,
     0.5,
     (line) => line.slope,
@@ -151,8 +141,8 @@ export function* blocksOf(
   // A binding or a stray stroke can lengthen a few lines to the left.
   if (starts.length > 1)
     column.left = Math.min(
-      quantile(starts, 0.3, (line) => line.left),
-      quantile(printed, 0.2, (line) => line.left),
+      quantileBy(starts, 0.3, (line) => line.left),
+      quantileBy(printed, 0.2, (line) => line.left),
     );
   const shares: Section[] = [];
   let rest = section;

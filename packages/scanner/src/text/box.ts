@@ -37,17 +37,3 @@ export function holds(area: Box, box: Box): boolean {
   const y = centreY(box);
   return x >= area.left && x < area.right && y >= area.top && y < area.bottom;
 }
-
-/** The value below which the given share of the items' weight lies; 0 when there are none. */
-export function quantile<Item>(
-  items: Item[],
-  share: number,
-  valueOf: (item: Item) => number,
-  weightOf: (item: Item) => number = () => 1,
-): number {
-  const sorted = items
-    .map((item) => ({ value: valueOf(item), weight: weightOf(item) }))
-    .sort((a, b) => a.value - b.value);
-  let remaining = share * sorted.reduce((sum, { weight }) => sum + weight, 0);
-  return sorted.find(({ weight }) => (remaining -= weight) <= 0)?.value ?? 0;
-}

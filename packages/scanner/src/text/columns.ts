@@ -1,6 +1,7 @@
 // Splits a page at its gutters into sections that each read from top to bottom.
+import { quantileBy } from '../quantile';
 import type { Steps } from '../steps';
-import { boundsOf, centreX, centreY, heightOf, quantile, widthOf, type Box } from './box';
+import { boundsOf, centreX, centreY, heightOf, widthOf, type Box } from './box';
 import { isNumber, type ReadPage, type Section, type TextLine } from './readPage';
 
 /** How far a margin may lean, in pixels across for each pixel down. Photos keep some perspective. */
@@ -66,7 +67,7 @@ function linesBeside(gutter: Gutter, lines: TextLine[], size: number) {
 function sumsIn(left: TextLine[], sure: TextLine[], size: number): TextLine[] {
   if (left.filter((line) => line.label === 'number' && line.isSurelyPrinted).length >= 2) return [];
   const partners = left.filter((line) => line.isSurelyPrinted);
-  const margin = quantile(partners, 0.3, (line) => line.left);
+  const margin = quantileBy(partners, 0.3, (line) => line.left);
   const paired = sure.filter(
     (line) =>
       widthOf(line) > 6 * size &&

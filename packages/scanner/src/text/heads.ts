@@ -1,5 +1,6 @@
 // Describes the printed rows of a column by how each one starts.
-import { quantile, widthOf } from './box';
+import { quantileBy } from '../quantile';
+import { widthOf } from './box';
 import { LEANS } from './columns';
 import { isNumber, onSameRow, type TextLine } from './readPage';
 
@@ -69,7 +70,7 @@ function findOptionRows(rows: TextLine[][]): boolean[] {
 }
 
 export function headsOf(lines: TextLine[], size: number): Head[] {
-  const body = quantile(
+  const body = quantileBy(
     lines.filter((line) => line.isSurelyPrinted),
     0.1,
     (line) => line.left,
@@ -96,7 +97,7 @@ export function headsOf(lines: TextLine[], size: number): Head[] {
     size,
   );
   const rightOf = (row: TextLine[]): number => Math.max(...row.map((line) => line.right));
-  const columnRight = quantile(rows, 0.9, rightOf);
+  const columnRight = quantileBy(rows, 0.9, rightOf);
   const optionRows = findOptionRows(rows);
 
   return rows.map((row, index) => {

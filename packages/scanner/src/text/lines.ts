@@ -1,7 +1,8 @@
 // Chains blots into pieces of text lines, and tells print from handwriting.
+import { quantileBy } from '../quantile';
 import type { Steps } from '../steps';
 import type { Blot } from './blots';
-import { boundsOf, centreX, centreY, grow, heightOf, quantile, widthOf, type Box } from './box';
+import { boundsOf, centreX, centreY, grow, heightOf, widthOf, type Box } from './box';
 
 /** A stretch of text with no wide gap in it. A row of options is several of these. */
 export interface Line extends Box {
@@ -44,7 +45,7 @@ export function letterHeight(blots: Blot[], longEdge: number): number {
     (blot) =>
       heightOf(blot) >= 5 && heightOf(blot) < longEdge / 10 && widthOf(blot) < 3 * heightOf(blot),
   );
-  return quantile(letters, 0.6, heightOf, heightOf) || longEdge / 80;
+  return quantileBy(letters, 0.6, heightOf, heightOf) || longEdge / 80;
 }
 
 const isStacked = (left: Blot, right: Blot): boolean =>
@@ -72,7 +73,7 @@ function glyphsOf(blots: Blot[]): Blot[] {
 
 export function lineOf(blots: Blot[]): Line {
   const glyphs = glyphsOf(blots);
-  const size = quantile(glyphs, 0.8, heightOf);
+  const size = quantileBy(glyphs, 0.8, heightOf);
   const letters = glyphs.filter((glyph) => heightOf(glyph) >= 0.55 * size);
   const bounds = boundsOf(glyphs);
   const half = letters.length >> 1;
@@ -80,7 +81,7 @@ export function lineOf(blots: Blot[]): Line {
     const other = letters[index + half];
     return (other.bottom - glyph.bottom) / Math.max(size, centreX(other) - centreX(glyph));
   });
-  const slope = half < 3 ? 0 : quantile(slopes, 0.5, (value) => value);
+  const slope = half < 3 ? 0 : quantileBy(slopes, 0.5, (value) => value);
   const tolerance = Math.max(1.2, 0.07 * size);
   const standsWith = (before: Blot, glyph: Blot): boolean =>
     Math.abs(glyph.bottom - before.bottom - slope * (glyph.left - before.left)) <= tolerance;
@@ -92,9 +93,9 @@ export function lineOf(blots: Blot[]): Line {
     ...bounds,
     glyphs,
     size,
-    startY: quantile(letters.slice(0, 5), 0.5, centreY),
-    endY: quantile(letters.slice(-5), 0.5, centreY),
-    darkness: quantile(letters, 0.5, (glyph) => glyph.darkness),
+    startY: quantileBy(letters.slice(0, 5), 0.5, centreY),
+    endY: quantileBy(letters.slice(-5), 0.5, centreY),
+    darkness: quantileBy(letters, 0.5, (glyph) => glyph.darkness),
     slope,
     evenness: even.length / Math.max(1, letters.length - 1),
     startsEvenly: opening.length >= 6,

@@ -1,4 +1,5 @@
 // Measures how bright the bare paper is across a page, so that ink shows under any shadow.
+import { closed } from '../closing';
 import type { Pixels } from '../pixels';
 import type { Steps } from '../steps';
 
@@ -7,7 +8,7 @@ export const GREEN = 1;
 
 export interface Paper {
   /** The paper's level in each square cell of the page, row by row. */
-  levels: Uint8Array;
+  levels: Int32Array;
   cell: number;
   columns: number;
   /** XOR a byte with this to make ink darker than paper: 255 for light text on a dark screen. */
@@ -15,8 +16,6 @@ export interface Paper {
 }
 
 const CELLS_ALONG = 100;
-/** In cells: dark shapes up to twice this wide are ink, and wider ones are shadows or the desk. */
-const WIDEST_INK = 2;
 /** Below this level, noise would pass for ink. */
 const DARKEST_PAPER = 48;
 
@@ -34,33 +33,13 @@ function inkIsLight({ data, width, height }: Pixels): boolean {
   return skewness > 0 && brightness < 0;
 }
 
-/** Gives each cell the highest (sign 1) or the lowest (sign -1) level of its 3 × 3 neighbours. */
-function spread(levels: Uint8Array, columns: number, sign: 1 | -1): void {
-  for (let start = 0; start < levels.length; start += columns) {
-    let before = levels[start];
-    for (let at = start, last = start + columns - 1; at <= last; at++) {
-      const own = levels[at];
-      const after = at < last ? levels[at + 1] : own;
-      const best = (before - after) * sign > 0 ? before : after;
-      if ((best - own) * sign > 0) levels[at] = best;
-      before = own;
-    }
-  }
-  const source = levels.slice();
-  for (let at = 0, count = levels.length; at < count; at++) {
-    const above = source[at >= columns ? at - columns : at];
-    const below = source[at + columns < count ? at + columns : at];
-    const best = (above - below) * sign > 0 ? above : below;
-    if ((best - source[at]) * sign > 0) levels[at] = best;
-  }
-}
-
 export function* measurePaper(page: Pixels, channel: number): Steps<Paper> {
   const { data, width, height } = page;
   const flip = inkIsLight(page) ? 255 : 0;
   const cell = Math.max(4, Math.round(Math.max(width, height) / CELLS_ALONG));
   const columns = Math.ceil(width / cell);
-  const levels = new Uint8Array(columns * Math.ceil(height / cell)).fill(DARKEST_PAPER);
+  const rows = Math.ceil(height / cell);
+  const levels = new Int32Array(columns * rows).fill(DARKEST_PAPER);
   const step = Math.ceil(cell / 2);
   for (let y = 0; y < height; y += step) {
     const row = Math.floor(y / cell) * columns;
@@ -70,12 +49,9 @@ export function* measurePaper(page: Pixels, channel: number): Steps<Paper> {
       if (level > levels[at]) levels[at] = level;
     }
   }
-  // A closing removes the ink. One more erosion puts a shadow's edge on its dark side.
-  for (let pass = 0; pass <= 2 * WIDEST_INK; pass++) {
-    yield;
-    spread(levels, columns, pass < WIDEST_INK ? 1 : -1);
-  }
-  return { levels, cell, columns, flip };
+  // Closing removes the ink, and growing what is left puts a shadow's edge on its dark side.
+  const bare = yield* closed({ pixels: levels, width: columns, height: rows }, { growDark: true });
+  return { levels: bare.pixels, cell, columns, flip };
 }
 
 /** The share of the paper's light that the page's print takes away, from 0 to 1. */

@@ -1,8 +1,9 @@
 // Turns a page's pixels into what layout analysis works with: labelled lines and loose marks.
 import type { Pixels } from '../pixels';
+import { quantileBy } from '../quantile';
 import type { Steps } from '../steps';
 import { findInk, type Blot } from './blots';
-import { heightOf, holds, quantile, widthOf, type Box } from './box';
+import { heightOf, holds, widthOf, type Box } from './box';
 import { shapeOf } from './glyphShape';
 import { labelOf, type Label } from './labels';
 import { findLines, letterHeight, lineOf, type Line } from './lines';
@@ -101,7 +102,7 @@ export function* readPage(page: Pixels): Steps<ReadPage> {
   const found = yield* joinNumbers(yield* findLines(cores, guess), labelFor);
   const even = found.filter((line) => isEven(line, 0.6));
   const size =
-    quantile(
+    quantileBy(
       even,
       0.5,
       (line) => line.size,

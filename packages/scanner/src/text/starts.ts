@@ -1,6 +1,7 @@
 // Finds the first line of each question in a column, by its number, its outdent or its likeness
 // to the other first lines.
-import { heightOf, quantile, widthOf } from './box';
+import { quantileBy } from '../quantile';
+import { heightOf, widthOf } from './box';
 import { headsOf, type Head } from './heads';
 import type { TextLine } from './readPage';
 
@@ -8,7 +9,7 @@ import type { TextLine } from './readPage';
 const SAME_MARGIN = 1.2;
 const INDENTED = 0.6;
 
-const marginOf = (heads: Head[]): number => quantile(heads, 0.5, ({ indent }) => indent);
+const marginOf = (heads: Head[]): number => quantileBy(heads, 0.5, ({ indent }) => indent);
 
 /** The leftmost heads that stand above one another, leaving out strays. */
 function leftmostGroup(
@@ -28,7 +29,7 @@ function leftmostGroup(
 
 /** The numbers in the margin. Those further in belong to lists inside a question. */
 function numberedHeads(heads: Head[]): Head[] {
-  const body = quantile(
+  const body = quantileBy(
     heads.filter(({ line }) => line.isSurelyPrinted),
     0.2,
     ({ indent }) => indent,
@@ -53,8 +54,8 @@ function numberedHeads(heads: Head[]): Head[] {
     // A sentence that ends in a number can wrap just before it. It then lacks the usual space above.
     const clear = group.filter(({ isWrapped, spaceAbove }) => !isWrapped && spaceAbove < Infinity);
     const usualSpace =
-      clear.length >= 2 ? quantile(clear, 0.25, ({ spaceAbove }) => spaceAbove) : 0;
-    const wrapSpace = quantile(
+      clear.length >= 2 ? quantileBy(clear, 0.25, ({ spaceAbove }) => spaceAbove) : 0;
+    const wrapSpace = quantileBy(
       heads.filter((head) => head.isWrapped && !head.isNumbered),
       0.5,
       ({ spaceAbove }) => spaceAbove,
@@ -85,7 +86,7 @@ function hangingIndent(heads: Head[], margin: number, numbers: number): number |
     indented.length + numbers >= 3 &&
     indented.length > flush.length &&
     wraps(indented) >= 1.5 * wraps(flush);
-  return hangs ? quantile(indented, 0.3, ({ indent }) => indent) : null;
+  return hangs ? quantileBy(indented, 0.3, ({ indent }) => indent) : null;
 }
 
 /** Whether two lines open with the same word, such as "Question". */
@@ -129,7 +130,7 @@ function spacedHeads(openers: Head[], heads: Head[], size: number): Head[] {
   const spaceAbove = (head: Head): number =>
     (head.line.startY - (sure[sure.indexOf(head) - 1]?.line.startY ?? -Infinity)) / size - 1;
   const spaced = openers.filter((head) => sure.includes(head) && spaceAbove(head) > 2.2);
-  const usualSpace = quantile(spaced, 0.5, spaceAbove);
+  const usualSpace = quantileBy(spaced, 0.5, spaceAbove);
   const alike = spaced.filter((head) => spaceAbove(head) > 0.4 * usualSpace);
   return alike.length >= Math.max(3, 0.5 * openers.length) ? alike : [];
 }

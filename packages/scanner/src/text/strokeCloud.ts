@@ -1,5 +1,6 @@
 // The strokes of a page as a cloud of points, and the angle at which they fall into sharp rows.
 import type { Pixels } from '../pixels';
+import { median, quantiles } from '../quantile';
 import type { Steps } from '../steps';
 import { GREEN, measurePaper, printDarkness } from './paper';
 
@@ -72,8 +73,8 @@ export function cloudOf(
     // Spread within its pixel, or the pixel grid itself would look like level lines.
     across[index] = (isSideways ? -x : y) + ((index * 0.618034) % 1) - 0.5;
   }
-  const sorted = across.filter((_, index) => index % 8 === 0).sort();
-  const sixths = [1, 2, 3, 4, 5].map((sixth) => sorted[((sixth * sorted.length) / 6) | 0]);
+  const some = across.filter((_, index) => index % 8 === 0);
+  const sixths = quantiles(some, [1 / 6, 2 / 6, 3 / 6, 4 / 6, 5 / 6]);
   return { along, across, radius: Math.ceil(0.7 * Math.hypot(width, height)), sixths };
 }
 
@@ -144,7 +145,7 @@ function sharpness(cloud: Cloud, degrees: number, rowHeight: number): number[] {
 /** The middle of the highest peak's upper part. */
 function peakOf(angles: number[], scores: number[]): Peak {
   const height = Math.max(...scores);
-  const typical = [...scores].sort((a, b) => a - b)[scores.length >> 1];
+  const typical = median(scores);
   const floor = typical + 0.6 * (height - typical);
   const summit = scores.indexOf(height);
   let first = summit;

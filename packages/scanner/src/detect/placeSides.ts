@@ -25,7 +25,7 @@ const PAPER_GOES_ON = 0.6;
 const MAX_WRITING_IN_MARGIN = 0.2;
 
 /** The four sides, in working pixels; the frame's stand in for those that might cut off text. */
-export function* settleSides(small: Pixels, survey: Survey, outline: Outline): Steps<Line[]> {
+export function* placeSides(small: Pixels, survey: Survey, outline: Outline): Steps<Line[]> {
   const { borders } = outline;
   const frame = frameOf(survey.planes);
   const sides: Line[] = [...borders];
