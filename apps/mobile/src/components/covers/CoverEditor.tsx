@@ -1,5 +1,5 @@
 // Hides the answer on one image. Mount it to show it.
-import { LIMITS, type Cover, type ImageInfo, type QuestionImage } from '@mistake-journal/shared';
+import { LIMITS, type ImageInfo, type QuestionImage } from '@mistake-journal/shared';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo from 'lucide-react-native/icons/undo-2';
@@ -15,6 +15,7 @@ import {
 import type { Tool } from '../../features/covers/touches';
 import { isMeasured, measure } from '../../features/images/measure';
 import { currentJournal } from '../../features/journal/currentJournal';
+import { useUndoable } from '../../features/undo/useUndo';
 import { showProblem } from '../../lib/toast';
 import { ConfirmSheet } from '../ConfirmSheet';
 import { ProblemLine } from '../Field';
@@ -43,17 +44,16 @@ export function CoverEditor({ image: given, onSave, onClose }: Props): ReactNode
     () => void measure(currentJournal().files, opened).then(setImage, showProblem),
     [opened],
   );
-  const [steps, setSteps] = useState<Cover[][]>([opened.covers]);
+  const { value: covers, ...history } = useUndoable(opened.covers);
   const [selected, setSelected] = useState<Target>();
   const [tool, setTool] = useState<Tool>('cover');
   const [isAsking, setAsking] = useState(false);
   const saving = useTask();
-  const covers = steps[steps.length - 1];
   const markup = { covers, frames: [] };
-  const isChanged = steps.length > 1;
+  const isChanged = covers !== opened.covers;
 
   function change(next: Markup, target?: Target): void {
-    setSteps([...steps, next.covers]);
+    history.change(() => next.covers);
     setSelected(target);
   }
 
@@ -66,7 +66,7 @@ export function CoverEditor({ image: given, onSave, onClose }: Props): ReactNode
   }
 
   function undo(): void {
-    setSteps(steps.slice(0, -1));
+    history.undo();
     setSelected(undefined);
   }
 
@@ -104,7 +104,7 @@ export function CoverEditor({ image: given, onSave, onClose }: Props): ReactNode
         title={TITLE}
         leave="close"
         onLeave={leave}
-        actions={<IconButton icon={Undo} label="Undo" disabled={!isChanged} onPress={undo} />}
+        actions={<IconButton icon={Undo} label="Undo" disabled={!history.canUndo} onPress={undo} />}
         footer={footer}
       >
         {image && (

@@ -16,6 +16,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useUndoable } from '../../features/undo/useUndo';
 import type { ImageFiles } from '../../lib/imageFiles.types';
 import { findFraming, rememberFilter, type Source } from '../../lib/scanner';
 import { showProblem } from '../../lib/toast';
@@ -32,7 +33,6 @@ import { useTask } from '../useTask';
 import { CropStage } from './CropStage';
 import { ResultPreview } from './ResultPreview';
 import { usePreview } from './usePreview';
-import { useRecipeHistory } from './useRecipeHistory';
 
 export interface CropStart {
   files: ImageFiles;
@@ -76,7 +76,7 @@ export function CropScreen({
   ...start
 }: Props): ReactNode {
   const styles = useStyles();
-  const { recipe, change, undo } = useRecipeHistory(start.recipe);
+  const { value: recipe, change, canUndo, undo } = useUndoable(start.recipe);
   const { rotation, filter } = recipe;
   const preview = usePreview(files, source, recipe);
   const [stage, onStageLayout] = useLayoutSize();
@@ -175,7 +175,7 @@ export function CropScreen({
       title={title}
       leave="back"
       onLeave={onCancel}
-      actions={<IconButton icon={Undo2} label="Undo" disabled={!undo} onPress={() => undo?.()} />}
+      actions={<IconButton icon={Undo2} label="Undo" disabled={!canUndo} onPress={undo} />}
       footer={controls}
     >
       <View style={styles.panes}>

@@ -1,7 +1,7 @@
 // Boxing and covering the page on show, with undo.
 import { carryRect, questionAt } from '@mistake-journal/scanner';
 import type { ImageRole, Point, Recipe, Rect } from '@mistake-journal/shared';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { tapFeedback } from '../../lib/haptics';
 import { newId } from '../../lib/ids';
 import { showProblem } from '../../lib/toast';
@@ -9,12 +9,11 @@ import { rectOf, type Markup, type Target } from '../covers/shapes';
 import type { OpenDraft } from '../drafts/OpenDraft';
 import { changePhoto, photoOf, rescanPhoto } from '../drafts/photoEdits';
 import { useDraftState } from '../drafts/useDraft';
+import { useUndoSteps } from '../undo/useUndo';
 import type { Batch, Box } from './batch';
 import { joined } from './boxes';
 import { cutAhead, layoutOf } from './pageWork';
 import { isPage, type Page } from './plan';
-
-const MOST_UNDO_STEPS = 100;
 
 /** The boxes, and one page's image with its covers, as they were before a change. */
 interface Step {
@@ -43,7 +42,6 @@ export interface Picking {
 export function usePicking(draft: OpenDraft<Batch>): Picking {
   const { photos, boxes, shownPage } = useDraftState(draft);
   const [choice, setChoice] = useState<{ page: string; target?: Target }>();
-  const steps = useRef<Step[]>([]);
   const index = Math.max(
     0,
     photos.findIndex(({ key }) => key === shownPage),
@@ -57,15 +55,17 @@ export function usePicking(draft: OpenDraft<Batch>): Picking {
   };
   const target = choice?.page === key ? choice.target : undefined;
   const select = (chosen?: Target): void => setChoice({ page: key, target: chosen });
+  const { canUndo, remember, undo } = useUndoSteps((step: Step) => {
+    changePhoto(draft, step.page.key, { image: step.page.image });
+    draft.update({ boxes: step.boxes, shownPage: step.page.key });
+    select(undefined);
+  });
 
   /** Reads the draft afresh, because a change may come after a wait. */
   function apply(edit: (boxes: Box[]) => Box[], image?: Page['image']): void {
     const now = photoOf(draft, key);
     if (!now || !isPage(now)) return;
-    steps.current = [
-      ...steps.current.slice(1 - MOST_UNDO_STEPS),
-      { page: now, boxes: draft.state.boxes },
-    ];
+    remember({ page: now, boxes: draft.state.boxes });
     if (image) changePhoto(draft, key, { image });
     draft.update({ boxes: edit(draft.state.boxes) });
   }
@@ -92,7 +92,8 @@ export function usePicking(draft: OpenDraft<Batch>): Picking {
     page,
     markup,
     selected: target && rectOf(markup, target) ? target : undefined,
-    canUndo: steps.current.length > 0,
+    canUndo,
+    undo,
     select,
     addBox,
 
@@ -141,14 +142,6 @@ export function usePicking(draft: OpenDraft<Batch>): Picking {
         };
         apply((all) => all.flatMap((box) => (box.page === key ? carry(box) : box)), image);
       });
-    },
-
-    undo() {
-      const step = steps.current.pop();
-      if (!step) return;
-      changePhoto(draft, step.page.key, { image: step.page.image });
-      draft.update({ boxes: step.boxes, shownPage: step.page.key });
-      select(undefined);
     },
   };
 }

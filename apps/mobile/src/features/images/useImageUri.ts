@@ -1,5 +1,6 @@
 // Where a question's image can be loaded from. One that is not on this device is fetched first.
 import { useEffect, useState } from 'react';
+import { logged } from '../../lib/log';
 import { currentJournal } from '../journal/currentJournal';
 import { useCurrentSync } from '../sync/currentSync';
 
@@ -13,8 +14,8 @@ export function useImageUri(path: string): string | null | undefined {
     const look = (): void =>
       void files
         .uri('images', path)
-        .catch(() => null)
-        .then((uri) => isWanted && setFound({ path, uri }));
+        .catch(logged('finding an image failed'))
+        .then((uri = null) => isWanted && setFound({ path, uri }));
     look();
     const unwatch = sync?.watchImage(path, look);
     return () => {

@@ -1,6 +1,7 @@
 // The scanner in a browser: a worker that starts, and fetches Skia, with the first photo.
 import { PhotoError } from '@mistake-journal/scanner';
 import type { Scanner } from '@mistake-journal/scanner/engine';
+import { log } from '../log';
 import type { JobReply, JobRequest } from './worker/messages';
 
 const WORKER_ADDRESS = '/scanner/worker.js';
@@ -20,6 +21,7 @@ export async function runInWorker(request: JobRequest, triesLeft = 1): Promise<u
   const reply = await ask(request);
   if ('result' in reply) return reply.result;
   if ('refusal' in reply) throw new PhotoError(reply.refusal.fileName, reply.refusal.problem);
+  log.warn('the scanner worker failed');
   // A new worker gets a new graphics context and fresh memory.
   worker?.terminate();
   worker = null;

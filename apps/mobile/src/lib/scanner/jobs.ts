@@ -1,5 +1,6 @@
 // The app's one image queue.
 import type { Scanner } from '@mistake-journal/scanner/engine';
+import { logged } from '../log';
 import { engine } from './engine';
 import { createQueue, type JobOptions } from './queue';
 
@@ -21,5 +22,5 @@ export function withScanner<Result>(
 
 /** Loads Skia ahead of the first photo. A failure shows again, with a message, when one arrives. */
 export function prepareScanner(): void {
-  withScanner(async (scanner) => scanner.release()).catch(() => {});
+  withScanner(async (scanner) => scanner.release()).catch(logged('loading the scanner failed'));
 }

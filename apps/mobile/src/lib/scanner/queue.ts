@@ -1,4 +1,6 @@
 // Runs jobs one at a time, so that only one photo is ever decoded.
+import pLimit from 'p-limit';
+import { logged } from '../log';
 
 export interface JobOptions {
   /** Someone is looking at the screen for it, so it goes ahead of waiting jobs that are not. */
@@ -13,25 +15,17 @@ export type Enqueue = <Result>(job: () => Promise<Result>, options?: JobOptions)
 
 /** `onIdle` runs as a job too, once nothing has been queued for a while. */
 export function createQueue(onIdle: () => Promise<void>, idleMs: number): Enqueue {
+  const inTurn = pLimit(1);
   const urgent: (() => Promise<void>)[] = [];
   const waiting: (() => Promise<void>)[] = [];
-  let isRunning = false;
   let idleTimer: ReturnType<typeof setTimeout> | undefined;
 
-  async function drain() {
-    if (isRunning) return;
-    isRunning = true;
-    let last;
-    for (let next; (next = urgent.shift() ?? waiting.shift()); last = next) await next();
-    isRunning = false;
-    if (last !== rest) idleTimer = setTimeout(startResting, idleMs);
-  }
+  const rest = () => inTurn(onIdle).catch(logged('freeing the decoded photo failed'));
 
-  const rest = () => onIdle().catch(() => {});
-
-  function startResting() {
-    waiting.push(rest);
-    void drain();
+  // Each job asks for one turn, and a turn goes to whichever job is then the most urgent.
+  async function runNext() {
+    await (urgent.shift() ?? waiting.shift())?.();
+    if (urgent.length + waiting.length === 0) idleTimer = setTimeout(rest, idleMs);
   }
 
   return (job, { isUrgent, signal } = {}) =>
@@ -39,6 +33,6 @@ export function createQueue(onIdle: () => Promise<void>, idleMs: number): Enqueu
       const run = async () => (signal?.aborted ? Promise.reject(new JobDropped()) : job());
       clearTimeout(idleTimer);
       (isUrgent ? urgent : waiting).push(() => run().then(resolve, reject));
-      void drain();
+      void inTurn(runNext);
     });
 }

@@ -10,6 +10,7 @@ import type { Scanner } from '@mistake-journal/scanner/engine';
 import type { ImageInfo, Recipe, ScanFilter } from '@mistake-journal/shared';
 import { newImagePath } from '../ids';
 import type { ImageFiles } from '../imageFiles.types';
+import { logged } from '../log';
 import { withScanner } from './jobs';
 import type { JobOptions } from './queue';
 import { inputOf, type Source, type StoredPhoto } from './sources';
@@ -54,7 +55,9 @@ async function allOrNothing<Result>(
   try {
     return await work({ ...files, write });
   } catch (error) {
-    await Promise.allSettled(undo.map((remove) => remove()));
+    await Promise.all(
+      undo.map((remove) => remove().catch(logged('removing a half-made scan failed'))),
+    );
     throw error;
   }
 }
