@@ -14,6 +14,8 @@ const LAYERS = [
   `${MOBILE}/app`,
   `${MOBILE}/src/components`,
   `${MOBILE}/src/features`,
+  `${MOBILE}/src/store`,
+  `${MOBILE}/src/storage`,
   `${MOBILE}/src/lib`,
   './packages/scanner/src',
   './packages/shared/src',
@@ -21,7 +23,8 @@ const LAYERS = [
 const zones = LAYERS.slice(1).map((target, index) => ({
   target,
   from: LAYERS.slice(0, index + 1),
-  message: 'Imports run one way: routes → components → features → lib → packages.',
+  message:
+    'Imports run one way: routes → components → features → store → storage → lib → packages.',
 }));
 
 export default ts.config(
@@ -36,6 +39,11 @@ export default ts.config(
   {
     rules: {
       eqeqeq: ['error', 'smart'],
+      // The store's types are filled in by declaration merging.
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowWithName: '^(State|ThunkExtra)$' },
+      ],
       '@typescript-eslint/no-unused-vars': [
         'error',
         { argsIgnorePattern: '^_', ignoreRestSiblings: true },

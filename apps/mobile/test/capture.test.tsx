@@ -5,8 +5,7 @@ import { File } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
-import { currentJournal } from '../src/features/journal/currentJournal';
-import { launchApp, startApp } from './launchApp';
+import { appJournal, launchApp, startApp } from './launchApp';
 import { cached, deskPhoto } from './photos';
 import { press } from './press';
 
@@ -41,7 +40,7 @@ function answerPermission(module, answer) {
 
 const picked = (name) => ({ assets: [{ uri: cached(name, deskPhoto()).uri, fileName: name }] });
 const savedImages = () =>
-  currentJournal()
+  appJournal()
     .entries('questions')
     .flatMap(({ record }) => record.imageInfo);
 
@@ -91,7 +90,7 @@ test('the main loop: photo, scan, save, Today, review, reflection, and detail af
   for (const part of parts) fireEvent.changeText(screen.getByLabelText(part), `My words: ${part}`);
   for (const name of [/^Good/, 'Done']) await press(name);
   await screen.findByText('Nothing due — add a question');
-  const [{ record }] = currentJournal().entries('questions');
+  const [{ record }] = appJournal().entries('questions');
   screen.unmount();
 
   await startApp(`/question/${record.id}`);
@@ -121,8 +120,8 @@ test('a pick during which the system ended the app returns to its form', async (
   fireEvent.changeText(screen.getByLabelText('Question'), 'Half typed');
   await press('Choose photos');
   await waitFor(async () => {
-    const [name] = await currentJournal().noteNames('drafts/');
-    expect((await currentJournal().readNote(name)).draft.picking).toBeDefined();
+    const [name] = await appJournal().noteNames('drafts/');
+    expect(JSON.parse(await appJournal().readNoteText(name)).draft.picking).toBeDefined();
   });
   screen.unmount();
 

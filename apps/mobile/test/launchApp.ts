@@ -1,11 +1,19 @@
 // Starts the whole app, signed in, on a journal that holds the given records.
 import { aUser, testId } from '@mistake-journal/shared/testing';
 import { renderRouter, screen } from 'expo-router/testing-library';
-import { journalOf } from '../src/features/journal/currentJournal';
+import { journalOf } from '../src/features/account/accountActions';
+import { Journal } from '../src/storage/Journal';
 import { KINDS, type Changes } from '../src/storage/kinds';
 import { keyValue } from '../src/lib/keyValue';
 import { writeJson } from '../src/lib/storedJson';
 import { writeToken } from '../src/lib/tokenStore';
+
+let opened: Journal;
+const open = Journal.open;
+Journal.open = async (home) => (opened = await open(home));
+
+/** The journal that the app opened last. */
+export const appJournal = () => opened;
 
 /** Stores a fresh account's records, as if an earlier run of the app had. */
 export async function storeJournal(records: Changes = {}) {

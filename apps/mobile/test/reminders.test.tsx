@@ -3,8 +3,7 @@ import { aLog, aQuestion } from '@mistake-journal/shared/testing';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
-import { currentJournal } from '../src/features/journal/currentJournal';
-import { launchApp } from './launchApp';
+import { appJournal, launchApp } from './launchApp';
 import { resetSystem, system } from './notificationCentre';
 
 const ALLOWED = { permission: { granted: true, canAskAgain: true } };
@@ -65,7 +64,7 @@ test('clearing today’s list cancels today’s reminder only', async () => {
   await launchApp({ users: [{ ...REMINDED[0], dailyLimit: 1 }], questions });
   await expectFirst(march(10));
   const log = aLog({ questionId: questions[0].id, at: Date.now(), timezone });
-  await act(() => currentJournal().transact((transaction) => transaction.save('reviewLogs', log)));
+  await act(() => appJournal().transact((transaction) => transaction.save('reviewLogs', log)));
   await expectFirst(march(11), '2 questions due');
 });
 

@@ -4,10 +4,9 @@ import { impactAsync } from 'expo-haptics';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { currentJournal } from '../src/features/journal/currentJournal';
 import { PAD } from '../src/features/review/ink';
 import { keyValue } from '../src/lib/keyValue';
-import { launchApp, startApp } from './launchApp';
+import { appJournal, launchApp, startApp } from './launchApp';
 import { press } from './press';
 
 jest.mock('expo-haptics', () => ({
@@ -21,7 +20,7 @@ const TEXTS = {
   'Correct method': 'Name u and v',
 };
 
-const srsOf = ({ id }) => currentJournal().entry('questions', id).record.srs;
+const srsOf = ({ id }) => appJournal().entry('questions', id).record.srs;
 const strokes = () => screen.queryAllByTestId('stroke', { includeHiddenElements: true });
 
 function twoQuestions() {

@@ -10,7 +10,7 @@ import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 import { apiFor } from '../src/features/auth/accountApi';
 import { readToken, writeToken } from '../src/lib/tokenStore';
-import { createStore } from '../src/store/createStore';
+import { createStore } from '../src/features/appStore';
 import { startApp, storeJournal } from './launchApp';
 
 jest.mock('expo-crypto', () => {

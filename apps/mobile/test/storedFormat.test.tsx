@@ -1,8 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from 'expo-router/testing-library';
 import device from '../../../fixtures/format-1/device.json';
-import { currentJournal } from '../src/features/journal/currentJournal';
-import { startApp } from './launchApp';
+import { appJournal, startApp } from './launchApp';
 import { press } from './press';
 
 test('a journal stored in format 1 opens on a phone, with its queue', async () => {
@@ -11,7 +10,7 @@ test('a journal stored in format 1 opens on a phone, with its queue', async () =
   await press('Continue offline');
   expect(await screen.findByText('Typed with no signal')).toBeVisible();
 
-  const journal = currentJournal();
+  const journal = appJournal();
   await journal.loadLogs();
   expect(journal.isDamaged()).toBe(false);
   const kinds = ['questions', 'reviewLogs', 'notebooks', 'marks', 'users'] as const;

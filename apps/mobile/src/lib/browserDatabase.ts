@@ -1,5 +1,6 @@
 // The IndexedDB database behind the web's adapters; localStorage would fill at about 5 MB.
 import { openDB, type DBSchema, type IDBPDatabase } from 'idb';
+import { logged } from './log';
 
 interface Stores extends DBSchema {
   values: { key: string; value: string };
@@ -30,5 +31,5 @@ export function keyRangeOf(prefix: string): IDBKeyRange {
 
 /** Asks the browser not to evict the journal when the disk runs low. It may decline. */
 export function askToPersist(): void {
-  navigator.storage?.persist().catch(() => {});
+  navigator.storage?.persist().catch(logged('Lasting storage was not granted'));
 }

@@ -2,6 +2,7 @@
 import type { SessionRequest } from '@mistake-journal/shared';
 import { takeGoogleAnswer } from './identity/google.web';
 import type { Launch } from './launch.types';
+import { logged } from './log';
 
 function takeSignIn(url: string): SessionRequest | undefined {
   const fields = new URLSearchParams(new URL(url).hash.slice(1));
@@ -22,7 +23,10 @@ export const launch: Launch = {
       throw new Error('Browsers can keep a journal only at an https:// address or at localhost.');
     }
     // Without its files in the cache the app still works; it only needs the server to open.
-    if (!__DEV__) navigator.serviceWorker?.register('/offline.js').catch(() => {});
+    if (!__DEV__)
+      navigator.serviceWorker
+        ?.register('/offline.js')
+        .catch(logged('The offline worker was not registered'));
   },
   takeLinkedSignIn() {
     const request = arrivedWith;

@@ -1,12 +1,14 @@
 // Single JSON values in a key-value store.
+import type { z } from 'zod';
 import type { KeyValueStore } from './keyValue.types';
 
 export async function readJson<Value>(
   store: KeyValueStore,
   key: string,
+  schema: z.ZodType<Value>,
 ): Promise<Value | undefined> {
   const [json] = await store.getMany([key]);
-  return json === null ? undefined : (JSON.parse(json) as Value);
+  return json === null ? undefined : schema.parse(JSON.parse(json));
 }
 
 /** Writing `undefined` removes the value. */

@@ -1,6 +1,7 @@
 // Short messages that go away by themselves.
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
+import { log } from './log';
 import { describeProblem } from './problems';
 
 export interface ToastOptions {
@@ -23,5 +24,6 @@ export function showToast(message: string, options: ToastOptions = {}): void {
 
 /** For work that nobody waits on: `save().catch(showProblem)`. */
 export function showProblem(error: unknown): void {
+  log.warn('A problem was shown', error);
   showToast(describeProblem(error), { isProblem: true });
 }

@@ -1,7 +1,10 @@
 // One account's journal on this device. Every change is stored before anything shows it.
 import { compareLogs, countsForSchedule, sameJson, type ReviewLog } from '@mistake-journal/shared';
+import pLimit from 'p-limit';
+import { z } from 'zod';
 import type { ImageFiles } from '../lib/imageFiles.types';
 import type { KeyValueStore } from '../lib/keyValue.types';
+import { logged } from '../lib/log';
 import { readJson, writeJson } from '../lib/storedJson';
 import { KINDS, type Changes, type Entry, type Kind, type Records } from './kinds';
 import { RecordBuckets } from './RecordBuckets';
@@ -33,7 +36,7 @@ export class Journal implements JournalReader {
   private readonly buckets: { [K in Kind]: RecordBuckets<Records[K]> };
   private readonly logsByQuestion = new Map<string, readonly ReviewLog[]>();
   private readonly listeners = new Set<(changes: Changes) => void>();
-  private turn: Promise<unknown> = Promise.resolve();
+  private readonly queue = pLimit(1);
   private loadingLogs?: Promise<void>;
   private stopListening?: () => void;
   private isClosed = false;
@@ -58,7 +61,7 @@ export class Journal implements JournalReader {
     await journal.load(KINDS_BEFORE_LOGS);
     journal.stopListening = home.store.onAnnounced(`${journal.prefix}trail`, () => {
       // A failure here shows up again, with its message, at this tab's next write.
-      journal.catchUp().catch(() => {});
+      journal.catchUp().catch(logged('Another tab’s write was not taken in'));
     });
     return journal;
   }
@@ -131,8 +134,17 @@ export class Journal implements JournalReader {
   }
 
   /** Notes are small values that stay on this device, such as a draft or the pull cursor. */
-  readNote<Value>(name: string): Promise<Value | undefined> {
-    return readJson<Value>(this.store, `${this.prefix}notes/${name}`);
+  readNote<Value>(name: string, schema: z.ZodType<Value>): Promise<Value | undefined> {
+    return readJson(this.store, `${this.prefix}notes/${name}`, schema);
+  }
+
+  /** As it is stored, for one that may not be readable. */
+  async readNoteText(name: string): Promise<string | undefined> {
+    return (await this.store.getMany([`${this.prefix}notes/${name}`]))[0] ?? undefined;
+  }
+
+  writeNoteText(name: string, text: string): Promise<void> {
+    return this.store.setMany([[`${this.prefix}notes/${name}`, text]]);
   }
 
   /** Writing `undefined` removes the note. */
@@ -141,9 +153,13 @@ export class Journal implements JournalReader {
   }
 
   /** Reads and writes a note with no other change in between. An equal value is not written. */
-  updateNote<Value>(name: string, update: (value: Value | undefined) => Value): Promise<void> {
+  updateNote<Value>(
+    name: string,
+    schema: z.ZodType<Value>,
+    update: (value: Value | undefined) => Value,
+  ): Promise<void> {
     return this.inTurn(async () => {
-      const before = await this.readNote<Value>(name);
+      const before = await this.readNote(name, schema);
       const after = update(before);
       if (!sameJson(before, after)) await this.writeNote(name, after);
     });
@@ -158,8 +174,7 @@ export class Journal implements JournalReader {
   /** Lets the changes under way finish, then refuses more. */
   async close(): Promise<void> {
     this.stopListening?.();
-    await this.turn;
-    this.isClosed = true;
+    await this.queue(() => (this.isClosed = true));
     this.listeners.clear();
   }
 
@@ -173,7 +188,7 @@ export class Journal implements JournalReader {
   }
 
   private inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    const result = this.turn.then(async () => {
+    return this.queue(async () => {
       if (this.isClosed) throw new Error('This journal is closed. Sign in again.');
       await this.loadLogs();
       return this.store.exclusively(this.prefix, async () => {
@@ -181,13 +196,11 @@ export class Journal implements JournalReader {
         return work();
       });
     });
-    this.turn = result.catch(() => {});
-    return result;
   }
 
   private async checkFormat(): Promise<void> {
     const key = `${this.prefix}format`;
-    const format = await readJson<number>(this.store, key);
+    const format = await readJson(this.store, key, z.number());
     if (format === undefined) return writeJson(this.store, key, JOURNAL_FORMAT);
     if (format > JOURNAL_FORMAT) {
       throw new Error('This journal was saved by a newer version of the app. Update the app.');
@@ -257,6 +270,6 @@ export class Journal implements JournalReader {
         const entry = transaction.entry('questions', record.id);
         if (entry) transaction.putEntry('questions', entry);
       }
-    }).catch(() => {}); // Tried again at the next start.
+    }).catch(logged('Schedules were not mended')); // Tried again at the next start.
   }
 }

@@ -1,5 +1,7 @@
 // The records of one kind, packed into buckets of bounded size. A write rewrites one bucket, so it
 // costs the same in a large journal as in a small one.
+import { z } from 'zod';
+import { log } from '../lib/log';
 import type { Entry } from './kinds';
 
 const FILL_TO_CHARACTERS = 32_000;
@@ -11,6 +13,12 @@ const SPILL_AT_CHARACTERS = 64_000;
  * atomic write.
  */
 type Stored<R> = [entry: Entry<R>, moves: number];
+
+// A record is checked in full as it is written. Doing so again would slow every start.
+const entrySchema = z.custom<Entry<{ id: string }>>(
+  (entry) => typeof Object(entry).record?.id === 'string',
+);
+const bucketSchema = z.tuple([entrySchema, z.number()]).array();
 
 interface Placed<R> {
   entry: Entry<R>;
@@ -55,7 +63,7 @@ export class RecordBuckets<R extends { id: string }> {
     const bucket = Number(key.slice(this.keyPrefix.length));
     this.lastBucket = Math.max(this.lastBucket, bucket);
     try {
-      const stored = JSON.parse(json) as Stored<R>[];
+      const stored = bucketSchema.parse(JSON.parse(json)) as Stored<R>[];
       const ids = stored.map(([entry]) => entry.record.id);
       this.buckets.set(bucket, { ids, characters: json.length });
       const current = stored.filter(
@@ -65,7 +73,8 @@ export class RecordBuckets<R extends { id: string }> {
         this.place({ entry, moves, bucket });
         return entry.record;
       });
-    } catch {
+    } catch (error) {
+      log.warn('A bucket of records could not be read', error);
       this.damagedKeys.add(key);
       this.buckets.set(bucket, { ids: [], characters: Infinity });
       return [];

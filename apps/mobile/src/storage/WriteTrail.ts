@@ -1,18 +1,19 @@
 // Which buckets the latest writes changed, so that a browser tab can catch up with the others
 // before it writes.
+import { z } from 'zod';
 import type { KeyValueStore } from '../lib/keyValue.types';
 import { readJson } from '../lib/storedJson';
 
 const WRITES_REMEMBERED = 32;
 
-interface Trail {
-  writes: number;
+const trailSchema = z.object({
+  writes: z.number(),
   /** The keys of the latest writes, oldest first. */
-  recent: string[][];
-}
+  recent: z.string().array().array(),
+});
 
 export class WriteTrail {
-  private seen: Trail = { writes: 0, recent: [] };
+  private seen: z.infer<typeof trailSchema> = { writes: 0, recent: [] };
 
   constructor(
     private readonly store: KeyValueStore,
@@ -22,7 +23,7 @@ export class WriteTrail {
   /** Has `reread` take in what others wrote: those keys or, when too far behind, everything. */
   async catchUp(reread: (keys: string[] | 'all') => Promise<void>): Promise<void> {
     if (!this.store.isShared) return;
-    const trail = (await readJson<Trail>(this.store, this.key)) ?? { writes: 0, recent: [] };
+    const trail = (await readJson(this.store, this.key, trailSchema)) ?? { writes: 0, recent: [] };
     const missed = trail.writes - this.seen.writes;
     if (missed < 0) throw new Error('This journal was removed in another tab.');
     if (missed > trail.recent.length) await reread('all');

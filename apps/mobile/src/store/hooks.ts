@@ -1,12 +1,19 @@
-// Typed access to the store. Only types come from it, so slices can use these without a circle.
-import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
+// Typed access to the store. It knows no feature: `features/appStore.ts` fills in the two interfaces.
+import type {
+  Store as PlainStore,
+  ThunkAction,
+  ThunkDispatch,
+  UnknownAction,
+} from '@reduxjs/toolkit';
 import { useIsFocused } from 'expo-router';
 import { useRef } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
-import type { Dispatch, State, Store } from './createStore';
 
-export type { Dispatch, State, Store };
-export type Thunk<Result = void> = ThunkAction<Result, State, unknown, UnknownAction>;
+export interface State {}
+export interface ThunkExtra {}
+export type Dispatch = ThunkDispatch<State, ThunkExtra, UnknownAction>;
+export type Store = PlainStore<State> & { dispatch: Dispatch };
+export type Thunk<Result = void> = ThunkAction<Result, State, ThunkExtra, UnknownAction>;
 
 export const useAppDispatch = useDispatch.withTypes<Dispatch>();
 export const useAppSelector = useSelector.withTypes<State>();

@@ -1,9 +1,10 @@
 // Asks before signing out, and says what has not reached the server.
 import { counted } from '@mistake-journal/shared';
 import { useEffect, useState, type ReactNode } from 'react';
-import { currentJournal } from '../../features/journal/currentJournal';
+import { useAccount } from '../../features/account/useAccount';
 import { signOut } from '../../features/auth/signOut';
 import { countUnsynced } from '../../features/sync/backlog';
+import { log } from '../../lib/log';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { Banner } from '../Banner';
 import { ConfirmSheet } from '../ConfirmSheet';
@@ -14,15 +15,20 @@ import type { AccountSheetProps } from './LinkDeviceSheet';
 
 /** Undefined until it is known, and null when it cannot be counted. */
 function useUnsyncedCount(): number | null | undefined {
+  const { journal } = useAccount();
   const waiting = useAppSelector(({ sync }) => sync.waiting);
   const [count, setCount] = useState<number | null>();
   useEffect(() => {
-    countUnsynced(currentJournal()).then(setCount, () => setCount(null));
-  }, [waiting]);
+    countUnsynced(journal).then(setCount, (error) => {
+      log.warn('Unsynced changes were not counted', error);
+      setCount(null);
+    });
+  }, [journal, waiting]);
   return count;
 }
 
 export function SignOutSheet({ account, onClose }: AccountSheetProps): ReactNode {
+  const { journal } = useAccount();
   const dispatch = useAppDispatch();
   const task = useTask();
   const unsynced = useUnsyncedCount();
@@ -31,7 +37,7 @@ export function SignOutSheet({ account, onClose }: AccountSheetProps): ReactNode
 
   async function confirm(): Promise<void> {
     // Another tab may have written since the count was taken.
-    if (erase && (await countUnsynced(currentJournal())) > 0) {
+    if (erase && (await countUnsynced(journal)) > 0) {
       throw new Error('There are new changes to sync first. Try again in a moment.');
     }
     await dispatch(signOut(account, { erase }));

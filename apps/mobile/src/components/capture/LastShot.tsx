@@ -4,8 +4,8 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
+import { useAccount } from '../../features/account/useAccount';
 import type { DraftPhoto } from '../../features/drafts/draft';
-import { currentJournal } from '../../features/journal/currentJournal';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import { fitInside } from '../images/fitInside';
 import { Tappable } from '../Tappable';
@@ -15,13 +15,11 @@ const SIDES = { small: 116, large: 300 };
 const UPRIGHT = { width: 3, height: 4 };
 
 function useSourceUri(path?: string): string | null {
+  const { journal } = useAccount();
   const [uri, setUri] = useState<string | null>(null);
   useEffect(() => {
-    if (path)
-      currentJournal()
-        .files.uri('sources', path)
-        .then(setUri, () => setUri(null));
-  }, [path]);
+    if (path) journal.files.uri('sources', path).then(setUri, () => setUri(null));
+  }, [journal, path]);
   return uri;
 }
 

@@ -5,6 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAccount } from '../../features/account/useAccount';
 import {
   coverInside,
   WHOLE_IMAGE,
@@ -14,7 +15,6 @@ import {
 } from '../../features/covers/shapes';
 import type { Tool } from '../../features/covers/touches';
 import { isMeasured, measure } from '../../features/images/measure';
-import { currentJournal } from '../../features/journal/currentJournal';
 import { useUndoable } from '../../features/undo/useUndo';
 import { showProblem } from '../../lib/toast';
 import { ConfirmSheet } from '../ConfirmSheet';
@@ -38,11 +38,12 @@ interface Props {
 }
 
 export function CoverEditor({ image: given, onSave, onClose }: Props): ReactNode {
+  const { journal } = useAccount();
   const [opened] = useState(given);
   const [image, setImage] = useState(isMeasured(opened) ? opened : undefined);
   useEffect(
-    () => void measure(currentJournal().files, opened).then(setImage, showProblem),
-    [opened],
+    () => void measure(journal.files, opened).then(setImage, showProblem),
+    [journal, opened],
   );
   const { value: covers, ...history } = useUndoable(opened.covers);
   const [selected, setSelected] = useState<Target>();

@@ -6,6 +6,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
+import { useAccount } from '../../features/account/useAccount';
 import { deleteWithUndo } from '../../features/library/deleteWithUndo';
 import { duplicateQuestion } from '../../features/questions/questionActions';
 import { showToast } from '../../lib/toast';
@@ -18,18 +19,19 @@ import { goBack } from '../Screen';
 import { useTask } from '../useTask';
 
 export function QuestionActions({ question: { id } }: { question: Question }): ReactNode {
+  const { journal } = useAccount();
   const styles = useStyles();
   const task = useTask();
   const [isFiling, setFiling] = useState(false);
 
   async function duplicate(): Promise<void> {
-    const copy = await duplicateQuestion(id);
+    const copy = await duplicateQuestion(journal, id);
     router.replace(`/question/${copy.id}`);
     showToast('Duplicated. This is the copy.');
   }
 
   async function remove(): Promise<void> {
-    await deleteWithUndo([id]);
+    await deleteWithUndo(journal, [id]);
     goBack();
   }
 

@@ -6,6 +6,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileX from 'lucide-react-native/icons/file-x';
 import Play from 'lucide-react-native/icons/play';
 import { useCallback, useState, type ReactNode } from 'react';
+import { useAccount } from '../../features/account/useAccount';
 import { selectQuestion } from '../../features/journal/selectors';
 import { markViewed } from '../../features/questions/questionActions';
 import { useStartReview } from '../../features/review/useStartReview';
@@ -39,10 +40,11 @@ export function QuestionDetailScreen({ id }: { id: string }): ReactNode {
 }
 
 function Detail({ question }: { question: Question }): ReactNode {
+  const { journal } = useAccount();
   const { id } = question;
   const [isRevealed, setRevealed] = useState(false);
   const startReview = useStartReview();
-  useFocusEffect(useCallback(() => void markViewed(id).catch(showProblem), [id]));
+  useFocusEffect(useCallback(() => void markViewed(journal, id).catch(showProblem), [journal, id]));
   return (
     <Screen
       title={questionTopic(question) || 'Question'}

@@ -1,8 +1,8 @@
 // Opens the form on a new question or on a saved one.
 import FileX from 'lucide-react-native/icons/file-x';
 import { useMemo, type ReactNode } from 'react';
+import { useAccount } from '../../features/account/useAccount';
 import { ADD_FORM, editFormOf } from '../../features/form/formDraft';
-import { currentJournal } from '../../features/journal/currentJournal';
 import { WithDraft } from '../drafts/WithDraft';
 import { EmptyState } from '../EmptyState';
 import { Screen } from '../Screen';
@@ -18,12 +18,13 @@ export function AddScreen(): ReactNode {
 }
 
 export function EditScreen({ id }: { id: string }): ReactNode {
+  const { journal } = useAccount();
   const title = 'Edit question';
   // Read once, so that a change or a delete from another device cannot disturb the typing.
   const kind = useMemo(() => {
-    const question = currentJournal().entry('questions', id)?.record;
+    const question = journal.entry('questions', id)?.record;
     return question && editFormOf(question);
-  }, [id]);
+  }, [journal, id]);
   return kind ? (
     <WithDraft kind={kind} title={title}>
       {(held) => <QuestionForm {...held} title={title} />}

@@ -5,6 +5,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Play from 'lucide-react-native/icons/play';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
+import { useAccount } from '../../features/account/useAccount';
 import { deleteWithUndo } from '../../features/library/deleteWithUndo';
 import { openPdfExport } from '../../features/pdf/openPdfExport';
 import { useStartReview } from '../../features/review/useStartReview';
@@ -21,6 +22,7 @@ interface Props {
 }
 
 export function SelectionBar({ questions, onDone }: Props): ReactNode {
+  const { journal } = useAccount();
   const ids = questions.map(({ id }) => id);
   const startReview = useStartReview();
   const styles = useStyles();
@@ -35,7 +37,7 @@ export function SelectionBar({ questions, onDone }: Props): ReactNode {
 
   function remove(): void {
     closeSheet();
-    deleteWithUndo(ids).then(onDone, showProblem);
+    deleteWithUndo(journal, ids).then(onDone, showProblem);
   }
 
   return (

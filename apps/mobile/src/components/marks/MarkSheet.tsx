@@ -2,6 +2,7 @@
 import type { Mark } from '@mistake-journal/shared';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAccount } from '../../features/account/useAccount';
 import { saveMark } from '../../features/marks/markActions';
 import { themedStyles } from '../../theme/useTheme';
 import { Field } from '../Field';
@@ -18,13 +19,14 @@ interface Props {
 }
 
 export function MarkSheet({ mark, onSaved, onClose }: Props): ReactNode {
+  const { journal } = useAccount();
   const styles = useStyles();
   const task = useTask();
   const [label, setLabel] = useState(mark?.label ?? '');
   const [icon, setIcon] = useState(mark?.icon ?? 'flag');
   const save = (): void =>
     task.run(async () => {
-      const saved = await saveMark({ id: mark?.id, icon, label });
+      const saved = await saveMark(journal, { id: mark?.id, icon, label });
       onSaved?.(saved);
       onClose();
     });

@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
+import { useAccount } from '../../features/account/useAccount';
 import { selectMarks } from '../../features/journal/selectors';
 import { deleteMark, IMPORTANT_MARK, TOO_MANY_MARKS } from '../../features/marks/markActions';
 import { showProblem } from '../../lib/toast';
@@ -20,6 +21,7 @@ import { markIcon } from './markIcons';
 import { MarkSheet } from './MarkSheet';
 
 export function MarksScreen(): ReactNode {
+  const { journal } = useAccount();
   const marks = useAppSelector(selectMarks);
   const [editing, setEditing] = useState<{ mark?: Mark }>();
   const [deleting, setDeleting] = useState<Mark>();
@@ -75,7 +77,7 @@ export function MarksScreen(): ReactNode {
           confirmLabel="Delete mark"
           onConfirm={() => {
             setDeleting(undefined);
-            deleteMark(deleting.id).catch(showProblem);
+            deleteMark(journal, deleting.id).catch(showProblem);
           }}
           onCancel={() => setDeleting(undefined)}
         />

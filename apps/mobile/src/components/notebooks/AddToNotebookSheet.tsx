@@ -3,6 +3,7 @@ import { counted, type Notebook } from '@mistake-journal/shared';
 import NotebookIcon from 'lucide-react-native/icons/notebook';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
+import { useAccount } from '../../features/account/useAccount';
 import { selectNotebooks } from '../../features/journal/selectors';
 import { addToNotebook } from '../../features/notebooks/notebookActions';
 import { selectContentsOf } from '../../features/notebooks/notebookContents';
@@ -23,13 +24,14 @@ interface Props {
 }
 
 export function AddToNotebookSheet({ questionIds, onAdded, onClose }: Props): ReactNode {
+  const { journal } = useAccount();
   const notebooks = useAppSelector(selectNotebooks);
   const contentsOf = useAppSelector(selectContentsOf);
   const task = useTask();
   const [isMaking, setMaking] = useState(false);
 
   async function add({ id, name }: Notebook): Promise<void> {
-    await addToNotebook(id, questionIds);
+    await addToNotebook(journal, id, questionIds);
     onClose();
     onAdded?.();
     showToast(`${counted(questionIds.length, 'question')} added to “${name}”.`);

@@ -1,6 +1,7 @@
 // Names a new notebook, or renames one.
 import type { Notebook } from '@mistake-journal/shared';
 import { useState, type ReactNode } from 'react';
+import { useAccount } from '../../features/account/useAccount';
 import { createNotebook, renameNotebook } from '../../features/notebooks/notebookActions';
 import { Field } from '../Field';
 import { RaisedButton } from '../RaisedButton';
@@ -14,11 +15,14 @@ interface Props {
 }
 
 export function NotebookNameSheet({ notebook, onSaved, onClose }: Props): ReactNode {
+  const { journal } = useAccount();
   const task = useTask();
   const [name, setName] = useState(notebook?.name ?? '');
   const save = (): void =>
     task.run(async () => {
-      const saved = await (notebook ? renameNotebook(notebook.id, name) : createNotebook(name));
+      const saved = await (notebook
+        ? renameNotebook(journal, notebook.id, name)
+        : createNotebook(journal, name));
       await onSaved?.(saved);
       onClose();
     });

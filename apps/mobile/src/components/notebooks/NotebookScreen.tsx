@@ -7,6 +7,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
+import { useAccount } from '../../features/account/useAccount';
 import { useMoment } from '../../features/clock/useMoment';
 import { selectNotebook } from '../../features/journal/selectors';
 import {
@@ -42,6 +43,7 @@ export function NotebookScreen({ id }: { id: string }): ReactNode {
 }
 
 function Contents({ notebook }: { notebook: Notebook }): ReactNode {
+  const { journal } = useAccount();
   const { id, name } = notebook;
   const questions = useFocusedSelector(selectContentsOf)(id);
   const { now } = useMoment();
@@ -50,15 +52,15 @@ function Contents({ notebook }: { notebook: Notebook }): ReactNode {
   const closeSheet = (): void => setSheet(undefined);
 
   async function takeOut(question: Question): Promise<void> {
-    await removeFromNotebook(id, [question.id]);
-    const undo = (): void => void addToNotebook(id, [question.id]).catch(showProblem);
+    await removeFromNotebook(journal, id, [question.id]);
+    const undo = (): void => void addToNotebook(journal, id, [question.id]).catch(showProblem);
     showToast('Removed. It is still in the Library.', { action: { label: 'Undo', onPress: undo } });
   }
 
   async function remove(): Promise<void> {
     closeSheet();
     goBack();
-    await deleteNotebook(id);
+    await deleteNotebook(journal, id);
     showToast('Notebook deleted.');
   }
 

@@ -2,11 +2,13 @@
 import type { Question } from '@mistake-journal/shared';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
+import { useAccount } from '../../features/account/useAccount';
 import { editQuestions } from '../../features/questions/questionActions';
 import { showProblem } from '../../lib/toast';
 import { IconButton } from '../IconButton';
 
 export function ImportantButton({ question }: { question: Question }): ReactNode {
+  const { journal } = useAccount();
   const { id, important } = question;
   return (
     <IconButton
@@ -15,7 +17,9 @@ export function ImportantButton({ question }: { question: Question }): ReactNode
       isOn={important}
       filled={important}
       tone={important ? 'amber' : undefined}
-      onPress={() => void editQuestions([id], { important: !important }).catch(showProblem)}
+      onPress={() =>
+        void editQuestions(journal, [id], { important: !important }).catch(showProblem)
+      }
     />
   );
 }

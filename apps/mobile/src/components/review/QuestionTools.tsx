@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useState, type ReactNode } from 'react';
+import { useAccount } from '../../features/account/useAccount';
 import { editQuestions } from '../../features/questions/questionActions';
 import { themedStyles } from '../../theme/useTheme';
 import { PillRow } from '../Chip';
@@ -34,13 +35,14 @@ export function QuestionTools({ question }: { question: Question }): ReactNode {
 }
 
 function Covering({ question, onClose }: { question: Question; onClose: () => void }): ReactNode {
+  const { journal } = useAccount();
   const styles = useStyles();
   const images = imagesOf(question, 'question');
   const [path, setPath] = useState<string>();
   const image = images.length === 1 ? images[0] : images.find((other) => other.path === path);
 
   const save = (covered: ImageInfo): Promise<void> =>
-    editQuestions([question.id], ({ imageInfo = [] }) => ({
+    editQuestions(journal, [question.id], ({ imageInfo = [] }) => ({
       imageInfo: [...imageInfo.filter((info) => info.path !== covered.path), covered],
     }));
 

@@ -2,10 +2,12 @@
 import type { Moment, Question } from '@mistake-journal/shared';
 import { startTransition, useCallback, useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useAccount } from '../../features/account/useAccount';
 import { selectQuestion } from '../../features/journal/selectors';
 import { markViewed } from '../../features/questions/questionActions';
 import { selectPlace } from '../../features/review/selectors';
 import type { Turn } from '../../features/review/sitting';
+import { logged } from '../../lib/log';
 import { useAppSelector } from '../../store/hooks';
 import { themedStyles, useIsTablet } from '../../theme/useTheme';
 import { ProgressTrack } from '../ProgressTrack';
@@ -24,6 +26,7 @@ interface Props {
 }
 
 export function TurnView({ turn, question, moment, onSkip }: Props): ReactNode {
+  const { journal } = useAccount();
   const styles = useStyles();
   const isTablet = useIsTablet();
   const { number, total, nextId } = useAppSelector((state) => selectPlace(state, moment.now));
@@ -42,10 +45,10 @@ export function TurnView({ turn, question, moment, onSkip }: Props): ReactNode {
     const timer = setTimeout(() => {
       startTransition(() => setReadId(logId));
       // A device that cannot store this says so when the grade is given.
-      markViewed(questionId).catch(() => {});
+      markViewed(journal, questionId).catch(logged('A view was not noted'));
     }, READING_AFTER_MS);
     return () => clearTimeout(timer);
-  }, [logId, questionId, number]);
+  }, [journal, logId, questionId, number]);
 
   // The next page is built out of sight, so that a grade has only to show it.
   const next = useAppSelector((state) =>

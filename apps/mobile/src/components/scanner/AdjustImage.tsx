@@ -2,7 +2,8 @@
 import { isLevelled } from '@mistake-journal/scanner';
 import type { ImageInfo, QuestionImage } from '@mistake-journal/shared';
 import type { ReactNode } from 'react';
-import { currentJournal } from '../../features/journal/currentJournal';
+import { useAccount } from '../../features/account/useAccount';
+import type { ImageFiles } from '../../lib/imageFiles.types';
 import { beginAdjusting, finishAdjusting } from '../../lib/scanner';
 import { cropStartOf } from './cropStart';
 import { ScanOverlay } from './ScanOverlay';
@@ -22,8 +23,7 @@ function isScanned({ recipe }: QuestionImage): boolean {
   );
 }
 
-async function prepare(image: QuestionImage) {
-  const { files } = currentJournal();
+async function prepare(files: ImageFiles, image: QuestionImage) {
   const adjustment = await beginAdjusting(files, image);
   const { source, recipe } = adjustment;
   const from = isScanned(image) ? recipe : { rotation: recipe.rotation };
@@ -31,11 +31,12 @@ async function prepare(image: QuestionImage) {
 }
 
 export function AdjustImage({ image, onDone, ...rest }: Props): ReactNode {
+  const { images } = useAccount();
   return (
     <ScanOverlay
       key={image.path}
       title={isScanned(image) ? 'Adjust scan' : 'Scan'}
-      prepare={() => prepare(image)}
+      prepare={() => prepare(images.files, image)}
       onUse={async (recipe, { files, adjustment }) =>
         onDone(await finishAdjusting(files, adjustment, recipe))
       }

@@ -16,8 +16,8 @@ const mockScanner = {
   render: async () => ({ bytes: Uint8Array.of(1), width: 3, height: 4 }),
 };
 jest.mock('../../lib/scanner/jobs', () => ({ withScanner: (work) => work(mockScanner) }));
-jest.mock('../../features/journal/currentJournal', () => ({
-  currentJournal: () => ({ files: { uri: async () => 'file:///photo.jpg' } }),
+jest.mock('../../features/account/useAccount', () => ({
+  useAccount: () => ({ journal: { files: { uri: async () => 'file:///photo.jpg' } } }),
 }));
 
 const PHONE = {

@@ -1,7 +1,7 @@
 // The crop editor over a source photo. Mount it to show it; it saves nothing but the filter's name.
 import type { Recipe } from '@mistake-journal/shared';
 import type { ReactNode } from 'react';
-import { currentJournal } from '../../features/journal/currentJournal';
+import { useAccount } from '../../features/account/useAccount';
 import type { Source } from '../../lib/scanner';
 import { cropStartOf } from './cropStart';
 import { ScanOverlay } from './ScanOverlay';
@@ -17,11 +17,12 @@ interface Props {
 }
 
 export function CropEditor({ source, recipe, title = 'Scan', onUse, onCancel }: Props): ReactNode {
+  const { journal } = useAccount();
   return (
     <ScanOverlay
       key={source.path}
       title={title}
-      prepare={async () => cropStartOf(currentJournal().files, source, recipe ?? { rotation: 0 })}
+      prepare={async () => cropStartOf(journal.files, source, recipe ?? { rotation: 0 })}
       onUse={(chosen) => onUse(chosen)}
       onCancel={onCancel}
     />

@@ -1,5 +1,6 @@
 // Changes how many new questions Today takes in.
 import { useState, type ReactNode } from 'react';
+import { useAccount } from '../../features/account/useAccount';
 import { saveSettings } from '../../features/settings/saveSettings';
 import { Field } from '../Field';
 import { RaisedButton } from '../RaisedButton';
@@ -14,11 +15,12 @@ function wholeNumber(typed: string): number {
 }
 
 export function DailyLimitSheet(props: { limit: number; onClose: () => void }): ReactNode {
+  const { journal } = useAccount();
   const { limit, onClose } = props;
   const task = useTask();
   const [typed, setTyped] = useState(String(limit));
   const save = (): void =>
-    task.run(() => saveSettings({ dailyLimit: wholeNumber(typed) }).then(onClose));
+    task.run(() => saveSettings(journal, { dailyLimit: wholeNumber(typed) }).then(onClose));
   return (
     <Sheet title="Daily limit" onClose={onClose}>
       <Text tone="soft">

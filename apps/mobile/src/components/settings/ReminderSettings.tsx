@@ -3,6 +3,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
+import { useAccount } from '../../features/account/useAccount';
 import { selectSettings } from '../../features/journal/selectors';
 import { useReminderPermission } from '../../features/reminders/useReminderPermission';
 import { saveSettings } from '../../features/settings/saveSettings';
@@ -16,6 +17,7 @@ import { ToggleRow } from '../ToggleRow';
 import { TimeInput } from './TimeInput';
 
 export function ReminderSettings(): ReactNode {
+  const { journal } = useAccount();
   const { reminderEnabled, reminderTime } = useAppSelector(selectSettings);
   const [permission, askPermission] = useReminderPermission();
   const isBlocked = permission === 'denied' || (permission === 'askable' && reminderEnabled);
@@ -23,7 +25,7 @@ export function ReminderSettings(): ReactNode {
   // A refusal leaves the setting on, because it is shared with the learner's other devices.
   async function setEnabled(isOn: boolean): Promise<void> {
     if (isOn) await askPermission();
-    await saveSettings({ reminderEnabled: isOn });
+    await saveSettings(journal, { reminderEnabled: isOn });
   }
 
   return (
@@ -40,7 +42,9 @@ export function ReminderSettings(): ReactNode {
           <TimeInput
             label="Reminder time"
             value={reminderTime}
-            onChange={(time) => void saveSettings({ reminderTime: time }).catch(showProblem)}
+            onChange={(time) =>
+              void saveSettings(journal, { reminderTime: time }).catch(showProblem)
+            }
           />
         }
       />

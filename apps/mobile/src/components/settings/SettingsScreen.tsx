@@ -1,9 +1,11 @@
 // The Settings tab.
 import { router } from 'expo-router';
+import ClipboardCopy from 'lucide-react-native/icons/clipboard-copy';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Shapes from 'lucide-react-native/icons/shapes';
 import { useState, type ReactNode } from 'react';
 import { selectSettings } from '../../features/journal/selectors';
+import { copyDiagnostics } from '../../features/settings/copyDiagnostics';
 import { useAppSelector } from '../../store/hooks';
 import { AccountSection } from '../account/AccountSection';
 import { Card } from '../Card';
@@ -32,6 +34,13 @@ export function SettingsScreen(): ReactNode {
           label="Marks"
           detail="Your icons for questions"
           onPress={() => router.push('/marks')}
+        />
+        <ListRow
+          icon={ClipboardCopy}
+          tone="emerald"
+          label="Copy diagnostics"
+          detail="Recent errors, with nothing from your journal"
+          onPress={copyDiagnostics}
         />
       </Card>
       <AccountSection />

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
-import { createStore } from '../../store/createStore';
+import { createStore } from '../../features/appStore';
 import { Themed } from '../../theme/useTheme';
 import { Toasts } from '../Toasts';
 import { AuthGate } from './AuthGate';

@@ -1,8 +1,9 @@
 // The signed-in screens, and the work that runs behind them while a journal is open.
 import { Stack } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { AccountContext } from '../../features/account/useAccount';
 import { useSourceSweep } from '../../features/drafts/useSourceSweep';
-import { loadLogs } from '../../features/journal/currentJournal';
+import { loadLogs, openedAccount } from '../../features/account/accountActions';
 import { useReminders } from '../../features/reminders/useReminders';
 import { restoreSitting } from '../../features/review/sittingActions';
 import { useSync } from '../../features/sync/useSync';
@@ -21,10 +22,12 @@ function BackgroundWork(): ReactNode {
 }
 
 export function JournalNavigator(): ReactNode {
+  const dispatch = useAppDispatch();
+  const [account] = useState(() => dispatch(openedAccount()));
   return (
-    <>
+    <AccountContext value={account}>
       <Stack screenOptions={useStackOptions()} />
       <BackgroundWork />
-    </>
+    </AccountContext>
   );
 }

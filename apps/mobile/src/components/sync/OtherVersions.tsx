@@ -4,6 +4,7 @@ import { format } from 'date-fns/format';
 import Files from 'lucide-react-native/icons/files';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAccount } from '../../features/account/useAccount';
 import { selectMarks, selectNotebooks } from '../../features/journal/selectors';
 import { differences, imagesDiffer } from '../../features/sync/differences';
 import { discardOtherVersion, restoreOtherVersion } from '../../features/sync/versionActions';
@@ -32,14 +33,15 @@ export function OtherVersions({ question }: { question: Question }): ReactNode {
 }
 
 function VersionOffer({ question, version }: Props): ReactNode {
+  const { journal } = useAccount();
   const task = useTask();
   const [isOpen, setOpen] = useState(false);
   const restore = (): void =>
     task.run(async () => {
-      await restoreOtherVersion(question.id, version.id);
+      await restoreOtherVersion(journal, question.id, version.id);
       showToast('Restored. The version that it replaced is kept.');
     });
-  const discard = (): void => task.run(() => discardOtherVersion(question.id, version.id));
+  const discard = (): void => task.run(() => discardOtherVersion(journal, question.id, version.id));
   const when = format(version.updatedAt, "d MMM 'at' HH:mm");
   const message = `Edited on two devices. The other version, from ${when}, has been kept.`;
   return (

@@ -8,7 +8,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useCurrentSync } from '../../features/sync/currentSync';
+import { useAccount } from '../../features/account/useAccount';
 import type { SyncStatus as Status } from '../../features/sync/SyncEngine';
 import { useFocusedSelector } from '../../store/hooks';
 import { themedStyles, useTheme } from '../../theme/useTheme';
@@ -33,7 +33,7 @@ function describe({ stage, waiting, refused }: Status): [LucideIcon, string] {
 export function SyncStatus(): ReactNode {
   const { colours } = useTheme();
   const styles = useStyles();
-  const sync = useCurrentSync();
+  const account = useAccount();
   const status = useFocusedSelector((state) => state.sync);
   const [Icon, words] = describe(status);
   const { refused, problem, isClockWrong } = status;
@@ -50,7 +50,7 @@ export function SyncStatus(): ReactNode {
       </View>
       {trouble !== undefined && (
         <Banner icon={CloudAlert} message={trouble}>
-          <TextButton label="Retry" tone="amber" onPress={() => sync?.retry()} />
+          <TextButton label="Retry" tone="amber" onPress={() => account.sync?.retry()} />
         </Banner>
       )}
       {isClockWrong && (

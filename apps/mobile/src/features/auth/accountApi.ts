@@ -2,6 +2,7 @@
 import type { PairingCodeAnswer } from '@mistake-journal/shared';
 import type { AxiosInstance } from 'axios';
 import { createApiClient, type ApiProblem } from '../../lib/api';
+import { logged } from '../../lib/log';
 import { showProblem } from '../../lib/toast';
 import { readToken } from '../../lib/tokenStore';
 import type { Thunk } from '../../store/hooks';
@@ -29,7 +30,10 @@ export const apiFor =
     createApiClient(account.serverUrl, {
       token: () => readToken(account.id),
       // If it cannot be stored, the next answer brings another.
-      onRenewed: (used, renewed) => void replaceToken(account.id, used, renewed).catch(() => {}),
+      onRenewed: (used, renewed) =>
+        void replaceToken(account.id, used, renewed).catch(
+          logged('A renewed token was not stored'),
+        ),
       onRefused: (used, problem) =>
         void dispatch(takeRefusal(account, used, problem)).catch(showProblem),
     });

@@ -1,10 +1,9 @@
 // Who is signed in on this device.
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
 
-export interface Account {
-  id: string;
-  serverUrl: string;
-}
+export const accountSchema = z.object({ id: z.string(), serverUrl: z.string() });
+export type Account = z.infer<typeof accountSchema>;
 
 export interface SignedOut {
   stage: 'signedOut';

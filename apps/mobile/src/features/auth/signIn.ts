@@ -4,8 +4,8 @@ import { createApiClient } from '../../lib/api';
 import type { Journal } from '../../storage/Journal';
 import { readToken } from '../../lib/tokenStore';
 import type { Thunk } from '../../store/hooks';
-import { journalOf, openJournal } from '../journal/currentJournal';
-import { loadRanking } from '../suggestions/suggestionsSlice';
+import { journalOf, openAccount } from '../account/accountActions';
+import { loadRanking } from '../suggestions/storedRanking';
 import { moveJournal } from '../sync/moveJournal';
 import { authChanged, type Account } from './authSlice';
 import { finishErasures, forgetSignIn, rememberSignIn } from './storedAuth';
@@ -16,9 +16,9 @@ export const NOT_A_SERVER = 'That address is not a Mistake Journal server.';
 export const enter =
   (account: Account, prepare?: (journal: Journal) => Promise<void>): Thunk<Promise<void>> =>
   async (dispatch) => {
-    const journal = await dispatch(openJournal(account.id));
+    const { journal } = await dispatch(openAccount(account.id));
     await prepare?.(journal);
-    await dispatch(loadRanking(journal));
+    await dispatch(loadRanking());
     const hasToken = (await readToken(account.id)) !== null;
     dispatch(authChanged({ stage: 'signedIn', account, hasToken }));
   };

@@ -1,8 +1,9 @@
 // The ways out of a journal.
 import { createApiClient } from '../../lib/api';
+import { logged } from '../../lib/log';
 import { readToken } from '../../lib/tokenStore';
 import type { Thunk } from '../../store/hooks';
-import { closeJournal } from '../journal/currentJournal';
+import { closeAccount } from '../account/accountActions';
 import { authChanged, shownAccount, type Account } from './authSlice';
 import { eraseJournal, forgetSignIn } from './storedAuth';
 
@@ -13,7 +14,7 @@ export const showSignedOut =
   (notice?: string): Thunk<Promise<void>> =>
   (dispatch) => {
     dispatch(authChanged({ stage: 'signedOut', notice }));
-    return dispatch(closeJournal());
+    return dispatch(closeAccount());
   };
 
 /** Goes to Sign-in and leaves the journal within reach. */
@@ -44,5 +45,5 @@ export const signOut =
     // Offline, the token is still gone from the device, and it expires unused.
     createApiClient(account.serverUrl, { token: async () => token })
       .delete('/auth/session')
-      .catch(() => {});
+      .catch(logged('The server did not hear of the sign-out'));
   };

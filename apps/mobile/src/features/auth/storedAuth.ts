@@ -2,14 +2,15 @@
 import { keyValue } from '../../lib/keyValue';
 import { readJson, writeJson } from '../../lib/storedJson';
 import { readToken, writeToken } from '../../lib/tokenStore';
-import { journalOf } from '../journal/currentJournal';
-import type { Account } from './authSlice';
+import { journalOf } from '../account/accountActions';
+import { accountSchema, type Account } from './authSlice';
 
 const LAST_ACCOUNT = 'account';
 const TO_ERASE = 'erase/';
 const SIGN_INS = 'sign-ins';
 
-const readLastAccount = (): Promise<Account | undefined> => readJson(keyValue, LAST_ACCOUNT);
+const readLastAccount = (): Promise<Account | undefined> =>
+  readJson(keyValue, LAST_ACCOUNT, accountSchema);
 
 /** The last account to sign in, or a given one, with how it stands. */
 export function readSignIn(

@@ -45,7 +45,7 @@ export function quickPassOf(ids: readonly string[]): DraftKind<QuickPass> {
 export async function saveEntry(draft: OpenDraft<QuickPass>, id: string): Promise<void> {
   const { answer, reflection, logId } = draft.state.entries[id];
   if (currentJournal().entry('questions', id)?.record.deleted !== false) return;
-  await editQuestions([id], (question) => ({
+  await editQuestions(currentJournal(), [id], (question) => ({
     ...(answer !== undefined && answer !== question.answer && { answer }),
     ...(!question.mistakeType && reflection.mistakeType && { mistakeType: reflection.mistakeType }),
   }));

@@ -41,7 +41,7 @@ export const saveBatch =
       const imagePaths = imageInfo.map(({ path }) => path);
       return { id, ...questionContentSchema.parse({ ...shared, origin, imagePaths, imageInfo }) };
     });
-    await createQuestions(contents);
+    await createQuestions(draft.journal, contents);
     await draft.finish();
     return planned.map(({ id }) => id);
   };

@@ -21,8 +21,8 @@ export const saveForm =
     const problems = problemsOf(state, content);
     if (Object.keys(problems).length > 0) return { problems };
 
-    if (state.editedId) await editQuestions([id], changesOf(state, content));
-    else await createQuestions([{ ...content, id }]);
+    if (state.editedId) await editQuestions(draft.journal, [id], changesOf(state, content));
+    else await createQuestions(draft.journal, [{ ...content, id }]);
     await draft.finish();
     return { id, problems };
   };

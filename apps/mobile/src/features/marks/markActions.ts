@@ -1,7 +1,7 @@
 // Every change that a learner can make to marks.
 import { LIMITS, nameKey, tidySpacing, type Mark } from '@mistake-journal/shared';
 import { newId } from '../../lib/ids';
-import { currentJournal } from '../journal/currentJournal';
+import type { Journal } from '../../storage/Journal';
 
 /** The built-in mark. A question holds it as `important`, not among its `markIds`. */
 export const IMPORTANT_MARK = { id: 'important', icon: 'star', label: 'Important' };
@@ -9,8 +9,10 @@ export const IMPORTANT_MARK = { id: 'important', icon: 'star', label: 'Important
 export const TOO_MANY_MARKS = `You can have at most ${LIMITS.marks} marks. Delete one to make room.`;
 
 /** Without an id it makes a new mark. */
-export function saveMark(fields: { id?: string; icon: string; label: string }): Promise<Mark> {
-  const journal = currentJournal();
+export function saveMark(
+  journal: Journal,
+  fields: { id?: string; icon: string; label: string },
+): Promise<Mark> {
   const label = tidySpacing(fields.label);
   return journal.transact((transaction) => {
     const others = journal
@@ -27,8 +29,6 @@ export function saveMark(fields: { id?: string; icon: string; label: string }): 
 }
 
 /** Its questions are left as they are; readers ignore an id that points at nothing. */
-export function deleteMark(id: string): Promise<Mark> {
-  return currentJournal().transact((transaction) =>
-    transaction.save('marks', { id, deleted: true }),
-  );
+export function deleteMark(journal: Journal, id: string): Promise<Mark> {
+  return journal.transact((transaction) => transaction.save('marks', { id, deleted: true }));
 }

@@ -2,7 +2,6 @@
 import { nameKey, tidySpacing, type Notebook } from '@mistake-journal/shared';
 import { newId } from '../../lib/ids';
 import type { Journal } from '../../storage/Journal';
-import { currentJournal } from '../journal/currentJournal';
 import { editQuestions } from '../questions/questionActions';
 
 function notebookNamed(journal: Journal, name: string): Notebook | undefined {
@@ -12,16 +11,14 @@ function notebookNamed(journal: Journal, name: string): Notebook | undefined {
 }
 
 /** A name that is already in use gives that notebook instead of a twin. */
-export function createNotebook(name: string): Promise<Notebook> {
-  const journal = currentJournal();
+export function createNotebook(journal: Journal, name: string): Promise<Notebook> {
   return journal.transact((transaction) => {
     const fields = { id: newId(), name: tidySpacing(name), createdAt: transaction.now };
     return notebookNamed(journal, name) ?? transaction.save('notebooks', fields);
   });
 }
 
-export function renameNotebook(id: string, name: string): Promise<Notebook> {
-  const journal = currentJournal();
+export function renameNotebook(journal: Journal, id: string, name: string): Promise<Notebook> {
   return journal.transact((transaction) => {
     const twin = notebookNamed(journal, name);
     if (twin && twin.id !== id)
@@ -31,20 +28,26 @@ export function renameNotebook(id: string, name: string): Promise<Notebook> {
 }
 
 /** Its questions are left as they are, so that this cannot undo an edit made elsewhere. */
-export function deleteNotebook(id: string): Promise<Notebook> {
-  return currentJournal().transact((transaction) =>
-    transaction.save('notebooks', { id, deleted: true }),
-  );
+export function deleteNotebook(journal: Journal, id: string): Promise<Notebook> {
+  return journal.transact((transaction) => transaction.save('notebooks', { id, deleted: true }));
 }
 
-export function addToNotebook(id: string, questionIds: readonly string[]): Promise<void> {
-  return editQuestions(questionIds, ({ notebookIds }) =>
+export function addToNotebook(
+  journal: Journal,
+  id: string,
+  questionIds: readonly string[],
+): Promise<void> {
+  return editQuestions(journal, questionIds, ({ notebookIds }) =>
     notebookIds.includes(id) ? {} : { notebookIds: [...notebookIds, id] },
   );
 }
 
-export function removeFromNotebook(id: string, questionIds: readonly string[]): Promise<void> {
-  return editQuestions(questionIds, ({ notebookIds }) =>
+export function removeFromNotebook(
+  journal: Journal,
+  id: string,
+  questionIds: readonly string[],
+): Promise<void> {
+  return editQuestions(journal, questionIds, ({ notebookIds }) =>
     notebookIds.includes(id) ? { notebookIds: notebookIds.filter((other) => other !== id) } : {},
   );
 }

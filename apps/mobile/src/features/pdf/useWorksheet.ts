@@ -4,8 +4,8 @@ import { useEffect, useState } from 'react';
 import { describeProblem } from '../../lib/problems';
 import { shrinkImage } from '../../lib/scanner';
 import { useAppSelector, useAppStore } from '../../store/hooks';
-import { readImage } from '../images/readImage';
-import { currentJournal } from '../journal/currentJournal';
+import type { AccountImages } from '../account/AccountImages';
+import { useAccount } from '../account/useAccount';
 import { selectAreLogsLoaded, selectLogs } from '../journal/selectors';
 import { exerciseOf, type Figure, type PdfOptions, type Picture } from './worksheet';
 import { worksheetHtml } from './worksheetHtml';
@@ -36,17 +36,18 @@ function longEdgeFor(pictures: number): number {
 const keyOf = ({ path, covers }: Figure): string => path + JSON.stringify(covers);
 
 /** Downloads an image that is not on this device. */
-async function addressOf(path: string): Promise<string> {
-  const { files } = currentJournal();
+async function addressOf(images: AccountImages, path: string): Promise<string> {
+  const { files } = images;
   const stored = await files.uri('images', path);
   if (stored) return stored;
-  await files.write('images', path, await readImage(path));
+  await files.write('images', path, await images.read(path));
   const uri = await files.uri('images', path);
   if (!uri) throw new Error('An image could not be kept on this device. Free some storage space.');
   return uri;
 }
 
 export function useWorksheet(questions: readonly Question[], options: PdfOptions): Worksheet {
+  const { images } = useAccount();
   const store = useAppStore();
   const canStart = useAppSelector(selectAreLogsLoaded) || !options.withReflections;
   // Kept across changes of the options, so that those are quick.
@@ -68,7 +69,7 @@ export function useWorksheet(questions: readonly Question[], options: PdfOptions
     async function prepare(): Promise<void> {
       const problems: unknown[] = [];
       const add = async (figure: Figure): Promise<void> => {
-        const uri = await addressOf(figure.path);
+        const uri = await addressOf(images, figure.path);
         const { covers } = figure;
         pictures.set(keyOf(figure), await shrinkImage(uri, { longEdge, covers, signal }));
       };
@@ -88,7 +89,7 @@ export function useWorksheet(questions: readonly Question[], options: PdfOptions
 
     void prepare();
     return () => stopper.abort();
-  }, [questions, options, canStart, attempt, store, pictures]);
+  }, [questions, options, canStart, attempt, store, images, pictures]);
 
   // A document made for other options may show answers that are no longer wanted.
   const current = state.options === options ? state : { done: 0, total: 0 };

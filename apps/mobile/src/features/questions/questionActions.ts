@@ -2,8 +2,8 @@
 import { COPY_SUFFIX, freshSrs, LIMITS, questionContentSchema } from '@mistake-journal/shared';
 import type { Question, QuestionContent } from '@mistake-journal/shared';
 import { newId } from '../../lib/ids';
+import type { Journal } from '../../storage/Journal';
 import type { Transaction } from '../../storage/Transaction';
-import { currentJournal } from '../journal/currentJournal';
 
 type Edit = Partial<QuestionContent>;
 
@@ -23,18 +23,22 @@ function add(
 }
 
 /** Keeps their order. With ids chosen beforehand, repeating a save after a crash adds no twins. */
-export function createQuestions(contents: (Edit & { id?: string })[]): Promise<Question[]> {
-  return currentJournal().transact((transaction) =>
+export function createQuestions(
+  journal: Journal,
+  contents: (Edit & { id?: string })[],
+): Promise<Question[]> {
+  return journal.transact((transaction) =>
     contents.map((content, index) => add(transaction, content, transaction.now + index)),
   );
 }
 
 /** Changes only the given fields. Editing a question that was deleted elsewhere brings it back. */
 export function editQuestions(
+  journal: Journal,
   ids: readonly string[],
   edit: Edit | ((question: Question) => Edit),
 ): Promise<void> {
-  return currentJournal().transact((transaction) => {
+  return journal.transact((transaction) => {
     for (const id of ids) {
       const question = stored(transaction, id);
       const fields = typeof edit === 'function' ? edit(question) : edit;
@@ -45,8 +49,10 @@ export function editQuestions(
 }
 
 /** Resolves with the way to undo it. */
-export async function deleteQuestions(ids: readonly string[]): Promise<() => Promise<void>> {
-  const journal = currentJournal();
+export async function deleteQuestions(
+  journal: Journal,
+  ids: readonly string[],
+): Promise<() => Promise<void>> {
   const before = await journal.transact((transaction) =>
     ids.map((id) => {
       const { notebookIds } = stored(transaction, id);
@@ -61,8 +67,8 @@ export async function deleteQuestions(ids: readonly string[]): Promise<() => Pro
 }
 
 /** The copy shares its original's images and starts a schedule of its own. */
-export function duplicateQuestion(id: string): Promise<Question> {
-  return currentJournal().transact((transaction) => {
+export function duplicateQuestion(journal: Journal, id: string): Promise<Question> {
+  return journal.transact((transaction) => {
     const content = questionContentSchema.parse(stored(transaction, id));
     const room = LIMITS.textLength - COPY_SUFFIX.length - 1;
     const text = `${Array.from(content.text).slice(0, room).join('')} ${COPY_SUFFIX}`.trim();
@@ -71,8 +77,8 @@ export function duplicateQuestion(id: string): Promise<Question> {
 }
 
 /** Viewing is no edit: it leaves `updatedAt` alone, so it cannot undo an edit made elsewhere. */
-export function markViewed(id: string): Promise<void> {
-  return currentJournal().transact((transaction) => {
+export function markViewed(journal: Journal, id: string): Promise<void> {
+  return journal.transact((transaction) => {
     const entry = transaction.entry('questions', id);
     if (!entry) return;
     const { srs } = entry.record;

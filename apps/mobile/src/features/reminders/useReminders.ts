@@ -1,5 +1,6 @@
 // Keeps the planned reminders in step with the journal, and opens Today when one is tapped.
 import { router } from 'expo-router';
+import pLimit from 'p-limit';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { deviceMoment } from '../../lib/deviceTime';
@@ -10,22 +11,20 @@ import { selectQuestions, selectSettings } from '../journal/selectors';
 import { dueForecast } from './forecast';
 
 // A run of grades, or the pages of a sync, make one plan between them.
-const SETTLE_MS = 1000;
+const REPLAN_AFTER_MS = 1000;
 
 // One plan at a time, also across a change of account.
-let turn = Promise.resolve();
+const inTurn = pLimit(1);
 
 function replan(store: Store): void {
-  turn = turn
-    .then(async () => {
-      const state = store.getState();
-      const settings = selectSettings(state);
-      const isWanted = state.auth.stage === 'signedIn' && settings.reminderEnabled;
-      if (!isWanted || (await reminders.permissionState()) !== 'granted') return reminders.cancel();
-      const [dueCount, ...forecast] = dueForecast(selectQuestions(state), settings, deviceMoment());
-      await reminders.schedule(settings.reminderTime, dueCount, forecast);
-    })
-    .catch(showProblem);
+  inTurn(async () => {
+    const state = store.getState();
+    const settings = selectSettings(state);
+    const isWanted = state.auth.stage === 'signedIn' && settings.reminderEnabled;
+    if (!isWanted || (await reminders.permissionState()) !== 'granted') return reminders.cancel();
+    const [dueCount, ...forecast] = dueForecast(selectQuestions(state), settings, deviceMoment());
+    await reminders.schedule(settings.reminderTime, dueCount, forecast);
+  }).catch(showProblem);
 }
 
 function openToday(): void {
@@ -44,7 +43,7 @@ export function useReminders(): void {
     };
     const replanSoon = (): void => {
       clearTimeout(timer);
-      timer = setTimeout(replanNow, SETTLE_MS);
+      timer = setTimeout(replanNow, REPLAN_AFTER_MS);
     };
     let seen = store.getState().journal;
     const stopWatching = store.subscribe(() => {

@@ -3,8 +3,9 @@ import { A_MORNING, aJournal, aLog, aQuestion } from '@mistake-journal/shared/te
 import fc from 'fast-check';
 import { storeJournal } from '../../../test/launchApp';
 import { deviceMoment } from '../../lib/deviceTime';
-import { createStore } from '../../store/createStore';
-import { currentJournal, openJournal } from '../journal/currentJournal';
+import { createStore } from '../appStore';
+import { openAccount } from '../account/accountActions';
+import { currentJournal } from '../journal/currentJournal';
 import { selectLogs, selectQuestion, selectQuestions } from '../journal/selectors';
 import { EMPTY_REFLECTION } from '../reflection/reflection';
 import { addStroke, editAttempt } from './attemptActions';
@@ -30,7 +31,7 @@ afterEach(() => jest.restoreAllMocks());
 
 async function start(accountId = currentJournal().accountId) {
   const store = createStore();
-  await store.dispatch(openJournal(accountId));
+  await store.dispatch(openAccount(accountId));
   await store.dispatch(restoreSitting());
   return store;
 }

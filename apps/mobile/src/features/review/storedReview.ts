@@ -1,4 +1,5 @@
 // Keeps the sitting and its attempts in the journal's notes, so that they survive the app being killed.
+import { z } from 'zod';
 import type { Journal } from '../../storage/Journal';
 import { showProblem } from '../../lib/toast';
 import type { Thunk } from '../../store/hooks';
@@ -13,12 +14,15 @@ const DRAFT = 'review/draft/';
 
 export async function readReview(journal: Journal): Promise<StoredReview> {
   const [plan, progress, names] = await Promise.all([
-    journal.readNote<Plan>(PLAN),
-    journal.readNote<Progress>(PROGRESS),
+    journal.readNote(PLAN, z.custom<Plan>()),
+    journal.readNote(PROGRESS, z.custom<Progress>()),
     journal.noteNames(DRAFT),
   ]);
   const attempts = await Promise.all(
-    names.map(async (name) => [name.slice(DRAFT.length), await journal.readNote<Attempt>(name)]),
+    names.map(async (name) => [
+      name.slice(DRAFT.length),
+      await journal.readNote(name, z.custom<Attempt>()),
+    ]),
   );
   return {
     attempts: Object.fromEntries(attempts),

@@ -1,11 +1,11 @@
 // Changes the learner's settings, which sync like any other record.
 import type { User } from '@mistake-journal/shared';
-import { currentJournal } from '../journal/currentJournal';
+import type { Journal } from '../../storage/Journal';
 
 export function saveSettings(
+  journal: Journal,
   settings: Partial<Pick<User, 'reminderEnabled' | 'reminderTime' | 'dailyLimit'>>,
 ): Promise<User> {
-  const journal = currentJournal();
   return journal.transact((transaction) =>
     transaction.save('users', { ...settings, id: journal.accountId }),
   );

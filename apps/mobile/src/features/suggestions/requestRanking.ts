@@ -1,19 +1,19 @@
 // Asks the server to rank the candidates. Whatever goes wrong, the local list simply stays.
 import { suggestAnswerSchema, type Suggestion } from '@mistake-journal/shared';
+import { log } from '../../lib/log';
 import type { Thunk } from '../../store/hooks';
-import { currentJournal } from '../journal/currentJournal';
 import { apiFor } from '../auth/accountApi';
-import { saveRanking } from './suggestionsSlice';
+import { RANKING_NOTE } from './storedRanking';
+import { ranked } from './suggestionsSlice';
 
 const TIMEOUT_MS = 5000;
 
 /** Whether a ranking arrived. */
 export const requestRanking =
   (local: Suggestion[], signal: AbortSignal): Thunk<Promise<boolean>> =>
-  async (dispatch, getState) => {
+  async (dispatch, getState, { account }) => {
     const { auth } = getState();
     if (auth.stage !== 'signedIn') return false;
-    const journal = currentJournal();
     const generatedAt = Date.now();
     const candidates = local.map(({ questionId, score }) => ({ questionId, score }));
     try {
@@ -30,9 +30,11 @@ export const requestRanking =
           return candidate ? { ...candidate, reasons, generatedAt } : [];
         });
       if (signal.aborted) return false;
-      await dispatch(saveRanking(journal, ranking));
+      dispatch(ranked(ranking));
+      await account.journal.writeNote(RANKING_NOTE, ranking);
       return true;
-    } catch {
+    } catch (error) {
+      log.warn('Suggestions were not ranked', error);
       return false;
     }
   };

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import type { ViewProps } from 'react-native';
 
 /** Long enough for the tap that follows a scroll. */
-const SETTLE_MS = 2000;
+const HOLD_AFTER_LIFT_MS = 2000;
 
 export function useHeldStill<Value>(value: Value): [Value, ViewProps] {
   const isFocused = useIsFocused();
@@ -13,7 +13,7 @@ export function useHeldStill<Value>(value: Value): [Value, ViewProps] {
   useEffect(() => {
     if (!isFocused) return setHold(undefined);
     if (!hold?.isLifted) return undefined;
-    const timer = setTimeout(() => setHold(undefined), SETTLE_MS);
+    const timer = setTimeout(() => setHold(undefined), HOLD_AFTER_LIFT_MS);
     return () => clearTimeout(timer);
   }, [hold, isFocused]);
 

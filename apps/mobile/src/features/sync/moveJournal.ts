@@ -12,8 +12,8 @@ export async function moveJournal(from: Journal, to: Journal): Promise<void> {
   await copyFiles(from, to);
   for (const name of await from.noteNames('')) {
     if (name === PROGRESS_NOTE) continue;
-    const note = await from.readNote(name);
-    await to.updateNote(name, (own) => own ?? note);
+    const note = (await to.readNoteText(name)) ?? (await from.readNoteText(name));
+    if (note !== undefined) await to.writeNoteText(name, note);
   }
   await to.transact((transaction) => {
     copyRecords(from, transaction, to.accountId);

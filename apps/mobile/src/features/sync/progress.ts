@@ -1,30 +1,32 @@
 // How far a journal has got with its server, kept in one note.
 import type { Receipted } from '@mistake-journal/shared';
+import { z } from 'zod';
 import type { Journal } from '../../storage/Journal';
 
 export const PROGRESS_NOTE = 'sync';
 
-export interface Progress {
-  cursor: number;
+const progressSchema = z.object({
+  cursor: z.number(),
   /** The server's writes that this journal relies on, and has yet to show to it. */
-  receipts: string[];
+  receipts: z.string().array(),
   /** What to add to this device's clock to get the server's. */
-  clockOffset: number;
+  clockOffset: z.number(),
   /** How many unreadable buckets have been fetched again. */
-  mendedBuckets: number;
-}
+  mendedBuckets: z.number(),
+});
+export type Progress = z.infer<typeof progressSchema>;
 
 const AT_THE_START: Progress = { cursor: 0, receipts: [], clockOffset: 0, mendedBuckets: 0 };
 
 export async function readProgress(journal: Journal): Promise<Progress> {
-  return (await journal.readNote<Progress>(PROGRESS_NOTE)) ?? AT_THE_START;
+  return (await journal.readNote(PROGRESS_NOTE, progressSchema)) ?? AT_THE_START;
 }
 
 export function updateProgress(
   journal: Journal,
   update: (progress: Progress) => Partial<Progress>,
 ): Promise<void> {
-  return journal.updateNote<Progress>(PROGRESS_NOTE, (progress = AT_THE_START) => ({
+  return journal.updateNote(PROGRESS_NOTE, progressSchema, (progress = AT_THE_START) => ({
     ...progress,
     ...update(progress),
   }));

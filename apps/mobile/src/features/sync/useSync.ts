@@ -6,18 +6,16 @@ import { deviceMoment } from '../../lib/deviceTime';
 import { formFile } from '../../lib/formFile';
 import { showToast } from '../../lib/toast';
 import { useAppDispatch, useAppSelector, type Thunk } from '../../store/hooks';
-import { currentJournal } from '../journal/currentJournal';
 import { apiFor } from '../auth/accountApi';
 import type { Account } from '../auth/authSlice';
-import { setCurrentSync } from './currentSync';
 import { SyncEngine } from './SyncEngine';
 import { syncChanged } from './syncSlice';
 
 /** Gives back the way to stop it. */
 const startSync =
   (account: Account): Thunk<(() => void) | undefined> =>
-  (dispatch, getState) => {
-    const journal = currentJournal();
+  (dispatch, getState, { account: opened }) => {
+    const { journal } = opened;
     // Another account is being opened; this journal must never travel with that one's token.
     if (journal.accountId !== account.id) return undefined;
     const engine: SyncEngine = new SyncEngine({
@@ -37,11 +35,10 @@ const startSync =
       state === 'active' ? engine.resume() : engine.pause(),
     );
     engine.resume();
-    setCurrentSync(engine);
+    opened.syncWith(engine);
     return () => {
       appState.remove();
-      engine.stop();
-      setCurrentSync(undefined);
+      opened.syncWith(undefined);
     };
   };
 

@@ -2,6 +2,7 @@
 // page can be read, and mirrors the preview.
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import type { ReactNode } from 'react';
+import { logged } from '../log';
 import type { CameraTrouble, ViewfinderProps } from './types';
 
 const SHOT_QUALITY = 0.92;
@@ -15,7 +16,9 @@ const SHARPEST = {
 async function troubleOf({ name }: Error): Promise<CameraTrouble> {
   if (name === 'NotReadableError' || name === 'AbortError') return 'busy';
   if (name !== 'NotAllowedError') return 'missing';
-  const permission = await navigator.permissions.query({ name: 'camera' }).catch(() => null);
+  const permission = await navigator.permissions
+    .query({ name: 'camera' })
+    .catch(logged('The camera’s permission is unknown'));
   return permission?.state === 'denied' ? 'blocked' : 'denied';
 }
 
@@ -57,7 +60,7 @@ export function Viewfinder({ ref, isTorchOn, onReady, onTrouble }: ViewfinderPro
 
   useEffect(() => {
     const advanced = [{ torch: isTorchOn } as MediaTrackConstraintSet];
-    if (hasTorch) track?.applyConstraints({ advanced }).catch(() => {});
+    if (hasTorch) track?.applyConstraints({ advanced }).catch(logged('The torch failed'));
   }, [track, hasTorch, isTorchOn]);
 
   useImperativeHandle(ref, () => ({

@@ -9,8 +9,8 @@ interface Permissions {
 
 export async function requireCamera(permissions: Permissions): Promise<void> {
   const known = await permissions.getCameraPermissionsAsync();
-  const isSettled = known.granted || !known.canAskAgain;
-  const { granted, canAskAgain } = isSettled
+  const isDecided = known.granted || !known.canAskAgain;
+  const { granted, canAskAgain } = isDecided
     ? known
     : await permissions.requestCameraPermissionsAsync();
   if (!granted) throw new CameraError(canAskAgain ? 'denied' : 'blocked');

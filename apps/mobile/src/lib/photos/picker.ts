@@ -3,6 +3,7 @@ import type { PhotoInput } from '@mistake-journal/scanner';
 import { File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
+import { log } from '../log';
 import { requireCamera } from './permission';
 import { CameraError, type PhotoPicker } from './types';
 
@@ -55,7 +56,8 @@ export const picker: PhotoPicker = {
     try {
       // Anything outside the app's cache is the learner's own file.
       if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
-    } catch {
+    } catch (error) {
+      log.warn('A picked file was not removed', error);
       // The system has cleared it already, or will.
     }
   },

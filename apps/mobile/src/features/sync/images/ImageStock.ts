@@ -1,5 +1,6 @@
 // Which images the questions use, which of them this device holds, and what the server has.
 import { imagesInUse, type Question } from '@mistake-journal/shared';
+import pLimit from 'p-limit';
 import type { Journal } from '../../../storage/Journal';
 import type { ImageStatus } from '../../../storage/kinds';
 import { keepReceipt } from '../progress';
@@ -26,7 +27,7 @@ export class ImageStock {
   private readonly lookedFor = new Set<string>();
   private readonly pathsByQuestion = new Map<string, string>();
   private usedNow?: Set<string>;
-  private looking: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = pLimit(1);
   private lookedAtVersion = -1;
 
   constructor(
@@ -55,7 +56,7 @@ export class ImageStock {
 
   /** Brings `held` up to date for newly used images or, with `everywhere`, for all files. */
   look({ everywhere = false } = {}): Promise<void> {
-    const looked = this.looking.then(async () => {
+    return this.inTurn(async () => {
       const { version } = this;
       if (version === this.lookedAtVersion && !everywhere) return;
       const unknown = [...this.used()].filter((path) => !this.lookedFor.has(path));
@@ -64,8 +65,6 @@ export class ImageStock {
       unknown.forEach((path) => this.lookedFor.add(path));
       this.lookedAtVersion = version;
     });
-    this.looking = looked.catch(() => {});
-    return looked;
   }
 
   /** Asks the disk, since another tab may have added or removed the file. */

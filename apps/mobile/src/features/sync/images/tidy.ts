@@ -35,8 +35,8 @@ export async function tidyImages(tidying: Tidying): Promise<void> {
 /** Drafts are notes of any shape, so every name that appears in a note counts as in use. */
 async function namesInNotes({ journal }: ImageStock): Promise<Set<string>> {
   const names = await journal.noteNames('');
-  const notes = await Promise.all(names.map((name) => journal.readNote(name)));
-  return new Set(JSON.stringify(notes).match(/[\w.-]+/g));
+  const notes = await Promise.all(names.map((name) => journal.readNoteText(name)));
+  return new Set(notes.join().match(/[\w.-]+/g));
 }
 
 async function dropUnused(

@@ -1,0 +1,52 @@
+// Opens and closes an account, and keeps the store in step with its journal.
+import { imageFilesOf } from '../../lib/imageFiles';
+import { keyValue } from '../../lib/keyValue';
+import { showProblem } from '../../lib/toast';
+import { Journal } from '../../storage/Journal';
+import type { Changes } from '../../storage/kinds';
+import type { Thunk } from '../../store/hooks';
+import { setCurrentJournal } from '../journal/currentJournal';
+import { journalClosed, logsLoaded, recordsChanged } from '../journal/journalSlice';
+import { OpenAccount } from './OpenAccount';
+
+export function journalOf(accountId: string): Promise<Journal> {
+  return Journal.open({ accountId, store: keyValue, files: imageFilesOf(accountId) });
+}
+
+export const openAccount =
+  (accountId: string): Thunk<Promise<OpenAccount>> =>
+  async (dispatch, _getState, slot) => {
+    await dispatch(closeAccount());
+    const journal = await journalOf(accountId);
+    setCurrentJournal(journal);
+    slot.opened = new OpenAccount(journal);
+    const show = ({ reviewLogs, ...records }: Changes): void => {
+      const histories = [...new Set(reviewLogs?.map((log) => log.questionId))].map((id) => ({
+        id,
+        logs: journal.logsOf(id).filter((log) => !log.deleted),
+      }));
+      dispatch(recordsChanged({ ...records, histories }));
+    };
+    journal.subscribe(show);
+    show({
+      users: journal.entries('users').map((entry) => entry.record),
+      questions: journal.entries('questions').map((entry) => entry.record),
+      notebooks: journal.entries('notebooks').map((entry) => entry.record),
+      marks: journal.entries('marks').map((entry) => entry.record),
+    });
+    return slot.opened;
+  };
+
+export const openedAccount = (): Thunk<OpenAccount> => (_dispatch, _getState, slot) => slot.account;
+
+/** Called once the first screen is up, so that Today does not wait for the logs. */
+export const loadLogs = (): Thunk<Promise<void>> => (dispatch, _getState, slot) => {
+  const { account } = slot;
+  const show = (): void => void (account === slot.opened && dispatch(logsLoaded()));
+  return account.journal.loadLogs().then(show, showProblem);
+};
+
+export const closeAccount = (): Thunk<Promise<void>> => async (dispatch, _getState, slot) => {
+  await slot.opened?.close();
+  dispatch(journalClosed());
+};
