@@ -69,7 +69,7 @@ describe.each([
     expect(pulled.questions.map(({ srs }) => srs)).toEqual(questions.map(({ srs }) => srs));
   });
 
-  test('lets the last write win for a plain client, and settles a tie alike in any order', async () => {
+  test('lets the last write win for a plain client, and breaks a tie alike in any order', async () => {
     const [first, second] = [aQuestion(), aQuestion()];
     const edits = (base: typeof first) => [
       { ...base, text: 'Tie one', updatedAt: base.updatedAt + 2 },

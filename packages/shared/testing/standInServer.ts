@@ -1,6 +1,7 @@
 // One account's sync and media routes, in memory. It passes the real server's contract tests.
+import pLimit from 'p-limit';
 import { admitPush, changeKey, countRecords, groupChanges, imagesInUse, LIMITS } from '../src';
-import { pullQuerySchema, pushRequestSchema, settlePush } from '../src';
+import { pullQuerySchema, pushRequestSchema, planWrites } from '../src';
 import type { Change, PullAnswer, PushAnswer, User } from '../src';
 
 export interface StandInRequest {
@@ -37,22 +38,20 @@ function copyOf({ records, images, receipts, stamp }: Data): Data {
 export class StandInServer {
   private data: Data;
   private writes = 0;
-  private turn: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = pLimit(1);
 
   constructor(
     readonly user: User,
     private readonly pageRecords = 200,
   ) {
     const stamp = user.createdAt;
-    const profile = { change: { kind: 'user', record: user }, stamp } as const;
-    const records = new Map([[changeKey('user', user.id), profile]]);
+    const profile = { change: { kind: 'users', record: user }, stamp } as const;
+    const records = new Map([[changeKey('users', user.id), profile]]);
     this.data = { records, images: new Map(), receipts: [], stamp };
   }
 
   answer(request: StandInRequest): Promise<StandInAnswer> {
-    const answer = this.turn.then(() => this.route(request));
-    this.turn = answer;
-    return answer;
+    return this.inTurn(() => this.route(request));
   }
 
   /** Gives back the way to restore it. */
@@ -97,7 +96,7 @@ export class StandInServer {
     if (countRecords(push) > LIMITS.pushRecords) return refusal(413, 'too_large');
     const { admitted, rejected } = admitPush(push, this.user, Date.now());
     const { data } = this;
-    const writes = await settlePush(admitted, {
+    const writes = await planWrites(admitted, {
       find: async (keys) => keys.flatMap((key) => data.records.get(key)?.change ?? []),
       logsOf: async (ids) =>
         groupChanges(this.changes()).reviewLogs.filter((log) => ids.includes(log.questionId)),

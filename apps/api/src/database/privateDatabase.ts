@@ -7,6 +7,7 @@ import { chmod, mkdir, readFile, realpath, rename, writeFile } from 'node:fs/pro
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
+import { logger } from '../config/logger';
 import { freePort, isListening } from '../utils/ports';
 import { SetupError } from '../utils/SetupError';
 import { mongodProgram } from './program';
@@ -51,7 +52,7 @@ export async function runningDatabaseUri(dataDir: string): Promise<string | unde
   const isOurs = await asAdmin(uri, async (admin) => {
     const { parsed } = await admin.command({ getCmdLineOpts: 1 });
     return parsed.storage.dbPath === (await realpath(files.data));
-  }).catch(() => false);
+  }).catch((err: unknown) => logger.warn({ err }, 'another program has the database’s last port'));
   return isOurs ? uri : undefined;
 }
 

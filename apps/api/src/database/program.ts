@@ -37,19 +37,21 @@ export async function mongodProgram(): Promise<string> {
 
   console.error(`Fetching MongoDB ${SERIES} (once, about 100 MB)…`);
   await mkdir(CACHE, { recursive: true });
+  const failures: string[] = [];
   for (const fetchInto of [fromCondaForge, fromMongoDb]) {
     // Renaming a finished folder means that no other start ever sees half of one.
     const staging = await mkdtemp(`${HOME}-`);
     const prefix = join(staging, 'files');
     await fetchInto(prefix)
       .then(() => rename(prefix, HOME))
-      .catch(() => undefined);
+      .catch((error: Error) => failures.push(error.message));
     await rm(staging, { recursive: true, force: true });
     const program = installed();
     if (program) return program;
   }
   throw new SetupError(
     `MongoDB ${SERIES} could not be fetched. Check the connection, or install micromamba ` +
-      '(https://mamba.readthedocs.io), or set MONGODB_URI to a replica set of your own.',
+      '(https://mamba.readthedocs.io), or set MONGODB_URI to a replica set of your own.\n' +
+      failures.join('\n'),
   );
 }

@@ -1,6 +1,7 @@
 // Turns a freshly started mongod into a writable one-member replica set with a password.
 import { setTimeout as sleep } from 'node:timers/promises';
 import { mongo } from 'mongoose';
+import { logger } from '../config/logger';
 
 export const REPLICA_SET = 'journal';
 const USER = 'journal';
@@ -39,6 +40,8 @@ async function becomePrimary(admin: mongo.Db, host: string): Promise<void> {
       replSetReconfig: { _id: REPLICA_SET, version: 1, members },
       force: true,
     });
+  } else if (status instanceof Error && problem !== 'AuthenticationFailed') {
+    logger.warn({ err: status }, 'the database gave no status');
   }
   if (await isPrimary()) return;
   await sleep(POLL_MS);

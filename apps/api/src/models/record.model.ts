@@ -1,4 +1,4 @@
-// A question, review log, notebook or mark. One collection holds all four, so a pull is one range.
+// A synced record of any kind but the user. One collection holds them all, so a pull is one range.
 import type { ListKind } from '@mistake-journal/shared';
 import { model, Schema } from 'mongoose';
 

@@ -230,7 +230,7 @@ export class Journal implements JournalReader {
   }
 
   private async commit(transaction: Transaction): Promise<void> {
-    transaction.settleSchedules();
+    transaction.replaySchedules();
     const changes: Changes = {};
     const plans = KINDS.filter((kind) => transaction.staged[kind].size > 0).map(
       <K extends Kind>(kind: K) => {

@@ -1,6 +1,7 @@
 // A set of changes to a journal. It reads its own writes, and nothing shows until it is stored.
-import { compareLogs, replayLogs, stampEdit, type ReviewLog } from '@mistake-journal/shared';
-import { SCHEMAS, type Entry, type Kind, type Records, type SyncedKind } from './kinds';
+import { compareLogs, perKind, RECORD_KINDS, replayLogs, stampEdit } from '@mistake-journal/shared';
+import type { ReviewLog, SyncKind } from '@mistake-journal/shared';
+import { KINDS, type Entry, type Kind, type Records } from './kinds';
 
 export interface JournalReader {
   readonly accountId: string;
@@ -13,14 +14,10 @@ export interface JournalReader {
 export type Unstamped<K extends Kind> = Partial<Records[K]> & { id: string };
 
 export class Transaction {
-  readonly staged: { [K in Kind]: Map<string, Entry<Records[K]>> } = {
-    users: new Map(),
-    notebooks: new Map(),
-    marks: new Map(),
-    reviewLogs: new Map(),
-    questions: new Map(),
-    images: new Map(),
-  };
+  readonly staged: { [K in Kind]: Map<string, Entry<Records[K]>> } = perKind(
+    KINDS,
+    () => new Map(),
+  );
   private readonly stagedLogs = new Map<string, Map<string, ReviewLog>>();
 
   constructor(
@@ -47,10 +44,10 @@ export class Transaction {
    * A learner's edit: lays the fields over the stored record, checks it, stamps it later than the
    * version it replaces and queues it for sync.
    */
-  save<K extends SyncedKind>(kind: K, fields: Unstamped<K>): Records[K] {
+  save<K extends SyncKind>(kind: K, fields: Unstamped<K>): Records[K] {
     const previous = this.entry(kind, fields.id);
     const now = this.now + this.journal.clockOffset;
-    const record = SCHEMAS[kind].parse({
+    const record = RECORD_KINDS[kind].schema.parse({
       ...previous?.record,
       ...fields,
       ...(kind !== 'users' && { ownerId: this.journal.accountId }),
@@ -70,7 +67,7 @@ export class Transaction {
   }
 
   /** Makes each touched question's schedule the replay of its logs. */
-  settleSchedules(): void {
+  replaySchedules(): void {
     for (const id of new Set([...this.staged.questions.keys(), ...this.stagedLogs.keys()])) {
       const entry = this.entry('questions', id);
       if (!entry) continue;

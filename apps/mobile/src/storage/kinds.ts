@@ -1,20 +1,5 @@
-// The kinds of record that a journal holds.
-import {
-  markSchema,
-  notebookSchema,
-  questionSchema,
-  reviewLogSchema,
-  userSchema,
-} from '@mistake-journal/shared';
-import type { z } from 'zod';
-
-export const SCHEMAS = {
-  users: userSchema,
-  notebooks: notebookSchema,
-  marks: markSchema,
-  reviewLogs: reviewLogSchema,
-  questions: questionSchema,
-};
+// What a journal holds: the synced kinds of record, and what stays on this device.
+import { SYNC_KINDS, type SyncRecords } from '@mistake-journal/shared';
 
 /** What this device knows about one image file, by its path. It never leaves the device. */
 export interface ImageStatus {
@@ -24,12 +9,11 @@ export interface ImageStatus {
   unusedSince?: number;
 }
 
-export type SyncedKind = keyof typeof SCHEMAS;
-export type Records = { [K in SyncedKind]: z.infer<(typeof SCHEMAS)[K]> } & { images: ImageStatus };
+export type Records = SyncRecords & { images: ImageStatus };
 export type Kind = keyof Records;
 
-/** In the order of writing: logs are the truth, so they go before the questions that follow from them. */
-export const KINDS = [...Object.keys(SCHEMAS), 'images'] as Kind[];
+/** In the order of writing. */
+export const KINDS: Kind[] = [...SYNC_KINDS, 'images'];
 
 /** A record carries its own place in the sync queue, so one write stores both. */
 export interface Entry<R> {

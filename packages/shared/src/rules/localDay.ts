@@ -40,17 +40,14 @@ export function isTimeZone(name: string): boolean {
     zoneNamed(name);
     return true;
   } catch {
+    // Intl has no other way to say that it lacks a zone.
     return false;
   }
 }
 
 /** A phone may lack a name that another device wrote, such as Europe/Kyiv. Its own zone stands in. */
 function zoneOrOwn(name: string): Zone {
-  try {
-    return zoneNamed(name);
-  } catch {
-    return zoneNamed(Intl.DateTimeFormat().resolvedOptions().timeZone);
-  }
+  return zoneNamed(isTimeZone(name) ? name : Intl.DateTimeFormat().resolvedOptions().timeZone);
 }
 
 /** Clocks change only on a quarter hour, so one slow Intl call serves the whole quarter. */

@@ -1,14 +1,11 @@
 // What a server does with a push before merging it: check each record and correct wrong clocks.
 import { z } from 'zod';
-import { markSchema } from '../records/mark';
-import { notebookSchema } from '../records/notebook';
-import { questionSchema } from '../records/question';
-import { reviewLogSchema } from '../records/reviewLog';
 import { userSchema, type User } from '../records/user';
 import { DAY, MINUTE } from '../rules/localDay';
-import { LIST_KINDS } from './contract';
-import type { Change, Rejection, SyncKind, SyncRecord, UncheckedPush } from './contract';
+import type { Rejection, UncheckedPush } from './contract';
 import { revisionOf } from './edits';
+import { changeOf, LIST_KINDS, RECORD_KINDS } from './kinds';
+import type { Change, SyncKind, SyncRecord } from './kinds';
 import { nestsDeeperThan } from './values';
 
 /** How far ahead of the server an edit may be dated. It outranks other edits for that long. */
@@ -18,14 +15,8 @@ export const EVENT_LEEWAY = 2 * DAY;
 
 const DEEPEST_NESTING = 16;
 
-const SCHEMAS: Record<SyncKind, z.ZodType<SyncRecord>> = {
-  questions: questionSchema,
-  reviewLogs: reviewLogSchema,
-  notebooks: notebookSchema,
-  marks: markSchema,
-  // Unknown fields are dropped: the profile is read on every request, so it must stay small.
-  user: z.object(userSchema.shape),
-};
+// Unknown fields are dropped: the profile is read on every request, so it must stay small.
+const profileSchema = z.object(userSchema.shape);
 
 export interface Admitted {
   sent: Change;
@@ -47,10 +38,10 @@ export function admitPush(
   const judge = (kind: SyncKind, value: unknown, owned: object): void => {
     const verdict = check(kind, value);
     if (typeof verdict === 'string') rejected.push({ id: claimedId(value), reason: verdict });
-    else valid.push({ kind, record: Object.assign(verdict, owned) } as Change);
+    else valid.push(changeOf(kind, Object.assign(verdict, owned)));
   };
   if (push.user !== undefined)
-    judge('user', push.user, { id: owner.id, createdAt: owner.createdAt });
+    judge('users', push.user, { id: owner.id, createdAt: owner.createdAt });
   for (const kind of LIST_KINDS) {
     for (const value of push[kind] ?? []) judge(kind, value, { ownerId: owner.id });
   }
@@ -63,7 +54,7 @@ function check(kind: SyncKind, value: unknown): SyncRecord | string {
   if (nestsDeeperThan(DEEPEST_NESTING, value)) {
     return `A record can nest at most ${DEEPEST_NESTING} levels deep.`;
   }
-  const result = SCHEMAS[kind].safeParse(value);
+  const result = (kind === 'users' ? profileSchema : RECORD_KINDS[kind].schema).safeParse(value);
   if (result.success) return result.data;
   const [{ path, message }] = result.error.issues;
   return path.length ? `${path.join('.')}: ${message}` : message;

@@ -1,27 +1,8 @@
 // What the app and the server send each other to sync.
 import { z } from 'zod';
-import type { Mark } from '../records/mark';
-import type { Notebook } from '../records/notebook';
-import type { Question } from '../records/question';
-import type { ReviewLog } from '../records/reviewLog';
 import type { User } from '../records/user';
-
-export interface SyncRecords {
-  questions: Question;
-  reviewLogs: ReviewLog;
-  notebooks: Notebook;
-  marks: Mark;
-  user: User;
-}
-export type SyncKind = keyof SyncRecords;
-export type SyncRecord = SyncRecords[SyncKind];
-
-/** A record together with its kind. */
-export type Change = { [Kind in SyncKind]: { kind: Kind; record: SyncRecords[Kind] } }[SyncKind];
-
-/** Questions come last, so that whatever they refer to has arrived before them. */
-export const LIST_KINDS = ['notebooks', 'marks', 'reviewLogs', 'questions'] as const;
-export type ListKind = (typeof LIST_KINDS)[number];
+import { changeOf, LIST_KINDS, perKind } from './kinds';
+import type { Change, ListKind, SyncRecord, SyncRecords } from './kinds';
 
 export type Changes = { [Kind in ListKind]: SyncRecords[Kind][] } & { user?: User };
 export type PushRequest = Partial<Changes>;
@@ -62,14 +43,9 @@ export interface MissingImagesAnswer extends Partial<Receipted> {
 export const RECEIPTS_PER_PULL = 100;
 export const PATHS_PER_CHECK = 500;
 
-const listOfRecords = z.array(z.unknown()).optional();
-
 /** The outline only: each record is judged by itself, so that a bad one holds up no other. */
 export const pushRequestSchema = z.object({
-  questions: listOfRecords,
-  reviewLogs: listOfRecords,
-  notebooks: listOfRecords,
-  marks: listOfRecords,
+  ...perKind(LIST_KINDS, () => z.array(z.unknown()).optional()),
   user: z.unknown().optional(),
 });
 export type UncheckedPush = z.infer<typeof pushRequestSchema>;
@@ -88,21 +64,17 @@ export const pullQuerySchema = z.object({
 });
 export type PullQuery = z.infer<typeof pullQuerySchema>;
 
-export function changeKey(kind: SyncKind, id: string): string {
-  return `${kind}/${id}`;
-}
-
 export function listChanges(changes: Partial<Changes>): Change[] {
   const listed = LIST_KINDS.flatMap((kind) =>
-    (changes[kind] ?? []).map((record) => ({ kind, record }) as Change),
+    (changes[kind] ?? []).map((record) => changeOf(kind, record)),
   );
-  return changes.user ? [{ kind: 'user', record: changes.user }, ...listed] : listed;
+  return changes.user ? [{ kind: 'users', record: changes.user }, ...listed] : listed;
 }
 
 export function groupChanges(changes: readonly Change[]): Changes {
-  const grouped: Changes = { questions: [], reviewLogs: [], notebooks: [], marks: [] };
+  const grouped: Changes = perKind(LIST_KINDS, () => []);
   for (const { kind, record } of changes) {
-    if (kind === 'user') grouped.user = record;
+    if (kind === 'users') grouped.user = record;
     else (grouped[kind] as SyncRecord[]).push(record);
   }
   return grouped;

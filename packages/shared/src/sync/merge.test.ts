@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { A_MORNING, aQuestion, seededRandom } from '../../testing';
 import type { Question } from '../records/question';
 import { stampEdit } from './edits';
-import { mergeChanges } from './merge';
+import { mergeChanges } from './kinds';
 import { jsonBytes } from './values';
 import { discardVersion, imagesInUse, restoreVersion } from './versions';
 

@@ -1,28 +1,26 @@
-// The one rule by which the app and the server merge two copies of a record.
+// How two copies of a record become one. The table of kinds says which rule each kind follows.
 import type { Question } from '../records/question';
-import type { Change, SyncRecord } from './contract';
-import { remember, revisionOf } from './edits';
-import { canonicalJson, sameJson } from './values';
+import { remember, revisionOf, type Revised } from './edits';
+import { canonicalJson } from './values';
 import { keptVersions } from './versions';
 
-/** Gives the same record whichever copy comes first. Both are of one kind and have one id. */
-export function mergeChanges(a: Change, b: Change): Change {
-  const [winner, loser] = wins(a.record, b.record) ? [a.record, b.record] : [b.record, a.record];
-  const merged = havingSeen(winner, loser);
-  if (a.kind !== 'questions') return { kind: a.kind, record: merged } as Change;
-  return { kind: a.kind, record: mergeQuestions(merged, winner as Question, loser as Question) };
+type Copy = Revised & Record<string, unknown>;
+
+export function mergeRecords<R extends Copy>(a: R, b: R): R {
+  return wins(a, b) ? havingSeen(a, b) : havingSeen(b, a);
 }
 
-/** Whether two copies say the same, apart from the schedule, which follows from the logs. */
-export function sayTheSame(a: Change, b: Change): boolean {
-  return sameJson(withoutSchedule(a), withoutSchedule(b));
+/** Also keeps the edit that lost, and the later view. */
+export function mergeQuestions(a: Question, b: Question): Question {
+  const [winner, loser] = wins(a, b) ? [a, b] : [b, a];
+  const { otherVersions: _replaced, ...question } = havingSeen(winner, loser);
+  const otherVersions = keptVersions(winner, loser);
+  const views = [winner, loser].flatMap(({ srs }) => srs.lastViewedAt ?? []);
+  const srs = views.length ? { ...winner.srs, lastViewedAt: Math.max(...views) } : winner.srs;
+  return { ...question, srs, ...(otherVersions && { otherVersions }) } as Question;
 }
 
-function withoutSchedule({ kind, record }: Change): unknown {
-  return kind === 'questions' ? { ...record, srs: record.srs.lastViewedAt } : record;
-}
-
-function wins(a: SyncRecord, b: SyncRecord): boolean {
+function wins(a: Copy, b: Copy): boolean {
   const [revisionA, revisionB] = [revisionOf(a), revisionOf(b)];
   // What an edit has seen is older than it, whatever a wrong clock wrote on either.
   const aSawB = revisionA.seen.includes(revisionB.id);
@@ -37,12 +35,12 @@ function wins(a: SyncRecord, b: SyncRecord): boolean {
   return tieBreaker(a) <= tieBreaker(b);
 }
 
-function tieBreaker(record: SyncRecord): string {
+function tieBreaker(record: Copy): string {
   const { srs, ownerId, revision, otherVersions, ...edited } = record;
   return canonicalJson(edited);
 }
 
-function havingSeen(winner: SyncRecord, loser: SyncRecord): SyncRecord {
+function havingSeen<R extends Copy>(winner: R, loser: R): R {
   if (!winner.revision && !loser.revision) return winner;
   const [won, lost] = [revisionOf(winner), revisionOf(loser)];
   if (won.id === lost.id) {
@@ -56,12 +54,4 @@ function havingSeen(winner: SyncRecord, loser: SyncRecord): SyncRecord {
   const learned = [lost.id, ...lost.seen].filter((id) => id !== won.id && !won.seen.includes(id));
   const seen = isStale ? remember(won.seen, learned) : remember([lost.id], won.seen, learned);
   return { ...winner, revision: { ...won, seen } };
-}
-
-function mergeQuestions(merged: SyncRecord, winner: Question, loser: Question): Question {
-  const { otherVersions: _replaced, ...question } = merged as Question;
-  const otherVersions = keptVersions(winner, loser);
-  const views = [winner, loser].flatMap(({ srs }) => srs.lastViewedAt ?? []);
-  const srs = views.length ? { ...winner.srs, lastViewedAt: Math.max(...views) } : winner.srs;
-  return { ...question, srs, ...(otherVersions && { otherVersions }) } as Question;
 }

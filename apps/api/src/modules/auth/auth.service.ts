@@ -22,7 +22,7 @@ async function accountFor(request: SessionRequest): Promise<UserDocument> {
 
 export async function signIn(request: SessionRequest): Promise<SessionAnswer> {
   const account = await accountFor(request);
-  return { token: issueToken(account), user: account.profile };
+  return { token: await issueToken(account), user: account.profile };
 }
 
 /** For the server's own terminal. The first code for a name creates its account. */

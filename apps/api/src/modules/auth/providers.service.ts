@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import { LIMITS, type ProviderEndpoints, type ProvidersAnswer } from '@mistake-journal/shared';
 import { errors, jwtVerify } from 'jose';
 import { env } from '../../config/env';
+import { logger } from '../../config/logger';
 import { ApiError } from '../../utils/ApiError';
 import { discover } from './discovery';
 
@@ -58,8 +59,14 @@ function providerCalled(name: ProviderName): Provider {
   throw new ApiError(400, 'provider_off', `This server has not set up sign-in with ${label}.`);
 }
 
-const unreachable = ({ label }: Provider): ApiError =>
-  new ApiError(503, 'provider_unreachable', `The server cannot reach ${label}. Try again shortly.`);
+function unreachable({ label }: Provider, err: unknown): ApiError {
+  logger.warn({ err }, `${label} cannot be reached`);
+  return new ApiError(
+    503,
+    'provider_unreachable',
+    `The server cannot reach ${label}. Try again shortly.`,
+  );
+}
 
 const refused = ({ label }: Provider): ApiError =>
   new ApiError(
@@ -87,7 +94,7 @@ export async function verifyIdentity(
     .catch((error: unknown) => {
       throw BAD_TOKEN.some((kind) => error instanceof kind)
         ? refused(provider)
-        : unreachable(provider);
+        : unreachable(provider, error);
     });
 
   // The token holds only the nonce's hash, so a token that has leaked is of no use by itself.
@@ -99,8 +106,8 @@ export async function verifyIdentity(
 
 export async function googleEndpoints(): Promise<ProviderEndpoints> {
   const google = providerCalled('google');
-  const discovery = await discover(google.issuers[0]).catch(() => {
-    throw unreachable(google);
+  const discovery = await discover(google.issuers[0]).catch((error: unknown) => {
+    throw unreachable(google, error);
   });
   return {
     authorizationEndpoint: discovery.authorization_endpoint,

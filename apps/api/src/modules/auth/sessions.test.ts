@@ -1,6 +1,7 @@
+import { createHmac } from 'node:crypto';
 import { DAY, RENEWED_TOKEN_HEADER, userSchema } from '@mistake-journal/shared';
 import { aLog, aNotebook, aQuestion } from '@mistake-journal/shared/testing';
-import jwt from 'jsonwebtoken';
+import { decodeJwt } from 'jose';
 import { mongo } from 'mongoose';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
@@ -23,12 +24,21 @@ const redeem = (code, to = server) =>
 const pull = (token) => clientFor(server.url, token).get('/sync/pull?since=0');
 const outcomeOf = async (token) => (await pull(token)).body.error?.code ?? 'works';
 
+/** A token byte for byte as format 1 wrote it, made without the server's library. */
+function signed(claims, key) {
+  const parts = [{ alg: 'HS256', typ: 'JWT' }, claims];
+  const text = parts
+    .map((part) => Buffer.from(JSON.stringify(part)).toString('base64url'))
+    .join('.');
+  return `${text}.${createHmac('sha256', key).update(text).digest('base64url')}`;
+}
+
 /** The same token as it would have been issued some days ago. */
 async function aged(token, days) {
   const { value } = await db.collection('secrets').findOne({ _id: 'sessions' });
-  const { iat, exp, ...claims } = jwt.decode(token);
+  const { iat, exp, ...claims } = decodeJwt(token);
   const shift = (days * DAY) / 1000;
-  return jwt.sign({ ...claims, iat: iat - shift, exp: exp - shift }, Buffer.from(value, 'hex'));
+  return signed({ ...claims, iat: iat - shift, exp: exp - shift }, Buffer.from(value, 'hex'));
 }
 
 describe('a pairing code', () => {
@@ -91,7 +101,7 @@ describe('a session token', () => {
   });
 
   it('is refused when missing or not signed by this server', async () => {
-    const forged = jwt.sign(jwt.decode((await server.signIn()).token), 'another secret');
+    const forged = signed(decodeJwt((await server.signIn()).token), 'another secret');
     for (const token of [undefined, 'nonsense', forged])
       expect(await outcomeOf(token)).toBe('unauthorized');
   });

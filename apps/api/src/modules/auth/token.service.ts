@@ -1,7 +1,7 @@
 // Issues, checks, renews and revokes session tokens.
-import { createSecretKey, randomBytes, randomUUID, type KeyObject } from 'node:crypto';
+import { randomBytes, randomUUID, webcrypto } from 'node:crypto';
 import { DAY } from '@mistake-journal/shared';
-import jwt from 'jsonwebtoken';
+import { errors, jwtVerify, SignJWT } from 'jose';
 import { DeletedAccountModel } from '../../models/deletedAccount.model';
 import { SecretModel } from '../../models/secret.model';
 import { UserModel, type UserDocument } from '../../models/user.model';
@@ -24,7 +24,7 @@ export interface Session {
   renewedToken?: string;
 }
 
-let signingKey: KeyObject;
+let signingKey: webcrypto.CryptoKey;
 
 export async function loadSigningKey(): Promise<void> {
   const secret = await SecretModel.findByIdAndUpdate(
@@ -32,26 +32,35 @@ export async function loadSigningKey(): Promise<void> {
     { $setOnInsert: { value: randomBytes(32).toString('hex') } },
     { upsert: true, returnDocument: 'after' },
   );
-  signingKey = createSecretKey(secret.value, 'hex');
+  const bytes = Buffer.from(secret.value, 'hex');
+  const hmac = { name: 'HMAC', hash: 'SHA-256' };
+  signingKey = await webcrypto.subtle.importKey('raw', bytes, hmac, false, ['sign', 'verify']);
 }
 
-export function issueToken(account: UserDocument, sessionId: string = randomUUID()): string {
+export function issueToken(
+  account: UserDocument,
+  sessionId: string = randomUUID(),
+): Promise<string> {
   const claims = { sub: account._id, sid: sessionId, epoch: account.sessionEpoch };
-  return jwt.sign(claims, signingKey, { expiresIn: LIFETIME / 1000 });
+  return new SignJWT(claims)
+    .setProtectedHeader({ alg: 'HS256', typ: 'JWT' })
+    .setIssuedAt()
+    .setExpirationTime(new Date(Date.now() + LIFETIME))
+    .sign(signingKey);
 }
 
 const signInAgain = () => new ApiError(401, 'unauthorized', 'Sign in to continue.');
 
-function readClaims(token: string): Claims {
+async function readClaims(token: string): Promise<Claims> {
   try {
-    return jwt.verify(token, signingKey, { algorithms: ['HS256'] }) as Claims;
-  } catch {
-    throw signInAgain();
+    return (await jwtVerify<Claims>(token, signingKey, { algorithms: ['HS256'] })).payload;
+  } catch (error) {
+    throw error instanceof errors.JOSEError ? signInAgain() : error;
   }
 }
 
 export async function openSession(token: string): Promise<Session> {
-  const { sub, sid, epoch, iat } = readClaims(token);
+  const { sub, sid, epoch, iat } = await readClaims(token);
   const account = await UserModel.findById(sub).lean<UserDocument>();
   if (!account) {
     // An account that is merely missing, as after a restored backup, must not clear its devices.
@@ -61,7 +70,7 @@ export async function openSession(token: string): Promise<Session> {
   const isCurrent = epoch >= account.sessionEpoch || sid === account.keptSession;
   if (!isCurrent || account.revokedSessions.some(({ id }) => id === sid)) throw signInAgain();
   const isOld = Date.now() - iat * 1000 > RENEW_AFTER;
-  return { id: sid, account, renewedToken: isOld ? issueToken(account, sid) : undefined };
+  return { id: sid, account, renewedToken: isOld ? await issueToken(account, sid) : undefined };
 }
 
 export async function revokeSession({ id, account }: Session): Promise<void> {

@@ -1,6 +1,7 @@
 // Every write to an owner's data: one at a time, all or nothing, with a receipt.
 import { randomBytes } from 'node:crypto';
 import mongoose, { type ClientSession } from 'mongoose';
+import pLimit, { type LimitFunction } from 'p-limit';
 import { ReceiptModel } from '../../models/receipt.model';
 import { UserModel, type UserDocument } from '../../models/user.model';
 import { ApiError } from '../../utils/ApiError';
@@ -10,15 +11,13 @@ export interface OwnerWrite {
   session: ClientSession;
 }
 
-/** The last write of each owner who has one under way. Waiting here is cheaper than a conflict. */
-const queues = new Map<string, Promise<unknown>>();
+/** A queue for each owner with a write under way. Waiting here is cheaper than a conflict. */
+const queues = new Map<string, LimitFunction>();
 
 function inTurn<Result>(ownerId: string, work: () => Promise<Result>): Promise<Result> {
-  const result = (queues.get(ownerId) ?? Promise.resolve()).then(work, work);
-  const leave = (): boolean => queues.get(ownerId) === result && queues.delete(ownerId);
-  queues.set(ownerId, result);
-  result.then(leave, leave);
-  return result;
+  const queue = queues.get(ownerId) ?? pLimit(1);
+  queues.set(ownerId, queue);
+  return queue(() => work().finally(() => queue.pendingCount === 0 && queues.delete(ownerId)));
 }
 
 /** Resolves with the receipt. `write` runs again if another process got there first. */

@@ -1,6 +1,6 @@
 // Takes in a device's changes, and hands out everyone's in the order that they were written.
 import { admitPush, changeKey, countRecords, imagesInUse } from '@mistake-journal/shared';
-import { LIMITS, LIST_KINDS, settlePush } from '@mistake-journal/shared';
+import { LIMITS, LIST_KINDS, planWrites } from '@mistake-journal/shared';
 import type { Admitted, Change, ListKind, PullAnswer, PullQuery } from '@mistake-journal/shared';
 import type { PushAnswer, StoredRecords, UncheckedPush } from '@mistake-journal/shared';
 import { UserModel, type UserDocument } from '../../models/user.model';
@@ -27,11 +27,11 @@ export async function pushChanges(account: UserDocument, push: UncheckedPush): P
 }
 
 function recordsOf({ account, session }: OwnerWrite): StoredRecords {
-  const profile: Change = { kind: 'user', record: account.profile };
+  const profile: Change = { kind: 'users', record: account.profile };
   return {
     async find(keys) {
       const found = await findRecords(account._id, keys, session);
-      return keys.includes(changeKey('user', account._id)) ? [profile, ...found] : found;
+      return keys.includes(changeKey('users', account._id)) ? [profile, ...found] : found;
     },
     logsOf: (questionIds) => findLogs(account._id, questionIds, session),
   };
@@ -40,13 +40,13 @@ function recordsOf({ account, session }: OwnerWrite): StoredRecords {
 /** The stamps are taken under the owner's lock, so they become visible in their own order. */
 async function store(admitted: Admitted[], write: OwnerWrite): Promise<void> {
   const { account, session } = write;
-  const writes = await settlePush(admitted, recordsOf(write));
+  const writes = await planWrites(admitted, recordsOf(write));
   if (!writes.length) return;
 
   const firstStamp = Math.max(Date.now(), lastStampOf(account) + 1);
   const stamp = firstStamp + writes.length - 1;
-  const listed = writes.filter(({ change }) => change.kind !== 'user');
-  const profile = writes.find(({ change }) => change.kind === 'user')?.change.record;
+  const listed = writes.filter(({ change }) => change.kind !== 'users');
+  const profile = writes.find(({ change }) => change.kind === 'users')?.change.record;
   const images = listed.flatMap(({ change }) =>
     change.kind === 'questions' ? imagesInUse(change.record) : [],
   );
@@ -62,19 +62,23 @@ async function store(admitted: Admitted[], write: OwnerWrite): Promise<void> {
 interface Page {
   records: StoredText[];
   cursor: number;
+  hasMore: boolean;
 }
 
 async function readPage(ownerId: string, since: number, lastStamp: number): Promise<Page> {
-  if (since >= lastStamp) return { records: [], cursor: since };
+  if (since >= lastStamp) return { records: [], cursor: since, hasMore: false };
   const found = await findStamped(ownerId, { after: since, upTo: lastStamp, limit: PAGE_RECORDS });
   let characters = 0;
   const last = found.findIndex(
     ({ json }, index) =>
       (characters += json.length) >= PAGE_CHARACTERS || index === PAGE_RECORDS - 1,
   );
-  return last < 0
-    ? { records: found, cursor: lastStamp }
-    : { records: found.slice(0, last + 1), cursor: found[last].stamp };
+  if (last >= 0 && found[last].stamp < lastStamp) {
+    return { records: found.slice(0, last + 1), cursor: found[last].stamp, hasMore: true };
+  }
+  // A record that was rewritten during this read has moved past `lastStamp`, and out of the page.
+  const overtaken = await UserModel.exists({ _id: ownerId, stamp: { $gt: lastStamp } });
+  return { records: found, cursor: lastStamp, hasMore: overtaken !== null };
 }
 
 /** A `PullAnswer` as JSON text, into which the stored records are copied unparsed. */
@@ -82,16 +86,15 @@ export async function pullChanges(
   account: UserDocument,
   { since, receipts }: PullQuery,
 ): Promise<string> {
-  const lastStamp = lastStampOf(account);
   const isRestored = !(await knowsReceipts(account, receipts));
-  const { records, cursor } = isRestored
-    ? { records: [], cursor: 0 }
-    : await readPage(account._id, since, lastStamp);
+  const { records, cursor, hasMore } = isRestored
+    ? { records: [], cursor: 0, hasMore: true }
+    : await readPage(account._id, since, lastStampOf(account));
   const profileStamp = profileStampOf(account);
   const outline: Omit<PullAnswer, ListKind> = {
     user: since < profileStamp && profileStamp <= cursor ? account.profile : undefined,
     cursor,
-    hasMore: cursor < lastStamp,
+    hasMore,
     serverTime: Date.now(),
     receipt: account.receipt,
     restored: isRestored || undefined,

@@ -1,5 +1,6 @@
 // The open journal's records, as screens read them. The stored journal is the source; this follows.
-import type { Mark, Notebook, Question, ReviewLog, User } from '@mistake-journal/shared';
+import { LIST_KINDS, perKind } from '@mistake-journal/shared';
+import type { ReviewLog, SyncRecords, User } from '@mistake-journal/shared';
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import { tableOf, withRows, type Table } from './table';
 
@@ -9,30 +10,21 @@ export interface History {
   logs: readonly ReviewLog[];
 }
 
-export interface JournalState {
-  user?: User;
-  questions: Table<Question>;
-  notebooks: Table<Notebook>;
-  marks: Table<Mark>;
-  histories: Table<History>;
-  areLogsLoaded: boolean;
-}
+/** A table for each kind. Screens read logs by question, so histories take their place. */
+type Rows = Omit<SyncRecords, 'users' | 'reviewLogs'> & { histories: History };
+type Tables = { [Name in keyof Rows]: Table<Rows[Name]> };
+const TABLES = [...LIST_KINDS.filter((kind) => kind !== 'reviewLogs'), 'histories' as const];
 
-export const recordsChanged = createAction<{
-  users?: User[];
-  questions?: Question[];
-  notebooks?: Notebook[];
-  marks?: Mark[];
-  histories?: History[];
-}>('journal/recordsChanged');
+export type JournalState = Tables & { user?: User; areLogsLoaded: boolean };
+
+export const recordsChanged = createAction<
+  { users?: User[] } & { [Name in keyof Rows]?: Rows[Name][] }
+>('journal/recordsChanged');
 export const logsLoaded = createAction('journal/logsLoaded');
 export const journalClosed = createAction('journal/closed');
 
 const emptyJournal = (): JournalState => ({
-  questions: tableOf(),
-  notebooks: tableOf(),
-  marks: tableOf(),
-  histories: tableOf(),
+  ...perKind(TABLES, () => tableOf<never>()),
   areLogsLoaded: false,
 });
 
@@ -43,13 +35,7 @@ export function journalReducer(
 ): JournalState {
   if (logsLoaded.match(action)) return { ...state, areLogsLoaded: true };
   if (!recordsChanged.match(action)) return state;
-  const { users, questions, notebooks, marks, histories } = action.payload;
-  return {
-    ...state,
-    user: users?.[0] ?? state.user,
-    questions: withRows(state.questions, questions),
-    notebooks: withRows(state.notebooks, notebooks),
-    marks: withRows(state.marks, marks),
-    histories: withRows(state.histories, histories),
-  };
+  const { users, ...rows } = action.payload;
+  const tables = perKind(TABLES, (name) => withRows<{ id: string }>(state[name], rows[name]));
+  return { ...state, ...(tables as Tables), user: users?.[0] ?? state.user };
 }

@@ -1,9 +1,9 @@
 // Takes in the server's changes, a page at a time, and notices when the server has lost some.
 import { listChanges, mergeChanges, RECEIPTS_PER_PULL, sayTheSame } from '@mistake-journal/shared';
-import type { Change, PullAnswer } from '@mistake-journal/shared';
+import { SYNC_KINDS, type Change, type PullAnswer } from '@mistake-journal/shared';
 import type { Journal } from '../../storage/Journal';
 import type { Transaction } from '../../storage/Transaction';
-import { changeOf, localCopy, putChange, shelfOf, SYNC_KINDS } from './changes';
+import { localCopy, putChange } from './changes';
 import { keepReceipt, readProgress, updateProgress, type Progress } from './progress';
 import type { SyncServer } from './SyncServer';
 
@@ -55,8 +55,8 @@ export class Inbox {
   /** Queues every record and image. The pull that follows clears those that the server still has. */
   private doubtEverything(transaction: Transaction): void {
     for (const kind of SYNC_KINDS) {
-      for (const { record } of this.journal.entries(shelfOf(kind))) {
-        putChange(transaction, changeOf(kind, record), true);
+      for (const { record } of this.journal.entries(kind)) {
+        transaction.putEntry(kind, { record, unsynced: true });
       }
     }
     for (const { record } of this.journal.entries('images')) {

@@ -1,8 +1,8 @@
 // Sends a journal's unsynced records, a batch at a time.
 import { changeKey, groupChanges, jsonBytes, LIMITS, sayTheSame } from '@mistake-journal/shared';
-import type { Change, Rejection } from '@mistake-journal/shared';
+import { changeOf, SYNC_KINDS, type Change, type Rejection } from '@mistake-journal/shared';
 import type { Journal } from '../../storage/Journal';
-import { changeOf, localCopy, putChange, shelfOf, SYNC_KINDS } from './changes';
+import { localCopy, putChange } from './changes';
 import { keepReceipt } from './progress';
 import type { Refusals } from './Refusals';
 import { isRefusal, type SyncServer } from './SyncServer';
@@ -39,7 +39,7 @@ export class Outbox {
 
   private *sendable(): Generator<Change> {
     for (const kind of SYNC_KINDS) {
-      for (const record of this.journal.unsynced(shelfOf(kind))) {
+      for (const record of this.journal.unsynced(kind)) {
         const change = changeOf(kind, record);
         if (!this.refusals.has(editOf(change))) yield change;
       }
@@ -78,7 +78,7 @@ export class Outbox {
   private refuse(change: Change, reason: string): void {
     const { kind, record } = change;
     this.refusals.add(editOf(change), reason, () => {
-      const entry = this.journal.entry(shelfOf(kind), record.id);
+      const entry = this.journal.entry(kind, record.id);
       return entry?.unsynced === true && entry.record.updatedAt === record.updatedAt;
     });
   }

@@ -1,8 +1,8 @@
 // Moves a journal whose server is gone into the learner's new account.
-import { LIST_KINDS, mergeChanges } from '@mistake-journal/shared';
+import { changeOf, LIST_KINDS, mergeChanges } from '@mistake-journal/shared';
 import type { Journal } from '../../storage/Journal';
 import type { Transaction } from '../../storage/Transaction';
-import { changeOf, localCopy, putChange } from './changes';
+import { localCopy, putChange } from './changes';
 import { PROGRESS_NOTE } from './progress';
 
 /** The old journal goes only once all of it is stored in the new, so a failed move can be repeated. */

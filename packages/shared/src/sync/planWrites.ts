@@ -3,8 +3,7 @@ import type { Question } from '../records/question';
 import type { ReviewLog } from '../records/reviewLog';
 import { replayLogs } from '../rules/schedule';
 import type { Admitted } from './admit';
-import { changeKey, type Change } from './contract';
-import { mergeChanges, sayTheSame } from './merge';
+import { changeKey, mergeChanges, sayTheSame, type Change } from './kinds';
 import { sameJson } from './values';
 
 /** One owner's stored records, as they were before the push. */
@@ -27,7 +26,7 @@ export interface Write {
  * The records to write, in the order that devices should pull them. A record is also written when
  * the sender's copy differs from it, so that the sender pulls the server's and all end up alike.
  */
-export async function settlePush(admitted: Admitted[], store: StoredRecords): Promise<Write[]> {
+export async function planWrites(admitted: Admitted[], store: StoredRecords): Promise<Write[]> {
   const stored = byKey(await store.find(admitted.map(({ sent }) => keyOf(sent))));
   const writes = new Map<string, Change>();
   for (const { sent, corrected } of admitted) {

@@ -1,0 +1,26 @@
+import { aQuestion } from '@mistake-journal/shared/testing';
+import mongoose from 'mongoose';
+import { expect, it, onTestFinished } from 'vitest';
+import { startTestServer } from '../../../testing';
+import { UserModel } from '../../models/user.model';
+import { pullChanges } from './sync.service';
+
+it('gives a question that is rewritten while its pull is under way', async () => {
+  const server = await startTestServer();
+  onTestFinished(() => mongoose.disconnect().then(() => server.dispose()));
+  await mongoose.connect(server.mongoUri);
+  const device = await server.signIn();
+  const question = aQuestion();
+  await device.post('/sync/push', { questions: [question] });
+
+  // A request reads its account first, while its token is checked.
+  const account = await UserModel.findById(device.user.id).lean();
+  const edited = { ...question, text: 'Rewritten', updatedAt: question.updatedAt + 1 };
+  await device.post('/sync/push', { questions: [edited] });
+  const pages = [JSON.parse(await pullChanges(account, { since: 0, receipts: [] }))];
+  while (pages.at(-1).hasMore) {
+    pages.push((await device.get(`/sync/pull?since=${pages.at(-1).cursor}`)).body);
+  }
+
+  expect(pages.flatMap((page) => page.questions)).toMatchObject([{ text: 'Rewritten' }]);
+}, 120_000);
