@@ -121,8 +121,7 @@ export async function stored(
   const { id } = wanted;
   const { body } = await account.get('/sync/pull?since=0');
   const question = (body.questions as Question[]).find((other) => other.id === id);
-  // A record that is rewritten during a pull comes with the next one.
-  if (!question) return stored(account, wanted);
+  if (!question) throw new Error(`The server holds no question “${wanted.text}”.`);
   const logs = (body.reviewLogs as ReviewLog[]).filter((log) => log.questionId === id);
   return { ...question, logs: logs.filter((log) => !log.deleted).sort((a, b) => a.at - b.at) };
 }

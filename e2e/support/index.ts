@@ -3,3 +3,4 @@ export * from './accessibility';
 export * from './accounts';
 export * from './fixtures';
 export * from './capture';
+export * from './doubleTap';

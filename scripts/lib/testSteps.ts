@@ -67,8 +67,8 @@ async function browserSuites(): Promise<Outcome> {
     [PLAYWRIGHT, 'test', '--forbid-only', '--reporter=list,json', workers],
     file,
     ({ stats }: { stats: { expected: number; flaky: number; unexpected: number } }) => ({
-      passed: stats.expected + stats.flaky,
-      failed: stats.unexpected,
+      passed: stats.expected,
+      failed: stats.unexpected + stats.flaky,
     }),
     { env: { PLAYWRIGHT_JSON_OUTPUT_FILE: file } },
   );

@@ -10,7 +10,7 @@ interface Props {
   confirmLabel: string;
   cancelLabel?: string;
   busy?: boolean;
-  onConfirm: () => void;
+  onConfirm: () => unknown;
   onCancel: () => void;
   children?: ReactNode;
 }

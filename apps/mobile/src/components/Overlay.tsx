@@ -1,10 +1,12 @@
 // A layer over the whole screen. Mount it to show it; Android's back button and Escape close it.
 import { useEffect, useState, type ReactNode } from 'react';
-import { Modal, Platform, StyleSheet } from 'react-native';
+import { Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { FullWindowOverlay } from 'react-native-screens';
+import { useTheme } from '../theme/useTheme';
 import { TabBarSpace } from './Screen';
+import { usePress } from './taps';
 import { Toasts } from './Toasts';
 
 interface Props {
@@ -52,6 +54,13 @@ export function Overlay({ label, onClose, children }: Props): ReactNode {
       {content}
     </Modal>
   );
+}
+
+/** Dims what is behind a panel, and closes the panel when tapped. */
+export function Scrim({ onPress }: { onPress: () => void }): ReactNode {
+  const { press } = usePress({ onPress });
+  const style = [StyleSheet.absoluteFill, { backgroundColor: useTheme().colours.scrim }];
+  return <Pressable aria-hidden tabIndex={-1} onPress={press} style={style} />;
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

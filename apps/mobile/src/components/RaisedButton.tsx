@@ -4,11 +4,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
 import { themedStyles, useTheme } from '../theme/useTheme';
+import { usePress, type PressProps } from './taps';
 import { Text } from './Text';
 
-interface Props {
+interface Props extends PressProps {
   label: string;
-  onPress: () => void;
   /** A second, smaller line. */
   detail?: string;
   icon?: LucideIcon;
@@ -25,7 +25,9 @@ const FACE_HEIGHT = 50;
 const ROUND_SIZE = 58;
 
 export function RaisedButton(props: Props): ReactNode {
-  const { label, detail, icon: Icon, shape = 'wide', tone = 'violet', disabled, busy } = props;
+  const { label, detail, icon: Icon, shape = 'wide', tone = 'violet', disabled } = props;
+  const { press, isRunning } = usePress(props);
+  const busy = props.busy || isRunning;
   const { face, lip, onFace } = useTheme().colours.tones[tone];
   const styles = useStyles();
   const ink = { color: onFace };
@@ -35,7 +37,7 @@ export function RaisedButton(props: Props): ReactNode {
       aria-label={detail ? `${label}, ${detail}` : label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={props.onPress}
+      onPress={press}
       style={[styles.button, disabled && styles.off, props.style]}
     >
       {({ pressed }) => (

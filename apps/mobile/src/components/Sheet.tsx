@@ -1,11 +1,11 @@
 // A panel for a short task: at the bottom of a phone, in the middle of a tablet.
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles, useIsTablet } from '../theme/useTheme';
 import { IconButton } from './IconButton';
-import { Overlay } from './Overlay';
+import { Overlay, Scrim } from './Overlay';
 import { Text } from './Text';
 
 interface Props {
@@ -21,12 +21,7 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactNode {
   const isTablet = useIsTablet();
   return (
     <Overlay label={title} onClose={onClose}>
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        onPress={onClose}
-        style={[StyleSheet.absoluteFill, styles.scrim]}
-      />
+      <Scrim onPress={onClose} />
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.stage, isTablet && styles.centred, { paddingTop: top }]}
@@ -49,7 +44,6 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactNode {
 }
 
 const useStyles = themedStyles(({ colours, radii, spacing }) => ({
-  scrim: { backgroundColor: colours.scrim },
   stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
   centred: { justifyContent: 'center' },
   panel: {

@@ -1,4 +1,4 @@
-// Runs what a button starts, once at a time, and keeps its problem for the screen to show.
+// Runs what a screen's controls start, one thing at a time, and keeps its problem for the screen to show.
 import { useRef, useState } from 'react';
 import { describeProblem } from '../lib/problems';
 
@@ -10,7 +10,7 @@ export interface Task {
 
 export function useTask(): Task {
   const [state, setState] = useState<Omit<Task, 'run'>>({ busy: false });
-  // State would change too late to stop the second tap of a double tap.
+  // State would change too late to stop a second control, or a field's Enter key.
   const isRunning = useRef(false);
 
   async function run(work: () => Promise<unknown>): Promise<void> {

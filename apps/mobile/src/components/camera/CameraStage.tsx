@@ -1,6 +1,7 @@
 // The in-app camera: viewfinder, torch, shutter and the way to the library.
 import Images from 'lucide-react-native/icons/images';
 import Zap from 'lucide-react-native/icons/zap';
+import pLimit from 'p-limit';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { AppState, View } from 'react-native';
 import { tapFeedback } from '../../lib/haptics';
@@ -37,7 +38,7 @@ export function CameraStage(props: Props): ReactNode {
   const { onLibrary, done } = props;
   const styles = useStyles();
   const shutter = useRef<Shutter>(null);
-  const shots = useRef(Promise.resolve());
+  const [shots] = useState(() => pLimit(1));
   const [camera, setCamera] = useState<{ hasTorch: boolean }>();
   const [trouble, setTrouble] = useState<CameraTrouble>();
   const [isTorchOn, setTorchOn] = useState(false);
@@ -57,9 +58,7 @@ export function CameraStage(props: Props): ReactNode {
   function shoot(): void {
     if (props.mayShoot?.() === false) return;
     tapFeedback();
-    shots.current = shots.current
-      .then(() => shutter.current?.shoot().then(props.onShot))
-      .catch(showProblem);
+    shots(() => shutter.current?.shoot().then(props.onShot)).catch(showProblem);
   }
 
   function report(cause: CameraTrouble): void {
@@ -67,7 +66,7 @@ export function CameraStage(props: Props): ReactNode {
     setTrouble(cause);
   }
 
-  const afterShots = (action: () => void) => () => void shots.current.then(action);
+  const afterShots = (action: () => void) => () => void shots(action);
   const footer = (
     <View style={styles.footer}>
       {props.controls}

@@ -7,7 +7,7 @@ import { Tappable, type TappableProps } from '../Tappable';
 export function ShutterButton(props: TappableProps): ReactNode {
   const styles = useStyles();
   return (
-    <Tappable aria-label="Take photo" style={styles.ring} {...props}>
+    <Tappable aria-label="Take photo" repeats style={styles.ring} {...props}>
       <View style={styles.disc} />
     </Tappable>
   );

@@ -22,6 +22,7 @@ export function PageBar({ picking: { index, page, turnTo }, count, onCrop }: Pro
         <IconButton
           icon={ChevronLeft}
           label="Previous page"
+          repeats
           disabled={index === 0}
           onPress={() => turnTo(index - 1)}
         />
@@ -31,6 +32,7 @@ export function PageBar({ picking: { index, page, turnTo }, count, onCrop }: Pro
         <IconButton
           icon={ChevronRight}
           label="Next page"
+          repeats
           tone={isLast ? undefined : 'violet'}
           disabled={isLast}
           onPress={() => turnTo(index + 1)}

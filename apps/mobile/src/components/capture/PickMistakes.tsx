@@ -56,7 +56,13 @@ export function PickMistakes({ draft }: { draft: OpenDraft<Batch> }): ReactNode 
   const bar = <PageBar picking={picking} count={batch.photos.length} onCrop={() => open('crop')} />;
   const actions = (
     <>
-      <IconButton icon={Undo} label="Undo" disabled={!picking.canUndo} onPress={picking.undo} />
+      <IconButton
+        icon={Undo}
+        label="Undo"
+        repeats
+        disabled={!picking.canUndo}
+        onPress={picking.undo}
+      />
       <IconButton icon={Ellipsis} label="More for this page" onPress={() => open('menu')} />
     </>
   );

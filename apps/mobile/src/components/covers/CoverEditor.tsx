@@ -105,7 +105,9 @@ export function CoverEditor({ image: given, onSave, onClose }: Props): ReactNode
         title={TITLE}
         leave="close"
         onLeave={leave}
-        actions={<IconButton icon={Undo} label="Undo" disabled={!history.canUndo} onPress={undo} />}
+        actions={
+          <IconButton icon={Undo} label="Undo" repeats disabled={!history.canUndo} onPress={undo} />
+        }
         footer={footer}
       >
         {image && (

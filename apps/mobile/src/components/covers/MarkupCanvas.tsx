@@ -146,10 +146,11 @@ export function MarkupCanvas(props: Props): ReactNode {
         <IconButton
           icon={ZoomOut}
           label="Zoom out"
+          repeats
           disabled={level <= 1}
           onPress={() => zoom.zoomBy(1 / ZOOM_STEP)}
         />
-        <IconButton icon={ZoomIn} label="Zoom in" onPress={() => zoom.zoomBy(ZOOM_STEP)} />
+        <IconButton icon={ZoomIn} label="Zoom in" repeats onPress={() => zoom.zoomBy(ZOOM_STEP)} />
       </View>
     </View>
   );

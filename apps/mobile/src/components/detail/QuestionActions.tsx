@@ -18,7 +18,8 @@ import { AddToNotebookSheet } from '../notebooks/AddToNotebookSheet';
 import { goBack } from '../Screen';
 import { useTask } from '../useTask';
 
-export function QuestionActions({ question: { id } }: { question: Question }): ReactNode {
+export function QuestionActions({ question }: { question: Question }): ReactNode {
+  const { id } = question;
   const { journal } = useAccount();
   const styles = useStyles();
   const task = useTask();
@@ -31,7 +32,7 @@ export function QuestionActions({ question: { id } }: { question: Question }): R
   }
 
   async function remove(): Promise<void> {
-    await deleteWithUndo(journal, [id]);
+    await deleteWithUndo(journal, [question]);
     goBack();
   }
 

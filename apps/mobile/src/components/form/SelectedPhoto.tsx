@@ -76,6 +76,7 @@ export function SelectedPhoto({ draft, photo, onSelect }: Props): ReactNode {
         <ToolButton
           icon={RotateCw}
           label="Rotate"
+          repeats
           disabled={disabled}
           onPress={() => void turnPhoto(draft, photo).catch(showProblem)}
         />
@@ -104,6 +105,7 @@ export function SelectedPhoto({ draft, photo, onSelect }: Props): ReactNode {
           <IconButton
             icon={ArrowLeft}
             label="Move earlier"
+            repeats
             disabled={index === 0}
             onPress={() => move(-1)}
           />
@@ -113,6 +115,7 @@ export function SelectedPhoto({ draft, photo, onSelect }: Props): ReactNode {
           <IconButton
             icon={ArrowRight}
             label="Move later"
+            repeats
             disabled={index === photos.length - 1}
             onPress={() => move(1)}
           />

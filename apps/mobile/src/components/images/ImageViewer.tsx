@@ -45,14 +45,21 @@ export function ImageViewer({ images, startAt = 0, isCovered, onClose }: Props):
       <IconButton
         icon={ChevronLeft}
         label="Previous image"
+        repeats
         disabled={index === 0}
         onPress={() => stepTo(index - 1)}
       />
-      <IconButton icon={ZoomOut} label="Zoom out" onPress={() => zoom.zoomBy(1 / ZOOM_STEP)} />
-      <IconButton icon={ZoomIn} label="Zoom in" onPress={() => zoom.zoomBy(ZOOM_STEP)} />
+      <IconButton
+        icon={ZoomOut}
+        label="Zoom out"
+        repeats
+        onPress={() => zoom.zoomBy(1 / ZOOM_STEP)}
+      />
+      <IconButton icon={ZoomIn} label="Zoom in" repeats onPress={() => zoom.zoomBy(ZOOM_STEP)} />
       <IconButton
         icon={ChevronRight}
         label="Next image"
+        repeats
         disabled={index === images.length - 1}
         onPress={() => stepTo(index + 1)}
       />

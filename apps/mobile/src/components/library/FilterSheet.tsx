@@ -2,12 +2,12 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { counted } from '@mistake-journal/shared';
 import { createContext, memo, use, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FACETS } from '../../features/library/filters';
 import type { Library } from '../../features/library/useLibrary';
 import { themedStyles } from '../../theme/useTheme';
-import { Overlay } from '../Overlay';
+import { Overlay, Scrim } from '../Overlay';
 import { RaisedButton } from '../RaisedButton';
 import { Text } from '../Text';
 import { TextButton } from '../TextButton';
@@ -64,12 +64,7 @@ const Panel = memo(function Panel({ onClose }: { onClose: () => void }): ReactNo
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Overlay label="Filters" onClose={onClose}>
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        onPress={onClose}
-        style={[StyleSheet.absoluteFill, styles.scrim]}
-      />
+      <Scrim onPress={onClose} />
       <View style={styles.stage}>
         <BottomSheet
           snapPoints={HEIGHTS}
@@ -106,7 +101,6 @@ export function FilterSheet(props: { library: Choices; onClose: () => void }): R
 }
 
 const useStyles = themedStyles(({ colours, radii, spacing, touchTarget }) => ({
-  scrim: { backgroundColor: colours.scrim },
   stage: { flex: 1, width: '100%', maxWidth: 560, alignSelf: 'center', pointerEvents: 'box-none' },
   panel: {
     borderTopLeftRadius: radii.lg,

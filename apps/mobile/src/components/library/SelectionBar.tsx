@@ -37,7 +37,7 @@ export function SelectionBar({ questions, onDone }: Props): ReactNode {
 
   function remove(): void {
     closeSheet();
-    deleteWithUndo(journal, ids).then(onDone, showProblem);
+    deleteWithUndo(journal, questions).then(onDone, showProblem);
   }
 
   return (

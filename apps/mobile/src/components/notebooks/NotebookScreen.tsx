@@ -6,7 +6,7 @@ import NotebookIcon from 'lucide-react-native/icons/notebook';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useAccount } from '../../features/account/useAccount';
 import { useMoment } from '../../features/clock/useMoment';
 import { selectNotebook } from '../../features/journal/selectors';
@@ -17,7 +17,7 @@ import {
 } from '../../features/notebooks/notebookActions';
 import { selectContentsOf } from '../../features/notebooks/notebookContents';
 import { useStartReview } from '../../features/review/useStartReview';
-import { showProblem, showToast } from '../../lib/toast';
+import { showToast, showUndoToast } from '../../lib/toast';
 import { useFocusedSelector } from '../../store/hooks';
 import { ConfirmSheet } from '../ConfirmSheet';
 import { EmptyState } from '../EmptyState';
@@ -49,12 +49,14 @@ function Contents({ notebook }: { notebook: Notebook }): ReactNode {
   const { now } = useMoment();
   const startReview = useStartReview();
   const [sheet, setSheet] = useState<'rename' | 'delete'>();
+  const [onShow] = useState(() => new AbortController());
+  useEffect(() => () => onShow.abort(), [onShow]);
   const closeSheet = (): void => setSheet(undefined);
 
   async function takeOut(question: Question): Promise<void> {
     await removeFromNotebook(journal, id, [question.id]);
-    const undo = (): void => void addToNotebook(journal, id, [question.id]).catch(showProblem);
-    showToast('Removed. It is still in the Library.', { action: { label: 'Undo', onPress: undo } });
+    const message = `“${questionTitle(question)}” removed. It is still in the Library.`;
+    showUndoToast(message, () => addToNotebook(journal, id, [question.id]), onShow.signal);
   }
 
   async function remove(): Promise<void> {
@@ -96,7 +98,7 @@ function Contents({ notebook }: { notebook: Notebook }): ReactNode {
                 icon={CircleMinus}
                 tone="plain"
                 label={`Remove ${questionTitle(question)} from this notebook`}
-                onPress={() => void takeOut(question).catch(showProblem)}
+                onPress={() => takeOut(question)}
               />
             }
           />
@@ -117,7 +119,7 @@ function Contents({ notebook }: { notebook: Notebook }): ReactNode {
           title={`Delete “${name}”?`}
           message="Only the notebook goes. Its questions stay in the Library."
           confirmLabel="Delete notebook"
-          onConfirm={() => void remove().catch(showProblem)}
+          onConfirm={remove}
           onCancel={closeSheet}
         />
       )}

@@ -11,7 +11,6 @@ import { useAppSelector } from '../../store/hooks';
 import { themedStyles } from '../../theme/useTheme';
 import { RaisedButton } from '../RaisedButton';
 import { goBack } from '../Screen';
-import { useSettling } from './useSettling';
 
 interface Props {
   moment: Moment;
@@ -23,23 +22,18 @@ export function BottomBar({ moment, controls }: Props): ReactNode {
   const progress = useAppSelector(selectProgress);
   const question = useAppSelector(selectTurnQuestion);
   const turn = progress?.turn;
-  const { isSettling, guarded } = useSettling(`${turn?.logId} ${turn?.isRevealed}`);
   return (
-    <View role="group" aria-disabled={isSettling} style={styles.bar}>
-      {!turn && <RaisedButton label="Done" onPress={guarded(goBack)} style={styles.share} />}
+    <View style={styles.bar}>
+      {!turn && <RaisedButton label="Done" onPress={goBack} style={styles.share} />}
       {turn && !turn.isRevealed && (
         <>
-          <RaisedButton
-            label="Show answer"
-            onPress={guarded(controls.reveal)}
-            style={styles.share}
-          />
+          <RaisedButton label="Show answer" onPress={controls.reveal} style={styles.share} />
           <RaisedButton
             label="Skip"
             icon={SkipForward}
             shape="square"
             tone="plain"
-            onPress={guarded(controls.skip)}
+            onPress={controls.skip}
           />
         </>
       )}
@@ -54,7 +48,7 @@ export function BottomBar({ moment, controls }: Props): ReactNode {
                 ? 'no change'
                 : intervalWords(question.srs, grade, moment)
             }
-            onPress={guarded(() => controls.grade(grade))}
+            onPress={() => controls.grade(grade)}
             style={styles.share}
           />
         ))}

@@ -44,6 +44,7 @@ export function InkTools({ questionId, images }: Props): ReactNode {
       <IconButton
         icon={RotateCcw}
         label="Undo stroke"
+        repeats
         caption
         disabled={!ink.length && !cleared.length}
         onPress={() => (ink.length ? setInk(ink.slice(0, -1), cleared) : setInk(cleared, []))}

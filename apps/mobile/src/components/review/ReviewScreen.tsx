@@ -77,7 +77,13 @@ function Sitting(): ReactNode {
       actions={
         <>
           <CurrentTools />
-          <IconButton icon={Undo} label="Undo" disabled={!canUndo} onPress={controls.undo} />
+          <IconButton
+            icon={Undo}
+            label="Undo"
+            repeats
+            disabled={!canUndo}
+            onPress={controls.undo}
+          />
         </>
       }
       footer={

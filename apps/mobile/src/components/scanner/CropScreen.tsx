@@ -139,6 +139,7 @@ export function CropScreen({
         <IconButton
           icon={RotateCw}
           label="Rotate"
+          repeats
           caption
           style={styles.tool}
           onPress={() => change(turnedClockwise)}
@@ -175,7 +176,7 @@ export function CropScreen({
       title={title}
       leave="back"
       onLeave={onCancel}
-      actions={<IconButton icon={Undo2} label="Undo" disabled={!canUndo} onPress={undo} />}
+      actions={<IconButton icon={Undo2} label="Undo" repeats disabled={!canUndo} onPress={undo} />}
       footer={controls}
     >
       <View style={styles.panes}>

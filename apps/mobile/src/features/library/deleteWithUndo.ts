@@ -1,11 +1,18 @@
 // Deletes questions, and offers to take it back.
-import { showProblem, showToast } from '../../lib/toast';
+import { questionTitle, type Question } from '@mistake-journal/shared';
+import { showUndoToast } from '../../lib/toast';
 import type { Journal } from '../../storage/Journal';
 import { deleteQuestions } from '../questions/questionActions';
 
-export async function deleteWithUndo(journal: Journal, ids: readonly string[]): Promise<void> {
-  const undo = await deleteQuestions(journal, ids);
-  showToast(ids.length === 1 ? 'Question deleted.' : `${ids.length} questions deleted.`, {
-    action: { label: 'Undo', onPress: () => void undo().catch(showProblem) },
-  });
+export async function deleteWithUndo(
+  journal: Journal,
+  questions: readonly Question[],
+): Promise<void> {
+  const undo = await deleteQuestions(
+    journal,
+    questions.map(({ id }) => id),
+  );
+  const { length, 0: first } = questions;
+  const what = length === 1 ? `“${questionTitle(first)}”` : `${length} questions`;
+  showUndoToast(`${what} deleted.`, undo);
 }
