@@ -18,3 +18,6 @@ export function parseRequest<T>(schema: z.ZodType<T>, input: unknown): T {
   const [{ path, message }] = result.error.issues;
   throw new ApiError(400, 'bad_request', path.length ? `${path.join('.')}: ${message}` : message);
 }
+
+export const accountDeleted = (): ApiError =>
+  new ApiError(401, 'account_deleted', 'This account has been deleted.');

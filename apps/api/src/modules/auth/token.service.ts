@@ -5,7 +5,7 @@ import { errors, jwtVerify, SignJWT } from 'jose';
 import { DeletedAccountModel } from '../../models/deletedAccount.model';
 import { SecretModel } from '../../models/secret.model';
 import { UserModel, type UserDocument } from '../../models/user.model';
-import { ApiError } from '../../utils/ApiError';
+import { accountDeleted, ApiError } from '../../utils/ApiError';
 
 const LIFETIME = 180 * DAY;
 const RENEW_AFTER = DAY;
@@ -65,7 +65,7 @@ export async function openSession(token: string): Promise<Session> {
   if (!account) {
     // An account that is merely missing, as after a restored backup, must not clear its devices.
     if (!(await DeletedAccountModel.exists({ _id: sub }))) throw signInAgain();
-    throw new ApiError(401, 'account_deleted', 'This account has been deleted.');
+    throw accountDeleted();
   }
   const isCurrent = epoch >= account.sessionEpoch || sid === account.keptSession;
   if (!isCurrent || account.revokedSessions.some(({ id }) => id === sid)) throw signInAgain();

@@ -4,7 +4,7 @@ import mongoose, { type ClientSession } from 'mongoose';
 import pLimit, { type LimitFunction } from 'p-limit';
 import { ReceiptModel } from '../../models/receipt.model';
 import { UserModel, type UserDocument } from '../../models/user.model';
-import { ApiError } from '../../utils/ApiError';
+import { accountDeleted } from '../../utils/ApiError';
 
 export interface OwnerWrite {
   account: UserDocument;
@@ -29,7 +29,7 @@ export function writeAsOwner(
     const receipt = randomBytes(9).toString('base64url');
     // Writing the account first makes it the lock between API processes.
     const account = await UserModel.findByIdAndUpdate(ownerId, { receipt }, { session }).lean();
-    if (!account) throw new ApiError(401, 'account_deleted', 'This account has been deleted.');
+    if (!account) throw accountDeleted();
     await write({ account, session });
     await ReceiptModel.insertOne({ _id: receipt, ownerId, issuedAt: new Date() }, { session });
     return receipt;

@@ -54,11 +54,12 @@ export async function isImageInUse(
 /** Oldest first. It stops short of `limit` where the records outgrow one 16 MB reply. */
 export function findStamped(
   ownerId: string,
-  { after, upTo, limit }: { after: number; upTo: number; limit: number },
+  { after, limit }: { after: number; limit: number },
+  session: ClientSession,
 ): Promise<StoredText[]> {
   const page = { ...READ, limit, batchSize: limit, singleBatch: true, sort: { stamp: 1 } } as const;
   return records()
-    .find({ ownerId, stamp: { $gt: after, $lte: upTo } }, page)
+    .find({ ownerId, stamp: { $gt: after } }, { ...page, session })
     .toArray();
 }
 

@@ -3,8 +3,9 @@ import { admitPush, changeKey, countRecords, imagesInUse } from '@mistake-journa
 import { LIMITS, LIST_KINDS, planWrites } from '@mistake-journal/shared';
 import type { Admitted, Change, ListKind, PullAnswer, PullQuery } from '@mistake-journal/shared';
 import type { PushAnswer, StoredRecords, UncheckedPush } from '@mistake-journal/shared';
+import mongoose, { type ClientSession } from 'mongoose';
 import { UserModel, type UserDocument } from '../../models/user.model';
-import { ApiError } from '../../utils/ApiError';
+import { accountDeleted, ApiError } from '../../utils/ApiError';
 import { bringBackImages } from '../media/media.service';
 import { knowsReceipts, writeAsOwner, type OwnerWrite } from './ownerWrite';
 import { findLogs, findRecords, findStamped, writeRecords, type StoredText } from './records';
@@ -60,41 +61,47 @@ async function store(admitted: Admitted[], write: OwnerWrite): Promise<void> {
 }
 
 interface Page {
+  /** As it was when the records were read. */
+  account: UserDocument;
   records: StoredText[];
   cursor: number;
-  hasMore: boolean;
 }
 
-async function readPage(ownerId: string, since: number, lastStamp: number): Promise<Page> {
-  if (since >= lastStamp) return { records: [], cursor: since, hasMore: false };
-  const found = await findStamped(ownerId, { after: since, upTo: lastStamp, limit: PAGE_RECORDS });
+async function readPage(ownerId: string, since: number, session: ClientSession): Promise<Page> {
+  const account = await UserModel.findById(ownerId, null, { session }).lean();
+  if (!account) throw accountDeleted();
+  const found = await findStamped(ownerId, { after: since, limit: PAGE_RECORDS }, session);
   let characters = 0;
   const last = found.findIndex(
     ({ json }, index) =>
       (characters += json.length) >= PAGE_CHARACTERS || index === PAGE_RECORDS - 1,
   );
-  if (last >= 0 && found[last].stamp < lastStamp) {
-    return { records: found.slice(0, last + 1), cursor: found[last].stamp, hasMore: true };
-  }
-  // A record that was rewritten during this read has moved past `lastStamp`, and out of the page.
-  const overtaken = await UserModel.exists({ _id: ownerId, stamp: { $gt: lastStamp } });
-  return { records: found, cursor: lastStamp, hasMore: overtaken !== null };
+  return last < 0
+    ? { account, records: found, cursor: Math.max(since, lastStampOf(account)) }
+    : { account, records: found.slice(0, last + 1), cursor: found[last].stamp };
+}
+
+async function nextPage(account: UserDocument, since: number): Promise<Page> {
+  if (since >= lastStampOf(account)) return { account, records: [], cursor: since };
+  // Outside one snapshot, a record that is rewritten between the two reads could be skipped.
+  const session = await mongoose.startSession({ snapshot: true });
+  return readPage(account._id, since, session).finally(() => session.endSession());
 }
 
 /** A `PullAnswer` as JSON text, into which the stored records are copied unparsed. */
 export async function pullChanges(
-  account: UserDocument,
+  asker: UserDocument,
   { since, receipts }: PullQuery,
 ): Promise<string> {
-  const isRestored = !(await knowsReceipts(account, receipts));
-  const { records, cursor, hasMore } = isRestored
-    ? { records: [], cursor: 0, hasMore: true }
-    : await readPage(account._id, since, lastStampOf(account));
+  const isRestored = !(await knowsReceipts(asker, receipts));
+  const { account, records, cursor } = isRestored
+    ? { account: asker, records: [], cursor: 0 }
+    : await nextPage(asker, since);
   const profileStamp = profileStampOf(account);
   const outline: Omit<PullAnswer, ListKind> = {
     user: since < profileStamp && profileStamp <= cursor ? account.profile : undefined,
     cursor,
-    hasMore,
+    hasMore: cursor < lastStampOf(account),
     serverTime: Date.now(),
     receipt: account.receipt,
     restored: isRestored || undefined,
