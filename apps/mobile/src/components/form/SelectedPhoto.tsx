@@ -97,7 +97,7 @@ export function SelectedPhoto({ draft, photo, onSelect }: Props): ReactNode {
         <ToolButton
           icon={Trash}
           label="Remove"
-          onPress={() => removePhoto(draft, photo, 'Image removed.')}
+          onPress={() => removePhoto(draft, photo, `Image ${index + 1} removed.`)}
         />
       </ToolRow>
       {photos.length > 1 && (

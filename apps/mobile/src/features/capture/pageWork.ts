@@ -1,6 +1,7 @@
 // The slow work on a batch's pages. Each result is remembered, so that it can be started early.
 import type { PageLayout } from '@mistake-journal/scanner';
 import type { ImageInfo } from '@mistake-journal/shared';
+import { logged } from '../../lib/log';
 import { layoutOfPage, saveScans, type StoredPhoto } from '../../lib/scanner';
 import type { OpenDraft } from '../drafts/OpenDraft';
 import type { Batch } from './batch';
@@ -44,6 +45,6 @@ export async function imageOf(
 export function cutAhead(draft: OpenDraft<Batch>, pageKey: string): void {
   for (const { cuts } of planQuestions(draft.state, 'each-page')) {
     // Saving meets any failure again, and reports it.
-    for (const cut of cuts) if (cut.page.key === pageKey) imageOf(draft, cut).catch(() => {});
+    for (const cut of cuts) if (cut.page.key === pageKey) imageOf(draft, cut).catch(logged('cutting ahead failed'));
   }
 }

@@ -1,27 +1,29 @@
 // The pass through a batch's new questions, for their answers and first reflections.
-import type { Reflection } from '@mistake-journal/shared';
+import { z } from 'zod';
 import { newId } from '../../lib/ids';
-import type { Draft, DraftKind } from '../drafts/draft';
+import { draftSchema, type DraftKind } from '../drafts/draft';
 import type { OpenDraft } from '../drafts/OpenDraft';
 import { currentJournal } from '../journal/currentJournal';
 import { editQuestions } from '../questions/questionActions';
 import { savePracticeLog } from '../reflection/logActions';
-import { EMPTY_REFLECTION, hasReflection } from '../reflection/reflection';
+import { EMPTY_REFLECTION, hasReflection, typedReflectionSchema } from '../reflection/reflection';
 
-export interface PassEntry {
+const entrySchema = z.object({
   /** Absent until it is typed in, so that an answer given elsewhere is left alone. */
-  answer?: string;
-  reflection: Reflection;
+  answer: z.string().optional(),
+  reflection: typedReflectionSchema,
   /** Chosen beforehand, so that saving an entry again replaces its log. */
-  logId: string;
-}
+  logId: z.string(),
+});
+export type PassEntry = z.infer<typeof entrySchema>;
 
-export interface QuickPass extends Draft {
+export const quickPassSchema = draftSchema.extend({
   /** Absent until the learner has chosen to start. */
-  index?: number;
+  index: z.number().optional(),
   /** By question id. */
-  entries: Record<string, PassEntry>;
-}
+  entries: z.record(z.string(), entrySchema),
+});
+export type QuickPass = z.infer<typeof quickPassSchema>;
 
 export const quickPassPlace = (ids: readonly string[]): string =>
   `/quick-pass?ids=${ids.join(',')}`;
@@ -29,6 +31,7 @@ export const quickPassPlace = (ids: readonly string[]): string =>
 export function quickPassOf(ids: readonly string[]): DraftKind<QuickPass> {
   return {
     place: quickPassPlace(ids),
+    schema: quickPassSchema,
     limit: { photos: 0, message: '' },
     fresh: () => ({
       entries: Object.fromEntries(

@@ -1,8 +1,8 @@
 // A draft that is being worked on. Every change is written to the device at once.
 import type { ImageFiles } from '../../lib/imageFiles.types';
-import type { Journal } from '../../storage/Journal';
-import { showProblem } from '../../lib/toast';
-import { DRAFT_NOTES, filesOfDraft, type Draft, type DraftKind, type KeptDraft } from './draft';
+import { logged } from '../../lib/log';
+import type { Draft, DraftKind } from './draft';
+import type { DraftStore } from './DraftStore';
 import { removeUnused } from './unusedFiles';
 
 export class OpenDraft<D extends Draft = Draft> {
@@ -12,17 +12,17 @@ export class OpenDraft<D extends Draft = Draft> {
   private readonly listeners = new Set<() => void>();
   private readonly jobs = new Set<Promise<unknown>>();
   private readonly ending = new AbortController();
-  private writing?: Promise<void>;
-  private isStale = false;
-  private hasComplained = false;
+  private showing = new AbortController();
 
   constructor(
-    readonly journal: Journal,
+    private readonly store: DraftStore,
     readonly kind: Omit<DraftKind<D>, 'fresh'>,
     public state: D,
+    ownFiles: readonly string[] = [],
   ) {
-    const { files } = journal;
-    this.ownFiles = new Set(filesOfDraft(state));
+    const { files } = store.journal;
+    this.ownFiles = new Set(ownFiles);
+    this.ownPhotos();
     this.files = {
       ...files,
       write: (folder, name, bytes) => files.write(folder, this.own(name), bytes),
@@ -35,6 +35,11 @@ export class OpenDraft<D extends Draft = Draft> {
     return this.ending.signal;
   }
 
+  /** Aborted as `signal` is, and also when the draft's screen goes. */
+  get whileShown(): AbortSignal {
+    return this.showing.signal;
+  }
+
   get summary(): string | undefined {
     return this.kind.summarise(this.state);
   }
@@ -44,34 +49,45 @@ export class OpenDraft<D extends Draft = Draft> {
     return () => this.listeners.delete(listener);
   };
 
+  show(): void {
+    this.showing = new AbortController();
+  }
+
+  hide(): void {
+    this.showing.abort();
+  }
+
   update(fields: Partial<D>): void {
     if (this.signal.aborted) return;
     this.state = { ...this.state, ...fields };
-    if (fields.photos) filesOfDraft(this.state).forEach((name) => this.own(name));
+    if (fields.photos) this.ownPhotos();
     this.listeners.forEach((listener) => listener());
-    void this.write();
+    const { state, summary } = this;
+    const kept = { draft: state, summary, files: [...this.ownFiles] };
+    void this.track(this.store.keep(state.id, summary || state.picking ? kept : undefined));
   }
 
-  /** Notes work that `whenIdle` waits for. */
+  /** Notes work that `whenIdle` waits for. Its failure is the caller's to report. */
   track<Result>(job: Promise<Result>): Promise<Result> {
-    const ended: Promise<unknown> = job.catch(() => {}).then(() => this.jobs.delete(ended));
+    const ended: Promise<unknown> = Promise.allSettled([job]).then(() => this.jobs.delete(ended));
     this.jobs.add(ended);
     return job;
   }
 
   /** Resolves once no photo is being worked on and the last change is stored. */
   async whenIdle(): Promise<void> {
-    while (this.jobs.size > 0 || this.writing) await Promise.all([...this.jobs, this.writing]);
+    while (this.jobs.size > 0) await Promise.all(this.jobs);
   }
 
   /** After a save or a discard: forgets the draft, then removes the files that nothing uses. */
   async finish(): Promise<void> {
     this.ending.abort();
-    await this.write();
+    this.hide();
+    await this.store.keep(this.state.id, undefined);
     const isOwn = (name: string): boolean => !this.state.borrowed?.includes(name);
     this.whenIdle()
-      .then(() => removeUnused(this.journal, [...this.ownFiles].filter(isOwn)))
-      .catch(() => {}); // The sweep at a later start finds them.
+      .then(() => removeUnused(this.store, [...this.ownFiles].filter(isOwn)))
+      .catch(logged('draft files left for the next sweep'));
   }
 
   private own(name: string): string {
@@ -79,30 +95,8 @@ export class OpenDraft<D extends Draft = Draft> {
     return name;
   }
 
-  private kept(): KeptDraft<D> | undefined {
-    const { state, summary } = this;
-    const isWorthKeeping = !this.signal.aborted && (summary !== undefined || state.picking);
-    return isWorthKeeping ? { draft: state, summary, touchedAt: Date.now() } : undefined;
-  }
-
-  /** One write at a time; changes made meanwhile go into the next. */
-  private write(): Promise<void> {
-    this.isStale = true;
-    this.writing ??= this.writeUntilFresh();
-    return this.writing;
-  }
-
-  private async writeUntilFresh(): Promise<void> {
-    while (this.isStale) {
-      this.isStale = false;
-      await this.journal.writeNote(DRAFT_NOTES + this.state.id, this.kept()).then(
-        () => (this.hasComplained = false),
-        (error: unknown) => {
-          if (!this.hasComplained) showProblem(error);
-          this.hasComplained = true;
-        },
-      );
-    }
-    this.writing = undefined;
+  private ownPhotos(): void {
+    for (const { stored, image } of this.state.photos)
+      for (const name of [stored, image?.path, image?.source]) if (name) this.own(name);
   }
 }

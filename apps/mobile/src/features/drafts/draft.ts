@@ -1,48 +1,50 @@
-// Work that is not saved yet: a form, a batch of pages or a quick pass.
-import type { QuestionImage, Size } from '@mistake-journal/shared';
+// Work that is not saved yet. A draft's schema holds no limits, as what is typed may break them.
+import { imageInfoSchema, type QuestionImage } from '@mistake-journal/shared';
+import { z } from 'zod';
 
-export interface DraftPhoto {
+export const draftImageSchema: z.ZodType<QuestionImage> = imageInfoSchema.partial({
+  width: true,
+  height: true,
+});
+
+const photoSchema = z.object({
   /** Stays the same while the image is turned or scanned again. */
-  key: string;
+  key: z.string(),
   /** What messages call it. */
-  name: string;
+  name: z.string(),
   /** Absent until the photo has been prepared. */
-  image?: QuestionImage;
+  image: draftImageSchema.optional(),
   /** The size of the photo behind the image. */
-  sourceSize?: Size;
+  sourceSize: z.object({ width: z.number(), height: z.number() }).optional(),
   /** Whether it is to be straightened and cleaned as it is prepared. */
-  isScan?: boolean;
+  isScan: z.boolean().optional(),
   /** Where the picker left it, until it has been stored. */
-  uri?: string;
+  uri: z.string().optional(),
   /** Its file among the sources, until it has been prepared. */
-  stored?: string;
-  /** Why it could not be prepared this time. */
-  problem?: string;
-  isBusy?: boolean;
-}
+  stored: z.string().optional(),
+});
 
-export interface Draft {
-  id: string;
+/** `problem` (why it could not be prepared) and `isBusy` are not read back after a restart. */
+export type DraftPhoto = z.infer<typeof photoSchema> & { problem?: string; isBusy?: boolean };
+
+/** What every draft with a screen of its own has: a form, a batch of pages or a quick pass. */
+export const draftSchema = z.object({
+  id: z.string(),
   /** The address of the screen that works on it. */
-  place: string;
-  photos: DraftPhoto[];
+  place: z.string(),
+  photos: z.array<z.ZodType<DraftPhoto>>(photoSchema),
   /** What was wrong with files that could not be used. */
-  notices: string[];
+  notices: z.array(z.string()),
   /** Set while the system's picker is open, because Android may end the app meanwhile. */
-  picking?: { isScan: boolean };
+  picking: z.object({ isScan: z.boolean() }).optional(),
   /** Images of a saved question, which are never the draft's to remove. */
-  borrowed?: string[];
-}
-
-/** A draft as it is kept on the device. */
-export interface KeptDraft<D extends Draft = Draft> {
-  draft: D;
-  summary?: string;
-  touchedAt: number;
-}
+  borrowed: z.array(z.string()).optional(),
+});
+export type Draft = z.infer<typeof draftSchema>;
 
 export interface DraftKind<D extends Draft> {
   place: string;
+  schema: z.ZodType<D>;
   /** How many photos it can hold, and the sentence that says so. */
   limit: { photos: number; message: string };
   fresh(): Omit<D, keyof Draft> & Partial<Draft>;
@@ -50,15 +52,6 @@ export interface DraftKind<D extends Draft> {
   summarise(draft: D): string | undefined;
 }
 
-export const DRAFT_NOTES = 'drafts/';
-
 export function readyImages(photos: readonly DraftPhoto[]): QuestionImage[] {
   return photos.flatMap((photo) => photo.image ?? []);
-}
-
-/** Every file that a draft needs, in either folder. */
-export function filesOfDraft({ photos }: Draft): string[] {
-  return photos.flatMap(({ stored, image }) =>
-    [stored, image?.path, image?.source].flatMap((name) => name ?? []),
-  );
 }

@@ -109,13 +109,8 @@ export function retryPhoto(draft: OpenDraft, photo: DraftPhoto): void {
 /** Goes on with what was under way when the app ended. */
 export function resumePhotos(draft: OpenDraft): void {
   const { photos, picking } = draft.state;
-  draft.update({ photos: photos.map(({ isBusy, problem, ...photo }) => photo) });
-  void draft.track(
-    takeIn(
-      draft,
-      photos.filter((photo) => !photo.image),
-    ),
-  );
+  const unprepared = photos.filter((photo) => !photo.image);
+  void draft.track(takeIn(draft, unprepared));
   if (!picking) return;
   const recovering = picker
     .takeInterrupted()

@@ -2,7 +2,7 @@
 import { turnedClockwise } from '@mistake-journal/scanner';
 import type { Recipe } from '@mistake-journal/shared';
 import { beginAdjusting, finishAdjusting, type Adjustment, type Scan } from '../../lib/scanner';
-import { showToast } from '../../lib/toast';
+import { showToast, showUndoToast } from '../../lib/toast';
 import type { DraftPhoto } from './draft';
 import type { OpenDraft } from './OpenDraft';
 
@@ -38,7 +38,8 @@ export function removePhoto(draft: OpenDraft, photo: DraftPhoto, message: string
     else placePhoto(draft, { ...photo, isBusy: false }, index);
   };
   replacePhoto(draft, photo.key, []);
-  showToast(message, photo.image && { action: { label: 'Undo', onPress: putBack } });
+  if (photo.image) showUndoToast(message, putBack, draft.whileShown);
+  else showToast(message);
 }
 
 /** Waits for the photos before a save, and fails if the save would quietly leave one out. */

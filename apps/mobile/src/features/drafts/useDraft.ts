@@ -2,9 +2,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { describeProblem } from '../../lib/problems';
-import { currentJournal } from '../journal/currentJournal';
+import { useAccount } from '../account/useAccount';
 import type { Draft, DraftKind, DraftPhoto } from './draft';
-import { putDown, startDraft, takeDraft, type TakenDraft } from './draftDesk';
+import type { TakenDraft } from './DraftStore';
 import { resumePhotos } from './intake';
 import type { OpenDraft } from './OpenDraft';
 
@@ -19,12 +19,12 @@ export interface HeldDraft<D extends Draft> {
 export function useDraft<D extends Draft>(
   kind: DraftKind<D>,
 ): { held?: HeldDraft<D>; problem?: string } {
+  const { drafts } = useAccount();
   const wantedId = useLocalSearchParams<{ draft?: string }>().draft;
   const [restarted, setRestarted] = useState<{ fields?: Partial<D> }>();
   const [outcome, setOutcome] = useState<{ held?: HeldDraft<D>; problem?: string }>({});
 
   useEffect(() => {
-    const journal = currentJournal();
     let isWanted = true;
     const hold = ({ draft, from }: TakenDraft<D>): OpenDraft<D> => {
       const isResumed = from !== 'fresh' && draft.summary !== undefined;
@@ -34,13 +34,13 @@ export function useDraft<D extends Draft>(
       return draft;
     };
     const taking = (
-      restarted ? startDraft(journal, kind, restarted.fields) : takeDraft(journal, kind, wantedId)
+      restarted ? drafts.start(kind, restarted.fields) : drafts.take(kind, wantedId)
     ).then(hold, (error: unknown) => setOutcome({ problem: describeProblem(error) }));
     return () => {
       isWanted = false;
-      void taking.then((draft) => draft && putDown(draft));
+      void taking.then((draft) => draft && drafts.leave(draft));
     };
-  }, [kind, wantedId, restarted]);
+  }, [drafts, kind, wantedId, restarted]);
 
   return outcome;
 }

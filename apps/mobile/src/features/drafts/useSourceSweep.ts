@@ -1,15 +1,16 @@
 // Clears out unused source photos, a while after the start so that it never slows it.
 import { useEffect } from 'react';
-import { currentJournal } from '../journal/currentJournal';
+import { logged } from '../../lib/log';
+import { useAccount } from '../account/useAccount';
 import { sweepSources } from './unusedFiles';
 
 const DELAY_MS = 30_000;
 
 export function useSourceSweep(): void {
+  const { drafts } = useAccount();
   useEffect(() => {
-    const journal = currentJournal();
-    // After a failure the next start tries again.
-    const timer = setTimeout(() => sweepSources(journal, Date.now()).catch(() => {}), DELAY_MS);
+    const sweep = (): unknown => sweepSources(drafts, Date.now()).catch(logged('sweep failed'));
+    const timer = setTimeout(sweep, DELAY_MS);
     return () => clearTimeout(timer);
-  }, []);
+  }, [drafts]);
 }

@@ -2,16 +2,18 @@
 import { addTags, distinctNames, knownSpelling, nameKey } from '@mistake-journal/shared';
 import { questionContentSchema } from '@mistake-journal/shared';
 import type { Question, QuestionContent } from '@mistake-journal/shared';
+import { z } from 'zod';
 
-export interface Details {
-  subject: string;
-  chapter: string;
-  examRange: string;
-  tags: string[];
+export const detailsSchema = z.object({
+  subject: z.string(),
+  chapter: z.string(),
+  examRange: z.string(),
+  tags: z.array(z.string()),
   /** Typed, but not yet a chip. It counts on Save. */
-  tagText: string;
-  notebookIds: string[];
-}
+  tagText: z.string(),
+  notebookIds: z.array(z.string()),
+});
+export type Details = z.infer<typeof detailsSchema>;
 
 export const NO_DETAILS: Details = {
   subject: '',

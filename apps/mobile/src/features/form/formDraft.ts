@@ -1,21 +1,31 @@
 // The Add and Edit form's draft, and what it saves.
 import { counted, imagesOf, LIMITS, tidySpacing, TOO_MANY_IMAGES } from '@mistake-journal/shared';
+import { questionContentSchema } from '@mistake-journal/shared';
 import type { Question, QuestionContent, QuestionImage } from '@mistake-journal/shared';
-import { readyImages, type Draft, type DraftKind } from '../drafts/draft';
+import { z } from 'zod';
+import { draftImageSchema, draftSchema, readyImages, type DraftKind } from '../drafts/draft';
 import { isMeasured } from '../images/measure';
-import { NO_DETAILS, problemsOfContent, problemsOfDetails, detailsToSave } from './details';
-import type { Details, Problems } from './details';
+import { detailsSchema, detailsToSave, NO_DETAILS } from './details';
+import { problemsOfContent, problemsOfDetails, type Problems } from './details';
 
-export type FormValues = Details &
-  Pick<QuestionContent, 'text' | 'answer' | 'difficulty' | 'mistakeType' | 'markIds' | 'important'>;
+const valuesSchema = detailsSchema.extend({
+  text: z.string(),
+  answer: z.string(),
+  difficulty: questionContentSchema.shape.difficulty,
+  mistakeType: questionContentSchema.shape.mistakeType,
+  markIds: z.array(z.string()),
+  important: z.boolean(),
+});
+export type FormValues = z.infer<typeof valuesSchema>;
 
-export interface FormDraft extends Draft {
+const schema = draftSchema.extend({
   /** The question that is being edited. A new one takes the draft's id. */
-  editedId?: string;
-  values: FormValues;
+  editedId: z.string().optional(),
+  values: valuesSchema,
   /** What the form opened with, so that only what differs is saved. */
-  start: { values: FormValues; images: QuestionImage[] };
-}
+  start: z.object({ values: valuesSchema, images: z.array(draftImageSchema) }),
+});
+export type FormDraft = z.infer<typeof schema>;
 
 const EMPTY: FormValues = { ...NO_DETAILS, text: '', answer: '', markIds: [], important: false };
 const SUMMARY_LENGTH = 80;
@@ -50,6 +60,7 @@ function summarise(draft: FormDraft): string | undefined {
 
 export const ADD_FORM: DraftKind<FormDraft> = {
   place: '/add',
+  schema,
   limit,
   fresh: () => formStartingWith({}),
   summarise,
@@ -62,7 +73,8 @@ export function editFormOf(question: Question): DraftKind<FormDraft> {
   const values = { ...details, text, answer, difficulty, mistakeType, markIds, important };
   return {
     place: `/edit/${question.id}`,
-    limit,
+    schema,
+  limit,
     fresh: () => ({
       editedId: question.id,
       borrowed: question.imagePaths,

@@ -1,7 +1,6 @@
 // Changes to the work on a question that has no grade yet.
 import type { Transaction } from '../../storage/Transaction';
 import type { Thunk } from '../../store/hooks';
-import { currentJournal } from '../journal/currentJournal';
 import type { Stroke } from './ink';
 import { selectAttempt } from './selectors';
 import type { Attempt } from './sitting';
@@ -31,8 +30,8 @@ export function addAnswer(transaction: Transaction, questionId: string, typed = 
 
 export const saveAnswer =
   (questionId: string): Thunk<Promise<void>> =>
-  async (dispatch, getState) => {
+  async (dispatch, getState, { account }) => {
     const { answer } = selectAttempt(getState(), questionId);
-    await currentJournal().transact((transaction) => addAnswer(transaction, questionId, answer));
+    await account.journal.transact((transaction) => addAnswer(transaction, questionId, answer));
     dispatch(editAttempt(questionId, { answer: undefined }));
   };

@@ -1,4 +1,5 @@
 // What is drawn on the scratch pad and on the question's images.
+import { z } from 'zod';
 
 /** Coordinates are thousandths of a surface's width, so a drawing follows it through any resize. */
 export const INK_WIDTH = 1000;
@@ -8,10 +9,12 @@ export const PAD = '/pad';
 
 export type InkPoint = [x: number, y: number];
 
-export interface Stroke {
-  surface: string;
-  points: InkPoint[];
-}
+const pointsSchema = z.array(z.tuple([z.number(), z.number()]));
+const strokeSchema = z.object({ surface: z.string(), points: pointsSchema });
+export type Stroke = z.infer<typeof strokeSchema>;
+
+/** Unreadable ink must not cost the words that are stored beside it. */
+export const inkSchema = z.array(strokeSchema).readonly().catch([]);
 
 /** An SVG path that curves through the points' midpoints. A single point is a dot. */
 export function pathOf(points: readonly InkPoint[]): string {

@@ -1,53 +1,59 @@
-// A review sitting as plain values, and the rules for what comes next in one.
+// A sitting (one run of review) as plain values, and the rules for what comes next in one.
 import { RETRY_DELAY, startOfToday } from '@mistake-journal/shared';
 import type { Moment, Reflection, ReviewLog, SrsState } from '@mistake-journal/shared';
-import { EMPTY_REFLECTION } from '../reflection/reflection';
-import type { Stroke } from './ink';
+import { z } from 'zod';
+import { EMPTY_REFLECTION, typedReflectionSchema } from '../reflection/reflection';
+import { inkSchema } from './ink';
 
 /** What a sitting is to cover. It is stored apart, because it is long and a grade leaves it alone. */
-export interface Plan {
-  id: string;
-  questionIds: readonly string[];
+export const planSchema = z.object({
+  id: z.string(),
+  questionIds: z.array(z.string()).readonly(),
   /** Today's list is all due, so it does not offer Practice. */
-  isToday?: boolean;
-}
+  isToday: z.boolean().optional(),
+});
+export type Plan = z.infer<typeof planSchema>;
 
 /** A question that was graded or, with no log, skipped. */
-export interface Step {
-  questionId: string;
-  logId?: string;
+const stepSchema = z.object({
+  questionId: z.string(),
+  logId: z.string().optional(),
   /** When it rejoins the sitting, after Again. */
-  backAt?: number;
+  backAt: z.number().optional(),
   /** Only the latest step keeps its working, for undoing a slip of the thumb. */
-  ink?: readonly Stroke[];
-}
+  ink: inkSchema.optional(),
+});
+export type Step = z.infer<typeof stepSchema>;
 
 /** One showing of one question. */
-export interface Turn {
-  questionId: string;
+const turnSchema = z.object({
+  questionId: z.string(),
   /** Chosen beforehand, so that after a crash the log itself tells whether the grade was saved. */
-  logId: string;
-  isRevealed?: boolean;
+  logId: z.string(),
+  isRevealed: z.boolean().optional(),
   /** The learner's own choice, which overrides the preselection. */
-  practice?: boolean;
-}
+  practice: z.boolean().optional(),
+});
+export type Turn = z.infer<typeof turnSchema>;
 
-export interface Progress {
-  planId: string;
-  steps: readonly Step[];
+export const progressSchema = z.object({
+  planId: z.string(),
+  steps: z.array(stepSchema).readonly(),
   /** Absent on the end screen. */
-  turn?: Turn;
+  turn: turnSchema.optional(),
   /** Practice stays on from one question to the next. */
-  isPractising?: boolean;
-}
+  isPractising: z.boolean().optional(),
+});
+export type Progress = z.infer<typeof progressSchema>;
 
 /** Work on a question that has no grade yet. It waits for that question, also in a later sitting. */
-export interface Attempt {
-  reflection: Reflection;
-  ink: readonly Stroke[];
+export const attemptSchema = z.object({
+  reflection: typedReflectionSchema,
+  ink: inkSchema,
   /** An answer that is being added on the spot. */
-  answer?: string;
-}
+  answer: z.string().optional(),
+});
+export type Attempt = z.infer<typeof attemptSchema>;
 
 export const EMPTY_ATTEMPT: Attempt = { reflection: EMPTY_REFLECTION, ink: [] };
 

@@ -1,47 +1,60 @@
-// Keeps the sitting and its attempts in the journal's notes, so that they survive the app being killed.
+// A sitting as drafts: its plan, its progress and each attempt apart, so that a keystroke writes
+// little and two browser tabs keep each other's work.
 import { z } from 'zod';
+import { logged } from '../../lib/log';
 import type { Journal } from '../../storage/Journal';
-import { showProblem } from '../../lib/toast';
 import type { Thunk } from '../../store/hooks';
-import { currentJournal } from '../journal/currentJournal';
+import { DRAFT_NOTES, type DraftStore } from '../drafts/DraftStore';
 import { reviewChanged, type StoredReview } from './reviewSlice';
-import type { Attempt, Plan, Progress } from './sitting';
+import { attemptSchema, planSchema, progressSchema } from './sitting';
 
-const PLAN = 'review/plan';
-const PROGRESS = 'review/progress';
-// A note each, so that a keystroke writes little and two browser tabs keep each other's attempts.
-const DRAFT = 'review/draft/';
+const PLANS = 'plans/';
+const PROGRESS = 'progress/';
+const ATTEMPTS = 'attempts/';
 
-export async function readReview(journal: Journal): Promise<StoredReview> {
-  const [plan, progress, names] = await Promise.all([
-    journal.readNote(PLAN, z.custom<Plan>()),
-    journal.readNote(PROGRESS, z.custom<Progress>()),
-    journal.noteNames(DRAFT),
+/** Format 1 kept one sitting, in `review/plan`, `review/progress` and `review/draft/<question>`. */
+async function moveFormat1Note(journal: Journal, old: string): Promise<void> {
+  const draft = await journal.readNote(old, z.unknown());
+  if (!draft) return;
+  let name = old.replace('review/draft/', ATTEMPTS);
+  if (old === 'review/plan') name = PLANS + planSchema.parse(draft).id;
+  if (old === 'review/progress') name = PROGRESS + progressSchema.parse(draft).planId;
+  // A move that was cut short must not write over newer work.
+  if (!(await journal.readNoteText(DRAFT_NOTES + name)))
+    await journal.writeNote(DRAFT_NOTES + name, { draft, files: [], touchedAt: 0 });
+  await journal.writeNote(old, undefined);
+}
+
+/** Every attempt, and the sitting that was worked on last. */
+export async function readReview(drafts: DraftStore): Promise<StoredReview> {
+  for (const old of await drafts.journal.noteNames('review/'))
+    await moveFormat1Note(drafts.journal, old).catch(logged('format 1 review not moved'));
+  const [plans, progresses, attempts] = await Promise.all([
+    drafts.read(PLANS, planSchema),
+    drafts.read(PROGRESS, progressSchema),
+    drafts.read(ATTEMPTS, attemptSchema),
   ]);
-  const attempts = await Promise.all(
-    names.map(async (name) => [
-      name.slice(DRAFT.length),
-      await journal.readNote(name, z.custom<Attempt>()),
-    ]),
-  );
-  return {
-    attempts: Object.fromEntries(attempts),
-    ...(plan && { plan, progress: progress?.planId === plan.id ? progress : undefined }),
-  };
+  const sittings = progresses.flatMap(({ id, draft: progress }) => {
+    const plan = plans.find((kept) => kept.id === id)?.draft;
+    return plan ? { plan, progress } : [];
+  });
+  const byQuestion = Object.fromEntries(attempts.map(({ id, draft }) => [id, draft]));
+  return { ...sittings.at(0), attempts: byQuestion };
 }
 
 /** Shows a change at once and stores it. `attempts` holds only the ones that change. */
 export const changeReview =
   (change: Partial<StoredReview>): Thunk =>
-  (dispatch, getState) => {
-    const notes = Object.entries(change.attempts ?? {}).map(([id, draft]): [string, unknown] => [
-      DRAFT + id,
-      draft,
-    ]);
-    if ('plan' in change) notes.push([PLAN, change.plan]);
-    if ('progress' in change) notes.push([PROGRESS, change.progress]);
-    const attempts = { ...getState().review.attempts, ...change.attempts };
-    dispatch(reviewChanged({ ...change, attempts }));
-    const journal = currentJournal();
-    Promise.all(notes.map(([name, value]) => journal.writeNote(name, value))).catch(showProblem);
+  (dispatch, getState, { account }) => {
+    const keep = (name: string, draft?: object): void =>
+      void account.drafts.keep(name, draft && { draft });
+    const { plan: before, attempts } = getState().review;
+    dispatch(reviewChanged({ ...change, attempts: { ...attempts, ...change.attempts } }));
+
+    for (const [id, attempt] of Object.entries(change.attempts ?? {})) keep(ATTEMPTS + id, attempt);
+    if (change.plan) keep(PLANS + change.plan.id, change.plan);
+    if (change.progress) keep(PROGRESS + change.progress.planId, change.progress);
+    // A sitting that has ended or been replaced.
+    if (before && before.id !== getState().review.plan?.id)
+      for (const folder of [PLANS, PROGRESS]) keep(folder + before.id, undefined);
   };

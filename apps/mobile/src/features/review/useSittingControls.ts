@@ -1,6 +1,7 @@
 // What the buttons and keys of a sitting do.
 import { GRADES, type Grade } from '@mistake-journal/shared';
 import { useFocusEffect } from 'expo-router';
+import pLimit from 'p-limit';
 import { useCallback, useMemo, useState } from 'react';
 import { tapFeedback } from '../../lib/haptics';
 import { listenToKeys } from '../../lib/keys';
@@ -22,11 +23,10 @@ export function useSittingControls(): [SittingControls, string | undefined] {
 
   const controls = useMemo((): SittingControls => {
     // In turn, so that quick keys all count and a repeated grade finds its question gone.
-    let queue: Promise<unknown> = Promise.resolve();
+    const inTurn = pLimit(1);
     const run = (action: Thunk<unknown>): void => {
       tapFeedback();
-      queue = queue
-        .then(() => dispatch(action))
+      inTurn(() => dispatch(action))
         .then(
           () => setProblem(undefined),
           (error: unknown) => setProblem(`That was not saved. ${describeProblem(error)}`),
