@@ -9,6 +9,7 @@ import { isPage, type Page } from '../../features/capture/plan';
 import type { Picking } from '../../features/capture/usePicking';
 import { centreOf, holds } from '../../features/covers/shapes';
 import type { OpenDraft } from '../../features/drafts/OpenDraft';
+import { logged } from '../../lib/log';
 import { placedAt } from '../covers/ShapeOutline';
 
 interface Props {
@@ -26,7 +27,7 @@ export function FoundQuestions({ draft, page, picking }: Props): ReactNode {
       (layout) => setBlocks(layout.blocks),
       () => {},
     );
-    if (next && isPage(next)) layoutOf(draft, next).catch(() => {});
+    if (next && isPage(next)) layoutOf(draft, next).catch(logged('Reading ahead failed'));
   }, [draft, page, next]);
 
   return blocks.map((block, index) =>

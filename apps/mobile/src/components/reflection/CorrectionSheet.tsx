@@ -2,6 +2,7 @@
 import type { ReviewLog } from '@mistake-journal/shared';
 import { useState, type ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
+import { useAccount } from '../../features/account/useAccount';
 import { correctReflection } from '../../features/reflection/logActions';
 import { reflectionOf } from '../../features/reflection/reflection';
 import { ConfirmSheet } from '../ConfirmSheet';
@@ -18,13 +19,14 @@ interface Props {
 }
 
 export function CorrectionSheet({ log, subject, onClose }: Props): ReactNode {
+  const { journal } = useAccount();
   const task = useTask();
   const [reflection, setReflection] = useState(() => reflectionOf(log));
   const [isLeaving, setLeaving] = useState(false);
   const isChanged = !shallowEqual(reflectionOf(reflection), reflectionOf(log));
 
   async function save(): Promise<void> {
-    if (isChanged) await correctReflection(log.id, reflection);
+    if (isChanged) await correctReflection(journal, log.id, reflection);
     onClose();
   }
 

@@ -1,17 +1,20 @@
 // Everything that belongs to the account whose journal is open.
 import type { Journal } from '../../storage/Journal';
+import { DraftStore } from '../drafts/DraftStore';
 import type { SyncEngine } from '../sync/SyncEngine';
 import { AccountImages } from './AccountImages';
 
 export class OpenAccount {
   readonly id: string;
   readonly images: AccountImages;
+  readonly drafts: DraftStore;
   /** Absent while the journal has no server, or no token for it. */
   sync?: SyncEngine;
 
   constructor(readonly journal: Journal) {
     this.id = journal.accountId;
     this.images = new AccountImages(journal.files);
+    this.drafts = new DraftStore(journal);
   }
 
   /** Stops the engine that ran before. */
@@ -22,9 +25,10 @@ export class OpenAccount {
   }
 
   /** Screens that are still leaving may keep using it; its journal refuses their writes. */
-  close(): Promise<void> {
+  async close(): Promise<void> {
     this.syncWith(undefined);
-    return this.journal.close();
+    await this.drafts.whenStored();
+    await this.journal.close();
   }
 }
 

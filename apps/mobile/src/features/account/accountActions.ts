@@ -5,7 +5,6 @@ import { showProblem } from '../../lib/toast';
 import { Journal } from '../../storage/Journal';
 import type { Changes } from '../../storage/kinds';
 import type { Thunk } from '../../store/hooks';
-import { setCurrentJournal } from '../journal/currentJournal';
 import { journalClosed, logsLoaded, recordsChanged } from '../journal/journalSlice';
 import { OpenAccount } from './OpenAccount';
 
@@ -18,7 +17,6 @@ export const openAccount =
   async (dispatch, _getState, slot) => {
     await dispatch(closeAccount());
     const journal = await journalOf(accountId);
-    setCurrentJournal(journal);
     slot.opened = new OpenAccount(journal);
     const show = ({ reviewLogs, ...records }: Changes): void => {
       const histories = [...new Set(reviewLogs?.map((log) => log.questionId))].map((id) => ({

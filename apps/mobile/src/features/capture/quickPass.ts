@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { newId } from '../../lib/ids';
 import { draftSchema, type DraftKind } from '../drafts/draft';
 import type { OpenDraft } from '../drafts/OpenDraft';
-import { currentJournal } from '../journal/currentJournal';
 import { editQuestions } from '../questions/questionActions';
 import { savePracticeLog } from '../reflection/logActions';
 import { EMPTY_REFLECTION, hasReflection, typedReflectionSchema } from '../reflection/reflection';
@@ -47,10 +46,10 @@ export function quickPassOf(ids: readonly string[]): DraftKind<QuickPass> {
 
 export async function saveEntry(draft: OpenDraft<QuickPass>, id: string): Promise<void> {
   const { answer, reflection, logId } = draft.state.entries[id];
-  if (currentJournal().entry('questions', id)?.record.deleted !== false) return;
-  await editQuestions(currentJournal(), [id], (question) => ({
+  if (draft.journal.entry('questions', id)?.record.deleted !== false) return;
+  await editQuestions(draft.journal, [id], (question) => ({
     ...(answer !== undefined && answer !== question.answer && { answer }),
     ...(!question.mistakeType && reflection.mistakeType && { mistakeType: reflection.mistakeType }),
   }));
-  await savePracticeLog(id, reflection, logId);
+  await savePracticeLog(draft.journal, id, reflection, logId);
 }

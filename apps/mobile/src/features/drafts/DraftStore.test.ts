@@ -8,6 +8,7 @@ import { NO_DETAILS } from '../form/details';
 import { ADD_FORM } from '../form/formDraft';
 import { readReview } from '../review/storedReview';
 import { DraftStore } from './DraftStore';
+import { filesOfDrafts } from './keptDrafts';
 import { sweepSources } from './unusedFiles';
 
 const reflection = { whyMissed: 'Rushed', concept: '', correctMethod: '', mistakeType: 'time' };
@@ -39,7 +40,7 @@ test('a form, a batch and a quick pass that format 1 stored open whole', async (
   const drafts = await storeWith(Object.fromEntries(notes));
   const taken = await Promise.all([ADD_FORM, BATCH, quickPassOf(['x'])].map((kind) => drafts.take(kind)));
   expect(taken.map(({ draft }) => draft.state)).toEqual([form, batch, pass]);
-  expect([...(await drafts.filesInUse())]).toEqual(expect.arrayContaining(['a.jpg', 's.jpg', 't.jpg']));
+  expect([...(await filesOfDrafts(drafts.journal))]).toEqual(expect.arrayContaining(['a.jpg', 's.jpg', 't.jpg']));
 });
 
 test('a review that format 1 stored opens whole, also the second time', async () => {
@@ -82,7 +83,7 @@ test('an unreadable draft costs only itself, and its files outlast a sweep', asy
   for (const name of ['cut.jpg', 'odd.jpg', 'good.jpg', 'stray.jpg'])
     await journal.files.write('sources', name, new Uint8Array(1));
 
-  await sweepSources(drafts, Date.now() + 2 * DAY);
+  await sweepSources(journal, Date.now() + 2 * DAY);
   const left = (await journal.files.list('sources')).map(({ name }) => name);
   expect(left.sort()).toEqual(['cut.jpg', 'good.jpg', 'odd.jpg']);
   expect((await new DraftStore(journal).take(ADD_FORM)).draft.state).toEqual(draft.state);

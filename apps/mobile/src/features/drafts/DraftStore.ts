@@ -4,24 +4,12 @@ import pLimit from 'p-limit';
 import { z } from 'zod';
 import { claim, claimedNames } from '../../lib/claims';
 import { newId } from '../../lib/ids';
-import { log, logged } from '../../lib/log';
+import { logged } from '../../lib/log';
 import { showProblem } from '../../lib/toast';
 import type { Journal } from '../../storage/Journal';
 import type { Draft, DraftKind } from './draft';
+import { DRAFT_NOTES, draftNoteSchema, type DraftNote, type Kept } from './keptDrafts';
 import { OpenDraft } from './OpenDraft';
-
-export const DRAFT_NOTES = 'drafts/';
-
-const keptSchema = z.object({
-  draft: z.unknown(),
-  /** What Today calls it. */
-  summary: z.string().optional(),
-  /** The files that it owns, in either folder. Format 1 did not list them. */
-  files: z.array(z.string()).optional(),
-  touchedAt: z.number(),
-});
-type Note = z.infer<typeof keptSchema>;
-export type Kept<Value> = Omit<Note, 'draft'> & { draft: Value; id: string };
 
 const placeSchema = z.object({ place: z.string() });
 
@@ -34,7 +22,7 @@ export interface TakenDraft<D extends Draft> {
 export class DraftStore {
   private readonly open = new Map<string, { draft: OpenDraft; release?: () => void }>();
   private readonly listeners = new Set<() => void>();
-  private readonly unwritten = new Map<string, Note | undefined>();
+  private readonly unwritten = new Map<string, DraftNote | undefined>();
   private readonly inTurn = pLimit(1);
   private hasComplained = false;
 
@@ -44,7 +32,7 @@ export class DraftStore {
    * Stores a draft as `id` or `folder/id`; `undefined` removes it. Changes that wait their turn
    * together are one write. A run of failures is shown once, and never thrown.
    */
-  keep(name: string, kept?: Omit<Note, 'touchedAt'>): Promise<void> {
+  keep(name: string, kept?: Omit<DraftNote, 'touchedAt'>): Promise<void> {
     this.unwritten.set(name, kept && { files: [], ...kept, touchedAt: Date.now() });
     return this.inTurn(async () => {
       const note = this.unwritten.get(name);
@@ -69,23 +57,15 @@ export class DraftStore {
     await this.whenStored();
     const prefix = DRAFT_NOTES + folder;
     const readOne = async (id: string): Promise<Kept<Value> | undefined> => {
-      const note = await this.journal.readNote(prefix + id, keptSchema);
+      const note = await this.journal.readNote(prefix + id, draftNoteSchema);
       if (!note || (place && placeSchema.parse(note.draft).place !== place)) return undefined;
       return { ...note, id, draft: schema.parse(note.draft) };
     };
     const ids = (await this.journal.noteNames(prefix)).map((name) => name.slice(prefix.length));
     const kept = await Promise.all(
-      ids.filter((id) => !id.includes('/')).map((id) => readOne(id).catch(logged('draft unreadable'))),
+      ids.filter((id) => !id.includes('/')).map((id) => readOne(id).catch(logged('A draft could not be read'))),
     );
     return kept.flatMap((one) => one ?? []).sort((a, b) => b.touchedAt - a.touchedAt);
-  }
-
-  /** Where a draft's list of files cannot be read, every word in it may be a file's name. */
-  async filesInUse(): Promise<Set<string>> {
-    await this.whenStored();
-    const names = await this.journal.noteNames(DRAFT_NOTES);
-    const texts = await Promise.all(names.map((name) => this.journal.readNoteText(name)));
-    return new Set(texts.flatMap((text = '{}') => listedFiles(text) ?? text.match(/[\w.-]+/g) ?? []));
   }
 
   /** The drafts that no screen or other tab is working on. */
@@ -133,13 +113,5 @@ export class DraftStore {
   onLeft(listener: () => void): () => void {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
-  }
-}
-
-function listedFiles(text: string): string[] | undefined {
-  try {
-    return keptSchema.parse(JSON.parse(text)).files;
-  } catch (error) {
-    return void log.warn('draft unreadable', error);
   }
 }

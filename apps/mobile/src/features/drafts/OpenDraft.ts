@@ -1,11 +1,13 @@
 // A draft that is being worked on. Every change is written to the device at once.
 import type { ImageFiles } from '../../lib/imageFiles.types';
 import { logged } from '../../lib/log';
+import type { Journal } from '../../storage/Journal';
 import type { Draft, DraftKind } from './draft';
 import type { DraftStore } from './DraftStore';
 import { removeUnused } from './unusedFiles';
 
 export class OpenDraft<D extends Draft = Draft> {
+  readonly journal: Journal;
   /** The journal's files. Whatever is written through this is removed at the end unless saved. */
   readonly files: ImageFiles;
   private readonly ownFiles: Set<string>;
@@ -20,6 +22,7 @@ export class OpenDraft<D extends Draft = Draft> {
     public state: D,
     ownFiles: readonly string[] = [],
   ) {
+    this.journal = store.journal;
     const { files } = store.journal;
     this.ownFiles = new Set(ownFiles);
     this.ownPhotos();
@@ -86,8 +89,8 @@ export class OpenDraft<D extends Draft = Draft> {
     await this.store.keep(this.state.id, undefined);
     const isOwn = (name: string): boolean => !this.state.borrowed?.includes(name);
     this.whenIdle()
-      .then(() => removeUnused(this.store, [...this.ownFiles].filter(isOwn)))
-      .catch(logged('draft files left for the next sweep'));
+      .then(() => removeUnused(this.journal, [...this.ownFiles].filter(isOwn)))
+      .catch(logged('A draft’s files were left for the next sweep'));
   }
 
   private own(name: string): string {

@@ -2,18 +2,13 @@
 import { DAY, imagesInUse } from '@mistake-journal/shared';
 import { trimSources } from '../../lib/scanner';
 import type { Journal } from '../../storage/Journal';
-
-interface Drafts {
-  journal: Journal;
-  filesInUse(): Promise<Set<string>>;
-}
+import { filesOfDrafts } from './keptDrafts';
 
 /** Also brings the source photos back under their limit. */
-export async function removeUnused(drafts: Drafts, names: readonly string[]): Promise<void> {
-  const { journal } = drafts;
+export async function removeUnused(journal: Journal, names: readonly string[]): Promise<void> {
   // An unreadable record may name any file.
   if (names.length === 0 || journal.isDamaged()) return;
-  const used = await drafts.filesInUse();
+  const used = await filesOfDrafts(journal);
   await journal.catchUp();
   for (const { record } of journal.entries('questions')) {
     // A deleted question's images stay for its undo; sync removes them.
@@ -23,12 +18,12 @@ export async function removeUnused(drafts: Drafts, names: readonly string[]): Pr
   for (const name of names.filter((candidate) => !used.has(candidate))) {
     for (const folder of ['images', 'sources'] as const) await journal.files.remove(folder, name);
   }
-  await trimSources(journal.files, await drafts.filesInUse());
+  await trimSources(journal.files, await filesOfDrafts(journal));
 }
 
 /** Source photos of deleted questions or left by a crash. Newer ones may be in use in another tab. */
-export async function sweepSources(drafts: Drafts, now: number): Promise<void> {
-  const sources = await drafts.journal.files.list('sources');
+export async function sweepSources(journal: Journal, now: number): Promise<void> {
+  const sources = await journal.files.list('sources');
   const old = sources.flatMap(({ name, modifiedAt }) => (modifiedAt < now - DAY ? name : []));
-  await removeUnused(drafts, old);
+  await removeUnused(journal, old);
 }

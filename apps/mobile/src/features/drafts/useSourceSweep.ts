@@ -7,10 +7,10 @@ import { sweepSources } from './unusedFiles';
 const DELAY_MS = 30_000;
 
 export function useSourceSweep(): void {
-  const { drafts } = useAccount();
+  const { journal } = useAccount();
   useEffect(() => {
-    const sweep = (): unknown => sweepSources(drafts, Date.now()).catch(logged('sweep failed'));
+    const sweep = (): unknown => sweepSources(journal, Date.now()).catch(logged('Sweeping failed'));
     const timer = setTimeout(sweep, DELAY_MS);
     return () => clearTimeout(timer);
-  }, [drafts]);
+  }, [journal]);
 }

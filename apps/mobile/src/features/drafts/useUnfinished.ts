@@ -9,7 +9,7 @@ import { BATCH } from '../capture/batch';
 import { quickPassSchema } from '../capture/quickPass';
 import { ADD_FORM } from '../form/formDraft';
 import type { Draft } from './draft';
-import type { Kept } from './DraftStore';
+import type { Kept } from './keptDrafts';
 
 /** Today offers only what its screen will be able to open. */
 const anyDraftSchema = z.union([ADD_FORM.schema, BATCH.schema, quickPassSchema]);

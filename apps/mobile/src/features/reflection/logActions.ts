@@ -2,8 +2,8 @@
 import type { Reflection, ReviewLog } from '@mistake-journal/shared';
 import { deviceMoment } from '../../lib/deviceTime';
 import { newId } from '../../lib/ids';
+import type { Journal } from '../../storage/Journal';
 import type { Transaction } from '../../storage/Transaction';
-import { currentJournal } from '../journal/currentJournal';
 import { hasReflection, reflectionOf } from './reflection';
 
 type NewLog = Pick<ReviewLog, 'id' | 'questionId' | 'grade' | 'practice'>;
@@ -23,27 +23,27 @@ export function addLog(transaction: Transaction, log: NewLog, reflection: Reflec
  * Keeps a reflection written outside review as a practice log, which leaves the schedule alone.
  * Saving again under the same id replaces it; an empty one is not kept.
  */
-export function savePracticeLog(
+export function savePracticeLog(journal: Journal,
   questionId: string,
   reflection: Reflection,
   id: string = newId(),
 ): Promise<void> {
-  return currentJournal().transact((transaction) => {
+  return journal.transact((transaction) => {
     if (!hasReflection(reflection) && !transaction.get('reviewLogs', id)) return;
     addLog(transaction, { id, questionId, grade: 'again', practice: true }, reflection);
   });
 }
 
 /** The log keeps its grade and its time, so the schedule stays as it is. */
-export function correctReflection(logId: string, reflection: Reflection): Promise<void> {
-  return currentJournal().transact((transaction) => {
+export function correctReflection(journal: Journal, logId: string, reflection: Reflection): Promise<void> {
+  return journal.transact((transaction) => {
     transaction.save('reviewLogs', { id: logId, ...reflectionOf(reflection) });
   });
 }
 
 /** The question's schedule goes back to the replay of its other logs. */
-export function withdrawLog(logId: string): Promise<void> {
-  return currentJournal().transact((transaction) => {
+export function withdrawLog(journal: Journal, logId: string): Promise<void> {
+  return journal.transact((transaction) => {
     transaction.save('reviewLogs', { id: logId, deleted: true });
   });
 }

@@ -4,7 +4,6 @@ import { deviceMoment } from '../../lib/deviceTime';
 import { newId } from '../../lib/ids';
 import { showProblem } from '../../lib/toast';
 import type { State, Thunk } from '../../store/hooks';
-import { currentJournal } from '../journal/currentJournal';
 import { selectQuestion } from '../journal/selectors';
 import { addLog, withdrawLog } from '../reflection/logActions';
 import { hasReflection, reflectionOf } from '../reflection/reflection';
@@ -111,7 +110,7 @@ export const skip = (): Thunk => (dispatch, getState) => {
  */
 export const gradeTurn =
   (grade: Grade): Thunk<Promise<void>> =>
-  async (dispatch, getState) => {
+  async (dispatch, getState, { account }) => {
     const { progress } = getState().review;
     const turn = progress?.turn;
     const question = turn && selectQuestion(getState(), turn.questionId);
@@ -129,7 +128,9 @@ export const gradeTurn =
     if (isEarly) dispatch(reviewChanged({ progress: next.progress }));
     const isSameSitting = (): boolean => getState().review.progress?.planId === progress.planId;
     try {
-      await currentJournal().transact((transaction) => {
+      // The turn that names this log must be on the device before the log is.
+      await account.drafts.whenStored();
+      await account.journal.transact((transaction) => {
         addAnswer(transaction, question.id, answer);
         addLog(transaction, log, reflection);
       });
@@ -162,9 +163,9 @@ const reopen =
     );
   };
 
-export const undo = (): Thunk<Promise<void>> => async (dispatch, getState) => {
+export const undo = (): Thunk<Promise<void>> => async (dispatch, getState, { account }) => {
   const step = selectSteps(getState()).at(-1);
-  if (step?.logId) await withdrawLog(step.logId);
+  if (step?.logId) await withdrawLog(account.journal, step.logId);
   else if (step) dispatch(reopen(step));
 };
 
@@ -172,9 +173,9 @@ export const undo = (): Thunk<Promise<void>> => async (dispatch, getState) => {
  * The logs are the truth, so the sitting follows them: as soon as one is stored, and at the next
  * start if the app was killed in between.
  */
-const followLogs = (): Thunk => (dispatch, getState) => {
+const followLogs = (): Thunk => (dispatch, getState, { account }) => {
   const logOf = (id?: string): ReviewLog | undefined =>
-    id ? currentJournal().entry('reviewLogs', id)?.record : undefined;
+    id ? account.journal.entry('reviewLogs', id)?.record : undefined;
   const graded = logOf(getState().review.progress?.turn?.logId);
   const lastStep = selectSteps(getState()).at(-1);
   const undone = logOf(lastStep?.logId);
@@ -182,12 +183,12 @@ const followLogs = (): Thunk => (dispatch, getState) => {
   else if (lastStep && undone?.deleted) dispatch(reopen(lastStep, undone));
 };
 
-export const restoreSitting = (): Thunk<Promise<void>> => async (dispatch, getState) => {
-  const journal = currentJournal();
+export const restoreSitting = (): Thunk<Promise<void>> => async (dispatch, getState, slot) => {
+  const { journal, drafts } = slot.account;
   journal.subscribe(({ reviewLogs }) => reviewLogs && dispatch(followLogs()));
   try {
-    const [stored] = await Promise.all([readReview(journal), journal.loadLogs()]);
-    if (journal !== currentJournal()) return;
+    const [stored] = await Promise.all([readReview(drafts), journal.loadLogs()]);
+    if (journal !== slot.opened?.journal) return;
     // A sitting that was begun in the meantime is the newer one.
     const { plan, attempts } = getState().review;
     dispatch(

@@ -4,7 +4,8 @@ import { z } from 'zod';
 import { logged } from '../../lib/log';
 import type { Journal } from '../../storage/Journal';
 import type { Thunk } from '../../store/hooks';
-import { DRAFT_NOTES, type DraftStore } from '../drafts/DraftStore';
+import type { DraftStore } from '../drafts/DraftStore';
+import { DRAFT_NOTES } from '../drafts/keptDrafts';
 import { reviewChanged, type StoredReview } from './reviewSlice';
 import { attemptSchema, planSchema, progressSchema } from './sitting';
 
@@ -28,7 +29,7 @@ async function moveFormat1Note(journal: Journal, old: string): Promise<void> {
 /** Every attempt, and the sitting that was worked on last. */
 export async function readReview(drafts: DraftStore): Promise<StoredReview> {
   for (const old of await drafts.journal.noteNames('review/'))
-    await moveFormat1Note(drafts.journal, old).catch(logged('format 1 review not moved'));
+    await moveFormat1Note(drafts.journal, old).catch(logged('An older review could not be moved'));
   const [plans, progresses, attempts] = await Promise.all([
     drafts.read(PLANS, planSchema),
     drafts.read(PROGRESS, progressSchema),

@@ -1,6 +1,7 @@
 // Clears out image files that nothing uses, and keeps the downloaded ones within the cache's cap.
 import { DAY, MINUTE } from '@mistake-journal/shared';
 import type { ImageStatus } from '../../../storage/kinds';
+import { filesOfDrafts } from '../../drafts/keptDrafts';
 import type { ImageStock } from './ImageStock';
 import { imagesByNeed } from './need';
 
@@ -19,7 +20,7 @@ export interface Tidying {
 export async function tidyImages(tidying: Tidying): Promise<void> {
   const { stock, isWatched } = tidying;
   await stock.look({ everywhere: true });
-  const drafted = await namesInNotes(stock);
+  const drafted = await filesOfDrafts(stock.journal);
   const isSpared = (path: string): boolean => drafted.has(path) || isWatched(path);
   await dropUnused(tidying, isSpared);
 
@@ -30,13 +31,6 @@ export async function tidyImages(tidying: Tidying): Promise<void> {
   const lost = missing.filter((path) => stock.statusOf(path).onServer === 'stored');
   await stock.record(lost.map((id) => ({ id })));
   await evict(tidying, new Set(found), isSpared);
-}
-
-/** Drafts are notes of any shape, so every name that appears in a note counts as in use. */
-async function namesInNotes({ journal }: ImageStock): Promise<Set<string>> {
-  const names = await journal.noteNames('');
-  const notes = await Promise.all(names.map((name) => journal.readNoteText(name)));
-  return new Set(notes.join().match(/[\w.-]+/g));
 }
 
 async function dropUnused(
