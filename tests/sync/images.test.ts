@@ -87,7 +87,11 @@ test('a replaced image goes, but not one that a kept version shows', async () =>
 test('a stray file goes after 30 days; a draft’s is never removed or uploaded', async () => {
   const { a, server } = await twoDevices();
   await a.photograph('stray.jpg');
-  await a.journal.writeNote('draft', { pages: [{ path: await a.photograph('draft.jpg') }] });
+  await a.journal.writeNote('drafts/a', {
+    draft: {},
+    files: [await a.photograph('draft.jpg')],
+    touchedAt: 0,
+  });
   await passDays(1);
   await passDays(29);
   expect(await a.imageNames()).toEqual(['draft.jpg', 'stray.jpg']);

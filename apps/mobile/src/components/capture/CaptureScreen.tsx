@@ -21,7 +21,11 @@ function Steps({ draft, isResumed, restart }: HeldDraft<Batch>): ReactNode {
 
   useEffect(() => {
     const action = { label: 'Start afresh', onPress: () => restart() };
-    if (isResumed) showToast('Here are the pages that you had not saved yet.', { action, until: draft.whileShown });
+    if (isResumed)
+      showToast('Here are the pages that you had not saved yet.', {
+        action,
+        until: draft.whileShown,
+      });
   }, [draft, isResumed, restart]);
 
   return (

@@ -25,7 +25,7 @@ export function FoundQuestions({ draft, page, picking }: Props): ReactNode {
     // A tap meets any failure again, and reports it.
     layoutOf(draft, page).then(
       (layout) => setBlocks(layout.blocks),
-      () => {},
+      logged('Reading a page failed'),
     );
     if (next && isPage(next)) layoutOf(draft, next).catch(logged('Reading ahead failed'));
   }, [draft, page, next]);

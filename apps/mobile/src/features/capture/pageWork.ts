@@ -45,6 +45,7 @@ export async function imageOf(
 export function cutAhead(draft: OpenDraft<Batch>, pageKey: string): void {
   for (const { cuts } of planQuestions(draft.state, 'each-page')) {
     // Saving meets any failure again, and reports it.
-    for (const cut of cuts) if (cut.page.key === pageKey) imageOf(draft, cut).catch(logged('Cutting ahead failed'));
+    for (const cut of cuts)
+      if (cut.page.key === pageKey) imageOf(draft, cut).catch(logged('Cutting ahead failed'));
   }
 }

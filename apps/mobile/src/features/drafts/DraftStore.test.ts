@@ -14,7 +14,15 @@ import { sweepSources } from './unusedFiles';
 const reflection = { whyMissed: 'Rushed', concept: '', correctMethod: '', mistakeType: 'time' };
 const recipe = { corners: null, rotation: 90, filter: 'clean' };
 const covers = [{ kind: 'stroke', points: [[0.1, 0.2]], width: 0.02 }];
-const image = { path: 'a.jpg', role: 'question', width: 9, height: 9, source: 's.jpg', recipe, covers };
+const image = {
+  path: 'a.jpg',
+  role: 'question',
+  width: 9,
+  height: 9,
+  source: 's.jpg',
+  recipe,
+  covers,
+};
 
 async function storeWith(notes = {}) {
   const journal = await journalOf(testId());
@@ -24,11 +32,23 @@ async function storeWith(notes = {}) {
 }
 
 test('a form, a batch and a quick pass that format 1 stored open whole', async () => {
-  const form = JSON.parse(Object.entries(device.values).find(([key]) => key.includes('/drafts/'))[1]).draft;
+  const form = JSON.parse(
+    Object.entries(device.values).find(([key]) => key.includes('/drafts/'))[1],
+  ).draft;
   const rect = { x: 0, y: 0, width: 1, height: 0.5 };
   const batch = {
-    ...{ id: 'b', place: '/camera', notices: ['Too large'], step: 'pick', isScan: true, shownPage: 'p' },
-    photos: [{ key: 'p', name: 'Page', image, sourceSize: { width: 3, height: 4 } }, { key: 'q', name: 'Next', stored: 't.jpg', isScan: true }],
+    ...{
+      id: 'b',
+      place: '/camera',
+      notices: ['Too large'],
+      step: 'pick',
+      isScan: true,
+      shownPage: 'p',
+    },
+    photos: [
+      { key: 'p', name: 'Page', image, sourceSize: { width: 3, height: 4 } },
+      { key: 'q', name: 'Next', stored: 't.jpg', isScan: true },
+    ],
     boxes: [{ id: 'x', rect, page: 'p', role: 'question', partOf: [] }],
     details: { ...NO_DETAILS, examRange: 'Mock' },
   };
@@ -38,9 +58,13 @@ test('a form, a batch and a quick pass that format 1 stored open whole', async (
   };
   const notes = [form, batch, pass].map((draft) => [`drafts/${draft.id}`, { draft, touchedAt: 1 }]);
   const drafts = await storeWith(Object.fromEntries(notes));
-  const taken = await Promise.all([ADD_FORM, BATCH, quickPassOf(['x'])].map((kind) => drafts.take(kind)));
+  const taken = await Promise.all(
+    [ADD_FORM, BATCH, quickPassOf(['x'])].map((kind) => drafts.take(kind)),
+  );
   expect(taken.map(({ draft }) => draft.state)).toEqual([form, batch, pass]);
-  expect([...(await filesOfDrafts(drafts.journal))]).toEqual(expect.arrayContaining(['a.jpg', 's.jpg', 't.jpg']));
+  expect([...(await filesOfDrafts(drafts.journal))]).toEqual(
+    expect.arrayContaining(['a.jpg', 's.jpg', 't.jpg']),
+  );
 });
 
 test('a review that format 1 stored opens whole, also the second time', async () => {
@@ -53,7 +77,12 @@ test('a review that format 1 stored opens whole, also the second time', async ()
     isPractising: true,
   };
   const b = { reflection, ink, answer: '4' };
-  const drafts = await storeWith({ 'review/plan': plan, 'review/progress': progress, 'review/draft/a': '{"refl', 'review/draft/b': b });
+  const drafts = await storeWith({
+    'review/plan': plan,
+    'review/progress': progress,
+    'review/draft/a': '{"refl',
+    'review/draft/b': b,
+  });
   expect(await readReview(drafts)).toEqual({ plan, progress, attempts: { b } });
   expect(await readReview(drafts)).toEqual({ plan, progress, attempts: { b } });
   expect(await drafts.journal.noteNames('review/')).toEqual(['review/draft/a']);
@@ -92,7 +121,9 @@ test('an unreadable draft costs only itself, and its files outlast a sweep', asy
 
 test('an Undo is offered only until its draft is left or finished', async () => {
   const drafts = await storeWith();
-  const [left, saved] = [await drafts.start(BATCH), await drafts.start(BATCH)].map(({ draft }) => draft);
+  const [left, saved] = [await drafts.start(BATCH), await drafts.start(BATCH)].map(
+    ({ draft }) => draft,
+  );
   const signals = [left.whileShown, saved.whileShown];
   expect(signals.map(({ aborted }) => aborted)).toEqual([false, false]);
   await Promise.all([drafts.leave(left), saved.finish()]);

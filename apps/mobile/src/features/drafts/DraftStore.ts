@@ -53,7 +53,11 @@ export class DraftStore {
   }
 
   /** A folder's drafts, the latest changed first. An unreadable one is left out, and left alone. */
-  async read<Value>(folder: string, schema: z.ZodType<Value>, place?: string): Promise<Kept<Value>[]> {
+  async read<Value>(
+    folder: string,
+    schema: z.ZodType<Value>,
+    place?: string,
+  ): Promise<Kept<Value>[]> {
     await this.whenStored();
     const prefix = DRAFT_NOTES + folder;
     const readOne = async (id: string): Promise<Kept<Value> | undefined> => {
@@ -63,7 +67,9 @@ export class DraftStore {
     };
     const ids = (await this.journal.noteNames(prefix)).map((name) => name.slice(prefix.length));
     const kept = await Promise.all(
-      ids.filter((id) => !id.includes('/')).map((id) => readOne(id).catch(logged('A draft could not be read'))),
+      ids
+        .filter((id) => !id.includes('/'))
+        .map((id) => readOne(id).catch(logged('A draft could not be read'))),
     );
     return kept.flatMap((one) => one ?? []).sort((a, b) => b.touchedAt - a.touchedAt);
   }
@@ -73,7 +79,9 @@ export class DraftStore {
     const [kept, claimed] = await Promise.all([this.read('', schema, place), claimedNames()]);
     return kept.filter(({ id }) => {
       const here = this.open.get(id)?.draft;
-      return here ? here.whileShown.aborted && !here.signal.aborted : !claimed.includes(DRAFT_NOTES + id);
+      return here
+        ? here.whileShown.aborted && !here.signal.aborted
+        : !claimed.includes(DRAFT_NOTES + id);
     });
   }
 

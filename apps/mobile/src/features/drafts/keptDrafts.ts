@@ -19,7 +19,9 @@ export type Kept<Value> = Omit<DraftNote, 'draft'> & { draft: Value; id: string 
 /** Where a draft's list of files cannot be read, every word in it may be a file's name. */
 export async function filesOfDrafts(journal: Journal): Promise<Set<string>> {
   const filesOf = async (name: string): Promise<string[]> => {
-    const note = await journal.readNote(name, draftNoteSchema).catch(logged('A draft could not be read'));
+    const note = await journal
+      .readNote(name, draftNoteSchema)
+      .catch(logged('A draft could not be read'));
     return note?.files ?? (await journal.readNoteText(name))?.match(/[\w.-]+/g) ?? [];
   };
   const names = await journal.noteNames(DRAFT_NOTES);

@@ -74,7 +74,7 @@ export function editFormOf(question: Question): DraftKind<FormDraft> {
   return {
     place: `/edit/${question.id}`,
     schema,
-  limit,
+    limit,
     fresh: () => ({
       editedId: question.id,
       borrowed: question.imagePaths,

@@ -23,7 +23,8 @@ export function addLog(transaction: Transaction, log: NewLog, reflection: Reflec
  * Keeps a reflection written outside review as a practice log, which leaves the schedule alone.
  * Saving again under the same id replaces it; an empty one is not kept.
  */
-export function savePracticeLog(journal: Journal,
+export function savePracticeLog(
+  journal: Journal,
   questionId: string,
   reflection: Reflection,
   id: string = newId(),
@@ -35,7 +36,11 @@ export function savePracticeLog(journal: Journal,
 }
 
 /** The log keeps its grade and its time, so the schedule stays as it is. */
-export function correctReflection(journal: Journal, logId: string, reflection: Reflection): Promise<void> {
+export function correctReflection(
+  journal: Journal,
+  logId: string,
+  reflection: Reflection,
+): Promise<void> {
   return journal.transact((transaction) => {
     transaction.save('reviewLogs', { id: logId, ...reflectionOf(reflection) });
   });

@@ -3,7 +3,11 @@ import { reflectionSchema, type Reflection } from '@mistake-journal/shared';
 import { z } from 'zod';
 
 /** A reflection in a draft, which may be too long to save. */
-export const typedReflectionSchema = reflectionSchema.extend({ whyMissed: z.string(), concept: z.string(), correctMethod: z.string() });
+export const typedReflectionSchema = reflectionSchema.extend({
+  whyMissed: z.string(),
+  concept: z.string(),
+  correctMethod: z.string(),
+});
 
 export const EMPTY_REFLECTION: Reflection = { whyMissed: '', concept: '', correctMethod: '' };
 

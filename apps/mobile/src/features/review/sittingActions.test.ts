@@ -5,7 +5,6 @@ import { storeJournal } from '../../../test/launchApp';
 import { deviceMoment } from '../../lib/deviceTime';
 import { createStore } from '../appStore';
 import { openAccount } from '../account/accountActions';
-import { currentJournal } from '../journal/currentJournal';
 import { selectLogs, selectQuestion, selectQuestions } from '../journal/selectors';
 import { EMPTY_REFLECTION } from '../reflection/reflection';
 import { addStroke, editAttempt } from './attemptActions';
@@ -14,6 +13,7 @@ import { PAD } from './ink';
 import { selectAttempt, selectSteps, selectTurn } from './selectors';
 import {
   beginSitting,
+  endSitting,
   gradeTurn,
   restoreSitting,
   reveal,
@@ -29,9 +29,11 @@ beforeEach(() => {
 });
 afterEach(() => jest.restoreAllMocks());
 
-async function start(accountId = currentJournal().accountId) {
+let account;
+async function start(accountId = account.id) {
+  await account?.close();
   const store = createStore();
-  await store.dispatch(openAccount(accountId));
+  account = await store.dispatch(openAccount(accountId));
   await store.dispatch(restoreSitting());
   return store;
 }
@@ -114,7 +116,8 @@ test('a kill between storing a grade or an undo and noting it repeats and loses 
   const questions = [aQuestion(), aQuestion()];
   const reflection = { ...EMPTY_REFLECTION, concept: 'Limits' };
   const killedAfter = async (store, action) => {
-    jest.spyOn(currentJournal(), 'writeNote').mockResolvedValue();
+    await account.drafts.whenStored();
+    jest.spyOn(account.journal, 'writeNote').mockResolvedValue();
     await store.dispatch(action);
     return start();
   };
@@ -142,4 +145,15 @@ test('a new sitting keeps what was typed for a question, but not its working', a
   store.dispatch(addStroke(id, { surface: PAD, points: [[1, 2]] }));
   store.dispatch(beginSitting([id]));
   expect(selectAttempt((await start()).getState(), id)).toEqual({ reflection, ink: [] });
+});
+
+test('a sitting that is replaced or ended leaves nothing behind', async () => {
+  const questions = [aQuestion(), aQuestion()];
+  const store = await sittingOn({ questions });
+  store.dispatch(beginSitting([questions[1].id]));
+  const restarted = await start();
+  expect(selectTurn(restarted.getState()).questionId).toBe(questions[1].id);
+  restarted.dispatch(endSitting());
+  await account.drafts.whenStored();
+  expect(await account.journal.noteNames('drafts/')).toEqual([]);
 });

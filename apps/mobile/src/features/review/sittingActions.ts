@@ -163,25 +163,29 @@ const reopen =
     );
   };
 
-export const undo = (): Thunk<Promise<void>> => async (dispatch, getState, { account }) => {
-  const step = selectSteps(getState()).at(-1);
-  if (step?.logId) await withdrawLog(account.journal, step.logId);
-  else if (step) dispatch(reopen(step));
-};
+export const undo =
+  (): Thunk<Promise<void>> =>
+  async (dispatch, getState, { account }) => {
+    const step = selectSteps(getState()).at(-1);
+    if (step?.logId) await withdrawLog(account.journal, step.logId);
+    else if (step) dispatch(reopen(step));
+  };
 
 /**
  * The logs are the truth, so the sitting follows them: as soon as one is stored, and at the next
  * start if the app was killed in between.
  */
-const followLogs = (): Thunk => (dispatch, getState, { account }) => {
-  const logOf = (id?: string): ReviewLog | undefined =>
-    id ? account.journal.entry('reviewLogs', id)?.record : undefined;
-  const graded = logOf(getState().review.progress?.turn?.logId);
-  const lastStep = selectSteps(getState()).at(-1);
-  const undone = logOf(lastStep?.logId);
-  if (graded) dispatch(moveOn(stepOf(graded)));
-  else if (lastStep && undone?.deleted) dispatch(reopen(lastStep, undone));
-};
+const followLogs =
+  (): Thunk =>
+  (dispatch, getState, { account }) => {
+    const logOf = (id?: string): ReviewLog | undefined =>
+      id ? account.journal.entry('reviewLogs', id)?.record : undefined;
+    const graded = logOf(getState().review.progress?.turn?.logId);
+    const lastStep = selectSteps(getState()).at(-1);
+    const undone = logOf(lastStep?.logId);
+    if (graded) dispatch(moveOn(stepOf(graded)));
+    else if (lastStep && undone?.deleted) dispatch(reopen(lastStep, undone));
+  };
 
 export const restoreSitting = (): Thunk<Promise<void>> => async (dispatch, getState, slot) => {
   const { journal, drafts } = slot.account;

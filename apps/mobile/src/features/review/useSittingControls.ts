@@ -26,11 +26,10 @@ export function useSittingControls(): [SittingControls, string | undefined] {
     const inTurn = pLimit(1);
     const run = (action: Thunk<unknown>): void => {
       tapFeedback();
-      inTurn(() => dispatch(action))
-        .then(
-          () => setProblem(undefined),
-          (error: unknown) => setProblem(`That was not saved. ${describeProblem(error)}`),
-        );
+      inTurn(() => dispatch(action)).then(
+        () => setProblem(undefined),
+        (error: unknown) => setProblem(`That was not saved. ${describeProblem(error)}`),
+      );
     };
     return {
       reveal: () => run(reveal()),
