@@ -6,6 +6,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
 import { useAccount } from '../../features/account/useAccount';
 import type { DraftPhoto } from '../../features/drafts/draft';
+import { logged } from '../../lib/log';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import { fitInside } from '../images/fitInside';
 import { Tappable } from '../Tappable';
@@ -18,7 +19,11 @@ function useSourceUri(path?: string): string | null {
   const { journal } = useAccount();
   const [uri, setUri] = useState<string | null>(null);
   useEffect(() => {
-    if (path) journal.files.uri('sources', path).then(setUri, () => setUri(null));
+    if (!path) return;
+    void journal.files
+      .uri('sources', path)
+      .catch(logged('A shot could not be shown'))
+      .then((found) => setUri(found ?? null));
   }, [journal, path]);
   return uri;
 }

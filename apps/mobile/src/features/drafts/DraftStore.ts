@@ -24,13 +24,13 @@ export class DraftStore {
   private readonly listeners = new Set<() => void>();
   private readonly unwritten = new Map<string, DraftNote | undefined>();
   private readonly inTurn = pLimit(1);
-  private hasComplained = false;
+  private readonly failing = new Set<string>();
 
   constructor(readonly journal: Journal) {}
 
   /**
    * Stores a draft as `id` or `folder/id`; `undefined` removes it. Changes that wait their turn
-   * together are one write. A run of failures is shown once, and never thrown.
+   * together are one write. Its run of failures is shown once, and never thrown.
    */
   keep(name: string, kept?: Omit<DraftNote, 'touchedAt'>): Promise<void> {
     this.unwritten.set(name, kept && { files: [], ...kept, touchedAt: Date.now() });
@@ -39,10 +39,10 @@ export class DraftStore {
       if (!this.unwritten.delete(name)) return;
       try {
         await this.journal.writeNote(DRAFT_NOTES + name, note);
-        if (note) this.hasComplained = false;
+        this.failing.delete(name);
       } catch (error) {
-        if (!this.hasComplained) showProblem(error);
-        this.hasComplained = true;
+        if (!this.failing.has(name)) showProblem(error);
+        this.failing.add(name);
       }
     });
   }
