@@ -7,6 +7,7 @@ import { loadLogs, openedAccount } from '../../features/account/accountActions';
 import { useReminders } from '../../features/reminders/useReminders';
 import { restoreSitting } from '../../features/review/sittingActions';
 import { useSync } from '../../features/sync/useSync';
+import { hideToast, shownToast } from '../../lib/toast';
 import { useAppDispatch } from '../../store/hooks';
 import { useStackOptions } from './useStackOptions';
 
@@ -15,6 +16,8 @@ function BackgroundWork(): ReactNode {
   const dispatch = useAppDispatch();
   useEffect(() => void dispatch(loadLogs()), [dispatch]);
   useEffect(() => void dispatch(restoreSitting()), [dispatch]);
+  // A toast's action cannot work once the journal has closed.
+  useEffect(() => () => void (shownToast.get()?.action && hideToast()), []);
   useSync();
   useReminders();
   useSourceSweep();
