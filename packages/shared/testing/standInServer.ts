@@ -77,7 +77,7 @@ export class StandInServer {
     const image = path.slice('/media/'.length);
     if (route === 'POST /sync/push') return this.push(body);
     if (route === 'GET /sync/pull') return this.pull(query);
-    if (route === 'POST /media') return this.upload(body as { file: Uint8Array; path?: string });
+    if (route === 'POST /media') return this.upload(body);
     if (route === 'POST /media/missing') return this.missing(body as { paths: string[] });
     if (route.startsWith('DELETE /media/')) return this.remove(image);
     const jpeg = route.startsWith('GET /media/') && this.images().get(image);
@@ -131,13 +131,8 @@ export class StandInServer {
     } satisfies PullAnswer);
   }
 
-  private upload({
-    file,
-    path = `${this.writes}.jpg`,
-  }: {
-    file: Uint8Array;
-    path?: string;
-  }): StandInAnswer {
+  private upload(body: unknown): StandInAnswer {
+    const { file, path = `${this.writes}.jpg` } = body as { file: Uint8Array; path?: string };
     if (file[0] !== 0xff || file[1] !== 0xd8) return refusal(415, 'not_jpeg');
     if (file.at(-2) !== 0xff || file.at(-1) !== 0xd9) return refusal(400, 'bad_image');
     this.keep(path, file);

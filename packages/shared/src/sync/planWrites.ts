@@ -3,6 +3,7 @@ import type { Question } from '../records/question';
 import type { ReviewLog } from '../records/reviewLog';
 import { replayLogs } from '../rules/schedule';
 import type { Admitted } from './admit';
+import { groupChanges } from './contract';
 import { changeKey, mergeChanges, sayTheSame, type Change } from './kinds';
 import { sameJson } from './values';
 
@@ -39,18 +40,13 @@ export async function planWrites(admitted: Admitted[], store: StoredRecords): Pr
   }
 
   const written = [...writes.values()];
+  const { questions: changed, reviewLogs: newLogs } = groupChanges(written);
   const replaced = [...writes.keys()].flatMap((key) => stored.get(key) ?? []);
-  const regraded = logsAmong([...written, ...replaced]).map(({ questionId }) =>
-    changeKey('questions', questionId),
-  );
+  const logs = [...newLogs, ...groupChanges(replaced).reviewLogs];
+  const regraded = logs.map(({ questionId }) => changeKey('questions', questionId));
   const unsent = [...new Set(regraded)].filter((key) => !writes.has(key));
-  const regradedQuestions = unsent.length ? await store.find(unsent) : [];
-  const questions = await reschedule(
-    questionsAmong(written),
-    questionsAmong(regradedQuestions),
-    logsAmong(written),
-    store,
-  );
+  const unchanged = unsent.length ? groupChanges(await store.find(unsent)).questions : [];
+  const questions = await reschedule(changed, unchanged, newLogs, store);
   return [
     ...written.filter(({ kind }) => kind !== 'questions'),
     ...questions.map((record): Change => ({ kind: 'questions', record })),
@@ -76,12 +72,4 @@ async function reschedule(
   });
   const moved = unchanged.map(replayed).filter(({ srs }, at) => !sameJson(srs, unchanged[at].srs));
   return [...changed.map(replayed), ...moved];
-}
-
-function logsAmong(changes: Change[]): ReviewLog[] {
-  return changes.flatMap(({ kind, record }) => (kind === 'reviewLogs' ? [record] : []));
-}
-
-function questionsAmong(changes: Change[]): Question[] {
-  return changes.flatMap(({ kind, record }) => (kind === 'questions' ? [record] : []));
 }
