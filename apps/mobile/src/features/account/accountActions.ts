@@ -1,4 +1,5 @@
 // Opens and closes an account, and keeps the store in step with its journal.
+import { perKind, SYNC_KINDS } from '@mistake-journal/shared';
 import { imageFilesOf } from '../../lib/imageFiles';
 import { keyValue } from '../../lib/keyValue';
 import { showProblem } from '../../lib/toast';
@@ -26,12 +27,8 @@ export const openAccount =
       dispatch(recordsChanged({ ...records, histories }));
     };
     journal.subscribe(show);
-    show({
-      users: journal.entries('users').map((entry) => entry.record),
-      questions: journal.entries('questions').map((entry) => entry.record),
-      notebooks: journal.entries('notebooks').map((entry) => entry.record),
-      marks: journal.entries('marks').map((entry) => entry.record),
-    });
+    const kinds = SYNC_KINDS.filter((kind) => kind !== 'reviewLogs');
+    show(perKind(kinds, (kind) => journal.entries(kind).map(({ record }) => record)) as Changes);
     return slot.opened;
   };
 
