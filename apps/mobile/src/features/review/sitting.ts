@@ -1,6 +1,6 @@
 // A sitting (one run of review) as plain values, and the rules for what comes next in one.
 import { RETRY_DELAY, startOfToday } from '@mistake-journal/shared';
-import type { Moment, Reflection, ReviewLog, SrsState } from '@mistake-journal/shared';
+import type { Moment, ReviewLog, SrsState } from '@mistake-journal/shared';
 import { z } from 'zod';
 import { EMPTY_REFLECTION, typedReflectionSchema } from '../reflection/reflection';
 import { inkSchema } from './ink';
