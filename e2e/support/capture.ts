@@ -10,7 +10,8 @@ export const field = (page: Page, name: string): Locator =>
 /** Presses Save, waits for the question's detail, and gives its id. */
 export async function saveForm(page: Page): Promise<string> {
   await button(page, 'Save').click();
-  await expect(page).toHaveURL(/\/question\//);
+  // Saving waits for photos that are still being scanned.
+  await expect(page).toHaveURL(/\/question\//, { timeout: 60_000 });
   return new URL(page.url()).pathname.split('/')[2];
 }
 
