@@ -3,10 +3,10 @@ import type { Tone } from '@mistake-journal/shared';
 import type { LucideIcon } from 'lucide-react-native';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { themedStyles, useTheme } from '../theme/useTheme';
 import { Card } from './Card';
 import { PillRow } from './Chip';
+import { fill, Row } from './layout';
 import { Text } from './Text';
 
 interface Props {
@@ -21,12 +21,12 @@ export function Banner({ message, tone = 'amber', icon: Icon = Info, children }:
   const styles = useStyles();
   return (
     <Card tone={tone} style={styles.banner}>
-      <View style={styles.line}>
+      <Row gap="sm" stretch>
         <Icon size={20} color={colours.tones[tone].ink} />
-        <Text role="alert" aria-live="polite" look="smallStrong" tone={tone} style={styles.message}>
+        <Text role="alert" aria-live="polite" look="smallStrong" tone={tone} style={fill}>
           {message}
         </Text>
-      </View>
+      </Row>
       {children ? <PillRow style={styles.actions}>{children}</PillRow> : null}
     </Card>
   );
@@ -34,7 +34,5 @@ export function Banner({ message, tone = 'amber', icon: Icon = Info, children }:
 
 const useStyles = themedStyles(({ radii, spacing }) => ({
   banner: { gap: 0, padding: spacing.md, borderRadius: radii.md },
-  line: { flexDirection: 'row', gap: spacing.sm },
-  message: { flex: 1 },
   actions: { justifyContent: 'flex-end', marginBottom: -spacing.sm },
 }));

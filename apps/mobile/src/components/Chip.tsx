@@ -3,7 +3,7 @@ import type { Tone } from '@mistake-journal/shared';
 import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { ScrollView, View, type ScrollViewProps, type ViewProps } from 'react-native';
 import { themedStyles, useTheme } from '../theme/useTheme';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
@@ -29,9 +29,7 @@ function Pill(props: PillProps & Pick<ViewProps, 'style'> & { endIcon?: LucideIc
   );
 }
 
-export const Badge = memo(function Badge(props: PillProps): ReactNode {
-  return <Pill {...props} />;
-});
+export const Badge = memo<PillProps>(Pill);
 
 interface ChipProps extends PillProps, TappableProps {
   /** Makes it a checkbox, or with `role="radio"` one of a choice. */
@@ -74,11 +72,23 @@ export function PillRow({ style, ...rest }: ViewProps): ReactNode {
   return <View style={[useStyles().row, style]} {...rest} />;
 }
 
-const useStyles = themedStyles(({ colours, radii, spacing, touchTarget }) => ({
+/** Lays chips out in one line that scrolls sideways, and leaves the keyboard open. */
+export function ChipLine(props: ScrollViewProps): ReactNode {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={useStyles().line}
+      {...props}
+    />
+  );
+}
+
+const useStyles = themedStyles(({ colours, radii, row, spacing, touchTarget }) => ({
   pill: {
+    ...row,
     maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
     marginVertical: 2,
@@ -87,6 +97,7 @@ const useStyles = themedStyles(({ colours, radii, spacing, touchTarget }) => ({
     borderRadius: radii.round,
   },
   label: { flexShrink: 1 },
+  line: { gap: 6 },
   target: {
     minHeight: touchTarget,
     minWidth: touchTarget,
@@ -96,5 +107,5 @@ const useStyles = themedStyles(({ colours, radii, spacing, touchTarget }) => ({
   },
   chip: { paddingHorizontal: spacing.md, paddingVertical: 6, borderWidth: 1 },
   unlit: { backgroundColor: colours.surface, borderColor: colours.outline },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  row: { ...row, flexWrap: 'wrap', columnGap: 6 },
 }));

@@ -2,6 +2,7 @@
 import type { ReactNode } from 'react';
 import { RaisedButton } from './RaisedButton';
 import { Sheet } from './Sheet';
+import { TaskButton } from './TaskButton';
 import { Text } from './Text';
 
 interface Props {
@@ -10,6 +11,7 @@ interface Props {
   confirmLabel: string;
   cancelLabel?: string;
   busy?: boolean;
+  /** If it fails, the sheet shows the problem. */
   onConfirm: () => unknown;
   onCancel: () => void;
   children?: ReactNode;
@@ -21,7 +23,7 @@ export function ConfirmSheet(props: Props): ReactNode {
     <Sheet title={title} onClose={onCancel}>
       <Text tone="soft">{message}</Text>
       {props.children}
-      <RaisedButton label={confirmLabel} tone="rose" busy={busy} onPress={onConfirm} />
+      <TaskButton label={confirmLabel} tone="rose" busy={busy} onPress={onConfirm} />
       <RaisedButton label={cancelLabel} tone="plain" onPress={onCancel} />
     </Sheet>
   );

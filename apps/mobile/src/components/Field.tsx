@@ -1,6 +1,6 @@
 // A text field with its label above and its problem below. A multiline one grows with its text.
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { TextInput, View, type TextInputProps } from 'react-native';
 import { themedStyles, useTheme } from '../theme/useTheme';
 import { Text } from './Text';
 
@@ -9,17 +9,16 @@ export interface FieldProps extends TextInputProps {
   /** For a field whose label is drawn elsewhere; it remains the field's name. */
   hideLabel?: boolean;
   problem?: string;
-  frameStyle?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput>;
 }
 
 export function Field(props: FieldProps): ReactNode {
-  const { label, hideLabel, problem, frameStyle, style, onFocus, onBlur, ...rest } = props;
+  const { label, hideLabel, problem, style, onFocus, onBlur, ...rest } = props;
   const { colours, isDark } = useTheme();
   const styles = useStyles();
   const [isFocused, setFocused] = useState(false);
   return (
-    <View style={[styles.frame, frameStyle]}>
+    <View style={styles.frame}>
       {!hideLabel && (
         <Text look="smallStrong" aria-hidden>
           {label}
@@ -55,16 +54,13 @@ export function ProblemLine({ problem }: { problem?: string }): ReactNode {
   ) : null;
 }
 
-const useStyles = themedStyles(({ colours, fontSizes, radii, spacing, typefaces }) => ({
+const useStyles = themedStyles(({ colours, fontSizes, outlined, spacing, typefaces }) => ({
   frame: { gap: 6 },
   input: {
+    ...outlined,
     minHeight: 48,
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
-    borderRadius: radii.md,
-    borderWidth: 1,
-    borderColor: colours.outline,
-    backgroundColor: colours.surface,
     color: colours.text,
     fontFamily: typefaces.reading,
     fontSize: fontSizes.body,

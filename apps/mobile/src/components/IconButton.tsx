@@ -6,7 +6,7 @@ import { themedStyles, useTheme } from '../theme/useTheme';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 
-interface Props extends TappableProps {
+export interface IconButtonProps extends TappableProps {
   icon: LucideIcon;
   label: string;
   /** Shown under the icon: the label itself, or shorter words. */
@@ -26,7 +26,7 @@ export function IconButton({
   filled,
   style,
   ...rest
-}: Props): ReactNode {
+}: IconButtonProps): ReactNode {
   const { colours } = useTheme();
   const styles = useStyles();
   const shownTone = tone ?? (isOn ? 'violet' : undefined);
@@ -53,12 +53,20 @@ export function IconButton({
   );
 }
 
-const useStyles = themedStyles(({ radii, spacing, touchTarget }) => ({
+/** A button that is not on offer is left in its place as `false` or `undefined`. */
+export type ButtonList = readonly (IconButtonProps | false | undefined)[];
+
+/** Captioned buttons, which share the other props unless they have their own. */
+export function IconButtons(props: Partial<IconButtonProps> & { buttons: ButtonList }): ReactNode {
+  const { buttons, ...shared } = props;
+  return buttons.map((own) => own && <IconButton key={own.label} caption {...shared} {...own} />);
+}
+
+const useStyles = themedStyles(({ centred, radii, spacing, touchTarget }) => ({
   button: {
+    ...centred,
     minWidth: touchTarget,
     minHeight: touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
     gap: 2,
     paddingVertical: spacing.xs,
     borderRadius: radii.md,

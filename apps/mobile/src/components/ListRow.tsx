@@ -5,6 +5,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { themedStyles, useTheme } from '../theme/useTheme';
+import { Row } from './layout';
 import { RowWords } from './RowWords';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
@@ -46,7 +47,7 @@ export function ListRow({ onPress, disabled, end, ...look }: Props): ReactNode {
   const { colours } = useTheme();
   const styles = useStyles();
   return (
-    <View style={styles.row}>
+    <Row gap="xs">
       {onPress ? (
         <Tappable onPress={onPress} disabled={disabled} style={styles.main}>
           <Face {...look} />
@@ -58,25 +59,11 @@ export function ListRow({ onPress, disabled, end, ...look }: Props): ReactNode {
         </View>
       )}
       {end}
-    </View>
+    </Row>
   );
 }
 
-const useStyles = themedStyles(({ radii, spacing, touchTarget }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  main: {
-    flex: 1,
-    minHeight: touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    borderRadius: radii.sm,
-  },
-  tile: {
-    width: touchTarget,
-    height: touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.md,
-  },
+const useStyles = themedStyles(({ radii, row, spacing, tile, touchTarget }) => ({
+  main: { ...row, flex: 1, minHeight: touchTarget, gap: spacing.md, borderRadius: radii.sm },
+  tile: tile(touchTarget),
 }));

@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useTheme } from '../theme/useTheme';
+import { fill } from './layout';
 import { TabBarSpace } from './Screen';
 import { usePress } from './taps';
 import { Toasts } from './Toasts';
@@ -35,7 +36,7 @@ export function Overlay({ label, onClose, children }: Props): ReactNode {
   const animation = useReducedMotion() ? 'none' : 'fade';
   // On Android a modal is a window of its own, which the app's gesture root does not reach.
   const content = (
-    <GestureHandlerRootView style={styles.fill}>
+    <GestureHandlerRootView style={fill}>
       <TabBarSpace value={0}>{children}</TabBarSpace>
       <Toasts />
     </GestureHandlerRootView>
@@ -62,5 +63,3 @@ export function Scrim({ onPress }: { onPress: () => void }): ReactNode {
   const style = [StyleSheet.absoluteFill, { backgroundColor: useTheme().colours.scrim }];
   return <Pressable aria-hidden tabIndex={-1} onPress={press} style={style} />;
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

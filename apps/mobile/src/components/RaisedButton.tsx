@@ -80,15 +80,14 @@ export function RaisedButton(props: Props): ReactNode {
   );
 }
 
-const useStyles = themedStyles(({ colours, radii, spacing }) => ({
+const useStyles = themedStyles(({ centred, colours, radii, row, spacing }) => ({
   button: { paddingBottom: LIP, borderRadius: radii.md },
   off: { opacity: 0.45 },
   lip: { position: 'absolute', top: LIP, left: 0, right: 0, bottom: 0, borderRadius: radii.md },
   face: {
+    ...centred,
     flexGrow: 1,
     minHeight: FACE_HEIGHT,
-    alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: radii.md,
     overflow: 'hidden',
   },
@@ -106,12 +105,6 @@ const useStyles = themedStyles(({ colours, radii, spacing }) => ({
     height: '50%',
     backgroundColor: colours.gloss,
   },
-  line: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    maxWidth: '100%',
-    zIndex: 1,
-  },
+  line: { ...row, gap: spacing.sm, maxWidth: '100%', zIndex: 1 },
   label: { flexShrink: 1 },
 }));

@@ -3,12 +3,13 @@
 import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import { createContext, use, type ReactNode, type Ref } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../theme/useTheme';
 import { Ground } from './Ground';
 import { IconButton } from './IconButton';
+import { fill } from './layout';
 import { Text } from './Text';
 
 /** How much of the bottom the floating tab bar covers; 0 outside the tabs. */
@@ -34,7 +35,6 @@ interface Props {
   wide?: boolean;
   /** No lights on the ground, for screens that show a photo. */
   plain?: boolean;
-  scrollRef?: Ref<ScrollView>;
   children?: ReactNode;
 }
 
@@ -60,20 +60,15 @@ export function Screen(props: Props): ReactNode {
             style={styles.leave}
           />
         )}
-        <Text look={leave ? 'heading' : 'title'} numberOfLines={1} style={styles.fill}>
+        <Text look={leave ? 'heading' : 'title'} numberOfLines={1} style={fill}>
           {title}
         </Text>
         <View style={styles.actions}>{actions}</View>
       </View>
       {/* The keyboard covers the home bar's space, which the offset gives back. */}
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-barSpace}
-        style={styles.fill}
-      >
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-barSpace} style={fill}>
         {layout === 'scroll' ? (
           <ScrollView
-            ref={props.scrollRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[column, styles.content]}
           >
@@ -81,9 +76,7 @@ export function Screen(props: Props): ReactNode {
             <View style={{ height: footer ? 0 : barSpace }} />
           </ScrollView>
         ) : (
-          <View style={[styles.fill, layout === 'fixed' && [column, styles.stack]]}>
-            {children}
-          </View>
+          <View style={[fill, layout === 'fixed' && [column, styles.stack]]}>{children}</View>
         )}
         {footer ? (
           <View style={[column, styles.footer, { marginBottom: barSpace }]}>{footer}</View>
@@ -93,14 +86,13 @@ export function Screen(props: Props): ReactNode {
   );
 }
 
-const useStyles = themedStyles(({ colours, spacing }) => ({
+const useStyles = themedStyles(({ colours, row, spacing }) => ({
   screen: { flex: 1, backgroundColor: colours.ground },
-  fill: { flex: 1 },
   column: { width: '100%', alignSelf: 'center', paddingHorizontal: spacing.gutter },
   narrow: { maxWidth: 720 },
-  header: { minHeight: 60, flexDirection: 'row', alignItems: 'center' },
+  header: { ...row, minHeight: 60 },
   leave: { marginLeft: -spacing.md },
-  actions: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
+  actions: { ...row, marginRight: -spacing.sm },
   content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.xs },
   stack: { gap: spacing.sm },
   footer: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.md },

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles, useIsTablet } from '../theme/useTheme';
 import { IconButton } from './IconButton';
+import { fill } from './layout';
 import { Overlay, Scrim } from './Overlay';
 import { Text } from './Text';
 
@@ -28,7 +29,7 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactNode {
       >
         <View style={[styles.panel, isTablet ? styles.floating : { paddingBottom: bottom }]}>
           <View style={styles.header}>
-            <Text look="subheading" style={styles.title}>
+            <Text look="subheading" style={fill}>
               {title}
             </Text>
             <IconButton icon={X} label="Close" onPress={onClose} />
@@ -43,7 +44,7 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactNode {
   );
 }
 
-const useStyles = themedStyles(({ colours, radii, spacing }) => ({
+const useStyles = themedStyles(({ colours, radii, row, spacing }) => ({
   stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
   centred: { justifyContent: 'center' },
   panel: {
@@ -56,12 +57,6 @@ const useStyles = themedStyles(({ colours, radii, spacing }) => ({
     backgroundColor: colours.ground,
   },
   floating: { maxWidth: 480, borderRadius: radii.lg },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    padding: spacing.sm,
-    paddingLeft: spacing.gutter,
-  },
-  title: { flex: 1 },
+  header: { ...row, padding: spacing.sm, paddingLeft: spacing.gutter },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
 }));

@@ -8,7 +8,7 @@ export type TextLook = keyof ReturnType<typeof useLooks>;
 
 interface Props extends TextProps {
   look?: TextLook;
-  tone?: Tone | 'soft';
+  tone?: Tone | 'soft' | 'onAccent';
   centred?: boolean;
 }
 
@@ -28,12 +28,18 @@ export function Text({ look = 'body', tone, centred, style, ...rest }: Props): R
   );
 }
 
+/** The small, soft words that explain or date something. */
+export function Hint(props: Props): ReactNode {
+  return <Text look="small" tone="soft" {...props} />;
+}
+
 // Ready-made, since the web would work out an inline colour again on every render.
 const useInks = themedStyles(({ colours }): Record<string, TextStyle> => ({
   ...Object.fromEntries(
     Object.entries(colours.tones).map(([tone, { ink }]) => [tone, { color: ink }]),
   ),
   soft: { color: colours.textSoft },
+  onAccent: { color: colours.onAccent },
   usual: { color: colours.text },
 }));
 

@@ -31,12 +31,11 @@ export function TextButton({
   );
 }
 
-const useStyles = themedStyles(({ radii, spacing, touchTarget }) => ({
+const useStyles = themedStyles(({ radii, row, spacing, touchTarget }) => ({
   button: {
+    ...row,
     minHeight: touchTarget,
     minWidth: touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.sm,

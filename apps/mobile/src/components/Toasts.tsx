@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { hideToast, raiseToast, shownToast, type ShownToast } from '../lib/toast';
 import { Themed, themedStyles } from '../theme/useTheme';
+import { untouchable } from './layout';
 import { TapShield } from './taps';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
@@ -24,14 +25,14 @@ function Note({ message, action, isProblem }: ShownToast): ReactNode {
   }, []);
   return (
     <View role={isProblem ? 'alert' : 'status'} style={[styles.note, isProblem && styles.problem]}>
-      <View style={[styles.message, styles.untouchable]}>
+      <View style={[styles.message, untouchable]}>
         <Text look="smallStrong">{message}</Text>
       </View>
       {action && (
         <TextButton
           label={action.label}
           disabled={isArriving}
-          style={isArriving && styles.untouchable}
+          style={isArriving && untouchable}
           onPress={() => {
             hideToast();
             return action.onPress();
@@ -68,23 +69,18 @@ export function Toasts(): ReactNode {
   );
 }
 
-const useStyles = themedStyles(({ colours, radii, spacing }) => ({
+const useStyles = themedStyles(({ colours, outlined, row, spacing }) => ({
   note: {
+    ...row,
+    ...outlined,
     width: '92%',
     maxWidth: 480,
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.sm,
     paddingLeft: spacing.gutter,
     paddingRight: spacing.sm,
-    borderRadius: radii.md,
-    borderWidth: 1,
-    borderColor: colours.outline,
-    backgroundColor: colours.surface,
     boxShadow: '0 6px 20px rgba(0,0,0,0.25)',
     pointerEvents: 'box-none',
   },
-  untouchable: { pointerEvents: 'none' },
   problem: { backgroundColor: colours.tones.rose.wash },
   message: { flex: 1, paddingVertical: spacing.md },
 }));

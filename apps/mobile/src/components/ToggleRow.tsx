@@ -2,6 +2,7 @@
 import type { ReactNode } from 'react';
 import { Switch, View } from 'react-native';
 import { themedStyles, useTheme } from '../theme/useTheme';
+import { untouchable } from './layout';
 import { RowWords } from './RowWords';
 import { Tappable } from './Tappable';
 
@@ -10,10 +11,9 @@ interface Props {
   detail?: string;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
-  disabled?: boolean;
 }
 
-export function ToggleRow({ label, detail, isOn, onChange, disabled }: Props): ReactNode {
+export function ToggleRow({ label, detail, isOn, onChange }: Props): ReactNode {
   const { colours } = useTheme();
   const styles = useStyles();
   return (
@@ -21,13 +21,13 @@ export function ToggleRow({ label, detail, isOn, onChange, disabled }: Props): R
       role="switch"
       aria-label={label}
       aria-checked={isOn}
-      disabled={disabled}
+
       onPress={() => onChange(!isOn)}
       style={styles.row}
     >
       <RowWords label={label} detail={detail} />
       {/* The whole row is the control, so the switch only shows the state. */}
-      <View aria-hidden style={styles.shown} {...{ inert: true }}>
+      <View aria-hidden style={untouchable} {...{ inert: true }}>
         <Switch
           value={isOn}
           trackColor={{ true: colours.accent, false: colours.placeholder }}
@@ -39,13 +39,6 @@ export function ToggleRow({ label, detail, isOn, onChange, disabled }: Props): R
   );
 }
 
-const useStyles = themedStyles(({ radii, spacing, touchTarget }) => ({
-  row: {
-    minHeight: touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    borderRadius: radii.sm,
-  },
-  shown: { pointerEvents: 'none' },
+const useStyles = themedStyles(({ radii, row, spacing, touchTarget }) => ({
+  row: { ...row, minHeight: touchTarget, gap: spacing.md, borderRadius: radii.sm },
 }));

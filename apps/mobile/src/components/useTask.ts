@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { describeProblem } from '../lib/problems';
 
 export interface Task {
-  run(work: () => Promise<unknown>): void;
+  run(work: () => unknown): void;
   busy: boolean;
   problem?: string;
 }
@@ -13,7 +13,7 @@ export function useTask(): Task {
   // State would change too late to stop a second control, or a field's Enter key.
   const isRunning = useRef(false);
 
-  async function run(work: () => Promise<unknown>): Promise<void> {
+  async function run(work: () => unknown): Promise<void> {
     if (isRunning.current) return;
     isRunning.current = true;
     setState({ busy: true });

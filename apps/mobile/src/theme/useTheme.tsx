@@ -11,6 +11,7 @@ import type { Palette } from '@mistake-journal/shared';
 import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { typefaces } from './fonts';
+import { styleParts } from './styleParts';
 
 const TABLET_WIDTH = 720;
 
@@ -43,12 +44,13 @@ export function useTheme(): Theme {
 
 /** Makes a hook that gives a component its styles, built once for each theme. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
-  build: (theme: Theme) => Styles,
+  build: (theme: Theme & ReturnType<typeof styleParts>) => Styles,
 ): () => Styles {
   const built = new Map<Theme, Styles>();
   return function useStyles() {
     const theme = useTheme();
-    const styles = built.get(theme) ?? StyleSheet.create(build(theme));
+    const styles =
+      built.get(theme) ?? StyleSheet.create(build({ ...theme, ...styleParts(theme.colours) }));
     built.set(theme, styles);
     return styles;
   };

@@ -15,19 +15,16 @@ import { showToast } from '../../lib/toast';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { Card } from '../Card';
 import { ConfirmSheet } from '../ConfirmSheet';
-import { ProblemLine } from '../Field';
 import { ListRow } from '../ListRow';
 import { RaisedButton } from '../RaisedButton';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
-import { useTask } from '../useTask';
 import { LinkDeviceSheet, type AccountSheetProps } from './LinkDeviceSheet';
 import { SignOutSheet } from './SignOutSheet';
 import { UnlessSignedOut } from './UnlessSignedOut';
 
 function OtherDevicesSheet({ account, onClose }: AccountSheetProps): ReactNode {
   const dispatch = useAppDispatch();
-  const task = useTask();
   async function confirm(): Promise<void> {
     await dispatch(signOutOtherDevices(account));
     onClose();
@@ -38,29 +35,22 @@ function OtherDevicesSheet({ account, onClose }: AccountSheetProps): ReactNode {
       title="Sign out other devices?"
       message="They stop syncing until they sign in again. What they already hold stays on them."
       confirmLabel="Sign them out"
-      busy={task.busy}
-      onConfirm={() => task.run(confirm)}
+      onConfirm={confirm}
       onCancel={onClose}
-    >
-      <ProblemLine problem={task.problem} />
-    </ConfirmSheet>
+    />
   );
 }
 
 function DeleteAccountSheet({ account, onClose }: AccountSheetProps): ReactNode {
   const dispatch = useAppDispatch();
-  const task = useTask();
   return (
     <ConfirmSheet
       title="Delete your account?"
       message="Every question, photo and reflection is removed from the server and from your devices. This cannot be undone."
       confirmLabel="Delete everything"
-      busy={task.busy}
-      onConfirm={() => task.run(() => dispatch(deleteAccount(account)))}
+      onConfirm={() => dispatch(deleteAccount(account))}
       onCancel={onClose}
-    >
-      <ProblemLine problem={task.problem} />
-    </ConfirmSheet>
+    />
   );
 }
 

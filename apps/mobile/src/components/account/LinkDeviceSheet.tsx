@@ -10,7 +10,7 @@ import { DashedFrame } from '../Card';
 import { ProblemLine } from '../Field';
 import { RaisedButton } from '../RaisedButton';
 import { Sheet } from '../Sheet';
-import { Text } from '../Text';
+import { Hint, Text } from '../Text';
 import { useTask } from '../useTask';
 
 export interface AccountSheetProps {
@@ -40,9 +40,7 @@ export function LinkDeviceSheet({ account, onClose }: AccountSheetProps): ReactN
           <Text look="title" selectable centred style={styles.code}>
             {pairing.code}
           </Text>
-          <Text look="small" tone="soft" centred>
-            It works once, until {format(pairing.expiresAt, 'HH:mm')}.
-          </Text>
+          <Hint centred>It works once, until {format(pairing.expiresAt, 'HH:mm')}.</Hint>
         </DashedFrame>
       )}
       <ProblemLine problem={task.problem} />

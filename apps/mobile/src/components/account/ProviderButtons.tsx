@@ -11,7 +11,7 @@ import { googleRequest, type ServerOffer } from '../../features/auth/providers';
 import { askApple } from '../../lib/identity/apple';
 import { useTheme } from '../../theme/useTheme';
 import { RaisedButton } from '../RaisedButton';
-import { Text } from '../Text';
+import { Hint } from '../Text';
 
 interface Props {
   serverUrl: string;
@@ -57,11 +57,7 @@ export function ProviderButtons({ serverUrl, offer, onChoose }: Props): ReactNod
         disabled={!googleClientId}
         onPress={() => onChoose(() => googleRequest(serverUrl, googleClientId!))}
       />
-      {reason !== '' && (
-        <Text look="small" tone="soft" centred>
-          {reason}
-        </Text>
-      )}
+      {reason !== '' && <Hint centred>{reason}</Hint>}
     </>
   );
 }

@@ -12,7 +12,7 @@ import { Card } from '../Card';
 import { Field, ProblemLine } from '../Field';
 import { RaisedButton } from '../RaisedButton';
 import { Screen } from '../Screen';
-import { Text } from '../Text';
+import { Hint } from '../Text';
 import { TextButton } from '../TextButton';
 import { useTask } from '../useTask';
 import { ProviderButtons } from './ProviderButtons';
@@ -87,10 +87,10 @@ export function SignInScreen(): ReactNode {
           autoCorrect={false}
           enterKeyHint="go"
         />
-        <Text look="small" tone="soft">
+        <Hint>
           Your server prints one. So does “Link a device” in Settings, on a device that is signed
           in.
-        </Text>
+        </Hint>
         <RaisedButton label="Sign in" busy={byCode.busy} onPress={submitCode} />
       </Card>
       <ProviderButtons

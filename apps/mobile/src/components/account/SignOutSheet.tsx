@@ -8,9 +8,7 @@ import { log } from '../../lib/log';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { Banner } from '../Banner';
 import { ConfirmSheet } from '../ConfirmSheet';
-import { ProblemLine } from '../Field';
 import { ToggleRow } from '../ToggleRow';
-import { useTask } from '../useTask';
 import type { AccountSheetProps } from './LinkDeviceSheet';
 
 /** Undefined until it is known, and null when it cannot be counted. */
@@ -30,7 +28,6 @@ function useUnsyncedCount(): number | null | undefined {
 export function SignOutSheet({ account, onClose }: AccountSheetProps): ReactNode {
   const { journal } = useAccount();
   const dispatch = useAppDispatch();
-  const task = useTask();
   const unsynced = useUnsyncedCount();
   const [wantsRemoval, setWantsRemoval] = useState(false);
   const erase = wantsRemoval && unsynced === 0;
@@ -52,8 +49,8 @@ export function SignOutSheet({ account, onClose }: AccountSheetProps): ReactNode
           : 'Your journal stays on this device, out of sight, until you sign in again.'
       }
       confirmLabel={unsynced ? 'Sign out anyway' : 'Sign out'}
-      busy={task.busy || unsynced === undefined}
-      onConfirm={() => task.run(confirm)}
+      busy={unsynced === undefined}
+      onConfirm={confirm}
       onCancel={onClose}
     >
       {unsynced ? (
@@ -69,7 +66,6 @@ export function SignOutSheet({ account, onClose }: AccountSheetProps): ReactNode
           onChange={setWantsRemoval}
         />
       )}
-      <ProblemLine problem={task.problem} />
     </ConfirmSheet>
   );
 }

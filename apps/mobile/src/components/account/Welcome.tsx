@@ -12,10 +12,10 @@ export function Welcome(): ReactNode {
   return (
     <HeroCard style={styles.card}>
       <View style={styles.words}>
-        <Text look="subheading" style={styles.ink}>
+        <Text look="subheading" tone="onAccent">
           Miss it once, not twice
         </Text>
-        <Text look="smallStrong" style={styles.ink}>
+        <Text look="smallStrong" tone="onAccent">
           Photograph the questions you got wrong. Each comes back when it is time to solve it again.
         </Text>
       </View>
@@ -24,10 +24,9 @@ export function Welcome(): ReactNode {
   );
 }
 
-const useStyles = themedStyles(({ colours, spacing }) => ({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 0 },
+const useStyles = themedStyles(({ row, spacing }) => ({
+  card: { ...row, gap: 0 },
   words: { flex: 1, gap: spacing.xs },
-  ink: { color: colours.onAccent },
   // The picture has the wide margin of a launcher icon.
   emblem: { width: 140, height: 140, margin: -spacing.xl },
 }));

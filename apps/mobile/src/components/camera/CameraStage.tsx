@@ -11,6 +11,7 @@ import { prepareScanner } from '../../lib/scanner';
 import { showProblem } from '../../lib/toast';
 import { themedStyles } from '../../theme/useTheme';
 import { IconButton } from '../IconButton';
+import { fill, Row } from '../layout';
 import { PhotoScreen } from '../PhotoScreen';
 import { RaisedButton } from '../RaisedButton';
 import { CameraBanner } from './CameraBanner';
@@ -70,15 +71,15 @@ export function CameraStage(props: Props): ReactNode {
   const footer = (
     <View style={styles.footer}>
       {props.controls}
-      <View style={styles.line}>
-        <View style={styles.side}>
+      <Row gap="sm">
+        <View style={fill}>
           <IconButton icon={Images} label="Library" caption onPress={onLibrary} />
         </View>
         <ShutterButton disabled={!camera} onPress={shoot} />
-        <View style={styles.side}>
+        <View style={fill}>
           {done && <RaisedButton {...done} onPress={afterShots(done.onPress)} />}
         </View>
-      </View>
+      </Row>
     </View>
   );
   const actions = (
@@ -120,17 +121,8 @@ export function CameraStage(props: Props): ReactNode {
   );
 }
 
-const useStyles = themedStyles(({ spacing }) => ({
-  over: {
-    flex: 1,
-    width: '100%',
-    maxWidth: 720,
-    alignSelf: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-  },
+const useStyles = themedStyles(({ column, spacing }) => ({
+  over: { ...column(720), flex: 1, gap: spacing.md, padding: spacing.md },
   bottom: { flex: 1, justifyContent: 'flex-end' },
-  footer: { width: '100%', maxWidth: 480, alignSelf: 'center', gap: spacing.md },
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  side: { flex: 1 },
+  footer: { ...column(480), gap: spacing.md },
 }));

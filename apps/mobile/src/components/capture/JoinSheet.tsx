@@ -9,6 +9,7 @@ import { toggled } from '../../lib/toggled';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import { CoveredImage } from '../images/CoveredImage';
 import { RaisedButton } from '../RaisedButton';
+import { RowWords } from '../RowWords';
 import { Sheet } from '../Sheet';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
@@ -69,12 +70,7 @@ export function JoinSheet({ box, placed, photos, onJoin, onClose }: Props): Reac
             style={[styles.row, isOn && styles.chosen]}
           >
             {image && <Glimpse image={image} rect={rect} />}
-            <View style={styles.words}>
-              <Text look="strong">Question {numbers}</Text>
-              <Text look="small" tone="soft">
-                Page {pageNumber}
-              </Text>
-            </View>
+            <RowWords label={`Question ${numbers}`} detail={`Page ${pageNumber}`} />
             <View style={[styles.tick, isOn && styles.ticked]}>
               {isOn && <Check size={16} color={colours.onAccent} />}
             </View>
@@ -85,25 +81,14 @@ export function JoinSheet({ box, placed, photos, onJoin, onClose }: Props): Reac
   );
 }
 
-const useStyles = themedStyles(({ colours, radii, spacing }) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.sm,
-    borderRadius: radii.md,
-    borderWidth: 1,
-    borderColor: colours.outline,
-    backgroundColor: colours.surface,
-  },
+const useStyles = themedStyles(({ centred, colours, outlined, radii, row, spacing }) => ({
+  row: { ...row, ...outlined, gap: spacing.md, padding: spacing.sm },
   chosen: { borderColor: colours.tones.violet.ink },
   glimpse: { width: GLIMPSE.width, borderRadius: radii.sm, overflow: 'hidden' },
-  words: { flex: 1 },
   tick: {
+    ...centred,
     width: 24,
     height: 24,
-    alignItems: 'center',
-    justifyContent: 'center',
     borderWidth: 2,
     borderColor: colours.accentLight,
     borderRadius: radii.sm,

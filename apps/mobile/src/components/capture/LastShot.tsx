@@ -88,7 +88,7 @@ export function LastShot({
   );
 }
 
-const useStyles = themedStyles(({ colours, radii, spacing }) => ({
+const useStyles = themedStyles(({ centred, colours, radii, spacing }) => ({
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -103,7 +103,7 @@ const useStyles = themedStyles(({ colours, radii, spacing }) => ({
     backgroundColor: colours.surface,
     overflow: 'hidden',
   },
-  picture: { alignItems: 'center', justifyContent: 'center' },
+  picture: centred,
   retake: {
     paddingHorizontal: spacing.gutter,
     borderRadius: radii.round,

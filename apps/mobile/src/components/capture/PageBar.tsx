@@ -3,9 +3,9 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Crop from 'lucide-react-native/icons/crop';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { Picking } from '../../features/capture/usePicking';
 import { IconButton } from '../IconButton';
+import { fill, Row } from '../layout';
 import { Text } from '../Text';
 
 interface Props {
@@ -18,7 +18,7 @@ export function PageBar({ picking: { index, page, turnTo }, count, onCrop }: Pro
   const isLast = index === count - 1;
   return (
     <>
-      <View style={styles.pages}>
+      <Row style={fill}>
         <IconButton
           icon={ChevronLeft}
           label="Previous page"
@@ -37,12 +37,8 @@ export function PageBar({ picking: { index, page, turnTo }, count, onCrop }: Pro
           disabled={isLast}
           onPress={() => turnTo(index + 1)}
         />
-      </View>
+      </Row>
       <IconButton icon={Crop} label="Crop and clean" disabled={!page} onPress={onCrop} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  pages: { flex: 1, flexDirection: 'row', alignItems: 'center' },
-});

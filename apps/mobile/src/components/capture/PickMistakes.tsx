@@ -1,6 +1,5 @@
 // "Pick your mistakes": boxes the questions on each page, covers their answers and saves them.
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Undo from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Batch } from '../../features/capture/batch';
@@ -15,8 +14,10 @@ import type { ShapeLook } from '../covers/ShapeOutline';
 import { PhotoTrouble } from '../drafts/PhotoTrouble';
 import { Preparing } from '../drafts/Preparing';
 import { IconButton } from '../IconButton';
+import { fill, untouchable } from '../layout';
 import { Screen } from '../Screen';
-import { Text } from '../Text';
+import { Hint } from '../Text';
+import { UndoButton } from '../UndoButton';
 import { useTask } from '../useTask';
 import { BatchDetails } from './BatchDetails';
 import { FoundQuestions } from './FoundQuestions';
@@ -51,18 +52,12 @@ export function PickMistakes({ draft }: { draft: OpenDraft<Batch> }): ReactNode 
   const placed = placedBoxes(batch);
   const saving = useTask();
   // A change made while the batch is being saved would be left out of it.
-  const lock = saving.busy && styles.locked;
+  const lock = saving.busy && untouchable;
 
   const bar = <PageBar picking={picking} count={batch.photos.length} onCrop={() => open('crop')} />;
   const actions = (
     <>
-      <IconButton
-        icon={Undo}
-        label="Undo"
-        repeats
-        disabled={!picking.canUndo}
-        onPress={picking.undo}
-      />
+      <UndoButton disabled={!picking.canUndo} onPress={picking.undo} />
       <IconButton icon={Ellipsis} label="More for this page" onPress={() => open('menu')} />
     </>
   );
@@ -91,12 +86,12 @@ export function PickMistakes({ draft }: { draft: OpenDraft<Batch> }): ReactNode 
       footer={footer}
     >
       <View style={[styles.narrow, styles.top]}>
-        <Text look="small" tone="soft" numberOfLines={1} maxFontSizeMultiplier={1.15}>
+        <Hint numberOfLines={1} maxFontSizeMultiplier={1.15}>
           {hintFor(tool, picking)}
-        </Text>
+        </Hint>
         <PhotoTrouble draft={draft} />
       </View>
-      <View style={[styles.fill, lock]} {...{ inert: saving.busy }}>
+      <View style={[fill, lock]} {...{ inert: saving.busy }}>
         {page ? (
           <MarkupCanvas
             key={page.image.path}
@@ -116,7 +111,7 @@ export function PickMistakes({ draft }: { draft: OpenDraft<Batch> }): ReactNode 
         ) : (
           <>
             {batch.photos[index].problem ? (
-              <View style={styles.fill} />
+              <View style={fill} />
             ) : (
               <Preparing message={`Preparing page ${index + 1}…`} />
             )}
@@ -129,10 +124,8 @@ export function PickMistakes({ draft }: { draft: OpenDraft<Batch> }): ReactNode 
   );
 }
 
-const useStyles = themedStyles(({ spacing }) => ({
-  fill: { flex: 1 },
-  locked: { pointerEvents: 'none' },
-  narrow: { width: '100%', maxWidth: 720, alignSelf: 'center' },
+const useStyles = themedStyles(({ column, spacing }) => ({
+  narrow: column(720),
   top: { gap: spacing.xs, paddingBottom: spacing.xs, paddingHorizontal: spacing.gutter },
   bar: { flexDirection: 'row', paddingHorizontal: spacing.sm },
 }));

@@ -9,7 +9,7 @@ import { without } from '../../features/covers/shapes';
 import type { Tool } from '../../features/covers/touches';
 import type { DraftPhoto } from '../../features/drafts/draft';
 import { showToast } from '../../lib/toast';
-import { DrawingTools, ToolButton, ToolRow } from '../covers/ToolRow';
+import { drawingTools, Tools } from '../covers/ToolRow';
 import { JoinSheet } from './JoinSheet';
 
 interface Props {
@@ -37,22 +37,23 @@ export function PickTools({ photos, picking, placed, tool, onTool }: Props): Rea
     else showToast('Box the other part too, then join the two.');
   }
 
+  const remove = (): void => selected && picking.change(without(markup, selected));
+  const isAnswer = box?.role === 'answer';
   return (
-    <ToolRow>
-      <DrawingTools tools={['box', 'cover', 'brush']} value={tool} onChange={onTool} />
-      <ToolButton icon={Link} label="Join" disabled={!box} onPress={startJoining} />
-      <ToolButton
-        icon={CircleCheck}
-        label="Answer"
-        isOn={box?.role === 'answer'}
-        disabled={!box}
-        onPress={toggleAnswer}
-      />
-      <ToolButton
-        icon={Trash}
-        label="Remove"
-        disabled={!selected}
-        onPress={() => selected && picking.change(without(markup, selected))}
+    <>
+      <Tools
+        buttons={[
+          ...drawingTools(['box', 'cover', 'brush'], tool, onTool),
+          { icon: Link, label: 'Join', disabled: !box, onPress: startJoining },
+          {
+            icon: CircleCheck,
+            label: 'Answer',
+            isOn: isAnswer,
+            disabled: !box,
+            onPress: toggleAnswer,
+          },
+          { icon: Trash, label: 'Remove', disabled: !selected, onPress: remove },
+        ]}
       />
       {isJoining && box && (
         <JoinSheet
@@ -63,6 +64,6 @@ export function PickTools({ photos, picking, placed, tool, onTool }: Props): Rea
           onClose={() => setJoining(false)}
         />
       )}
-    </ToolRow>
+    </>
   );
 }

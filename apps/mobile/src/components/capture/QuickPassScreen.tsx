@@ -1,6 +1,5 @@
 // After a batch is saved: offers a pass through its questions while the exam is still fresh.
 import { counted } from '@mistake-journal/shared';
-import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useMemo, type ReactNode } from 'react';
 import { quickPassOf, type QuickPass } from '../../features/capture/quickPass';
@@ -17,9 +16,7 @@ import { QuickPassStep } from './QuickPassStep';
 
 function SavedCard({ id }: { id: string }): ReactNode {
   const question = useAppSelector((state) => selectQuestion(state, id));
-  return question ? (
-    <QuestionCard question={question} onPress={() => router.push(`/question/${id}`)} />
-  ) : null;
+  return question ? <QuestionCard question={question} /> : null;
 }
 
 function Pass({ draft, ids }: { draft: OpenDraft<QuickPass>; ids: string[] }): ReactNode {

@@ -2,15 +2,15 @@
 import { imagesOf, questionTitle } from '@mistake-journal/shared';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { saveEntry, type PassEntry, type QuickPass } from '../../features/capture/quickPass';
 import type { OpenDraft } from '../../features/drafts/OpenDraft';
 import { useDraftState } from '../../features/drafts/useDraft';
 import { selectQuestion } from '../../features/journal/selectors';
 import { useAppSelector } from '../../store/hooks';
-import { themedStyles } from '../../theme/useTheme';
 import { Field, ProblemLine } from '../Field';
 import { ImageStack } from '../images/ImageStack';
+import { fill, Row } from '../layout';
 import { ProgressTrack } from '../ProgressTrack';
 import { RaisedButton } from '../RaisedButton';
 import { ReflectionFields } from '../reflection/ReflectionFields';
@@ -25,7 +25,6 @@ interface Props {
 }
 
 export function QuickPassStep({ draft, ids, index }: Props): ReactNode {
-  const styles = useStyles();
   const { height } = useWindowDimensions();
   const id = ids[index];
   const entry = useDraftState(draft).entries[id];
@@ -50,7 +49,7 @@ export function QuickPassStep({ draft, ids, index }: Props): ReactNode {
   const footer = (
     <>
       <ProblemLine problem={saving.problem} />
-      <View style={styles.line}>
+      <Row gap="sm" stretch>
         <RaisedButton
           label="Previous"
           icon={ChevronLeft}
@@ -63,21 +62,21 @@ export function QuickPassStep({ draft, ids, index }: Props): ReactNode {
           label={isLast ? 'Done' : 'Next'}
           busy={saving.busy}
           onPress={goTo(isLast ? undefined : index + 1)}
-          style={styles.fill}
+          style={fill}
         />
-      </View>
+      </Row>
     </>
   );
   return (
     <Screen title="Quick pass" leave="close" onLeave={goTo()} footer={footer}>
-      <View style={styles.line}>
-        <Text look="smallStrong" tone="soft" numberOfLines={1} style={styles.fill}>
+      <Row gap="sm" stretch>
+        <Text look="smallStrong" tone="soft" numberOfLines={1} style={fill}>
           {question ? questionTitle(question) : 'This question has been deleted.'}
         </Text>
         <Text look="smallStrong" tone="soft">
           {index + 1} of {ids.length}
         </Text>
-      </View>
+      </Row>
       <ProgressTrack label="Quick pass" fraction={(index + 1) / ids.length} />
       {question && (
         <>
@@ -99,8 +98,3 @@ export function QuickPassStep({ draft, ids, index }: Props): ReactNode {
     </Screen>
   );
 }
-
-const useStyles = themedStyles(({ spacing }) => ({
-  line: { flexDirection: 'row', gap: spacing.sm },
-  fill: { flex: 1 },
-}));

@@ -12,6 +12,7 @@ import type { OpenDraft } from '../../features/drafts/OpenDraft';
 import { useAppDispatch } from '../../store/hooks';
 import { themedStyles } from '../../theme/useTheme';
 import { ProblemLine } from '../Field';
+import { fill, Row } from '../layout';
 import { ProgressTrack } from '../ProgressTrack';
 import { RaisedButton } from '../RaisedButton';
 import { Text } from '../Text';
@@ -57,22 +58,22 @@ export function SaveBatch({ draft, placed, saving, onShowPage }: Props): ReactNo
     <>
       <ProblemLine problem={saving.problem} />
       {count === 0 && pageNumbers.length > 1 ? (
-        <View style={styles.pair}>
+        <Row gap="sm" stretch>
           <RaisedButton
             label="Save each page"
             detail={`as ${pageNumbers.length} questions`}
             tone="plain"
             onPress={() => save('each-page')}
-            style={styles.half}
+            style={fill}
           />
           <RaisedButton
             label="Save all pages"
             detail="as 1 question"
             tone="plain"
             onPress={() => save('all-pages')}
-            style={styles.half}
+            style={fill}
           />
-        </View>
+        </Row>
       ) : (
         <RaisedButton
           label={count > 0 ? `Save ${counted(count, 'question')}` : 'Save page as 1 question'}
@@ -94,6 +95,4 @@ export function SaveBatch({ draft, placed, saving, onShowPage }: Props): ReactNo
 const useStyles = themedStyles(({ spacing }) => ({
   // As tall as a button, so that the page above it stays where it is.
   progress: { height: 55, justifyContent: 'center', gap: spacing.sm },
-  pair: { flexDirection: 'row', gap: spacing.sm },
-  half: { flex: 1 },
 }));

@@ -2,7 +2,6 @@
 import { LIMITS, type ImageInfo, type QuestionImage } from '@mistake-journal/shared';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import Undo from 'lucide-react-native/icons/undo-2';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '../../features/account/useAccount';
@@ -18,15 +17,13 @@ import { isMeasured, measure } from '../../features/images/measure';
 import { useUndoable } from '../../features/undo/useUndo';
 import { showProblem } from '../../lib/toast';
 import { ConfirmSheet } from '../ConfirmSheet';
-import { ProblemLine } from '../Field';
-import { IconButton } from '../IconButton';
 import { Overlay } from '../Overlay';
 import { PhotoScreen } from '../PhotoScreen';
-import { RaisedButton } from '../RaisedButton';
-import { Text } from '../Text';
-import { useTask } from '../useTask';
+import { TaskButton } from '../TaskButton';
+import { Hint } from '../Text';
+import { UndoButton } from '../UndoButton';
 import { MarkupCanvas } from './MarkupCanvas';
-import { DrawingTools, ToolButton, ToolRow } from './ToolRow';
+import { drawingTools, Tools } from './ToolRow';
 
 const TITLE = 'Cover the answer';
 
@@ -49,7 +46,6 @@ export function CoverEditor({ image: given, onSave, onClose }: Props): ReactNode
   const [selected, setSelected] = useState<Target>();
   const [tool, setTool] = useState<Tool>('cover');
   const [isAsking, setAsking] = useState(false);
-  const saving = useTask();
   const markup = { covers, frames: [] };
   const isChanged = covers !== opened.covers;
 
@@ -76,27 +72,19 @@ export function CoverEditor({ image: given, onSave, onClose }: Props): ReactNode
     onClose();
   }
 
+  const remove = (): void => selected && change(without(markup, selected));
+  const isFull = covers.length >= LIMITS.coversPerImage;
   const leave = isChanged ? () => setAsking(true) : onClose;
   const footer = (
     <>
-      <ToolRow>
-        <DrawingTools tools={['cover', 'brush']} value={tool} onChange={setTool} />
-        <ToolButton
-          icon={Plus}
-          label="Add a cover"
-          caption="Add"
-          disabled={covers.length >= LIMITS.coversPerImage}
-          onPress={addCover}
-        />
-        <ToolButton
-          icon={Trash}
-          label="Remove"
-          disabled={!selected}
-          onPress={() => selected && change(without(markup, selected))}
-        />
-      </ToolRow>
-      <ProblemLine problem={saving.problem} />
-      <RaisedButton label="Done" busy={saving.busy} onPress={() => saving.run(save)} />
+      <Tools
+        buttons={[
+          ...drawingTools(['cover', 'brush'], tool, setTool),
+          { icon: Plus, label: 'Add a cover', caption: 'Add', disabled: isFull, onPress: addCover },
+          { icon: Trash, label: 'Remove', disabled: !selected, onPress: remove },
+        ]}
+      />
+      <TaskButton label="Done" onPress={save} />
     </>
   );
   return (
@@ -105,9 +93,7 @@ export function CoverEditor({ image: given, onSave, onClose }: Props): ReactNode
         title={TITLE}
         leave="close"
         onLeave={leave}
-        actions={
-          <IconButton icon={Undo} label="Undo" repeats disabled={!history.canUndo} onPress={undo} />
-        }
+        actions={<UndoButton disabled={!history.canUndo} onPress={undo} />}
         footer={footer}
       >
         {image && (
@@ -120,11 +106,11 @@ export function CoverEditor({ image: given, onSave, onClose }: Props): ReactNode
             onChange={change}
             onSelect={setSelected}
             bar={
-              <Text look="small" tone="soft" style={styles.hint}>
+              <Hint style={styles.hint}>
                 {tool === 'brush'
                   ? 'Paint over what should stay hidden.'
                   : 'Drag over what should stay hidden.'}
-              </Text>
+              </Hint>
             }
           />
         )}

@@ -2,8 +2,6 @@
 import { boundsOf } from '@mistake-journal/scanner';
 import { LIMITS, type ImageInfo, type Point, type Size } from '@mistake-journal/shared';
 import Hand from 'lucide-react-native/icons/hand';
-import ZoomIn from 'lucide-react-native/icons/zoom-in';
-import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -18,11 +16,12 @@ import { IconButton } from '../IconButton';
 import { CoveredImage } from '../images/CoveredImage';
 import { fitInside } from '../images/fitInside';
 import { useZoom } from '../images/useZoom';
+import { ZoomButtons } from '../images/ZoomButtons';
+import { fill } from '../layout';
 import { useLayoutSize } from '../useLayoutSize';
 import { ShapeOutline, type ShapeLook } from './ShapeOutline';
 import { useDrawing } from './useDrawing';
 
-const ZOOM_STEP = 1.6;
 /** Room around the image for the handles of a box at its edge. */
 const MARGIN = 12;
 const UNMEASURED: Size = { width: 100, height: 100 };
@@ -98,7 +97,7 @@ export function MarkupCanvas(props: Props): ReactNode {
     onRemove: () => change(without(markup, target)),
   });
   return (
-    <View style={styles.fill}>
+    <View style={fill}>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} onLayout={onLayout} style={styles.viewport}>
           {measured && (
@@ -143,40 +142,25 @@ export function MarkupCanvas(props: Props): ReactNode {
       )}
       <View style={styles.bar}>
         {props.bar}
-        <IconButton
-          icon={ZoomOut}
-          label="Zoom out"
-          repeats
-          disabled={level <= 1}
-          onPress={() => zoom.zoomBy(1 / ZOOM_STEP)}
-        />
-        <IconButton icon={ZoomIn} label="Zoom in" repeats onPress={() => zoom.zoomBy(ZOOM_STEP)} />
+        <ZoomButtons zoom={zoom} isFullyOut={level <= 1} />
       </View>
     </View>
   );
 }
 
-const useStyles = themedStyles(({ colours, radii, spacing, touchTarget }) => ({
-  fill: { flex: 1 },
-  viewport: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  sheet: { borderRadius: radii.sm, boxShadow: '0 1px 8px rgba(46,16,101,0.2)' },
-  paper: { borderRadius: radii.sm },
-  bar: {
-    width: '100%',
-    maxWidth: 720,
-    alignSelf: 'center',
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: spacing.sm,
-  },
-  hand: {
-    position: 'absolute',
-    right: spacing.sm,
-    bottom: touchTarget + spacing.sm,
-    borderRadius: radii.round,
-    borderWidth: 1,
-    borderColor: colours.outline,
-    backgroundColor: colours.surface,
-  },
-  handOn: { borderColor: colours.tones.violet.ink, backgroundColor: colours.tones.violet.wash },
-}));
+const useStyles = themedStyles(
+  ({ centred, colours, column, outlined, radii, row, spacing, touchTarget }) => ({
+    viewport: { ...centred, flex: 1, overflow: 'hidden' },
+    sheet: { borderRadius: radii.sm, boxShadow: '0 1px 8px rgba(46,16,101,0.2)' },
+    paper: { borderRadius: radii.sm },
+    bar: { ...column(720), ...row, paddingHorizontal: spacing.sm },
+    hand: {
+      ...outlined,
+      position: 'absolute',
+      right: spacing.sm,
+      bottom: touchTarget + spacing.sm,
+      borderRadius: radii.round,
+    },
+    handOn: { borderColor: colours.tones.violet.ink, backgroundColor: colours.tones.violet.wash },
+  }),
+);

@@ -97,7 +97,7 @@ export function ShapeOutline(props: Props): ReactNode {
       {badge || isSelected ? <View style={[styles.fill, line]} /> : null}
       {badge ? (
         <View style={[styles.badge, { backgroundColor: colour }, unzoomed]}>
-          <Text look="caption" allowFontScaling={false} numberOfLines={1} style={styles.number}>
+          <Text look="caption" allowFontScaling={false} numberOfLines={1} tone="onAccent">
             {badge}
           </Text>
         </View>
@@ -110,21 +110,19 @@ export function ShapeOutline(props: Props): ReactNode {
   );
 }
 
-const useStyles = themedStyles(({ colours, radii }) => ({
+const useStyles = themedStyles(({ centred, colours, radii }) => ({
   fill: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
   tint: { opacity: 0.05 },
   badge: {
+    ...centred,
     position: 'absolute',
     top: -BADGE / 2,
     right: -BADGE / 2,
     minWidth: BADGE,
     height: BADGE,
-    alignItems: 'center',
-    justifyContent: 'center',
     paddingHorizontal: 6,
     borderRadius: radii.round,
   },
-  number: { color: colours.onAccent },
   handle: {
     position: 'absolute',
     width: HANDLE,

@@ -2,11 +2,11 @@
 import Brush from 'lucide-react-native/icons/brush';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
-import type { ComponentProps, ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
 import type { Tool } from '../../features/covers/touches';
 import { themedStyles } from '../../theme/useTheme';
-import { IconButton } from '../IconButton';
+import { IconButtons, type IconButtonProps } from '../IconButton';
+import { Row } from '../layout';
 
 const DRAWING_TOOLS = {
   box: { icon: SquareDashed, label: 'Box' },
@@ -14,35 +14,31 @@ const DRAWING_TOOLS = {
   brush: { icon: Brush, label: 'Brush' },
 };
 
-export function ToolRow({ children }: { children: ReactNode }): ReactNode {
-  return <View style={useStyles().row}>{children}</View>;
-}
-
-export function ToolButton(props: ComponentProps<typeof IconButton>): ReactNode {
+export function Tools({ buttons }: { buttons: IconButtonProps[] }): ReactNode {
   const styles = useStyles();
-  return <IconButton caption {...props} style={[styles.tool, props.isOn && styles.on]} />;
+  return (
+    <Row stretch>
+      <IconButtons
+        buttons={buttons.map((tool) => ({ ...tool, style: [styles.tool, tool.isOn && styles.on] }))}
+      />
+    </Row>
+  );
 }
 
-interface Props {
-  tools: readonly Tool[];
-  value: Tool;
-  onChange: (tool: Tool) => void;
-}
-
-export function DrawingTools({ tools, value, onChange }: Props): ReactNode {
-  return tools.map((tool) => (
-    <ToolButton
-      key={tool}
-      {...DRAWING_TOOLS[tool]}
-      role="radio"
-      isOn={tool === value}
-      onPress={() => onChange(tool)}
-    />
-  ));
+export function drawingTools(
+  tools: Tool[],
+  chosen: Tool,
+  choose: (tool: Tool) => void,
+): IconButtonProps[] {
+  return tools.map((tool) => ({
+    ...DRAWING_TOOLS[tool],
+    role: 'radio',
+    isOn: tool === chosen,
+    onPress: () => choose(tool),
+  }));
 }
 
 const useStyles = themedStyles(({ colours }) => ({
-  row: { flexDirection: 'row' },
   tool: { flex: 1, minHeight: 50 },
   on: { backgroundColor: colours.tones.violet.wash },
 }));

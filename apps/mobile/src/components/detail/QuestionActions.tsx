@@ -13,7 +13,7 @@ import { showToast } from '../../lib/toast';
 import { themedStyles } from '../../theme/useTheme';
 import { Card } from '../Card';
 import { ProblemLine } from '../Field';
-import { IconButton } from '../IconButton';
+import { IconButtons, type ButtonList } from '../IconButton';
 import { AddToNotebookSheet } from '../notebooks/AddToNotebookSheet';
 import { goBack } from '../Screen';
 import { useTask } from '../useTask';
@@ -36,24 +36,16 @@ export function QuestionActions({ question }: { question: Question }): ReactNode
     goBack();
   }
 
+  const actions: ButtonList = [
+    { icon: Pencil, label: 'Edit', onPress: () => router.push(`/edit/${id}`) },
+    { icon: Copy, label: 'Duplicate', onPress: () => task.run(duplicate) },
+    { icon: NotebookPen, label: 'Add to notebook', onPress: () => setFiling(true) },
+    { icon: Trash, label: 'Delete', tone: 'rose', onPress: () => task.run(remove) },
+  ];
   return (
     <>
       <Card style={styles.row}>
-        <IconButton icon={Pencil} label="Edit" caption onPress={() => router.push(`/edit/${id}`)} />
-        <IconButton icon={Copy} label="Duplicate" caption onPress={() => task.run(duplicate)} />
-        <IconButton
-          icon={NotebookPen}
-          label="Add to notebook"
-          caption
-          onPress={() => setFiling(true)}
-        />
-        <IconButton
-          icon={Trash}
-          label="Delete"
-          caption
-          tone="rose"
-          onPress={() => task.run(remove)}
-        />
+        <IconButtons buttons={actions} />
       </Card>
       <ProblemLine problem={task.problem} />
       {isFiling && <AddToNotebookSheet questionIds={[id]} onClose={() => setFiling(false)} />}

@@ -3,20 +3,19 @@ import { counted, isNew, MISTAKE_TYPE_LABELS, type Question } from '@mistake-jou
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Notebook from 'lucide-react-native/icons/notebook';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { dateWords, dueWords } from '../../features/clock/dateWords';
 import { useMoment } from '../../features/clock/useMoment';
 import { selectNotebooks } from '../../features/journal/selectors';
 import { useAppSelector } from '../../store/hooks';
-import { themedStyles, useTheme } from '../../theme/useTheme';
+import { useTheme } from '../../theme/useTheme';
 import { Card } from '../Card';
 import { Badge, PillRow } from '../Chip';
+import { Row } from '../layout';
 import { MarkBadges } from '../marks/MarkBadges';
-import { Text } from '../Text';
+import { RowWords } from '../RowWords';
 
 export function QuestionFacts({ question }: { question: Question }): ReactNode {
   const { colours } = useTheme();
-  const styles = useStyles();
   const { now } = useMoment();
   const notebooks = useAppSelector(selectNotebooks).filter(({ id }) =>
     question.notebookIds.includes(id),
@@ -37,15 +36,10 @@ export function QuestionFacts({ question }: { question: Question }): ReactNode {
   ];
   return (
     <Card>
-      <View style={styles.schedule}>
+      <Row gap="md">
         <CalendarClock size={24} color={colours.tones.violet.ink} />
-        <View style={styles.words}>
-          <Text look="strong">{dueWords(srs, now)}</Text>
-          <Text look="small" tone="soft">
-            {record.filter(Boolean).join(' · ')}
-          </Text>
-        </View>
-      </View>
+        <RowWords label={dueWords(srs, now)} detail={record.filter(Boolean).join(' · ')} />
+      </Row>
       <PillRow>
         {details.map((detail, index) => (detail ? <Badge key={index} label={detail} /> : null))}
         {mistakeType && <Badge label={MISTAKE_TYPE_LABELS[mistakeType]} tone="rose" />}
@@ -60,8 +54,3 @@ export function QuestionFacts({ question }: { question: Question }): ReactNode {
     </Card>
   );
 }
-
-const useStyles = themedStyles(({ spacing }) => ({
-  schedule: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  words: { flex: 1 },
-}));

@@ -34,11 +34,7 @@ export function LeaveGuard({ draft, title }: Props): ReactNode {
       <Text tone="soft">It is not saved yet. If you keep it, it waits for you on Today.</Text>
       <RaisedButton label="Keep editing" onPress={stay} />
       <RaisedButton label="Keep for later" tone="plain" onPress={asked.leave} />
-      <TextButton
-        label="Discard"
-        tone="rose"
-        onPress={() => void draft.finish().then(asked.leave)}
-      />
+      <TextButton label="Discard" tone="rose" onPress={() => draft.finish().then(asked.leave)} />
     </Sheet>
   );
 }

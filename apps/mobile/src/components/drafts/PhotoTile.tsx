@@ -44,7 +44,7 @@ export const PhotoTile = memo(function PhotoTile(props: Props): ReactNode {
           { backgroundColor: tones[image?.role === 'answer' ? 'emerald' : 'violet'].face },
         ]}
       >
-        <Text look="caption" allowFontScaling={false} style={styles.number}>
+        <Text look="caption" allowFontScaling={false} tone="onAccent">
           {badge}
         </Text>
       </View>
@@ -52,7 +52,7 @@ export const PhotoTile = memo(function PhotoTile(props: Props): ReactNode {
   );
 });
 
-const useStyles = themedStyles(({ colours, radii }) => ({
+const useStyles = themedStyles(({ centred, colours, radii }) => ({
   tile: { padding: 1, borderWidth: 2, borderColor: 'transparent', borderRadius: radii.md + 3 },
   blank: {
     width: SIDE,
@@ -60,7 +60,7 @@ const useStyles = themedStyles(({ colours, radii }) => ({
     borderRadius: radii.md,
     backgroundColor: colours.tones.violet.wash,
   },
-  centred: { alignItems: 'center', justifyContent: 'center' },
+  centred,
   badge: {
     position: 'absolute',
     right: 0,
@@ -70,5 +70,4 @@ const useStyles = themedStyles(({ colours, radii }) => ({
     paddingHorizontal: 4,
     borderRadius: radii.round,
   },
-  number: { color: colours.onAccent },
 }));

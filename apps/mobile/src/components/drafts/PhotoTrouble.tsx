@@ -14,7 +14,9 @@ export function PhotoTrouble({ draft }: { draft: OpenDraft }): ReactNode {
   const { notices, photos } = useDraftState(draft);
   const failed = photos.filter((photo) => photo.problem);
   const names = failed.map(({ name }) => `“${name}”`).join(', ');
-  const isMore = notices.length > MOST_NOTICES;
+  const later = notices.slice(MOST_NOTICES);
+  const leaveOut = (): void => failed.forEach(({ key }) => replacePhoto(draft, key, []));
+  const retry = (): void => failed.forEach((photo) => retryPhoto(draft, photo));
   return (
     <>
       {notices.length > 0 && (
@@ -24,9 +26,9 @@ export function PhotoTrouble({ draft }: { draft: OpenDraft }): ReactNode {
           message={notices.slice(0, MOST_NOTICES).join('\n')}
         >
           <TextButton
-            label={isMore ? `${notices.length - MOST_NOTICES} more` : 'OK'}
+            label={later.length ? `${later.length} more` : 'OK'}
             tone="rose"
-            onPress={() => draft.update({ notices: notices.slice(MOST_NOTICES) })}
+            onPress={() => draft.update({ notices: later })}
           />
         </Banner>
       )}
@@ -36,16 +38,8 @@ export function PhotoTrouble({ draft }: { draft: OpenDraft }): ReactNode {
           icon={TriangleAlert}
           message={`${names} could not be prepared. ${failed[0].problem}`}
         >
-          <TextButton
-            label="Leave out"
-            tone="rose"
-            onPress={() => failed.forEach(({ key }) => replacePhoto(draft, key, []))}
-          />
-          <TextButton
-            label="Try again"
-            tone="rose"
-            onPress={() => failed.forEach((photo) => retryPhoto(draft, photo))}
-          />
+          <TextButton label="Leave out" tone="rose" onPress={leaveOut} />
+          <TextButton label="Try again" tone="rose" onPress={retry} />
         </Banner>
       )}
     </>

@@ -16,12 +16,6 @@ export function Preparing({ message }: { message: string }): ReactNode {
   );
 }
 
-const useStyles = themedStyles(({ spacing }) => ({
-  centre: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.md,
-    padding: spacing.lg,
-  },
+const useStyles = themedStyles(({ centred, spacing }) => ({
+  centre: { ...centred, flex: 1, gap: spacing.md, padding: spacing.lg },
 }));

@@ -6,8 +6,9 @@ import { View } from 'react-native';
 import { reopen, useUnfinished } from '../../features/drafts/useUnfinished';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import { Card } from '../Card';
+import { fill } from '../layout';
 import { Tappable } from '../Tappable';
-import { Text } from '../Text';
+import { Hint, Text } from '../Text';
 
 export function UnfinishedCards(): ReactNode {
   const { ink } = useTheme().colours.tones.violet;
@@ -20,13 +21,11 @@ export function UnfinishedCards(): ReactNode {
     >
       <Card style={styles.card}>
         <History size={22} color={ink} />
-        <View style={styles.words}>
+        <View style={fill}>
           <Text look="strong" numberOfLines={1}>
             {kept.summary}
           </Text>
-          <Text look="small" tone="soft">
-            Carry on where you left off
-          </Text>
+          <Hint>Carry on where you left off</Hint>
         </View>
         <ChevronRight size={20} color={ink} />
       </Card>
@@ -34,12 +33,6 @@ export function UnfinishedCards(): ReactNode {
   ));
 }
 
-const useStyles = themedStyles(({ spacing }) => ({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-  },
-  words: { flex: 1 },
+const useStyles = themedStyles(({ row, spacing }) => ({
+  card: { ...row, gap: spacing.md, paddingVertical: spacing.md },
 }));

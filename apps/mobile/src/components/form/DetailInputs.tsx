@@ -7,6 +7,12 @@ import { NotebookPicker } from '../notebooks/NotebookPicker';
 import { NameField } from './NameField';
 import { TagField } from './TagField';
 
+const NAMES = [
+  { key: 'subject', label: 'Subject', placeholder: 'Maths, Chemistry…' },
+  { key: 'examRange', label: 'Exam range', placeholder: 'Mock 2, Midterm…' },
+  { key: 'chapter', label: 'Chapter', placeholder: 'Calculus, Forces…' },
+] as const;
+
 interface Props {
   details: Details;
   problems: Problems;
@@ -16,34 +22,21 @@ interface Props {
 export function DetailInputs({ details, problems, onChange }: Props): ReactNode {
   const questions = useAppSelector(selectQuestions);
   const known = useAppSelector(selectKnownDetails);
-  const { subject, chapter, examRange, tags, tagText, notebookIds } = details;
+  const { subject, tags, tagText, notebookIds } = details;
   const chapters = useMemo(() => chaptersOf(questions, subject), [questions, subject]);
+  const offers = { subject: known.subjects, examRange: known.examRanges, chapter: chapters };
   return (
     <>
-      <NameField
-        label="Subject"
-        placeholder="Maths, Chemistry…"
-        value={subject}
-        known={known.subjects}
-        problem={problems.subject}
-        onChange={(name) => onChange({ subject: name })}
-      />
-      <NameField
-        label="Exam range"
-        placeholder="Mock 2, Midterm…"
-        value={examRange}
-        known={known.examRanges}
-        problem={problems.examRange}
-        onChange={(name) => onChange({ examRange: name })}
-      />
-      <NameField
-        label="Chapter"
-        placeholder="Calculus, Forces…"
-        value={chapter}
-        known={chapters}
-        problem={problems.chapter}
-        onChange={(name) => onChange({ chapter: name })}
-      />
+      {NAMES.map(({ key, ...words }) => (
+        <NameField
+          key={key}
+          {...words}
+          value={details[key]}
+          known={offers[key]}
+          problem={problems[key]}
+          onChange={(name) => onChange({ [key]: name })}
+        />
+      ))}
       <TagField
         tags={tags}
         tagText={tagText}

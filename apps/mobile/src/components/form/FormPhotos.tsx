@@ -14,10 +14,10 @@ import { showProblem } from '../../lib/toast';
 import { themedStyles } from '../../theme/useTheme';
 import { CameraBanner } from '../camera/CameraBanner';
 import { DashedFrame } from '../Card';
-import { ToolButton, ToolRow } from '../covers/ToolRow';
+import { Tools } from '../covers/ToolRow';
 import { PhotoTile } from '../drafts/PhotoTile';
 import { PhotoTrouble } from '../drafts/PhotoTrouble';
-import { Text } from '../Text';
+import { Hint } from '../Text';
 import { FormScanner } from './FormScanner';
 import { SelectedPhoto } from './SelectedPhoto';
 
@@ -39,32 +39,23 @@ export const FormPhotos = memo(function FormPhotos({ draft }: { draft: OpenDraft
     );
   }
 
+  const sources = [
+    { icon: Camera, label: 'Camera', onPress: () => pick('camera') },
+    { icon: Images, label: 'Choose photos', onPress: () => pick('library') },
+    { icon: ScanLine, label: 'Scan', onPress: () => setScanning(requireRoom(draft)) },
+  ];
   return (
     <View style={styles.section}>
       <DashedFrame style={styles.sources}>
-        <ToolRow>
-          <ToolButton icon={Camera} label="Camera" tone="violet" onPress={() => pick('camera')} />
-          <ToolButton
-            icon={Images}
-            label="Choose photos"
-            tone="violet"
-            onPress={() => pick('library')}
-          />
-          <ToolButton
-            icon={ScanLine}
-            label="Scan"
-            tone="violet"
-            onPress={() => setScanning(requireRoom(draft))}
-          />
-        </ToolRow>
+        <Tools buttons={sources.map((source) => ({ ...source, tone: 'violet' }))} />
       </DashedFrame>
       {trouble && <CameraBanner trouble={trouble} onRetry={() => pick('camera')} />}
       <PhotoTrouble draft={draft} />
       {selected && (
         <>
-          <Text look="small" tone="soft">
+          <Hint>
             {photos.length} of {LIMITS.imagesPerQuestion} images
-          </Text>
+          </Hint>
           <View role="radiogroup" aria-label="Images" style={styles.tiles}>
             {photos.map((photo, index) => (
               <PhotoTile

@@ -67,16 +67,8 @@ export function MistakeInputs({ values, onChange }: Props): ReactNode {
   );
 }
 
-const useStyles = themedStyles(({ colours, radii }) => ({
+const useStyles = themedStyles(({ outlined, row }) => ({
   field: { gap: 6 },
-  select: {
-    minHeight: 48,
-    justifyContent: 'center',
-    paddingHorizontal: 14,
-    borderRadius: radii.md,
-    borderWidth: 1,
-    borderColor: colours.outline,
-    backgroundColor: colours.surface,
-  },
-  chosen: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  select: { ...outlined, minHeight: 48, justifyContent: 'center', paddingHorizontal: 14 },
+  chosen: { ...row, justifyContent: 'space-between' },
 }));

@@ -45,17 +45,13 @@ export function NameField({ known, problem, onChange, ...field }: Props): ReactN
 
 const OPENER_SIDE = 48;
 
-const useStyles = themedStyles(({ radii }) => ({
+const useStyles = themedStyles(({ tile }) => ({
   input: { paddingRight: OPENER_SIDE },
   opener: {
+    ...tile(OPENER_SIDE),
     position: 'absolute',
     right: 0,
     bottom: 0,
-    width: OPENER_SIDE,
-    height: OPENER_SIDE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.md,
     borderWidth: 1,
     borderColor: 'transparent',
   },

@@ -1,7 +1,6 @@
 // The Add and Edit form.
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useDraftState, type HeldDraft } from '../../features/drafts/useDraft';
 import type { Problems } from '../../features/form/details';
 import { formStartingWith, type FormDraft, type FormValues } from '../../features/form/formDraft';
@@ -13,6 +12,7 @@ import { Card } from '../Card';
 import { LeaveGuard } from '../drafts/LeaveGuard';
 import { ResumedBanner } from '../drafts/ResumedBanner';
 import { Field, ProblemLine } from '../Field';
+import { Row } from '../layout';
 import { RaisedButton } from '../RaisedButton';
 import { goBack, Screen } from '../Screen';
 import { Text } from '../Text';
@@ -56,7 +56,7 @@ export function QuestionForm(props: HeldDraft<FormDraft> & { title: string }): R
   const footer = (
     <>
       <ProblemLine problem={saving.problem ?? Object.values(problems)[0]} />
-      <View style={styles.buttons}>
+      <Row gap="sm">
         {!editedId && (
           <TextButton
             label="Save and add another"
@@ -71,7 +71,7 @@ export function QuestionForm(props: HeldDraft<FormDraft> & { title: string }): R
           onPress={() => save(showSaved)}
           style={styles.save}
         />
-      </View>
+      </Row>
     </>
   );
   return (
@@ -116,7 +116,6 @@ export function QuestionForm(props: HeldDraft<FormDraft> & { title: string }): R
 const useStyles = themedStyles(({ spacing }) => ({
   section: { gap: spacing.md },
   question: { minHeight: 96 },
-  buttons: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   another: { flexShrink: 1 },
   save: { flexGrow: 1, minWidth: 120 },
 }));

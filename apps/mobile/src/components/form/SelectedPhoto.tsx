@@ -15,14 +15,14 @@ import { keepScan, toggleAnswer } from '../../features/form/formPhotos';
 import { showProblem } from '../../lib/toast';
 import { themedStyles } from '../../theme/useTheme';
 import { CoverEditor } from '../covers/CoverEditor';
-import { ToolButton, ToolRow } from '../covers/ToolRow';
+import { Tools } from '../covers/ToolRow';
 import { Preparing } from '../drafts/Preparing';
 import { IconButton } from '../IconButton';
 import { CoveredImage, sizeOf } from '../images/CoveredImage';
 import { ImageViewer } from '../images/ImageViewer';
 import { AdjustImage } from '../scanner/AdjustImage';
 import { Tappable } from '../Tappable';
-import { Text } from '../Text';
+import { Hint } from '../Text';
 
 const PREVIEW_HEIGHT = 200;
 
@@ -48,12 +48,29 @@ export function SelectedPhoto({ draft, photo, onSelect }: Props): ReactNode {
     placePhoto(draft, photo, index + by);
   }
 
+  const opening = (view: typeof open) => () => setOpen(view);
+  const turn = (): void => void turnPhoto(draft, photo).catch(showProblem);
+  const remove = (): void => removePhoto(draft, photo, `Image ${index + 1} removed.`);
+  const tools = [
+    { icon: Crop, label: 'Crop and clean', caption: 'Crop', disabled, onPress: opening('crop') },
+    { icon: RotateCw, label: 'Rotate', repeats: true, disabled, onPress: turn },
+    { icon: EyeOff, label: 'Cover', disabled, onPress: opening('covers') },
+    {
+      icon: CircleCheck,
+      label: 'Answer photo',
+      caption: 'Answer',
+      isOn: image?.role === 'answer',
+      disabled,
+      onPress: () => void toggleAnswer(draft, photo).catch(showProblem),
+    },
+    { icon: Trash, label: 'Remove', onPress: remove },
+  ];
   return (
     <View>
       {image ? (
         <Tappable
           aria-label={`View image ${index + 1}`}
-          onPress={() => setOpen('viewer')}
+          onPress={opening('viewer')}
           style={styles.preview}
         >
           <CoveredImage
@@ -65,41 +82,7 @@ export function SelectedPhoto({ draft, photo, onSelect }: Props): ReactNode {
       ) : (
         <View style={styles.preview}>{!photo.problem && <Preparing message="Preparing…" />}</View>
       )}
-      <ToolRow>
-        <ToolButton
-          icon={Crop}
-          label="Crop and clean"
-          caption="Crop"
-          disabled={disabled}
-          onPress={() => setOpen('crop')}
-        />
-        <ToolButton
-          icon={RotateCw}
-          label="Rotate"
-          repeats
-          disabled={disabled}
-          onPress={() => void turnPhoto(draft, photo).catch(showProblem)}
-        />
-        <ToolButton
-          icon={EyeOff}
-          label="Cover"
-          disabled={disabled}
-          onPress={() => setOpen('covers')}
-        />
-        <ToolButton
-          icon={CircleCheck}
-          label="Answer photo"
-          caption="Answer"
-          isOn={image?.role === 'answer'}
-          disabled={disabled}
-          onPress={() => void toggleAnswer(draft, photo).catch(showProblem)}
-        />
-        <ToolButton
-          icon={Trash}
-          label="Remove"
-          onPress={() => removePhoto(draft, photo, `Image ${index + 1} removed.`)}
-        />
-      </ToolRow>
+      <Tools buttons={tools} />
       {photos.length > 1 && (
         <View style={styles.order}>
           <IconButton
@@ -109,9 +92,7 @@ export function SelectedPhoto({ draft, photo, onSelect }: Props): ReactNode {
             disabled={index === 0}
             onPress={() => move(-1)}
           />
-          <Text look="small" tone="soft">
-            Change its place
-          </Text>
+          <Hint>Change its place</Hint>
           <IconButton
             icon={ArrowRight}
             label="Move later"
@@ -145,16 +126,15 @@ export function SelectedPhoto({ draft, photo, onSelect }: Props): ReactNode {
   );
 }
 
-const useStyles = themedStyles(({ colours, radii, spacing }) => ({
+const useStyles = themedStyles(({ centred, colours, radii, row, spacing }) => ({
   preview: {
+    ...centred,
     height: PREVIEW_HEIGHT + 2 * spacing.sm,
-    alignItems: 'center',
-    justifyContent: 'center',
     padding: spacing.sm,
     marginBottom: spacing.xs,
     borderRadius: radii.md,
     backgroundColor: colours.tones.plain.wash,
     overflow: 'hidden',
   },
-  order: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  order: { ...row, justifyContent: 'center' },
 }));

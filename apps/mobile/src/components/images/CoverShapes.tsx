@@ -5,12 +5,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../../theme/useTheme';
+import { untouchable } from '../layout';
 
 export function CoverShapes({ covers, size }: { covers: readonly Cover[]; size: Size }): ReactNode {
   const { cover: colour } = useTheme().colours;
   const { width, height } = size;
   return (
-    <View testID="covers" aria-hidden style={[StyleSheet.absoluteFill, styles.untouchable]}>
+    <View testID="covers" aria-hidden style={[StyleSheet.absoluteFill, untouchable]}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`} preserveAspectRatio="none">
         {covers.map((cover, index) => {
           const { path, lineWidth, isFilled } = coverShape(cover, size);
@@ -30,5 +31,3 @@ export function CoverShapes({ covers, size }: { covers: readonly Cover[]; size: 
     </View>
   );
 }
-
-const styles = StyleSheet.create({ untouchable: { pointerEvents: 'none' } });

@@ -69,12 +69,6 @@ export function CoveredImage({
   );
 }
 
-const useStyles = themedStyles(({ colours }) => ({
-  paper: {
-    width: '100%',
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colours.paper,
-    overflow: 'hidden',
-  },
+const useStyles = themedStyles(({ centred, colours }) => ({
+  paper: { ...centred, width: '100%', backgroundColor: colours.paper, overflow: 'hidden' },
 }));

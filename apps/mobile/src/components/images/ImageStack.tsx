@@ -49,15 +49,12 @@ export function ImageStack({ images, isCovered, tallest }: Props): ReactNode {
   );
 }
 
-const useStyles = themedStyles(({ colours, radii, spacing, touchTarget }) => ({
+const useStyles = themedStyles(({ centred, colours, outlined, spacing, touchTarget }) => ({
   frame: {
+    ...centred,
+    ...outlined,
     minHeight: touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
     padding: spacing.sm,
-    borderRadius: radii.md,
-    borderWidth: 1,
-    borderColor: colours.outline,
     backgroundColor: colours.paper,
   },
 }));

@@ -2,8 +2,6 @@
 import type { QuestionImage, Size } from '@mistake-journal/shared';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import ZoomIn from 'lucide-react-native/icons/zoom-in';
-import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -15,8 +13,8 @@ import { useLayoutSize } from '../useLayoutSize';
 import { CoveredImage, sizeOf } from './CoveredImage';
 import { fitInside } from './fitInside';
 import { useZoom } from './useZoom';
+import { ZoomButtons } from './ZoomButtons';
 
-const ZOOM_STEP = 1.6;
 const UNMEASURED: Size = { width: 1, height: 1 };
 
 interface Props {
@@ -49,13 +47,7 @@ export function ImageViewer({ images, startAt = 0, isCovered, onClose }: Props):
         disabled={index === 0}
         onPress={() => stepTo(index - 1)}
       />
-      <IconButton
-        icon={ZoomOut}
-        label="Zoom out"
-        repeats
-        onPress={() => zoom.zoomBy(1 / ZOOM_STEP)}
-      />
-      <IconButton icon={ZoomIn} label="Zoom in" repeats onPress={() => zoom.zoomBy(ZOOM_STEP)} />
+      <ZoomButtons zoom={zoom} />
       <IconButton
         icon={ChevronRight}
         label="Next image"

@@ -26,13 +26,7 @@ export function Thumbnail({
   );
 }
 
-const useStyles = themedStyles(({ colours, radii }) => ({
-  frame: {
-    borderRadius: radii.md,
-    borderWidth: 1,
-    borderColor: colours.outline,
-    backgroundColor: colours.paper,
-    overflow: 'hidden',
-  },
+const useStyles = themedStyles(({ colours, outlined }) => ({
+  frame: { ...outlined, backgroundColor: colours.paper, overflow: 'hidden' },
   centred: { justifyContent: 'center' },
 }));

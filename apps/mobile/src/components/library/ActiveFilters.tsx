@@ -1,9 +1,9 @@
 // The filters in force, each one tap from being cleared.
 import { memo, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import type { Filter } from '../../features/library/filters';
 import { themedStyles } from '../../theme/useTheme';
-import { Chip } from '../Chip';
+import { Chip, ChipLine } from '../Chip';
 import { markIcon } from '../marks/markIcons';
 import { TextButton } from '../TextButton';
 
@@ -33,15 +33,11 @@ export const ActiveFilters = memo(function ActiveFilters(props: Props): ReactNod
   if (!filters.length) return null;
   return (
     <View style={styles.row}>
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
-      >
+      <ChipLine showsHorizontalScrollIndicator>
         {filters.map((filter) => (
           <ActiveChip key={filter.id} filter={filter} onRemove={onRemove} />
         ))}
-      </ScrollView>
+      </ChipLine>
       <TextButton label="Clear" aria-label="Clear filters" onPress={onClear} />
     </View>
   );
@@ -49,5 +45,4 @@ export const ActiveFilters = memo(function ActiveFilters(props: Props): ReactNod
 
 const useStyles = themedStyles(({ spacing }) => ({
   row: { flexDirection: 'row', marginVertical: -spacing.xs, marginRight: -spacing.sm },
-  chips: { gap: 6 },
 }));

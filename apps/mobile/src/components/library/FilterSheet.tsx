@@ -100,8 +100,8 @@ export function FilterSheet(props: { library: Choices; onClose: () => void }): R
   );
 }
 
-const useStyles = themedStyles(({ colours, radii, spacing, touchTarget }) => ({
-  stage: { flex: 1, width: '100%', maxWidth: 560, alignSelf: 'center', pointerEvents: 'box-none' },
+const useStyles = themedStyles(({ colours, column, radii, row, spacing, touchTarget }) => ({
+  stage: { ...column(560), flex: 1, pointerEvents: 'box-none' },
   panel: {
     borderTopLeftRadius: radii.lg,
     borderTopRightRadius: radii.lg,
@@ -116,9 +116,8 @@ const useStyles = themedStyles(({ colours, radii, spacing, touchTarget }) => ({
     backgroundColor: colours.placeholder,
   },
   header: {
+    ...row,
     minHeight: touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
     justifyContent: 'space-between',
     paddingLeft: spacing.gutter,
     paddingRight: spacing.sm,

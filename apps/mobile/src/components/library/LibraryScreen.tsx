@@ -11,7 +11,7 @@ import { useSelection, type Selection } from '../../features/library/useSelectio
 import { EmptyState } from '../EmptyState';
 import { RaisedButton } from '../RaisedButton';
 import { Screen, TabBarSpace } from '../Screen';
-import { Text } from '../Text';
+import { Hint } from '../Text';
 import { TextButton } from '../TextButton';
 import { ActiveFilters } from './ActiveFilters';
 import { FilterSheet } from './FilterSheet';
@@ -121,9 +121,9 @@ export function LibraryScreen(): ReactNode {
         onRemove={library.toggleFilter}
         onClear={library.clearFilters}
       />
-      <Text look="small" tone="soft" aria-live="polite" testID="question-count">
+      <Hint aria-live="polite" testID="question-count">
         {shown === all ? total : `${shown.length} of ${total}`}
-      </Text>
+      </Hint>
       <QuestionList
         questions={shown}
         renderRow={renderRow}

@@ -1,6 +1,5 @@
 // A question in the Library or a notebook: when it is due, its marks and whether it is selected.
 import { isDue, isNew, type Question } from '@mistake-journal/shared';
-import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -33,7 +32,7 @@ export const QuestionRow = memo(function QuestionRow(props: Props): ReactNode {
       <QuestionCard
         question={question}
         {...(isSelecting && { role: 'checkbox', 'aria-checked': isSelected })}
-        onPress={isSelecting && select ? select : () => router.push(`/question/${id}`)}
+        {...(isSelecting && select && { onPress: select })}
         onLongPress={select}
         end={end}
       >
@@ -55,7 +54,7 @@ export const QuestionRow = memo(function QuestionRow(props: Props): ReactNode {
   );
 });
 
-const useStyles = themedStyles(({ colours, radii, spacing }) => ({
+const useStyles = themedStyles(({ colours, disc, radii, spacing }) => ({
   frame: {
     position: 'absolute',
     inset: 0,
@@ -67,11 +66,7 @@ const useStyles = themedStyles(({ colours, radii, spacing }) => ({
   },
   selectedFrame: { borderColor: colours.tones.violet.ink },
   tick: {
-    width: 26,
-    height: 26,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.round,
+    ...disc(26),
     borderWidth: 2,
     borderColor: colours.placeholder,
     backgroundColor: colours.surface,

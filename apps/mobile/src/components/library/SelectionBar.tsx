@@ -13,7 +13,7 @@ import { showProblem } from '../../lib/toast';
 import { themedStyles } from '../../theme/useTheme';
 import { Card } from '../Card';
 import { ConfirmSheet } from '../ConfirmSheet';
-import { IconButton } from '../IconButton';
+import { IconButtons, type ButtonList } from '../IconButton';
 import { AddToNotebookSheet } from '../notebooks/AddToNotebookSheet';
 
 interface Props {
@@ -28,7 +28,6 @@ export function SelectionBar({ questions, onDone }: Props): ReactNode {
   const styles = useStyles();
   const [sheet, setSheet] = useState<'notebook' | 'delete'>();
   const closeSheet = (): void => setSheet(undefined);
-  const action = { caption: true, disabled: !ids.length };
 
   function review(): void {
     startReview(questions);
@@ -40,28 +39,15 @@ export function SelectionBar({ questions, onDone }: Props): ReactNode {
     deleteWithUndo(journal, questions).then(onDone, showProblem);
   }
 
+  const actions: ButtonList = [
+    { icon: NotebookPen, label: 'Add to notebook', onPress: () => setSheet('notebook') },
+    { icon: Play, label: 'Review', onPress: review },
+    { icon: FileDown, label: 'Export PDF', onPress: () => openPdfExport(ids) },
+    { icon: Trash, label: 'Delete', tone: 'rose', onPress: () => setSheet('delete') },
+  ];
   return (
     <Card style={styles.bar}>
-      <IconButton
-        icon={NotebookPen}
-        label="Add to notebook"
-        onPress={() => setSheet('notebook')}
-        {...action}
-      />
-      <IconButton icon={Play} label="Review" onPress={review} {...action} />
-      <IconButton
-        icon={FileDown}
-        label="Export PDF"
-        onPress={() => openPdfExport(ids)}
-        {...action}
-      />
-      <IconButton
-        icon={Trash}
-        label="Delete"
-        tone="rose"
-        onPress={() => setSheet('delete')}
-        {...action}
-      />
+      <IconButtons buttons={actions} disabled={!ids.length} />
       {sheet === 'notebook' && (
         <AddToNotebookSheet questionIds={ids} onAdded={onDone} onClose={closeSheet} />
       )}

@@ -17,7 +17,7 @@ import {
 } from '../../features/notebooks/notebookActions';
 import { selectContentsOf } from '../../features/notebooks/notebookContents';
 import { useStartReview } from '../../features/review/useStartReview';
-import { showToast, showUndoToast } from '../../lib/toast';
+import { showProblem, showToast, showUndoToast } from '../../lib/toast';
 import { useFocusedSelector } from '../../store/hooks';
 import { ConfirmSheet } from '../ConfirmSheet';
 import { EmptyState } from '../EmptyState';
@@ -119,7 +119,7 @@ function Contents({ notebook }: { notebook: Notebook }): ReactNode {
           title={`Delete “${name}”?`}
           message="Only the notebook goes. Its questions stay in the Library."
           confirmLabel="Delete notebook"
-          onConfirm={remove}
+          onConfirm={() => void remove().catch(showProblem)}
           onCancel={closeSheet}
         />
       )}

@@ -17,10 +17,11 @@ import { themedStyles } from '../../theme/useTheme';
 import { Banner } from '../Banner';
 import { EmptyState } from '../EmptyState';
 import { ProblemLine } from '../Field';
+import { Row } from '../layout';
 import { RaisedButton } from '../RaisedButton';
 import { Screen } from '../Screen';
 import { Segmented } from '../Segmented';
-import { Text } from '../Text';
+import { Hint } from '../Text';
 import { TextButton } from '../TextButton';
 import { ToggleRow } from '../ToggleRow';
 import { useTask } from '../useTask';
@@ -57,7 +58,7 @@ function Outlets({ html }: { html?: string }): ReactNode {
   const task = useTask();
   const [used, setUsed] = useState<keyof PdfOutput>();
   const outlet = (way: keyof PdfOutput) => ({
-    style: styles.outlet,
+    style: fill,
     disabled: !html,
     busy: task.busy && used === way,
     onPress: () =>
@@ -70,7 +71,7 @@ function Outlets({ html }: { html?: string }): ReactNode {
   return (
     <>
       <ProblemLine problem={task.problem} />
-      <View style={styles.outlets}>
+      <Row gap="md" stretch>
         {pdfOutput.share ? (
           <>
             <RaisedButton label="Print" icon={Printer} tone="plain" {...outlet('print')} />
@@ -79,7 +80,7 @@ function Outlets({ html }: { html?: string }): ReactNode {
         ) : (
           <RaisedButton label="Print or save as PDF" icon={Printer} {...outlet('print')} />
         )}
-      </View>
+      </Row>
     </>
   );
 }
@@ -93,11 +94,7 @@ function Export({ questions }: { questions: readonly Question[] }): ReactNode {
     <Screen
       title={TITLE}
       leave="back"
-      actions={
-        <Text look="small" tone="soft" style={styles.count}>
-          {counted(questions.length, 'question')}
-        </Text>
-      }
+      actions={<Hint style={styles.count}>{counted(questions.length, 'question')}</Hint>}
       footer={<Outlets html={html} />}
     >
       <View>
@@ -130,6 +127,4 @@ function Export({ questions }: { questions: readonly Question[] }): ReactNode {
 
 const useStyles = themedStyles(({ spacing }) => ({
   count: { marginRight: spacing.sm },
-  outlets: { flexDirection: 'row', gap: spacing.md },
-  outlet: { flex: 1 },
 }));

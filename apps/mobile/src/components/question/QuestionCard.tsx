@@ -1,5 +1,6 @@
-// A question in a list. It shows nothing of the answer.
+// A question in a list. It shows nothing of the answer, and by default opens the question.
 import { imagesOf, questionTitle, questionTopic, type Question } from '@mistake-journal/shared';
+import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -8,7 +9,7 @@ import { Card } from '../Card';
 import { PillRow } from '../Chip';
 import { Thumbnail } from '../images/Thumbnail';
 import { Tappable, type TappableProps } from '../Tappable';
-import { Text } from '../Text';
+import { Hint, Text } from '../Text';
 
 const THUMBNAIL_SIDE = 72;
 
@@ -21,7 +22,7 @@ const TypedTile = memo(function TypedTile(): ReactNode {
   );
 });
 
-interface Props extends Omit<TappableProps, 'children'> {
+interface Props extends Partial<Omit<TappableProps, 'children'>> {
   question: Question;
   /** Badges under the title. */
   children?: ReactNode;
@@ -32,17 +33,14 @@ interface Props extends Omit<TappableProps, 'children'> {
 export function QuestionCard({ question, children, end, ...rest }: Props): ReactNode {
   const styles = useStyles();
   const [image] = imagesOf(question, 'question');
+  const open = (): void => router.push(`/question/${question.id}`);
   const topic = questionTopic(question);
   return (
     <Card style={styles.card}>
-      <Tappable style={styles.main} {...rest}>
+      <Tappable style={styles.main} onPress={open} {...rest}>
         {image ? <Thumbnail image={image} side={THUMBNAIL_SIDE} /> : <TypedTile />}
         <View style={styles.words}>
-          {topic ? (
-            <Text look="small" tone="soft" numberOfLines={1}>
-              {topic}
-            </Text>
-          ) : null}
+          {topic ? <Hint numberOfLines={1}>{topic}</Hint> : null}
           <Text look="strong" numberOfLines={2}>
             {questionTitle(question)}
           </Text>
@@ -54,23 +52,9 @@ export function QuestionCard({ question, children, end, ...rest }: Props): React
   );
 }
 
-const useStyles = themedStyles(({ colours, radii, spacing }) => ({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0 },
-  main: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-    borderRadius: radii.lg,
-  },
-  typed: {
-    width: THUMBNAIL_SIDE,
-    height: THUMBNAIL_SIDE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.md,
-    backgroundColor: colours.tones.violet.wash,
-  },
+const useStyles = themedStyles(({ colours, radii, row, spacing, tile }) => ({
+  card: { ...row, gap: 0, padding: 0 },
+  main: { ...row, flex: 1, gap: spacing.md, padding: spacing.md, borderRadius: radii.lg },
+  typed: { ...tile(THUMBNAIL_SIDE), backgroundColor: colours.tones.violet.wash },
   words: { flex: 1, gap: 2 },
 }));

@@ -8,6 +8,7 @@ import { shallowEqual } from 'react-redux';
 import { selectOthersWithConcept } from '../../features/reflection/concepts';
 import { useAppSelector } from '../../store/hooks';
 import { themedStyles, useTheme } from '../../theme/useTheme';
+import { fill } from '../layout';
 import { QuestionCard } from '../question/QuestionCard';
 import { Sheet } from '../Sheet';
 import { Tappable } from '../Tappable';
@@ -30,7 +31,7 @@ export function ConceptPattern(props: { concept: string; questionId: string }): 
     <>
       <Tappable onPress={() => setListed(PAGE)} style={styles.note}>
         <Repeat size={18} color={ink} />
-        <Text look="smallStrong" tone="amber" style={styles.words}>
+        <Text look="smallStrong" tone="amber" style={fill}>
           {`You have missed this concept on ${counted(others.length, 'other question')}`}
         </Text>
         <ChevronRight size={18} color={ink} />
@@ -56,11 +57,10 @@ export function ConceptPattern(props: { concept: string; questionId: string }): 
   );
 }
 
-const useStyles = themedStyles(({ colours, radii, spacing, touchTarget }) => ({
+const useStyles = themedStyles(({ colours, radii, row, spacing, touchTarget }) => ({
   note: {
+    ...row,
     minHeight: touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.sm,
     marginTop: spacing.xs,
     paddingHorizontal: spacing.md,
@@ -68,5 +68,4 @@ const useStyles = themedStyles(({ colours, radii, spacing, touchTarget }) => ({
     borderRadius: radii.md,
     backgroundColor: colours.tones.amber.wash,
   },
-  words: { flex: 1 },
 }));

@@ -1,12 +1,12 @@
 // The learner's earlier concepts that match what is typed, in one line.
 import { nameKey } from '@mistake-journal/shared';
 import { useMemo, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { selectAreLogsLoaded } from '../../features/journal/selectors';
 import { matchConcepts, rankConcepts } from '../../features/reflection/concepts';
 import { useAppSelector, useAppStore } from '../../store/hooks';
 import { themedStyles } from '../../theme/useTheme';
-import { Chip } from '../Chip';
+import { Chip, ChipLine } from '../Chip';
 import { keepsFocus } from './keepsFocus';
 
 interface Props {
@@ -29,12 +29,7 @@ export function ConceptSuggestions({ typed, subject, onPick }: Props): ReactNode
   const typedKey = nameKey(typed);
   return (
     <View role="group" aria-label="Your earlier concepts" {...keepsFocus}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.line}
-      >
+      <ChipLine>
         {matches.map(({ key, name }) => (
           <View key={key} style={styles.suggestion}>
             <Chip
@@ -44,9 +39,9 @@ export function ConceptSuggestions({ typed, subject, onPick }: Props): ReactNode
             />
           </View>
         ))}
-      </ScrollView>
+      </ChipLine>
     </View>
   );
 }
 
-const useStyles = themedStyles(() => ({ line: { gap: 6 }, suggestion: { maxWidth: 260 } }));
+const useStyles = themedStyles(() => ({ suggestion: { maxWidth: 260 } }));

@@ -6,10 +6,8 @@ import { useAccount } from '../../features/account/useAccount';
 import { correctReflection } from '../../features/reflection/logActions';
 import { reflectionOf } from '../../features/reflection/reflection';
 import { ConfirmSheet } from '../ConfirmSheet';
-import { ProblemLine } from '../Field';
-import { RaisedButton } from '../RaisedButton';
 import { Sheet } from '../Sheet';
-import { useTask } from '../useTask';
+import { TaskButton } from '../TaskButton';
 import { ReflectionFields } from './ReflectionFields';
 
 interface Props {
@@ -20,7 +18,6 @@ interface Props {
 
 export function CorrectionSheet({ log, subject, onClose }: Props): ReactNode {
   const { journal } = useAccount();
-  const task = useTask();
   const [reflection, setReflection] = useState(() => reflectionOf(log));
   const [isLeaving, setLeaving] = useState(false);
   const isChanged = !shallowEqual(reflectionOf(reflection), reflectionOf(log));
@@ -34,12 +31,7 @@ export function CorrectionSheet({ log, subject, onClose }: Props): ReactNode {
     <Sheet
       title="Correct this reflection"
       onClose={isChanged ? () => setLeaving(true) : onClose}
-      footer={
-        <>
-          <ProblemLine problem={task.problem} />
-          <RaisedButton label="Save" busy={task.busy} onPress={() => task.run(save)} />
-        </>
-      }
+      footer={<TaskButton label="Save" onPress={save} />}
     >
       <ReflectionFields value={reflection} onChange={setReflection} subject={subject} />
       {isLeaving && (

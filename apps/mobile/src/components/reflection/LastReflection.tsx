@@ -8,7 +8,8 @@ import { agoWords } from '../../features/clock/dateWords';
 import { tapFeedback } from '../../lib/haptics';
 import { themedStyles } from '../../theme/useTheme';
 import { Card } from '../Card';
-import { Text } from '../Text';
+import { fill } from '../layout';
+import { Hint } from '../Text';
 import { TextButton } from '../TextButton';
 import { ReflectionTexts } from './ReflectionTexts';
 import { Timeline } from './Timeline';
@@ -29,9 +30,7 @@ export function LastReflection({ logs, onReuse }: Props): ReactNode {
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
-        <Text look="small" tone="soft" style={styles.when}>
-          {`Last time, ${agoWords(last.at, Date.now())}`}
-        </Text>
+        <Hint style={fill}>{`Last time, ${agoWords(last.at, Date.now())}`}</Hint>
         <TextButton
           label={reusedId === last.id ? 'Reused' : 'Reuse'}
           tone={reusedId === last.id ? 'emerald' : 'violet'}
@@ -57,15 +56,9 @@ export function LastReflection({ logs, onReuse }: Props): ReactNode {
   );
 }
 
-const useStyles = themedStyles(({ spacing }) => ({
+const useStyles = themedStyles(({ row, spacing }) => ({
   card: { paddingTop: spacing.xs },
-  heading: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginRight: -spacing.sm,
-    marginBottom: -spacing.sm,
-  },
-  when: { flex: 1 },
+  heading: { ...row, marginRight: -spacing.sm, marginBottom: -spacing.sm },
   more: {
     alignSelf: 'flex-start',
     marginLeft: -6,

@@ -9,21 +9,13 @@ export function PartNumber({ part }: { part: Part }): ReactNode {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.disc}>
-      <Text look="caption" allowFontScaling={false} style={styles.number}>
+      <Text look="caption" allowFontScaling={false} tone="onAccent">
         {PARTS.indexOf(part) + 1}
       </Text>
     </View>
   );
 }
 
-const useStyles = themedStyles(({ colours, radii }) => ({
-  disc: {
-    width: 22,
-    height: 22,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.round,
-    backgroundColor: colours.accent,
-  },
-  number: { color: colours.onAccent },
+const useStyles = themedStyles(({ colours, disc }) => ({
+  disc: { ...disc(22), backgroundColor: colours.accent },
 }));

@@ -93,7 +93,7 @@ export function ReflectionFields(props: Props): ReactNode {
   });
 }
 
-const useStyles = themedStyles(({ spacing }) => ({
-  label: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: 6 },
+const useStyles = themedStyles(({ row, spacing }) => ({
+  label: { ...row, gap: spacing.sm, marginBottom: 6 },
   roomy: { minHeight: 72 },
 }));

@@ -8,7 +8,7 @@ import { selectLogs } from '../../features/journal/selectors';
 import { hasReflection } from '../../features/reflection/reflection';
 import { useFocusedSelector } from '../../store/hooks';
 import { Card } from '../Card';
-import { Text } from '../Text';
+import { Hint, Text } from '../Text';
 import { TextButton } from '../TextButton';
 import { CorrectionSheet } from './CorrectionSheet';
 import { Timeline } from './Timeline';
@@ -32,9 +32,7 @@ export function ReflectionHistory({ question, isRevealed }: Props): ReactNode {
       <Text look="subheading">Reflection history</Text>
       {isHiding && (
         <>
-          <Text look="small" tone="soft">
-            Earlier reflections are hidden, as they may give the answer away.
-          </Text>
+          <Hint>Earlier reflections are hidden, as they may give the answer away.</Hint>
           <TextButton label="Show reflections" icon={Eye} onPress={() => setAsked(true)} />
         </>
       )}

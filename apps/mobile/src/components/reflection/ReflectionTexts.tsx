@@ -3,21 +3,20 @@ import { MISTAKE_TYPE_LABELS, type Reflection } from '@mistake-journal/shared';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { PART_LABELS, PARTS } from '../../features/reflection/reflection';
-import { themedStyles } from '../../theme/useTheme';
 import { Badge, PillRow } from '../Chip';
+import { fill, Row } from '../layout';
 import { Text } from '../Text';
 import { PartNumber } from './PartNumber';
 
 export function ReflectionTexts({ reflection }: { reflection: Reflection }): ReactNode {
-  const styles = useStyles();
   return PARTS.map((part) => {
     const text = reflection[part];
     const type = part === 'whyMissed' && reflection.mistakeType;
     if (!text && !type) return null;
     return (
-      <View key={part} style={styles.part}>
+      <Row key={part} gap="sm" stretch>
         <PartNumber part={part} />
-        <View style={styles.words}>
+        <View style={fill}>
           <Text look="caption" tone="soft">
             {PART_LABELS[part]}
           </Text>
@@ -28,12 +27,7 @@ export function ReflectionTexts({ reflection }: { reflection: Reflection }): Rea
             </PillRow>
           )}
         </View>
-      </View>
+      </Row>
     );
   });
 }
-
-const useStyles = themedStyles(({ spacing }) => ({
-  part: { flexDirection: 'row', gap: spacing.sm },
-  words: { flex: 1 },
-}));

@@ -8,7 +8,8 @@ import { GRADE_LOOKS } from '../../features/review/gradeWords';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import { Badge, PillRow } from '../Chip';
 import { IconButton } from '../IconButton';
-import { Text } from '../Text';
+import { fill, Row } from '../layout';
+import { Hint } from '../Text';
 import { TextButton } from '../TextButton';
 import { ReflectionTexts } from './ReflectionTexts';
 
@@ -35,7 +36,7 @@ export function Timeline({ logs, hideBefore = 0, onCorrect }: Props): ReactNode 
           const date = dateWords(log.at, Date.now());
           const isOpen = log.at >= hideBefore;
           return (
-            <View key={log.id} role="listitem" style={styles.entry}>
+            <Row key={log.id} role="listitem" gap="sm" stretch>
               <View style={styles.rail}>
                 <View style={[styles.stem, index > 0 && styles.drawn]} />
                 <View style={[styles.dot, { backgroundColor: colours.tones[tone].ink }]} />
@@ -43,12 +44,10 @@ export function Timeline({ logs, hideBefore = 0, onCorrect }: Props): ReactNode 
               </View>
               <View style={styles.body}>
                 <View style={styles.heading}>
-                  <PillRow style={styles.facts}>
+                  <PillRow style={fill}>
                     <Badge label={label} tone={tone} />
                     {log.practice && <Badge label="Practice" />}
-                    <Text look="small" tone="soft">
-                      {date}
-                    </Text>
+                    <Hint>{date}</Hint>
                   </PillRow>
                   {isOpen && onCorrect && (
                     <IconButton
@@ -61,7 +60,7 @@ export function Timeline({ logs, hideBefore = 0, onCorrect }: Props): ReactNode 
                 </View>
                 {isOpen && <ReflectionTexts reflection={log} />}
               </View>
-            </View>
+            </Row>
           );
         })}
       </View>
@@ -74,20 +73,12 @@ export function Timeline({ logs, hideBefore = 0, onCorrect }: Props): ReactNode 
 
 const DOT = 12;
 
-const useStyles = themedStyles(({ colours, radii, spacing, touchTarget }) => ({
-  entry: { flexDirection: 'row', gap: spacing.sm },
+const useStyles = themedStyles(({ colours, radii, row, spacing, touchTarget }) => ({
   rail: { alignItems: 'center' },
   stem: { width: 2, height: (touchTarget - DOT) / 2 },
   dot: { width: DOT, height: DOT, borderRadius: radii.round },
   line: { width: 2, flex: 1 },
   drawn: { backgroundColor: colours.outline },
   body: { flex: 1, gap: 6, paddingBottom: spacing.xs },
-  heading: {
-    minHeight: touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginRight: -spacing.sm,
-    marginBottom: -spacing.xs,
-  },
-  facts: { flex: 1 },
+  heading: { ...row, minHeight: touchTarget, marginRight: -spacing.sm, marginBottom: -spacing.xs },
 }));

@@ -9,6 +9,7 @@ import { isPractice } from '../../features/review/sitting';
 import type { SittingControls } from '../../features/review/useSittingControls';
 import { useAppSelector } from '../../store/hooks';
 import { themedStyles } from '../../theme/useTheme';
+import { fill } from '../layout';
 import { RaisedButton } from '../RaisedButton';
 import { goBack } from '../Screen';
 
@@ -24,10 +25,10 @@ export function BottomBar({ moment, controls }: Props): ReactNode {
   const turn = progress?.turn;
   return (
     <View style={styles.bar}>
-      {!turn && <RaisedButton label="Done" onPress={goBack} style={styles.share} />}
+      {!turn && <RaisedButton label="Done" onPress={goBack} style={fill} />}
       {turn && !turn.isRevealed && (
         <>
-          <RaisedButton label="Show answer" onPress={controls.reveal} style={styles.share} />
+          <RaisedButton label="Show answer" onPress={controls.reveal} style={fill} />
           <RaisedButton
             label="Skip"
             icon={SkipForward}
@@ -49,21 +50,13 @@ export function BottomBar({ moment, controls }: Props): ReactNode {
                 : intervalWords(question.srs, grade, moment)
             }
             onPress={() => controls.grade(grade)}
-            style={styles.share}
+            style={fill}
           />
         ))}
     </View>
   );
 }
 
-const useStyles = themedStyles(({ spacing }) => ({
-  bar: {
-    width: '100%',
-    maxWidth: 640,
-    minHeight: 58,
-    alignSelf: 'center',
-    flexDirection: 'row',
-    gap: spacing.sm,
-  },
-  share: { flex: 1 },
+const useStyles = themedStyles(({ column, spacing }) => ({
+  bar: { ...column(640), minHeight: 58, flexDirection: 'row', gap: spacing.sm },
 }));

@@ -5,7 +5,6 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Sun from 'lucide-react-native/icons/sun';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { untilWords } from '../../features/clock/dateWords';
 import { selectQuestions } from '../../features/journal/selectors';
 import { selectSteps } from '../../features/review/selectors';
@@ -14,8 +13,9 @@ import { moveOn } from '../../features/review/sittingActions';
 import { nextDueDay } from '../../features/review/summary';
 import { useToday } from '../../features/today/useToday';
 import { useAppDispatch, useAppSelector, useFocusedSelector } from '../../store/hooks';
-import { themedStyles, useTheme } from '../../theme/useTheme';
+import { useTheme } from '../../theme/useTheme';
 import { Card } from '../Card';
+import { fill, Row } from '../layout';
 import { RaisedButton } from '../RaisedButton';
 import { Text } from '../Text';
 
@@ -23,12 +23,11 @@ const areWords = (count: number): string => counted(count, 'question is', 'quest
 
 function Line({ icon: Icon, words }: { icon: LucideIcon; words: string }): ReactNode {
   const { colours } = useTheme();
-  const styles = useStyles();
   return (
-    <View style={styles.line}>
+    <Row gap="md">
       <Icon size={20} color={colours.tones.violet.ink} />
-      <Text style={styles.words}>{words}</Text>
-    </View>
+      <Text style={fill}>{words}</Text>
+    </Row>
   );
 }
 
@@ -67,8 +66,3 @@ export function DueNext({ moment }: { moment: Moment }): ReactNode {
     </Card>
   );
 }
-
-const useStyles = themedStyles(({ spacing }) => ({
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  words: { flex: 1 },
-}));

@@ -7,6 +7,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import { CoveredImage } from '../images/CoveredImage';
 import { Thumbnail } from '../images/Thumbnail';
+import { fill } from '../layout';
 import { AnswerCard, hasAnswer } from '../question/AnswerCard';
 import { keepsFocus } from '../reflection/keepsFocus';
 import { Tappable } from '../Tappable';
@@ -33,7 +34,7 @@ export function GlanceStrip({ question, isOpen, onPress }: StripProps): ReactNod
         style={styles.strip}
       >
         {image && <Thumbnail image={image} side={36} />}
-        <Text look="small" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.title}>
+        <Text look="small" numberOfLines={1} maxFontSizeMultiplier={1.4} style={fill}>
           {questionTitle(question)}
         </Text>
         <Text look="smallStrong" tone="violet" maxFontSizeMultiplier={1.4}>
@@ -71,23 +72,8 @@ export function GlancePanel({ question }: { question: Question }): ReactNode {
   );
 }
 
-const useStyles = themedStyles(({ colours, radii, spacing, touchTarget }) => ({
-  strip: {
-    minHeight: touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    borderRadius: radii.md,
-  },
-  title: { flex: 1 },
-  panel: {
-    marginTop: spacing.xs,
-    marginHorizontal: spacing.sm,
-    borderRadius: radii.md,
-    borderWidth: 1,
-    borderColor: colours.outline,
-    backgroundColor: colours.surface,
-    overflow: 'hidden',
-  },
+const useStyles = themedStyles(({ outlined, radii, row, spacing, touchTarget }) => ({
+  strip: { ...row, minHeight: touchTarget, gap: 6, borderRadius: radii.md },
+  panel: { ...outlined, marginTop: spacing.xs, marginHorizontal: spacing.sm, overflow: 'hidden' },
   content: { gap: spacing.sm, padding: spacing.md },
 }));

@@ -8,6 +8,7 @@ import { addStroke } from '../../features/review/attemptActions';
 import { INK_WIDTH, pathOf, type InkPoint, type Stroke } from '../../features/review/ink';
 import { selectAttempt } from '../../features/review/selectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { untouchable } from '../layout';
 
 const NIB = 7;
 // A view box with next to no height is scaled by the width alone.
@@ -86,7 +87,7 @@ interface Props {
 export function Ink({ strokes, wet, colour, view = BY_WIDTH }: Props): ReactNode {
   if (!strokes.length && !wet) return null;
   return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, styles.untouchable]}>
+    <View aria-hidden style={[StyleSheet.absoluteFill, untouchable]}>
       <Svg
         width="100%"
         height="100%"
@@ -109,5 +110,3 @@ export function Ink({ strokes, wet, colour, view = BY_WIDTH }: Props): ReactNode
     </View>
   );
 }
-
-const styles = StyleSheet.create({ untouchable: { pointerEvents: 'none' } });

@@ -10,7 +10,7 @@ import type { Stroke } from '../../features/review/ink';
 import { selectAttempt } from '../../features/review/selectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { themedStyles } from '../../theme/useTheme';
-import { IconButton } from '../IconButton';
+import { IconButtons } from '../IconButton';
 
 interface Props {
   questionId: string;
@@ -29,44 +29,23 @@ export function InkTools({ questionId, images }: Props): ReactNode {
     setCleared(nowCleared);
   }
 
+  const undo = (): void => (ink.length ? setInk(ink.slice(0, -1), cleared) : setInk(cleared, []));
+  const canUndo = ink.length > 0 || cleared.length > 0;
+  const tools = [
+    images && {
+      icon: PenLine,
+      label: 'Draw on image',
+      isOn: images.isPenOn,
+      onPress: () => images.setPenOn(!images.isPenOn),
+      style: [styles.tool, images.isPenOn && styles.lit],
+    },
+    { icon: RotateCcw, label: 'Undo stroke', repeats: true, disabled: !canUndo, onPress: undo },
+    { icon: Eraser, label: 'Clear', disabled: !ink.length, onPress: () => setInk([], ink) },
+    images && { icon: Maximize, label: 'Full screen', onPress: images.open },
+  ];
   return (
     <View role="toolbar" aria-label="Drawing tools" style={styles.row}>
-      {images && (
-        <IconButton
-          icon={PenLine}
-          label="Draw on image"
-          caption
-          isOn={images.isPenOn}
-          onPress={() => images.setPenOn(!images.isPenOn)}
-          style={[styles.tool, images.isPenOn && styles.lit]}
-        />
-      )}
-      <IconButton
-        icon={RotateCcw}
-        label="Undo stroke"
-        repeats
-        caption
-        disabled={!ink.length && !cleared.length}
-        onPress={() => (ink.length ? setInk(ink.slice(0, -1), cleared) : setInk(cleared, []))}
-        style={styles.tool}
-      />
-      <IconButton
-        icon={Eraser}
-        label="Clear"
-        caption
-        disabled={!ink.length}
-        onPress={() => setInk([], ink)}
-        style={styles.tool}
-      />
-      {images && (
-        <IconButton
-          icon={Maximize}
-          label="Full screen"
-          caption
-          onPress={images.open}
-          style={styles.tool}
-        />
-      )}
+      <IconButtons buttons={tools} style={styles.tool} />
     </View>
   );
 }

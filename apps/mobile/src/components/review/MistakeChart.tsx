@@ -33,8 +33,8 @@ export function MistakeChart({ mistakeTypes }: Pick<Summary, 'mistakeTypes'>): R
   );
 }
 
-const useStyles = themedStyles(({ colours, radii, spacing }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+const useStyles = themedStyles(({ colours, radii, row, spacing }) => ({
+  row: { ...row, gap: spacing.sm },
   name: { width: 96 },
   bar: { height: 14, borderRadius: radii.sm, backgroundColor: colours.tones.violet.ink },
 }));

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsTablet } from '../../theme/useTheme';
 import { Card } from '../Card';
 import { ImageViewer } from '../images/ImageViewer';
+import { fill, Row } from '../layout';
 import { hasAnswer } from '../question/AnswerCard';
 import { Text } from '../Text';
 import { TextButton } from '../TextButton';
@@ -96,8 +97,8 @@ export const QuestionPage = memo(function QuestionPage(props: Props): ReactNode 
 
   return (
     <>
-      <View style={styles.columns}>
-        <View style={styles.column}>
+      <Row stretch style={fill}>
+        <View style={fill}>
           <Pane label="Question" ref={isTablet ? undefined : pane}>
             {face}
             {isPadUnderQuestion && pad}
@@ -106,14 +107,14 @@ export const QuestionPage = memo(function QuestionPage(props: Props): ReactNode 
           {isPadUnderQuestion && tools}
         </View>
         {isTablet && (
-          <View style={styles.column}>
+          <View style={fill}>
             <Pane label="Your work" ref={pane}>
               {isRevealed ? afterReveal : pad}
             </Pane>
             {!isRevealed && tools}
           </View>
         )}
-      </View>
+      </Row>
       {viewed !== undefined && (
         <ImageViewer
           images={images}
@@ -126,8 +127,4 @@ export const QuestionPage = memo(function QuestionPage(props: Props): ReactNode 
   );
 });
 
-const styles = StyleSheet.create({
-  columns: { flex: 1, flexDirection: 'row' },
-  column: { flex: 1 },
-  text: { fontSize: 18, lineHeight: 26 },
-});
+const styles = StyleSheet.create({ text: { fontSize: 18, lineHeight: 26 } });

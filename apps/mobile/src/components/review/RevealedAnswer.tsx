@@ -9,7 +9,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { Field } from '../Field';
 import { AnswerCard, hasAnswer } from '../question/AnswerCard';
 import { keepsFocus } from '../reflection/keepsFocus';
-import { Text } from '../Text';
+import { Hint } from '../Text';
 import { TextButton } from '../TextButton';
 import { useTask } from '../useTask';
 
@@ -56,9 +56,9 @@ export function RevealedAnswer({ question, onTyping }: Props): ReactNode {
       ) : (
         !hasAnswer(question) && (
           <View style={styles.offer}>
-            <Text look="small" tone="soft" style={styles.words}>
+            <Hint style={styles.words}>
               {hadCovers ? 'The covers are lifted.' : 'None saved yet.'}
-            </Text>
+            </Hint>
             <TextButton
               label="Add answer"
               icon={Plus}

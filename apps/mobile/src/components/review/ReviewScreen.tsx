@@ -1,7 +1,6 @@
 // The review sitting's frame: header, then the current question or the summary, then the bottom bar.
 import type { Moment } from '@mistake-journal/shared';
 import Sun from 'lucide-react-native/icons/sun';
-import Undo from 'lucide-react-native/icons/undo-2';
 import { useEffect, type ReactNode } from 'react';
 import { useMoment } from '../../features/clock/useMoment';
 import { reviewChanged } from '../../features/review/reviewSlice';
@@ -18,9 +17,9 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { useIsTablet } from '../../theme/useTheme';
 import { Banner } from '../Banner';
 import { EmptyState } from '../EmptyState';
-import { IconButton } from '../IconButton';
 import { RaisedButton } from '../RaisedButton';
 import { goBack, Screen } from '../Screen';
+import { UndoButton } from '../UndoButton';
 import { BottomBar } from './BottomBar';
 import { QuestionTools } from './QuestionTools';
 import { SittingSummary } from './SittingSummary';
@@ -77,13 +76,7 @@ function Sitting(): ReactNode {
       actions={
         <>
           <CurrentTools />
-          <IconButton
-            icon={Undo}
-            label="Undo"
-            repeats
-            disabled={!canUndo}
-            onPress={controls.undo}
-          />
+          <UndoButton disabled={!canUndo} onPress={controls.undo} />
         </>
       }
       footer={

@@ -6,7 +6,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { INK_WIDTH, PAD, spanOf } from '../../features/review/ink';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import { DashedFrame } from '../Card';
-import { Text } from '../Text';
+import { Hint } from '../Text';
 import { useLayoutSize } from '../useLayoutSize';
 import { Ink, usePen, useStrokes, type Touch } from './Ink';
 
@@ -17,9 +17,9 @@ function Heading({ label }: { label: string }): ReactNode {
   return (
     <View aria-hidden style={useStyles().heading}>
       <PenLine size={16} color={colours.textSoft} />
-      <Text look="small" tone="soft" selectable={false} maxFontSizeMultiplier={1.3}>
+      <Hint selectable={false} maxFontSizeMultiplier={1.3}>
         {label}
-      </Text>
+      </Hint>
     </View>
   );
 }
@@ -75,17 +75,16 @@ export function Working({ questionId }: { questionId: string }): ReactNode {
   );
 }
 
-const useStyles = themedStyles(({ spacing }) => ({
+const useStyles = themedStyles(({ row, spacing }) => ({
   frame: { overflow: 'hidden' },
   roomy: { flexGrow: 1, minHeight: 180 },
   working: { maxHeight: 240, marginTop: spacing.xl },
   paper: { flexGrow: 1 },
   heading: {
+    ...row,
     position: 'absolute',
     top: spacing.sm,
     left: spacing.md,
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: 6,
     pointerEvents: 'none',
   },

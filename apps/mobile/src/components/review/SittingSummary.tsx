@@ -7,9 +7,10 @@ import { GRADE_LOOKS } from '../../features/review/gradeWords';
 import { beginSitting } from '../../features/review/sittingActions';
 import { selectSummary, type Summary } from '../../features/review/summary';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { themedStyles, useTheme } from '../../theme/useTheme';
+import { themedStyles } from '../../theme/useTheme';
 import { Card, HeroCard } from '../Card';
 import { Badge, PillRow } from '../Chip';
+import { Row } from '../layout';
 import { RaisedButton } from '../RaisedButton';
 import { Text } from '../Text';
 import { DueNext } from './DueNext';
@@ -26,7 +27,6 @@ function tally({ reviewed, practised, skipped }: Summary): string {
 
 export function SittingSummary({ moment }: { moment: Moment }): ReactNode {
   const styles = useStyles();
-  const ink = { color: useTheme().colours.onAccent };
   const dispatch = useAppDispatch();
   const summary = useAppSelector(selectSummary);
   const { grades, mistakeTypes, concepts, missedIds } = summary;
@@ -34,13 +34,13 @@ export function SittingSummary({ moment }: { moment: Moment }): ReactNode {
     <>
       <HeroCard>
         <View role="status">
-          <Text look="title" aria-level={2} style={ink}>
+          <Text look="title" aria-level={2} tone="onAccent">
             Review complete
           </Text>
-          <Text style={ink}>{tally(summary)}</Text>
+          <Text tone="onAccent">{tally(summary)}</Text>
         </View>
       </HeroCard>
-      <View role="list" aria-label="Grades" style={styles.grades}>
+      <Row role="list" aria-label="Grades" gap="sm" stretch>
         {grades.map(({ grade, count }) => {
           const { label, tone } = GRADE_LOOKS[grade];
           return (
@@ -61,7 +61,7 @@ export function SittingSummary({ moment }: { moment: Moment }): ReactNode {
             </Card>
           );
         })}
-      </View>
+      </Row>
       <DueNext moment={moment} />
       {missedIds.length > 0 && (
         <RaisedButton
@@ -87,7 +87,6 @@ export function SittingSummary({ moment }: { moment: Moment }): ReactNode {
 }
 
 const useStyles = themedStyles(({ fontSizes, radii, spacing }) => ({
-  grades: { flexDirection: 'row', gap: spacing.sm },
   grade: {
     flex: 1,
     alignItems: 'center',

@@ -10,6 +10,7 @@ import { setPractice } from '../../features/review/sittingActions';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { themedStyles } from '../../theme/useTheme';
 import { Chip } from '../Chip';
+import { fill } from '../layout';
 import { Text } from '../Text';
 
 interface Props {
@@ -30,7 +31,7 @@ export const StatusRow = memo(function StatusRow({ question, moment, place }: Pr
   const topic = questionTopic(question);
   return (
     <View style={styles.row}>
-      <View style={styles.topic}>
+      <View style={fill}>
         {topic ? (
           <Text look="smallStrong" tone="soft" numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {topic}
@@ -58,7 +59,6 @@ export const StatusRow = memo(function StatusRow({ question, moment, place }: Pr
   );
 });
 
-const useStyles = themedStyles(({ spacing, touchTarget }) => ({
-  row: { minHeight: touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  topic: { flex: 1 },
+const useStyles = themedStyles(({ row, spacing, touchTarget }) => ({
+  row: { ...row, minHeight: touchTarget, gap: spacing.sm },
 }));

@@ -10,6 +10,7 @@ import type { Turn } from '../../features/review/sitting';
 import { logged } from '../../lib/log';
 import { useAppSelector } from '../../store/hooks';
 import { themedStyles, useIsTablet } from '../../theme/useTheme';
+import { fill } from '../layout';
 import { ProgressTrack } from '../ProgressTrack';
 import { GlancePanel, GlanceStrip } from './Glance';
 import { IMAGES_AHEAD, LoadAhead } from './LoadAhead';
@@ -70,7 +71,7 @@ export function TurnView({ turn, question, moment, onSkip }: Props): ReactNode {
         )}
         <ProgressTrack label="Progress" fraction={(number - 1) / total} />
       </View>
-      <View style={styles.fill}>
+      <View style={fill}>
         {pages.map((shown, ahead) => (
           <View
             key={`${number + ahead} ${shown.id}`}
@@ -95,7 +96,6 @@ export function TurnView({ turn, question, moment, onSkip }: Props): ReactNode {
 
 const useStyles = themedStyles(({ spacing }) => ({
   status: { marginTop: -spacing.sm, paddingHorizontal: spacing.gutter },
-  fill: { flex: 1 },
   // Laid out all the same. Only browsers know `visibility`, which also keeps the Tab key out.
   unseen: { opacity: 0, pointerEvents: 'none', ...{ visibility: 'hidden' } },
 }));

@@ -22,12 +22,14 @@ import { findFraming, rememberFilter, type Source } from '../../lib/scanner';
 import { showProblem } from '../../lib/toast';
 import { themedStyles, useIsTablet } from '../../theme/useTheme';
 import { Banner } from '../Banner';
-import { IconButton } from '../IconButton';
+import { IconButtons } from '../IconButton';
+import { fill, Row } from '../layout';
 import { PhotoScreen } from '../PhotoScreen';
 import { RaisedButton } from '../RaisedButton';
 import { Segmented } from '../Segmented';
 import { Tappable } from '../Tappable';
-import { Text } from '../Text';
+import { Hint, Text } from '../Text';
+import { UndoButton } from '../UndoButton';
 import { useLayoutSize } from '../useLayoutSize';
 import { useTask } from '../useTask';
 import { CropStage } from './CropStage';
@@ -112,51 +114,28 @@ export function CropScreen({
     await onUse(recipe);
   }
 
+  const find = (): void => finding.run(async () => reframe(await findFraming(files, source)));
+  const tools = [
+    { icon: WandSparkles, label: 'Auto', onPress: find },
+    { icon: Maximize, label: 'Whole photo', onPress: () => reframe(WHOLE_PHOTO) },
+    { icon: RotateCw, label: 'Rotate', repeats: true, onPress: () => change(turnedClockwise) },
+    isPreviewing && { icon: Crop, label: 'Crop', onPress: () => setWantsPreview(false) },
+  ];
   const controls = (
     <View style={styles.controls}>
       {problem ? (
         <Banner tone="rose" message={problem} />
       ) : (
-        <Text look="small" tone="soft" centred aria-live="polite" maxFontSizeMultiplier={1.3}>
+        <Hint centred aria-live="polite" maxFontSizeMultiplier={1.3}>
           {finding.busy ? 'Looking for the page…' : hintFor(recipe, wantsPreview)}
-        </Text>
+        </Hint>
       )}
-      <View style={styles.tools}>
-        <IconButton
-          icon={WandSparkles}
-          label="Auto"
-          caption
-          style={styles.tool}
-          onPress={() => finding.run(async () => reframe(await findFraming(files, source)))}
-        />
-        <IconButton
-          icon={Maximize}
-          label="Whole photo"
-          caption
-          style={styles.tool}
-          onPress={() => reframe(WHOLE_PHOTO)}
-        />
-        <IconButton
-          icon={RotateCw}
-          label="Rotate"
-          repeats
-          caption
-          style={styles.tool}
-          onPress={() => change(turnedClockwise)}
-        />
-        {isPreviewing && (
-          <IconButton
-            icon={Crop}
-            label="Crop"
-            caption
-            style={styles.tool}
-            onPress={() => setWantsPreview(false)}
-          />
-        )}
+      <Row stretch>
+        <IconButtons buttons={tools} style={fill} />
         {!isPreviewing && !isSideBySide && (
           <Tappable
             aria-label="Preview"
-            style={[styles.tool, styles.peek]}
+            style={[fill, styles.peek]}
             onPress={() => setWantsPreview(true)}
           >
             <ResultPreview {...preview} style={styles.thumbnail} />
@@ -165,7 +144,7 @@ export function CropScreen({
             </Text>
           </Tappable>
         )}
-      </View>
+      </Row>
       <Segmented label="Filter" options={FILTERS} value={filter} onChange={chooseFilter} />
       <RaisedButton label="Use scan" busy={saving.busy} onPress={() => saving.run(use)} />
     </View>
@@ -176,14 +155,14 @@ export function CropScreen({
       title={title}
       leave="back"
       onLeave={onCancel}
-      actions={<IconButton icon={Undo2} label="Undo" repeats disabled={!canUndo} onPress={undo} />}
+      actions={<UndoButton icon={Undo2} disabled={!canUndo} onPress={undo} />}
       footer={controls}
     >
-      <View style={styles.panes}>
+      <Row stretch style={fill}>
         <View
           testID="crop-pane"
           onLayout={onStageLayout}
-          style={[styles.pane, isPreviewing && styles.hidden]}
+          style={[fill, isPreviewing && styles.hidden]}
         >
           {stage && (
             <View style={styles.stage}>
@@ -199,24 +178,20 @@ export function CropScreen({
           <ResultPreview
             {...preview}
             label={`Preview: ${FILTER_NAMES[filter]}`}
-            style={[styles.pane, styles.result]}
+            style={[fill, styles.result]}
           />
         )}
-      </View>
+      </Row>
     </PhotoScreen>
   );
 }
 
-const useStyles = themedStyles(({ spacing }) => ({
-  panes: { flex: 1, flexDirection: 'row' },
-  pane: { flex: 1 },
+const useStyles = themedStyles(({ column, spacing }) => ({
   // Out of the flow, so that the pane can shrink when the window does.
   stage: { position: 'absolute' },
   hidden: { display: 'none' },
   result: { margin: spacing.gutter },
-  controls: { width: '100%', maxWidth: 520, alignSelf: 'center', gap: spacing.sm },
-  tools: { flexDirection: 'row' },
-  tool: { flex: 1 },
+  controls: { ...column(520), gap: spacing.sm },
   peek: { alignItems: 'center', justifyContent: 'flex-end', paddingBottom: spacing.xs },
   thumbnail: { width: 36, height: 28 },
 }));

@@ -93,16 +93,9 @@ export function Handle({ handle, quad, held, place, onNudge, onBlur }: Props): R
   );
 }
 
-const useStyles = themedStyles(({ colours, radii, touchTarget }) => ({
+const useStyles = themedStyles(({ colours, disc, radii, touchTarget }) => ({
   anchor: { position: 'absolute', left: -touchTarget / 2, top: -touchTarget / 2 },
-  target: {
-    width: touchTarget,
-    height: touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.round,
-    cursor: 'pointer',
-  },
+  target: { ...disc(touchTarget), cursor: 'pointer' },
   // The dark rim keeps a white handle visible on white paper.
   knob: {
     borderRadius: radii.round,

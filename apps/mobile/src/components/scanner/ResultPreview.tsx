@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Image } from 'expo-image';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useTheme } from '../../theme/useTheme';
+import { fill } from '../layout';
 import type { PreviewState } from './usePreview';
 
 interface Props extends PreviewState {
@@ -22,7 +23,7 @@ export function ResultPreview({ preview, isStale, label, style }: Props): ReactN
           cachePolicy="none"
           accessible={Boolean(label)}
           accessibilityLabel={label ?? ''}
-          style={styles.picture}
+          style={fill}
         />
       )}
       {isStale && (
@@ -35,5 +36,3 @@ export function ResultPreview({ preview, isStale, label, style }: Props): ReactN
     </View>
   );
 }
-
-const styles = StyleSheet.create({ picture: { flex: 1 } });

@@ -51,17 +51,9 @@ export function ReminderSettings(): ReactNode {
       {isBlocked && (
         <Banner icon={BellOff} message="Notifications off">
           {permission === 'askable' && (
-            <TextButton
-              label="Allow"
-              tone="amber"
-              onPress={() => void setEnabled(true).catch(showProblem)}
-            />
+            <TextButton label="Allow" tone="amber" onPress={() => setEnabled(true)} />
           )}
-          <TextButton
-            label="Open settings"
-            tone="amber"
-            onPress={() => void Linking.openSettings().catch(showProblem)}
-          />
+          <TextButton label="Open settings" tone="amber" onPress={() => Linking.openSettings()} />
         </Banner>
       )}
       {permission === 'unavailable' && (

@@ -1,18 +1,18 @@
 // What surrounds every screen: the store, the theme, gestures and toasts.
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
 import { createStore } from '../../features/appStore';
 import { Themed } from '../../theme/useTheme';
+import { fill } from '../layout';
 import { Toasts } from '../Toasts';
 import { AuthGate } from './AuthGate';
 
 export function AppRoot(): ReactNode {
   const [store] = useState(createStore);
   return (
-    <GestureHandlerRootView style={styles.fill}>
+    <GestureHandlerRootView style={fill}>
       <Provider store={store}>
         <Themed>
           <StatusBar style="auto" />
@@ -23,5 +23,3 @@ export function AppRoot(): ReactNode {
     </GestureHandlerRootView>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -11,6 +11,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import { IconButton } from '../IconButton';
+import { untouchable } from '../layout';
 import { RaisedButton } from '../RaisedButton';
 
 /** The bar, the gap under it and the part of the camera button above it. */
@@ -34,7 +35,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       <LinearGradient
         colors={[`${ground}00`, ground]}
         locations={[0.2, 0.85]}
-        style={[StyleSheet.absoluteFill, styles.fade]}
+        style={[StyleSheet.absoluteFill, untouchable]}
       />
       <View role="tablist" style={[styles.bar, { marginBottom: insets.bottom }]}>
         {TABS.map(({ name, label, icon }, index) => {
@@ -81,7 +82,6 @@ const useStyles = themedStyles(({ colours, radii, spacing }) => ({
     padding: spacing.sm,
     pointerEvents: 'box-none',
   },
-  fade: { pointerEvents: 'none' },
   bar: {
     width: '100%',
     maxWidth: 520,

@@ -2,15 +2,16 @@
 import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { fill } from '../layout';
 import { TabBarSpace } from '../Screen';
 import { TAB_BAR_SPACE, TabBar, TABS } from './TabBar';
 
 /** On the web a tab that is not shown stays in the page, where the keyboard could still reach it. */
 function Scene({ children }: { children: ReactNode }): ReactNode {
   return (
-    <View style={styles.fill} {...{ inert: !useIsFocused() }}>
+    <View style={fill} {...{ inert: !useIsFocused() }}>
       {children}
     </View>
   );
@@ -31,5 +32,3 @@ export function TabNavigator(): ReactNode {
     </TabBarSpace>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -13,7 +13,8 @@ import type { SyncStatus as Status } from '../../features/sync/SyncEngine';
 import { useFocusedSelector } from '../../store/hooks';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import { Banner } from '../Banner';
-import { Text } from '../Text';
+import { fill } from '../layout';
+import { Hint } from '../Text';
 import { TextButton } from '../TextButton';
 
 function describe({ stage, waiting, refused }: Status): [LucideIcon, string] {
@@ -44,9 +45,7 @@ export function SyncStatus(): ReactNode {
     <>
       <View style={styles.line}>
         <Icon size={16} color={colours.textSoft} />
-        <Text look="small" tone="soft" style={styles.words}>
-          {words}
-        </Text>
+        <Hint style={fill}>{words}</Hint>
       </View>
       {trouble !== undefined && (
         <Banner icon={CloudAlert} message={trouble}>
@@ -60,7 +59,6 @@ export function SyncStatus(): ReactNode {
   );
 }
 
-const useStyles = themedStyles(({ spacing }) => ({
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: -spacing.sm },
-  words: { flex: 1 },
+const useStyles = themedStyles(({ row, spacing }) => ({
+  line: { ...row, gap: spacing.sm, marginTop: -spacing.sm },
 }));

@@ -1,6 +1,5 @@
 // The questions worth reviewing now, each with its reasons.
 import { questionTitle, type Moment, type Suggestion, type Tone } from '@mistake-journal/shared';
-import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -30,7 +29,7 @@ function SuggestedCard({ suggestion }: { suggestion: Suggestion }): ReactNode {
     <View role="listitem">
       <QuestionCard
         question={question}
-        onPress={() => router.push(`/question/${question.id}`)}
+
         end={
           <IconButton
             icon={Play}
