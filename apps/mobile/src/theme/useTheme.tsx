@@ -11,7 +11,7 @@ import type { Palette } from '@mistake-journal/shared';
 import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { typefaces } from './fonts';
-import { styleParts } from './styleParts';
+import { styleParts, type StyleParts } from './styleParts';
 
 const TABLET_WIDTH = 720;
 
@@ -44,7 +44,7 @@ export function useTheme(): Theme {
 
 /** Makes a hook that gives a component its styles, built once for each theme. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
-  build: (theme: Theme & ReturnType<typeof styleParts>) => Styles,
+  build: (theme: Theme & StyleParts) => Styles,
 ): () => Styles {
   const built = new Map<Theme, Styles>();
   return function useStyles() {

@@ -17,14 +17,18 @@ import { themedStyles } from '../../theme/useTheme';
 import { CoverEditor } from '../covers/CoverEditor';
 import { Tools } from '../covers/ToolRow';
 import { Preparing } from '../drafts/Preparing';
-import { IconButton } from '../IconButton';
 import { CoveredImage, sizeOf } from '../images/CoveredImage';
 import { ImageViewer } from '../images/ImageViewer';
 import { AdjustImage } from '../scanner/AdjustImage';
+import { Stepper } from '../Stepper';
 import { Tappable } from '../Tappable';
 import { Hint } from '../Text';
 
 const PREVIEW_HEIGHT = 200;
+const MOVES = {
+  back: { icon: ArrowLeft, label: 'Move earlier' },
+  on: { icon: ArrowRight, label: 'Move later' },
+};
 
 interface Props {
   draft: OpenDraft;
@@ -43,9 +47,9 @@ export function SelectedPhoto({ draft, photo, onSelect }: Props): ReactNode {
   const disabled = !image || photo.isBusy;
   const close = (): void => setOpen(undefined);
 
-  function move(by: number): void {
+  function moveTo(place: number): void {
     onSelect(key);
-    placePhoto(draft, photo, index + by);
+    placePhoto(draft, photo, place);
   }
 
   const opening = (view: typeof open) => () => setOpen(view);
@@ -85,21 +89,9 @@ export function SelectedPhoto({ draft, photo, onSelect }: Props): ReactNode {
       <Tools buttons={tools} />
       {photos.length > 1 && (
         <View style={styles.order}>
-          <IconButton
-            icon={ArrowLeft}
-            label="Move earlier"
-            repeats
-            disabled={index === 0}
-            onPress={() => move(-1)}
-          />
-          <Hint>Change its place</Hint>
-          <IconButton
-            icon={ArrowRight}
-            label="Move later"
-            repeats
-            disabled={index === photos.length - 1}
-            onPress={() => move(1)}
-          />
+          <Stepper {...MOVES} index={index} count={photos.length} onStep={moveTo}>
+            <Hint>Change its place</Hint>
+          </Stepper>
         </View>
       )}
       {image && open === 'viewer' && (

@@ -1,20 +1,19 @@
 // Images on the whole screen, to zoom into and step through.
 import type { QuestionImage, Size } from '@mistake-journal/shared';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import { IconButton } from '../IconButton';
 import { Overlay } from '../Overlay';
 import { PhotoScreen } from '../PhotoScreen';
+import { Stepper } from '../Stepper';
 import { useLayoutSize } from '../useLayoutSize';
 import { CoveredImage, sizeOf } from './CoveredImage';
 import { fitInside } from './fitInside';
 import { useZoom } from './useZoom';
 import { ZoomButtons } from './ZoomButtons';
 
+const STEPS = { back: { label: 'Previous image' }, on: { label: 'Next image' } };
 const UNMEASURED: Size = { width: 1, height: 1 };
 
 interface Props {
@@ -40,21 +39,9 @@ export function ImageViewer({ images, startAt = 0, isCovered, onClose }: Props):
   };
   const tools = (
     <View style={styles.tools}>
-      <IconButton
-        icon={ChevronLeft}
-        label="Previous image"
-        repeats
-        disabled={index === 0}
-        onPress={() => stepTo(index - 1)}
-      />
-      <ZoomButtons zoom={zoom} />
-      <IconButton
-        icon={ChevronRight}
-        label="Next image"
-        repeats
-        disabled={index === images.length - 1}
-        onPress={() => stepTo(index + 1)}
-      />
+      <Stepper {...STEPS} index={index} count={images.length} onStep={stepTo}>
+        <ZoomButtons zoom={zoom} />
+      </Stepper>
     </View>
   );
   return (

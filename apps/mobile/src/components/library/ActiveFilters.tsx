@@ -3,8 +3,8 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Filter } from '../../features/library/filters';
 import { themedStyles } from '../../theme/useTheme';
-import { Chip, ChipLine } from '../Chip';
-import { markIcon } from '../marks/markIcons';
+import { ChipLine } from '../Chip';
+import { FilterChip } from './FacetChips';
 import { TextButton } from '../TextButton';
 
 interface Props {
@@ -12,20 +12,6 @@ interface Props {
   onRemove: (id: string) => void;
   onClear: () => void;
 }
-
-const ActiveChip = memo(function ActiveChip(
-  props: { filter: Filter } & Pick<Props, 'onRemove'>,
-): ReactNode {
-  const { id, facet, label, icon } = props.filter;
-  return (
-    <Chip
-      label={facet === 'difficulty' ? `Difficulty ${label}` : label}
-      icon={icon ? markIcon(icon) : undefined}
-      removes
-      onPress={() => props.onRemove(id)}
-    />
-  );
-});
 
 export const ActiveFilters = memo(function ActiveFilters(props: Props): ReactNode {
   const { filters, onRemove, onClear } = props;
@@ -35,7 +21,7 @@ export const ActiveFilters = memo(function ActiveFilters(props: Props): ReactNod
     <View style={styles.row}>
       <ChipLine showsHorizontalScrollIndicator>
         {filters.map((filter) => (
-          <ActiveChip key={filter.id} filter={filter} onRemove={onRemove} />
+          <FilterChip key={filter.id} filter={filter} removes onToggle={onRemove} />
         ))}
       </ChipLine>
       <TextButton label="Clear" aria-label="Clear filters" onPress={onClear} />

@@ -12,18 +12,21 @@ const SHOWN_WITH_MORE = 40;
 
 interface ChoiceProps {
   filter: Filter;
-  isOn: boolean;
+  isOn?: boolean;
+  /** For one in force, which is shown away from the title of its facet. */
+  removes?: boolean;
   onToggle: (id: string) => void;
 }
 
-const Choice = memo(function Choice({ filter, isOn, onToggle }: ChoiceProps): ReactNode {
-  const { id, label, icon } = filter;
+export const FilterChip = memo(function FilterChip(props: ChoiceProps): ReactNode {
+  const { filter, onToggle, ...state } = props;
+  const { id, facet, label, icon } = filter;
   return (
     <Chip
-      label={label}
+      label={state.removes && facet === 'difficulty' ? `Difficulty ${label}` : label}
       icon={icon ? markIcon(icon) : undefined}
-      isOn={isOn}
       onPress={() => onToggle(id)}
+      {...state}
     />
   );
 });
@@ -52,7 +55,7 @@ export const FacetChips = memo(function FacetChips(props: Props): ReactNode {
   return (
     <ChipGroup label={FACET_RULES[facet].title}>
       {shown.map((filter) => (
-        <Choice
+        <FilterChip
           key={filter.id}
           filter={filter}
           isOn={active.includes(filter)}

@@ -21,23 +21,18 @@ interface Props {
 export function MarkPicker({ value, onChange, important, onImportantChange }: Props): ReactNode {
   const marks = useAppSelector(selectMarks);
   const [isMaking, setMaking] = useState(false);
+  const toggle = (id: string): void =>
+    id === IMPORTANT_MARK.id ? onImportantChange(!important) : onChange(toggled(value, id));
   return (
     <ChipGroup label="Marks">
-      <Chip
-        label={IMPORTANT_MARK.label}
-        icon={markIcon(IMPORTANT_MARK.icon)}
-        tone="amber"
-        isOn={important}
-        onPress={() => onImportantChange(!important)}
-      />
-      {marks.map(({ id, icon, label }) => (
+      {[IMPORTANT_MARK, ...marks].map(({ id, icon, label }) => (
         <Chip
           key={id}
           label={label}
           icon={markIcon(icon)}
           tone="amber"
-          isOn={value.includes(id)}
-          onPress={() => onChange(toggled(value, id))}
+          isOn={id === IMPORTANT_MARK.id ? important : value.includes(id)}
+          onPress={() => toggle(id)}
         />
       ))}
       {marks.length < LIMITS.marks && (

@@ -17,7 +17,7 @@ import { themedStyles } from '../../theme/useTheme';
 import { Banner } from '../Banner';
 import { EmptyState } from '../EmptyState';
 import { ProblemLine } from '../Field';
-import { Row } from '../layout';
+import { fill, Row } from '../layout';
 import { RaisedButton } from '../RaisedButton';
 import { Screen } from '../Screen';
 import { Segmented } from '../Segmented';
@@ -54,7 +54,6 @@ export function PdfScreen({ ids }: { ids: string[] }): ReactNode {
 }
 
 function Outlets({ html }: { html?: string }): ReactNode {
-  const styles = useStyles();
   const task = useTask();
   const [used, setUsed] = useState<keyof PdfOutput>();
   const outlet = (way: keyof PdfOutput) => ({
