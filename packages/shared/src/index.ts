@@ -11,6 +11,7 @@ export * from './records/recipe';
 export * from './records/reviewLog';
 export * from './records/suggestion';
 export * from './records/user';
+export * from './rules/direction';
 export * from './rules/localDay';
 export * from './rules/questionLabels';
 export * from './rules/schedule';

@@ -1,7 +1,7 @@
 // The one text component.
-import type { Tone } from '@mistake-journal/shared';
+import { directionOf, hasRightToLeft, withDirections, type Tone } from '@mistake-journal/shared';
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { Platform, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { themedStyles } from '../theme/useTheme';
 
 export type TextLook = keyof ReturnType<typeof useLooks>;
@@ -14,7 +14,15 @@ interface Props extends TextProps {
 
 const HEADING_LEVELS: Partial<Record<TextLook, number>> = { title: 1, heading: 1, subheading: 2 };
 
-export function Text({ look = 'body', tone, centred, style, ...rest }: Props): ReactNode {
+/** A browser can align each paragraph by itself; a phone aligns a whole text to the app's side. */
+function alignedByDirection(text: string): TextStyle {
+  if (Platform.OS === 'web') return { unicodeBidi: 'plaintext' } as TextStyle;
+  return directionOf(text) === 'rtl' ? { textAlign: 'right' } : {};
+}
+
+export function Text(props: Props): ReactNode {
+  const { look = 'body', tone, centred, style, children, ...rest } = props;
+  const isMixed = typeof children === 'string' && hasRightToLeft(children);
   const looks = useLooks();
   const ink = useInks()[tone ?? 'usual'];
   const level = HEADING_LEVELS[look];
@@ -22,9 +30,17 @@ export function Text({ look = 'body', tone, centred, style, ...rest }: Props): R
     <NativeText
       // Headings are large already; doubling them would push the content off a small screen.
       {...(level && { role: 'heading', 'aria-level': level, maxFontSizeMultiplier: 1.4 })}
-      style={[looks[look], ink, centred && { textAlign: 'center' }, style]}
+      style={[
+        looks[look],
+        ink,
+        isMixed && alignedByDirection(children),
+        centred && { textAlign: 'center' },
+        style,
+      ]}
       {...rest}
-    />
+    >
+      {isMixed ? withDirections(children) : children}
+    </NativeText>
   );
 }
 

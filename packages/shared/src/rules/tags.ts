@@ -3,7 +3,7 @@ import { LIMITS } from '../limits';
 import { countCharacters, tidySpacing } from './text';
 
 // A # starts a tag only after a space, so that "c#" stays whole.
-const TAG_BREAK = /[,;、\n]|\s(?=#)/;
+const TAG_BREAK = /[,;、､،؛\n]|\s(?=#)/;
 
 export function parseTags(input: string): string[] {
   const tags = input

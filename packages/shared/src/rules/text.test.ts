@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { aQuestion } from '../../testing';
 import { questionTitle } from './questionLabels';
-import { distinctNames, knownSpelling } from './text';
+import { compareNames, distinctNames, knownSpelling } from './text';
 
 test('names that differ only in case or spacing are one, in their commonest spelling', () => {
   const names = [
@@ -16,6 +16,16 @@ test('names that differ only in case or spacing are one, in their commonest spel
   expect(distinctNames(names)).toEqual(['Further Maths', 'Physics']);
   expect(knownSpelling('MOCK2 ', ['Mock 2'])).toBe('Mock 2');
   expect(knownSpelling(' Mock  3', ['Mock 2'])).toBe('Mock 3');
+});
+
+test('a space between digits makes another name', () => {
+  expect(knownSpelling('Unit 11', ['Unit 1 1'])).toBe('Unit 11');
+  expect(knownSpelling('unit1  1', ['Unit 1 1'])).toBe('Unit 1 1');
+});
+
+test('names are ordered by the value of their numbers', () => {
+  const names = ['Week 10', 'week 2', 'Week 1'];
+  expect(names.sort(compareNames)).toEqual(['Week 1', 'week 2', 'Week 10']);
 });
 
 test.each([

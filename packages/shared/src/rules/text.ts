@@ -9,9 +9,20 @@ export function tidySpacing(text: string): string {
   return text.normalize('NFC').replace(/\s+/g, ' ').trim();
 }
 
-/** Equal for names that differ only in case, spacing or character width. */
+/** Equal for names that differ only in case, spacing or character width. "1 1" is not "11". */
 export function nameKey(name: string): string {
-  return name.normalize('NFKC').replace(/\s+/g, '').toLowerCase();
+  return name
+    .normalize('NFKC')
+    .replace(/(\d)\s+(?=\d)|\s+/g, (_spaces, digit?: string) => (digit ? `${digit} ` : ''))
+    .toLowerCase();
+}
+
+let nameOrder: Intl.Collator | undefined;
+
+/** Alphabetical, with numbers by their value: Week 2 comes before Week 10. */
+export function compareNames(a: string, b: string): number {
+  nameOrder ??= new Intl.Collator(undefined, { numeric: true });
+  return nameOrder.compare(a, b);
 }
 
 /** The spelling already in use for a name, or else the name tidied. */

@@ -1,5 +1,5 @@
 // Reads the journal's live records; deleted ones are left out everywhere.
-import { DEFAULT_SETTINGS, distinctNames } from '@mistake-journal/shared';
+import { compareNames, DEFAULT_SETTINGS, distinctNames } from '@mistake-journal/shared';
 import type { Mark, Notebook, Question, ReviewLog, User } from '@mistake-journal/shared';
 import { createSelector } from '@reduxjs/toolkit';
 import type { State } from '../../store/hooks';
@@ -21,12 +21,12 @@ export const selectQuestions = createSelector(
 
 export const selectNotebooks = createSelector(
   [(state: State) => state.journal.notebooks.rows],
-  (rows): Notebook[] => live(rows).sort((a, b) => a.name.localeCompare(b.name)),
+  (rows): Notebook[] => live(rows).sort((a, b) => compareNames(a.name, b.name)),
 );
 
 export const selectMarks = createSelector(
   [(state: State) => state.journal.marks.rows],
-  (rows): Mark[] => live(rows).sort((a, b) => a.label.localeCompare(b.label)),
+  (rows): Mark[] => live(rows).sort((a, b) => compareNames(a.label, b.label)),
 );
 
 export const selectQuestion = (state: State, id: string): Question | undefined =>

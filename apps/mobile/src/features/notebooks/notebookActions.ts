@@ -4,27 +4,30 @@ import { newId } from '../../lib/ids';
 import type { Journal } from '../../storage/Journal';
 import { editQuestions } from '../questions/questionActions';
 
-function notebookNamed(journal: Journal, name: string): Notebook | undefined {
-  return journal
+/** The name as it is stored. One that another notebook has is refused. */
+function freeName(journal: Journal, name: string, ownId?: string): string {
+  const twin = journal
     .entries('notebooks')
-    .find(({ record }) => !record.deleted && nameKey(record.name) === nameKey(name))?.record;
+    .map(({ record }) => record)
+    .find((other) => !other.deleted && other.id !== ownId && nameKey(other.name) === nameKey(name));
+  if (twin) throw new Error(`You already have a notebook called “${twin.name}”.`);
+  return tidySpacing(name);
 }
 
-/** A name that is already in use gives that notebook instead of a twin. */
 export function createNotebook(journal: Journal, name: string): Promise<Notebook> {
-  return journal.transact((transaction) => {
-    const fields = { id: newId(), name: tidySpacing(name), createdAt: transaction.now };
-    return notebookNamed(journal, name) ?? transaction.save('notebooks', fields);
-  });
+  return journal.transact((transaction) =>
+    transaction.save('notebooks', {
+      id: newId(),
+      name: freeName(journal, name),
+      createdAt: transaction.now,
+    }),
+  );
 }
 
 export function renameNotebook(journal: Journal, id: string, name: string): Promise<Notebook> {
-  return journal.transact((transaction) => {
-    const twin = notebookNamed(journal, name);
-    if (twin && twin.id !== id)
-      throw new Error(`You already have a notebook called “${twin.name}”.`);
-    return transaction.save('notebooks', { id, name: tidySpacing(name) });
-  });
+  return journal.transact((transaction) =>
+    transaction.save('notebooks', { id, name: freeName(journal, name, id) }),
+  );
 }
 
 /** Its questions are left as they are, so that this cannot undo an edit made elsewhere. */
