@@ -17,6 +17,7 @@ const LAYERS = [
   `${MOBILE}/src/store`,
   `${MOBILE}/src/storage`,
   `${MOBILE}/src/lib`,
+  './packages/reader/src',
   './packages/scanner/src',
   './packages/shared/src',
 ];

@@ -12,7 +12,14 @@ export const REPORTS = join(CACHE, 'test');
 const CORES = availableParallelism();
 export const LANES = CORES > 3 ? 3 : 2;
 const WORKERS = Math.min(6, Math.ceil(CORES / 2));
-const PROJECTS = ['apps/mobile', 'apps/api', 'packages/shared', 'packages/scanner', 'scripts'];
+const PROJECTS = [
+  'apps/mobile',
+  'apps/api',
+  'packages/shared',
+  'packages/scanner',
+  'packages/reader',
+  'scripts',
+];
 const PHONES = ['ios', 'android'];
 
 interface Counts {

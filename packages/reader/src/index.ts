@@ -1,0 +1,4 @@
+// What screens use of the reader. It loads no model; the jobs are in ./jobs.
+export * from './reading';
+export type { ReaderJobs } from './jobs';
+export { plainBoxAt, questionAt } from './questions/questionAt';

@@ -1,0 +1,65 @@
+// The reader's jobs. They take and return plain data, so that they can cross to a worker, and must
+// be called one at a time. A page is straightened, in colour, and at most READING_LONG_EDGE long.
+import type { Pixels } from '@mistake-journal/scanner';
+import { createModels } from './models';
+import { detectLines } from './ocr/detect';
+import { createRecogniser, textOf } from './ocr/recognise';
+import { turned } from './ocr/sampling';
+import type { LineShape, PageReading, TextLine } from './reading';
+import type { Runtime } from './runtime';
+
+export interface ReaderJobs {
+  /** The questions of a page, which may lie sideways or upside down. Reads only what that takes. */
+  findQuestions(page: Pixels): Promise<PageReading>;
+  /** The first words of each question, after its number, from the page as it was given there. */
+  readOpenings(page: Pixels, reading: PageReading): Promise<string[]>;
+  /** All the print on an upright image, a row to a line. */
+  readText(page: Pixels): Promise<string>;
+  /** Where the lines of text lie, unread. */
+  findLines(page: Pixels): Promise<LineShape[]>;
+  /** Every line with its letters, handwriting too. */
+  readLines(page: Pixels): Promise<TextLine[]>;
+}
+
+export function createJobs(runtime: Runtime): ReaderJobs {
+  const run = createModels(runtime);
+  const recognise = createRecogniser(runtime, run);
+
+  async function read(page: Pixels, shapes: LineShape[]): Promise<TextLine[]> {
+    const lines: TextLine[] = [];
+    for (const shape of shapes) lines.push({ ...shape, letters: await recognise(page, shape) });
+    return lines;
+  }
+  const findLines = (page: Pixels) => detectLines(run, page);
+  const readLines = async (page: Pixels) => read(page, await findLines(page));
+
+  return {
+    findLines,
+    readLines,
+
+    async findQuestions(page) {
+      const starts = (await readLines(page))
+        .map((line) => ({ line, number: /^(\d{1,2})[.、) ]/.exec(textOf(line.letters))?.[1] }))
+        .filter(({ number }) => number);
+      const tops = starts.map(({ line }) => (line.spine[0][1] - line.height) / page.height);
+      const questions = starts.map(({ line, number = null }, index) => ({
+        number,
+        box: { x: 0, y: tops[index], width: 1, height: (tops[index + 1] ?? 1) - tops[index] },
+        more: [],
+        opening: [line],
+      }));
+      return { rotation: 0, questions, continuation: [] };
+    },
+
+    async readOpenings(page, { rotation, questions }) {
+      const upright = turned(page, rotation);
+      const openings: string[] = [];
+      for (const { opening } of questions)
+        openings.push((await read(upright, opening)).map((line) => textOf(line.letters)).join(' '));
+      return openings;
+    },
+
+    readText: async (page) =>
+      (await readLines(page)).map((line) => textOf(line.letters)).join('\n'),
+  };
+}
