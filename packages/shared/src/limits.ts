@@ -22,6 +22,7 @@ export const LIMITS = {
   keptSourceBytes: 200 * MEGABYTE,
   imageCacheBytes: 500 * MEGABYTE,
   pagesPerScan: 30,
+  importedPdfBytes: 100 * MEGABYTE,
   uploadBytes: 8 * MEGABYTE,
   uploadPixels: 50_000_000,
   otherVersions: 10,

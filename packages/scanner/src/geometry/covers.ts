@@ -1,5 +1,6 @@
 // A cover's shape, and how it stays on the same pixels when its image is turned, cropped or cut.
-import type { Cover, Point, Rect, Size } from '@mistake-journal/shared';
+import { LIMITS } from '@mistake-journal/shared';
+import type { Cover, ImageInfo, Point, Rect, Size } from '@mistake-journal/shared';
 import { boundsOf, chain, distance, invert, squareToRect, transform, type Matrix } from './matrix';
 import type { Photo } from './proportions';
 import { WHOLE_PHOTO, between, longEdgeOf, viewOf, type Framing } from './view';
@@ -48,25 +49,32 @@ function reachesInto(cover: Cover, size: Size): boolean {
   return x - reachX < 1 && x + width + reachX > 0 && y - reachY < 1 && y + height + reachY > 0;
 }
 
+export type Covered = Pick<ImageInfo, 'covers' | 'coversOutside'>;
+
 /**
  * Moves covers from one image of a photo to another. One that is partly outside stays whole, so
- * its points may lie beyond 0 and 1; one that is wholly outside is dropped.
+ * its points may lie beyond 0 and 1; one that is wholly outside waits for a wider crop.
  */
-export function carryCovers(covers: Cover[], photo: Photo, from: Framing, to: Framing): Cover[] {
+export function carryCovers(image: Covered, photo: Photo, from: Framing, to: Framing): Covered {
   const [before, after] = [viewOf(photo, from), viewOf(photo, to)];
   const map = between(before, after);
-  return covers
-    .map((cover): Cover => {
-      const points = cover.points.map((point) => transform(map, point));
-      if (cover.kind === 'area') return { ...cover, points };
-      const pixels = cover.width * longEdgeOf(before.size);
-      const stretch = stretchAt(cover.points, map, before.size, after.size);
-      return { ...cover, points, width: (pixels * stretch) / longEdgeOf(after.size) };
-    })
-    .filter((cover) => reachesInto(cover, after.size));
+  const carried = [...image.covers, ...(image.coversOutside ?? [])].map((cover): Cover => {
+    const points = cover.points.map((point) => transform(map, point));
+    if (cover.kind === 'area') return { ...cover, points };
+    const pixels = cover.width * longEdgeOf(before.size);
+    const stretch = stretchAt(cover.points, map, before.size, after.size);
+    return { ...cover, points, width: (pixels * stretch) / longEdgeOf(after.size) };
+  });
+  const inside = carried.filter((cover) => reachesInto(cover, after.size));
+  const covers = inside.slice(0, LIMITS.coversPerImage);
+  const outside = carried.filter((cover) => !covers.includes(cover));
+  return {
+    covers,
+    coversOutside: outside.length > 0 ? outside.slice(0, LIMITS.coversPerImage) : undefined,
+  };
 }
 
 /** Covers drawn on a page, as they lie on a box cut from it. */
-export function coversInRegion(covers: Cover[], page: Size, region: Rect): Cover[] {
-  return carryCovers(covers, page, WHOLE_PHOTO, { ...WHOLE_PHOTO, region });
+export function coversInRegion(image: Covered, page: Size, region: Rect): Covered {
+  return carryCovers(image, page, WHOLE_PHOTO, { ...WHOLE_PHOTO, region });
 }

@@ -205,8 +205,8 @@ describe('covers', () => {
     fc.assert(
       fc.property(photo, framing, framing, point, (size, from, to, at) => {
         const there = carryPoint(at, size, from, to);
-        const carried = carryCovers(
-          [{ kind: 'stroke', points: [at], width: 0.02 }],
+        const { covers: carried } = carryCovers(
+          { covers: [{ kind: 'stroke', points: [at], width: 0.02 }] },
           size,
           from,
           to,
@@ -218,17 +218,24 @@ describe('covers', () => {
     );
   });
 
-  test('carry from a page into a box, at the same width in pixels, unless they lie outside', () => {
+  test('carry from a page into a box, at the same width in pixels, and those outside return with a wider crop', () => {
     const stroke = { kind: 'stroke', points: [[0.3, 0.3]], width: 0.01 };
     const outside = {
       kind: 'area',
       points: transformQuad(squareToRect({ x: 0.1, y: 0.7, width: 0.5, height: 0.1 }), WHOLE_QUAD),
     };
     const box = { x: 0.2, y: 0.25, width: 0.4, height: 0.1 };
-    const [kept, ...others] = coversInRegion([stroke, outside], { width: 1000, height: 2000 }, box);
+    const page = { width: 1000, height: 2000 };
+    const cut = coversInRegion({ covers: [stroke, outside] }, page, box);
+    const [kept, ...others] = cut.covers;
     expect(others).toEqual([]);
     expectSame(kept.points[0], [0.25, 0.5]);
     expect(kept.width * 400).toBeCloseTo(20);
+
+    const whole = { corners: null, rotation: 0 };
+    const widened = carryCovers(cut, page, { ...whole, region: box }, whole);
+    expect(widened.coversOutside).toBeUndefined();
+    expectSame(widened.covers[1].points[0], [0.1, 0.7]);
   });
 
   test('a box follows its content, and is gone when the crop leaves it out', () => {

@@ -31,6 +31,8 @@ export const imageInfoSchema = z.looseObject({
     .array(coverSchema)
     .max(LIMITS.coversPerImage, `An image can have at most ${LIMITS.coversPerImage} covers.`)
     .default([]),
+  /** Covers that the crop leaves out, kept for when it is widened again. */
+  coversOutside: z.array(coverSchema).max(LIMITS.coversPerImage).optional(),
 });
 export type ImageInfo = z.infer<typeof imageInfoSchema>;
 export type ImageRole = ImageInfo['role'];

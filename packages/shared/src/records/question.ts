@@ -41,6 +41,15 @@ export type SrsState = z.infer<typeof srsSchema>;
 
 export const TOO_MANY_IMAGES = `A question can have at most ${LIMITS.imagesPerQuestion} images.`;
 
+/** Where a question was picked. */
+const originSchema = z.object({
+  /** Its page and its place in the batch, both counted from 1. */
+  page: z.number().int().min(1),
+  number: z.number().int().min(1),
+  /** The name of the PDF that it came from. */
+  file: limitedText('A file’s name', LIMITS.detailLength).optional(),
+});
+
 const contentFields = {
   text: limitedText('The question').default(''),
   imagePaths: z.array(imagePathSchema).max(LIMITS.imagesPerQuestion, TOO_MANY_IMAGES).default([]),
@@ -58,8 +67,9 @@ const contentFields = {
   markIds: z.array(idSchema).default([]),
   notebookIds: z.array(idSchema).default([]),
   important: z.boolean().default(false),
-  /** Where in a batch of pages the question was picked, both counted from 1. */
-  origin: z.object({ page: z.number().int().min(1), number: z.number().int().min(1) }).optional(),
+  /** The name that the learner gave it, in place of the one made from its words. */
+  title: limitedText('A title', LIMITS.detailLength).optional(),
+  origin: originSchema.optional(),
 };
 
 const hasBody = (content: { text: string; imagePaths: string[] }): boolean =>

@@ -6,21 +6,31 @@ const TITLE_LENGTH = 160;
 
 const joined = (parts: (string | undefined)[]): string => parts.filter(Boolean).join(' · ');
 
-/** The start of the text or, for a question that is only a photo, where it came from. */
-export function questionTitle({ text, examRange, origin }: Question): string {
-  const opening = tidySpacing(
-    Array.from(text.trimStart().slice(0, 2 * TITLE_LENGTH))
-      .slice(0, TITLE_LENGTH)
-      .join(''),
-  );
-  if (opening && opening !== COPY_SUFFIX) return opening;
-  const place = origin
-    ? joined([examRange ?? 'Photo', `page ${origin.page}`, String(origin.number)])
-    : joined([examRange, 'Photo question']);
-  return `${place} ${opening}`.trim();
+export const COPY_SUFFIX = '(copy)';
+
+function openingOf(text: string): string {
+  const characters = Array.from(text.trimStart().slice(0, 2 * TITLE_LENGTH));
+  return tidySpacing(characters.slice(0, TITLE_LENGTH).join(''));
 }
 
-export const COPY_SUFFIX = '(copy)';
+function photoTitle({ examRange, origin }: Question): string {
+  if (!origin) return joined([examRange, 'Photo question']);
+  return joined([examRange ?? origin.file ?? 'Photo', `page ${origin.page}`]);
+}
+
+/** A title apart from a duplicate's "(copy)", which has to show however short the rest is cut. */
+export function titleParts(question: Question): { name: string; isCopy: boolean } {
+  const text = question.text.trimEnd();
+  const isCopy = text.endsWith(COPY_SUFFIX);
+  const typed = openingOf(isCopy ? text.slice(0, -COPY_SUFFIX.length) : text);
+  return { name: question.title || typed || photoTitle(question), isCopy };
+}
+
+/** Its own name, or else the start of its text, or else where its photo came from. */
+export function questionTitle(question: Question): string {
+  const { name, isCopy } = titleParts(question);
+  return isCopy ? `${name} ${COPY_SUFFIX}` : name;
+}
 
 export function questionTopic({ subject, chapter }: Question): string {
   return joined([subject, chapter]);

@@ -30,7 +30,9 @@ test('names are ordered by the value of their numbers', () => {
 
 test.each([
   [{ text: '  Solve\nfor x ' }, 'Solve for x'],
-  [{ text: '', examRange: 'Mock 2', origin: { page: 1, number: 3 } }, 'Mock 2 · page 1 · 3'],
+  [{ text: '', examRange: 'Mock 2', origin: { page: 1, number: 3 } }, 'Mock 2 · page 1'],
+  [{ text: 'Solve', title: 'The tank one' }, 'The tank one'],
+  [{ text: `${'x'.repeat(300)} (copy)` }, `${'x'.repeat(160)} (copy)`],
   [{ text: '(copy)', examRange: 'Mock 2' }, 'Mock 2 · Photo question (copy)'],
 ])('%j is listed as %j', (fields, title) => {
   expect(questionTitle(aQuestion(fields))).toBe(title);

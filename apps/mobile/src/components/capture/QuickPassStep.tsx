@@ -3,7 +3,12 @@ import { imagesOf, questionTitle } from '@mistake-journal/shared';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { saveEntry, type PassEntry, type QuickPass } from '../../features/capture/quickPass';
+import {
+  changeEntry,
+  saveEntry,
+  type PassEntry,
+  type QuickPass,
+} from '../../features/capture/quickPass';
 import type { OpenDraft } from '../../features/drafts/OpenDraft';
 import { useDraftState } from '../../features/drafts/useDraft';
 import { selectQuestion } from '../../features/journal/selectors';
@@ -32,10 +37,7 @@ export function QuickPassStep({ draft, ids, index }: Props): ReactNode {
   const saving = useTask();
   const isLast = index === ids.length - 1;
 
-  function change(changed: Partial<PassEntry>): void {
-    const { entries } = draft.state;
-    draft.update({ entries: { ...entries, [id]: { ...entries[id], ...changed } } });
-  }
+  const change = (changed: Partial<PassEntry>): void => changeEntry(draft, id, changed);
 
   /** Every way out saves what has been typed. */
   const goTo = (next?: number) => (): void =>

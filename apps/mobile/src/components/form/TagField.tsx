@@ -26,7 +26,8 @@ export function TagField({ tags, tagText, known, problem, onChange }: Props): Re
   }
 
   function type(text: string): void {
-    const endsATag = text.length > tagText.length && parseTags(`${text}…`).length > 1;
+    const endsATag =
+      (text.length > tagText.length || text.includes('\n')) && parseTags(`${text}…`).length > 1;
     if (endsATag) return add(text);
     setRefusal(undefined);
     onChange({ tags, tagText: text });
@@ -42,6 +43,10 @@ export function TagField({ tags, tagText, known, problem, onChange }: Props): Re
       <Field
         label="Tags"
         placeholder="#algebra, #silly-slip"
+        // A field of one line would turn a pasted list's line breaks into spaces.
+        multiline
+        numberOfLines={1}
+        returnKeyType="done"
         value={tagText}
         problem={refusal ?? problem}
         onChangeText={type}

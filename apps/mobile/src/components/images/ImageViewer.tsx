@@ -1,4 +1,4 @@
-// Images on the whole screen, to zoom into and step through.
+// Images on the whole screen, to zoom into and swipe through.
 import type { QuestionImage, Size } from '@mistake-journal/shared';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,6 +15,9 @@ import { ZoomButtons } from './ZoomButtons';
 
 const STEPS = { back: { label: 'Previous image' }, on: { label: 'Next image' } };
 const UNMEASURED: Size = { width: 1, height: 1 };
+const SWIPE = 56;
+
+type Drag = Record<'translationX' | 'translationY', number>;
 
 interface Props {
   images: readonly QuestionImage[];
@@ -37,6 +40,13 @@ export function ImageViewer({ images, startAt = 0, isCovered, onClose }: Props):
     zoom.zoomBy(0);
     setWanted(next);
   };
+  const swiped = ({ translationX, translationY }: Drag): void => {
+    const next = index - Math.sign(translationX);
+    const isSideways = Math.abs(translationX) > Math.max(SWIPE, Math.abs(translationY));
+    // Zoomed in, the same drag moves the image.
+    if (isSideways && zoom.scale.get() <= 1 && images[next]) stepTo(next);
+  };
+  const swipe = Gesture.Pan().runOnJS(true).maxPointers(1).onEnd(swiped);
   const tools = (
     <View style={styles.tools}>
       <Stepper {...STEPS} index={index} count={images.length} onStep={stepTo}>
@@ -47,7 +57,9 @@ export function ImageViewer({ images, startAt = 0, isCovered, onClose }: Props):
   return (
     <Overlay label={title} onClose={onClose}>
       <PhotoScreen title={title} leave="close" onLeave={onClose} footer={tools}>
-        <GestureDetector gesture={Gesture.Simultaneous(zoom.pinch, zoom.pan, zoom.doubleTap)}>
+        <GestureDetector
+          gesture={Gesture.Simultaneous(zoom.pinch, zoom.pan, zoom.doubleTap, swipe)}
+        >
           <View onLayout={onLayout} style={styles.viewport}>
             <Animated.View style={[{ width: fitted.width }, zoom.style]}>
               <CoveredImage

@@ -1,5 +1,5 @@
 // A question in a list. It shows nothing of the answer, and by default opens the question.
-import { imagesOf, questionTitle, questionTopic, type Question } from '@mistake-journal/shared';
+import { imagesOf, questionTopic, type Question } from '@mistake-journal/shared';
 import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import { memo, type ReactNode } from 'react';
@@ -9,7 +9,8 @@ import { Card } from '../Card';
 import { PillRow } from '../Chip';
 import { Thumbnail } from '../images/Thumbnail';
 import { Tappable, type TappableProps } from '../Tappable';
-import { Hint, Text } from '../Text';
+import { Hint } from '../Text';
+import { QuestionTitle } from './QuestionTitle';
 
 const THUMBNAIL_SIDE = 72;
 
@@ -41,9 +42,7 @@ export function QuestionCard({ question, children, end, ...rest }: Props): React
         {image ? <Thumbnail image={image} side={THUMBNAIL_SIDE} /> : <TypedTile />}
         <View style={styles.words}>
           {topic ? <Hint numberOfLines={1}>{topic}</Hint> : null}
-          <Text look="strong" numberOfLines={2}>
-            {questionTitle(question)}
-          </Text>
+          <QuestionTitle question={question} />
           {children ? <PillRow>{children}</PillRow> : null}
         </View>
       </Tappable>

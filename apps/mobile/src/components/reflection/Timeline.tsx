@@ -14,6 +14,11 @@ import { TextButton } from '../TextButton';
 import { ReflectionTexts } from './ReflectionTexts';
 
 const PAGE = 10;
+const FIRST_REFLECTION = { label: 'First reflection', tone: 'violet' } as const;
+
+/** The quick pass keeps its reflection as a practice Again, before any review. */
+const isFirstReflection = ({ practice, grade }: ReviewLog): boolean =>
+  Boolean(practice) && grade === 'again';
 
 interface Props {
   /** Oldest first. */
@@ -32,7 +37,8 @@ export function Timeline({ logs, hideBefore = 0, onCorrect }: Props): ReactNode 
     <>
       <View role="list" aria-label="Reviews">
         {shown.map((log, index) => {
-          const { label, tone } = GRADE_LOOKS[log.grade];
+          const isFirst = log === logs[0] && isFirstReflection(log);
+          const { label, tone } = isFirst ? FIRST_REFLECTION : GRADE_LOOKS[log.grade];
           const date = dateWords(log.at, Date.now());
           const isOpen = log.at >= hideBefore;
           return (
@@ -46,7 +52,7 @@ export function Timeline({ logs, hideBefore = 0, onCorrect }: Props): ReactNode 
                 <View style={styles.heading}>
                   <PillRow style={fill}>
                     <Badge label={label} tone={tone} />
-                    {log.practice && <Badge label="Practice" />}
+                    {log.practice && !isFirst && <Badge label="Practice" />}
                     <Hint>{date}</Hint>
                   </PillRow>
                   {isOpen && onCorrect && (

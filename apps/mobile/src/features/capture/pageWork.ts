@@ -32,13 +32,13 @@ export function layoutOf(draft: OpenDraft, page: Page): Promise<PageLayout> {
 /** Cuts from the full-size photo. A whole page is its own image already. */
 export async function imageOf(
   draft: OpenDraft,
-  { page, recipe, role, covers }: Cut,
+  { page, recipe, ...marked }: Cut,
 ): Promise<ImageInfo> {
-  if (recipe === page.image.recipe) return { ...page.image, role, covers };
+  if (recipe === page.image.recipe) return { ...page.image, ...marked };
   const [scan] = await once(draft, JSON.stringify([page.image.source, recipe]), () =>
     draft.track(saveScans(draft.files, sourceOf(page), [recipe])),
   );
-  return { ...scan, role, covers };
+  return { ...scan, ...marked };
 }
 
 /** Cuts a finished page's boxes while the learner works on the next, so that saving is quick. */

@@ -1,5 +1,5 @@
 // What saving a batch will make: its questions, and the part of a page behind each image.
-import { coversInRegion } from '@mistake-journal/scanner';
+import { coversInRegion, type Covered } from '@mistake-journal/scanner';
 import { LIMITS, TOO_MANY_IMAGES } from '@mistake-journal/shared';
 import type { Cover, ImageInfo, ImageRole, Recipe, Rect } from '@mistake-journal/shared';
 import { areaOver } from '../covers/shapes';
@@ -10,11 +10,10 @@ import { isQuestion, placedBoxes, type PlacedBox } from './boxes';
 /** A page that has been prepared. */
 export type Page = DraftPhoto & { image: ImageInfo & { recipe: Recipe; source: string } };
 
-export interface Cut {
+export interface Cut extends Covered {
   page: Page;
   recipe: Recipe;
   role: ImageRole;
-  covers: Cover[];
 }
 
 export interface PlannedQuestion {
@@ -32,12 +31,13 @@ export function isPage(photo: DraftPhoto): photo is Page {
 
 function cutOf(page: Page, role: ImageRole, covers: Cover[], region?: Rect): Cut {
   const { image } = page;
-  if (!region) return { page, role, recipe: image.recipe, covers };
+  const covered = { covers, coversOutside: role === 'answer' ? undefined : image.coversOutside };
+  if (!region) return { page, role, recipe: image.recipe, ...covered };
   return {
     page,
     role,
     recipe: { ...image.recipe, region },
-    covers: coversInRegion(covers, image, region),
+    ...coversInRegion(covered, image, region),
   };
 }
 

@@ -4,7 +4,7 @@ import { newId } from '../../lib/ids';
 import { draftSchema, type DraftKind } from '../drafts/draft';
 import type { OpenDraft } from '../drafts/OpenDraft';
 import { editQuestions } from '../questions/questionActions';
-import { savePracticeLog } from '../reflection/logActions';
+import { saveFirstReflection } from '../reflection/logActions';
 import { EMPTY_REFLECTION, hasReflection, typedReflectionSchema } from '../reflection/reflection';
 
 const entrySchema = z.object({
@@ -13,6 +13,8 @@ const entrySchema = z.object({
   reflection: typedReflectionSchema,
   /** Chosen beforehand, so that saving an entry again replaces its log. */
   logId: z.string(),
+  /** The mistake type as it was last saved from here, so that only a change is saved again. */
+  savedType: typedReflectionSchema.shape.mistakeType,
 });
 export type PassEntry = z.infer<typeof entrySchema>;
 
@@ -44,12 +46,23 @@ export function quickPassOf(ids: readonly string[]): DraftKind<QuickPass> {
   };
 }
 
+export function changeEntry(
+  draft: OpenDraft<QuickPass>,
+  id: string,
+  changed: Partial<PassEntry>,
+): void {
+  const { entries } = draft.state;
+  draft.update({ entries: { ...entries, [id]: { ...entries[id], ...changed } } });
+}
+
 export async function saveEntry(draft: OpenDraft<QuickPass>, id: string): Promise<void> {
-  const { answer, reflection, logId } = draft.state.entries[id];
+  const { answer, reflection, logId, savedType } = draft.state.entries[id];
+  const { mistakeType } = reflection;
   if (draft.journal.entry('questions', id)?.record.deleted !== false) return;
   await editQuestions(draft.journal, [id], (question) => ({
     ...(answer !== undefined && answer !== question.answer && { answer }),
-    ...(!question.mistakeType && reflection.mistakeType && { mistakeType: reflection.mistakeType }),
+    ...(mistakeType !== savedType && { mistakeType }),
   }));
-  await savePracticeLog(draft.journal, id, reflection, logId);
+  await saveFirstReflection(draft.journal, id, reflection, logId);
+  changeEntry(draft, id, { savedType: mistakeType });
 }

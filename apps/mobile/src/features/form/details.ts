@@ -1,6 +1,6 @@
 // The details that the form gives one question, and a batch gives all of its questions.
 import { addTags, distinctNames, knownSpelling, nameKey } from '@mistake-journal/shared';
-import { questionContentSchema } from '@mistake-journal/shared';
+import { imagesOf, questionContentSchema } from '@mistake-journal/shared';
 import type { Question, QuestionContent } from '@mistake-journal/shared';
 import { z } from 'zod';
 
@@ -28,14 +28,23 @@ const NAMES = ['subject', 'chapter', 'examRange'] as const;
 
 export type DetailFields = Pick<QuestionContent, (typeof NAMES)[number] | 'tags' | 'notebookIds'>;
 
-/** The details as they are saved: each name in the spelling that the other questions use. */
-export function detailsToSave(details: Details, others: readonly Question[]): DetailFields {
+/**
+ * The details as they are saved: each name in the spelling that the other questions use, unless
+ * the learner has just respelled the one that the form opened with.
+ */
+export function detailsToSave(
+  details: Details,
+  others: readonly Question[],
+  opened = NO_DETAILS,
+): DetailFields {
   const fields: DetailFields = {
     tags: addTags(details.tags, details.tagText).tags,
     notebookIds: details.notebookIds,
   };
   for (const key of NAMES) {
-    const known = distinctNames(others.map((question) => question[key]));
+    const [now, before] = [details[key].trim(), opened[key].trim()];
+    const isRespelled = now !== before && nameKey(now) === nameKey(before);
+    const known = isRespelled ? [] : distinctNames(others.map((question) => question[key]));
     fields[key] = knownSpelling(details[key], known) || undefined;
   }
   return fields;
@@ -44,9 +53,16 @@ export function detailsToSave(details: Details, others: readonly Question[]): De
 /** What stands in the way of saving, by field. */
 export type Problems = Partial<Record<string, string>>;
 
+const ONLY_AN_ANSWER =
+  'Every image is marked as the answer. Add the question too, as text or as an image.';
+
 export function problemsOfContent(content: Partial<QuestionContent>): Problems {
   const issues = questionContentSchema.safeParse(content).error?.issues ?? [];
-  return Object.fromEntries(issues.map(({ path, message }) => [path[0], message]));
+  const problems = Object.fromEntries(issues.map(({ path, message }) => [path[0], message]));
+  const { text = '', imagePaths = [], imageInfo } = content;
+  const shown = imagesOf({ imagePaths, imageInfo }, 'question');
+  const isOnlyAnswer = imagePaths.length > 0 && shown.length === 0 && !text.trim();
+  return isOnlyAnswer ? { ...problems, text: ONLY_AN_ANSWER } : problems;
 }
 
 export function problemsOfDetails(details: Details): Problems {

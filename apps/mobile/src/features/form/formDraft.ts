@@ -9,6 +9,7 @@ import { detailsSchema, detailsToSave, NO_DETAILS } from './details';
 import { problemsOfContent, problemsOfDetails, type Problems } from './details';
 
 const valuesSchema = detailsSchema.extend({
+  title: z.string().default(''),
   text: z.string(),
   answer: z.string(),
   difficulty: questionContentSchema.shape.difficulty,
@@ -27,7 +28,14 @@ const schema = draftSchema.extend({
 });
 export type FormDraft = z.infer<typeof schema>;
 
-const EMPTY: FormValues = { ...NO_DETAILS, text: '', answer: '', markIds: [], important: false };
+const EMPTY: FormValues = {
+  ...NO_DETAILS,
+  title: '',
+  text: '',
+  answer: '',
+  markIds: [],
+  important: false,
+};
 const SUMMARY_LENGTH = 80;
 const limit = { photos: LIMITS.imagesPerQuestion, message: TOO_MANY_IMAGES };
 
@@ -68,9 +76,9 @@ export const ADD_FORM: DraftKind<FormDraft> = {
 
 export function editFormOf(question: Question): DraftKind<FormDraft> {
   const { subject = '', chapter = '', examRange = '', tags, notebookIds } = question;
-  const { text, answer, difficulty, mistakeType, markIds, important } = question;
+  const { title = '', text, answer, difficulty, mistakeType, markIds, important } = question;
   const details = { subject, chapter, examRange, tags, notebookIds };
-  const values = { ...details, text, answer, difficulty, mistakeType, markIds, important };
+  const values = { ...details, title, text, answer, difficulty, mistakeType, markIds, important };
   return {
     place: `/edit/${question.id}`,
     schema,
@@ -89,7 +97,8 @@ export function contentOf(draft: FormDraft, others: readonly Question[]): Questi
   const images = readyImages(draft.photos);
   return {
     ...values,
-    ...detailsToSave(draft.values, others),
+    ...detailsToSave(draft.values, others, draft.start.values),
+    title: tidySpacing(values.title) || undefined,
     imagePaths: images.map((image) => image.path),
     imageInfo: images.length > 0 ? images.filter(isMeasured) : undefined,
   };

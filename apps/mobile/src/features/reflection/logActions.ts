@@ -1,12 +1,11 @@
 // Every change that a learner can make to review logs. Each resolves once it is stored.
 import type { Reflection, ReviewLog } from '@mistake-journal/shared';
 import { deviceMoment } from '../../lib/deviceTime';
-import { newId } from '../../lib/ids';
 import type { Journal } from '../../storage/Journal';
 import type { Transaction } from '../../storage/Transaction';
 import { hasReflection, reflectionOf } from './reflection';
 
-type NewLog = Pick<ReviewLog, 'id' | 'questionId' | 'grade' | 'practice'>;
+type NewLog = Pick<ReviewLog, 'id' | 'questionId' | 'grade' | 'practice'> & { deleted?: boolean };
 
 export function addLog(transaction: Transaction, log: NewLog, reflection: Reflection): void {
   // Logs replay in order of time, so a grade must follow the last even if that one's clock was ahead.
@@ -21,17 +20,18 @@ export function addLog(transaction: Transaction, log: NewLog, reflection: Reflec
 
 /**
  * Keeps a reflection written outside review as a practice log, which leaves the schedule alone.
- * Saving again under the same id replaces it; an empty one is not kept.
+ * Saving again under the same id replaces it; one without words is not kept.
  */
-export function savePracticeLog(
+export function saveFirstReflection(
   journal: Journal,
   questionId: string,
   reflection: Reflection,
-  id: string = newId(),
+  id: string,
 ): Promise<void> {
   return journal.transact((transaction) => {
-    if (!hasReflection(reflection) && !transaction.get('reviewLogs', id)) return;
-    addLog(transaction, { id, questionId, grade: 'again', practice: true }, reflection);
+    const deleted = !hasReflection({ ...reflection, mistakeType: undefined });
+    if (deleted && !transaction.get('reviewLogs', id)) return;
+    addLog(transaction, { id, questionId, grade: 'again', practice: true, deleted }, reflection);
   });
 }
 

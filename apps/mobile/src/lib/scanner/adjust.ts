@@ -49,7 +49,7 @@ export async function finishAdjusting(
   const recipes: Recipe[] = losesPen ? [recipe, { ...recipe, filter: 'colour' }] : [recipe];
   const [adjusted, ...answers] = await saveScans(files, source, recipes);
   return [
-    { ...adjusted, role: image.role, covers: carryCovers(image.covers, source, before, recipe) },
+    { ...adjusted, role: image.role, ...carryCovers(image, source, before, recipe) },
     ...answers.map((answer): Scan => ({ ...answer, role: 'answer' })),
   ];
 }
