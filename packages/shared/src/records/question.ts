@@ -46,6 +46,9 @@ const originSchema = z.object({
   /** Its page and its place in the batch, both counted from 1. */
   page: z.number().int().min(1),
   number: z.number().int().min(1),
+  /** Its number as printed, without punctuation, and the words that follow that. */
+  printedNumber: z.string().max(LIMITS.detailLength).optional(),
+  opening: limitedText('A question’s first words', LIMITS.detailLength).optional(),
   /** The name of the PDF that it came from. */
   file: limitedText('A file’s name', LIMITS.detailLength).optional(),
 });
