@@ -9,10 +9,12 @@ export type { Photo } from './geometry/proportions';
 export {
   WHOLE_PHOTO,
   WHOLE_QUAD,
+  carryOutline,
   carryPoint,
   carryRect,
   fitWithin,
   isLevelled,
+  mappingBetween,
   outputSize,
   turnedClockwise,
   type Framing,

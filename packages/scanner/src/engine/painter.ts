@@ -1,20 +1,38 @@
 // Records a scan as one Skia picture: warp, resize and filter in a single pass over the pixels.
-import { fixedColours, type Cover, type ScanFilter, type Size } from '@mistake-journal/shared';
+import {
+  fixedColours,
+  type Cover,
+  type Point,
+  type ScanFilter,
+  type Size,
+} from '@mistake-journal/shared';
 import type { SkImage, SkPicture, SkRuntimeEffect } from '@shopify/react-native-skia';
 import { pathThrough } from '../geometry/covers';
-import { chain, invert, squareToRect, transformQuad, type Matrix } from '../geometry/matrix';
-import { WHOLE_QUAD } from '../geometry/view';
+import { chain, invert, squareToRect, type Matrix } from '../geometry/matrix';
+import type { Mapping } from '../geometry/mesh';
 import type { Lighting } from '../light/lighting';
 import { shaderSource } from './filters';
 import type { SkiaApi } from './host';
 import { paintCovers } from './paintCovers';
-import { CLAMP, LINEAR, NO_MIPMAPS, REPLACE, imageOfPixels, made, type Keep } from './skia';
+import { trianglesOf } from './triangles';
+import {
+  CLAMP,
+  INTERSECT,
+  LINEAR,
+  NO_MIPMAPS,
+  REPLACE,
+  imageOfPixels,
+  made,
+  type Keep,
+} from './skia';
 
 export interface Scene {
   size: Size;
   image: SkImage;
   /** From fractions of the result to fractions of the image. */
   toImage: Matrix;
+  /** Applies before the matrix of every layer: it moves the point that the shader is asked for. */
+  bend?: Mapping;
   /** How many of the image's pixels fall on one of the result's, along a line. */
   shrink: number;
   cleanUp?: {
@@ -23,8 +41,8 @@ export interface Scene {
     /** From fractions of the result to fractions of the measured page. */
     toPage: Matrix;
   };
-  /** Beyond the image's edge the result is white; otherwise the edge's pixels continue. */
-  whiteOutside?: boolean;
+  /** In fractions of the result, which is white beyond it. Otherwise the image's edge continues. */
+  outline?: Point[];
   covers?: Cover[];
 }
 
@@ -65,15 +83,17 @@ export function createPainter(Skia: SkiaApi): Painter {
 
     const recorder = keep(Skia.PictureRecorder());
     const canvas = recorder.beginRecording({ x: 0, y: 0, ...size });
-    if (scene.whiteOutside) {
-      const outline = pathThrough(transformQuad(invert(scene.toImage), WHOLE_QUAD), size);
+    canvas.save();
+    if (scene.outline) {
+      const path = keep(made(Skia.Path.MakeFromSVGString(pathThrough(scene.outline, size))));
       canvas.drawColor(Skia.Color(fixedColours.paper));
-      canvas.drawPath(keep(made(Skia.Path.MakeFromSVGString(outline))), paint);
-    } else {
-      // Nothing lies underneath, and not blending saves time.
-      paint.setBlendMode(REPLACE);
-      canvas.drawPaint(paint);
+      canvas.clipPath(path, INTERSECT, false);
     }
+    // Nothing needs to show through, and not blending saves time.
+    paint.setBlendMode(REPLACE);
+    if (scene.bend) canvas.drawVertices(keep(trianglesOf(Skia, scene.bend, size)), REPLACE, paint);
+    else canvas.drawPaint(paint);
+    canvas.restore();
     paintCovers(Skia, canvas, scene.covers ?? [], size, keep);
     return keep(recorder.finishRecordingAsPicture());
   };

@@ -3,14 +3,27 @@
 import { LIMITS, type Cover, type Recipe, type Rect, type Size } from '@mistake-journal/shared';
 import { DETECTION_LONG_EDGE, findPage } from '../detect/findPage';
 import type { Finding } from '../geometry/finding';
-import { chain } from '../geometry/matrix';
+import {
+  IDENTITY,
+  boundsOf,
+  chain,
+  invert,
+  squareToRect,
+  transform,
+  type Matrix,
+} from '../geometry/matrix';
+import { inPieces, undone, type Mapping } from '../geometry/mesh';
 import type { Photo } from '../geometry/proportions';
 import { slicesOf } from '../geometry/slices';
 import {
+  PIECES_PER_SIDE,
   WHOLE_PHOTO,
+  WHOLE_QUAD,
+  carryOutline,
   fitWithin,
   isLevelled,
   longEdgeOf,
+  pageOf,
   viewOf,
   type Framing,
   type View,
@@ -30,7 +43,7 @@ import { SKEW_LONG_EDGE, findSkew } from '../text/findSkew';
 import type { Host } from './host';
 import { openPhoto, type OpenPhoto } from './openPhoto';
 import { createPainter, type Scene } from './painter';
-import { disposing } from './skia';
+import { disposing, imageOfPixels } from './skia';
 
 export interface Jpeg extends Size {
   bytes: Uint8Array;
@@ -61,7 +74,7 @@ const SLICE_QUALITY = 0.97;
 export function createScanner(host: Host): Scanner {
   const paint = createPainter(host.Skia);
   let current: { uri: string; open: OpenPhoto } | null = null;
-  let measured: { corners: string; lighting: Lighting } | null = null;
+  let measured: { page: string; lighting: Lighting; toMap: Matrix } | null = null;
 
   async function release() {
     current?.open.close();
@@ -81,7 +94,7 @@ export function createScanner(host: Host): Scanner {
     const scale = longEdgeOf(size) / longEdgeOf(view.size);
     const copy = await open.copyAt(scale);
     const toImage = chain(view.toPhoto, copy.toImage);
-    return { size, image: copy.image, toImage, shrink: copy.scale / scale };
+    return { size, image: copy.image, toImage, bend: view.bend, shrink: copy.scale / scale };
   }
 
   async function pixelsOf(scene: Scene): Promise<Pixels> {
@@ -107,17 +120,41 @@ export function createScanner(host: Host): Scanner {
     return { ...scene.size, bytes };
   }
 
+  /** The shader reads every layer through the mesh, so a flat page's light is bent back first. */
+  async function bentBack(lighting: Lighting, bend: Mapping) {
+    const toPlain = squareToRect(boundsOf(inPieces(WHOLE_QUAD, PIECES_PER_SIDE).map(bend)));
+    const unbend = undone(bend);
+    const paper = await disposing((keep) =>
+      pixelsOf({
+        size: { width: lighting.paper.width, height: lighting.paper.height },
+        image: keep(imageOfPixels(host.Skia, lighting.paper)),
+        toImage: IDENTITY,
+        bend: (point) => unbend(transform(toPlain, point)),
+        shrink: 1,
+      }),
+    );
+    return { lighting: { ...lighting, paper }, toMap: invert(toPlain) };
+  }
+
   /** Light is measured over the whole page, so that every box cut from it comes out alike. */
   async function cleanUpOf(open: OpenPhoto, recipe: Recipe): Promise<Scene['cleanUp']> {
     if (recipe.filter === 'original') return undefined;
-    const { rotation, region } = recipe;
-    const page = viewOf(open.photo, { corners: recipe.corners, rotation: 0 });
-    const corners = JSON.stringify(recipe.corners);
-    if (measured?.corners !== corners)
-      measured = { corners, lighting: await lightingOf(open, page) };
+    const { corners, rotation, region } = recipe;
+    const framing = corners ? pageOf(recipe) : WHOLE_PHOTO;
+    const page = JSON.stringify(framing);
+    if (measured?.page !== page) {
+      const view = viewOf(open.photo, framing);
+      const lighting = await lightingOf(open, view);
+      measured = {
+        page,
+        lighting,
+        toMap: IDENTITY,
+        ...(view.bend && (await bentBack(lighting, view.bend))),
+      };
+    }
     // Worked out without the corners, whose rounding errors would cost the shader a perspective.
-    const onPage = recipe.corners ? { corners: null, rotation, region } : recipe;
-    const toPage = viewOf(open.photo, onPage).toPhoto;
+    const onPage = corners ? { corners: null, rotation, region } : recipe;
+    const toPage = chain(viewOf(open.photo, onPage).toPhoto, measured.toMap);
     return { filter: recipe.filter, lighting: measured.lighting, toPage };
   }
 
@@ -151,9 +188,12 @@ export function createScanner(host: Host): Scanner {
       const open = await opened(input);
       const view = viewOf(open.photo, recipe);
       const cleanUp = await cleanUpOf(open, recipe);
-      const whiteOutside = isLevelled(recipe);
+      const outline =
+        isLevelled(recipe) || recipe.mesh
+          ? carryOutline(recipe.crop ?? WHOLE_QUAD, open.photo, WHOLE_PHOTO, recipe)
+          : undefined;
       const scene = await sceneOf(open, view, longEdge);
-      return encode({ ...scene, cleanUp, whiteOutside, covers }, LIMITS.jpegQuality);
+      return encode({ ...scene, cleanUp, outline, covers }, LIMITS.jpegQuality);
     },
 
     async layout(input, framing) {

@@ -1,12 +1,23 @@
 // A cover's shape, and how it stays on the same pixels when its image is turned, cropped or cut.
 import { LIMITS } from '@mistake-journal/shared';
 import type { Cover, ImageInfo, Point, Rect, Size } from '@mistake-journal/shared';
-import { boundsOf, chain, distance, invert, squareToRect, transform, type Matrix } from './matrix';
+import { boundsOf, distance, squareToRect, transform } from './matrix';
+import { inPieces, type Mapping } from './mesh';
 import type { Photo } from './proportions';
-import { WHOLE_PHOTO, between, longEdgeOf, viewOf, type Framing } from './view';
+import {
+  WHOLE_PHOTO,
+  bendsBetween,
+  longEdgeOf,
+  mappingBetween,
+  viewOf,
+  type Framing,
+} from './view';
 
 /** An area's outline is stroked too, which rounds its corners without uncovering anything. */
 const AREA_ROUNDING = 0.008;
+
+/** Round a cover as wide as its image. */
+const POINTS_ACROSS_IMAGE = 48;
 
 /** What every surface draws for a cover, in pixels: a line with round ends and joins. */
 export interface CoverShape {
@@ -29,17 +40,24 @@ export function coverShape(cover: Cover, size: Size): CoverShape {
 }
 
 /** The most that the map stretches any direction at these points, so a stroke never thins. */
-function stretchAt(points: Point[], map: Matrix, from: Size, to: Size): number {
-  const inPixels = chain(invert(squareToRect(from)), map, squareToRect(to));
-  const stretches = points.flatMap((point) => {
-    const [x, y] = transform(squareToRect(from), point);
-    const origin = transform(inPixels, [x, y]);
+function stretchAt(points: Point[], map: Mapping, from: Size, to: Size): number {
+  const inPixels = (point: Point) => transform(squareToRect(to), map(point));
+  const stretches = points.flatMap(([x, y]) => {
+    const origin = inPixels([x, y]);
     return [
-      distance(origin, transform(inPixels, [x + 1, y])),
-      distance(origin, transform(inPixels, [x, y + 1])),
+      distance(origin, inPixels([x + 1 / from.width, y])),
+      distance(origin, inPixels([x, y + 1 / from.height])),
     ];
   });
   return Math.max(...stretches);
+}
+
+/** A cover's points, with enough between them to follow a mesh. */
+function pliable({ kind, points }: Cover): Point[] {
+  const { width, height } = boundsOf(points);
+  const wanted = Math.ceil((POINTS_ACROSS_IMAGE * Math.max(width, height)) / points.length);
+  const pieces = Math.min(wanted, Math.floor(LIMITS.pointsPerCover / points.length));
+  return inPieces(points, Math.max(1, pieces), kind === 'area');
 }
 
 function reachesInto(cover: Cover, size: Size): boolean {
@@ -57,9 +75,10 @@ export type Covered = Pick<ImageInfo, 'covers' | 'coversOutside'>;
  */
 export function carryCovers(image: Covered, photo: Photo, from: Framing, to: Framing): Covered {
   const [before, after] = [viewOf(photo, from), viewOf(photo, to)];
-  const map = between(before, after);
+  const map = mappingBetween(photo, from, to);
+  const bends = bendsBetween(from, to);
   const carried = [...image.covers, ...(image.coversOutside ?? [])].map((cover): Cover => {
-    const points = cover.points.map((point) => transform(map, point));
+    const points = (bends ? pliable(cover) : cover.points).map(map);
     if (cover.kind === 'area') return { ...cover, points };
     const pixels = cover.width * longEdgeOf(before.size);
     const stretch = stretchAt(cover.points, map, before.size, after.size);

@@ -192,7 +192,7 @@ describe('a view', () => {
         point,
         (size, corners, turn, part, at) => {
           const shown = { corners, rotation: turn, region: part };
-          const again = framingOfOutline(size, outlineOf(size, shown), turn);
+          const again = framingOfOutline(size, outlineOf(size, shown), shown);
           expectSame(inPhoto(at, size, again), inPhoto(at, size, shown));
         },
       ),

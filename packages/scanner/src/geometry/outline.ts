@@ -1,31 +1,48 @@
 // A framing as the four corners that an editor shows on the turned photo, and back.
-import type { Point, Quad } from '@mistake-journal/shared';
-import { transformQuad } from './matrix';
+import type { Quad } from '@mistake-journal/shared';
+import { squareToRect, transformQuad } from './matrix';
 import type { Photo } from './proportions';
-import { WHOLE_QUAD, between, viewOf, type Framing } from './view';
+import {
+  WHOLE_PHOTO,
+  WHOLE_QUAD,
+  insideImage,
+  isLevelled,
+  mappingBetween,
+  viewOf,
+  type Framing,
+} from './view';
 
-const insidePhoto = (quad: Quad) =>
-  quad.map(
-    (corner): Point => corner.map((value) => Math.min(1, Math.max(0, value))) as Point,
-  ) as Quad;
+/** In degrees: sides that slope this little against the text were put along it. */
+const ALONG_TEXT = 1.5;
+
+const shifted = (quad: Quad, places: number) =>
+  quad.map((_, at) => insideImage(quad[(at + places) % 4])) as Quad;
 
 /** In fractions of the photo as the framing turns it, from the result's top left corner. */
 export function outlineOf(photo: Photo, framing: Framing): Quad {
-  const turnedPhoto = viewOf(photo, { corners: null, rotation: framing.rotation });
-  if (!framing.corners && !framing.region) return WHOLE_QUAD;
-  return insidePhoto(transformQuad(between(viewOf(photo, framing), turnedPhoto), WHOLE_QUAD));
+  const { corners, crop = WHOLE_QUAD, rotation, region } = framing;
+  const turned = { corners: null, rotation };
+  if (region) return shifted(WHOLE_QUAD.map(mappingBetween(photo, framing, turned)) as Quad, 0);
+  const shown = (corners ?? crop).map(mappingBetween(photo, WHOLE_PHOTO, turned));
+  return shifted(shown as Quad, 4 - rotation / 90);
 }
 
-/** The framing whose outline this is. */
-export function framingOfOutline(
-  photo: Photo,
-  outline: Quad,
-  rotation: Framing['rotation'],
-): Framing {
-  const corners = transformQuad(viewOf(photo, { corners: null, rotation }).toPhoto, outline);
-  const turns = rotation / 90;
-  return {
-    corners: insidePhoto(corners.map((_, at) => corners[(at + turns) % 4]) as Quad),
-    rotation,
-  };
+/** Whether every corner was moved, onto a page: then the corners level the text themselves. */
+function followsText(corners: Quad, photo: Photo, skew: number): boolean {
+  if (corners.some((corner) => corner.every((value) => value === 0 || value === 1))) return false;
+  const [a, b, c, d] = transformQuad(squareToRect(photo), corners);
+  const across = [b[0] - a[0] + c[0] - d[0], b[1] - a[1] + c[1] - d[1]];
+  const slope = (Math.atan2(across[1], across[0]) * 180) / Math.PI;
+  const isUpright = a[1] === b[1] && c[1] === d[1];
+  return !isUpright && Math.abs(slope - skew) < Math.max(ALONG_TEXT, Math.abs(skew) / 2);
+}
+
+/** The framing after its outline was moved. A levelled photo stays level; a mesh no longer fits. */
+export function framingOfOutline(photo: Photo, outline: Quad, before: Framing): Framing {
+  const { rotation, skew = 0, fan } = before;
+  const upright = transformQuad(viewOf(photo, { corners: null, rotation }).toPhoto, outline);
+  const corners = shifted(upright, rotation / 90);
+  return isLevelled(before) && !followsText(corners, photo, skew)
+    ? { corners: null, crop: corners, skew, ...(fan && { fan }), rotation }
+    : { corners, rotation };
 }

@@ -18,11 +18,15 @@ import {
   transformQuad,
   type Matrix,
 } from './matrix';
+import { bendOf, inPieces, undone, type Mapping } from './mesh';
 import { TO_STORED, uprightSize } from './orientation';
 import { trueRatio, type Photo } from './proportions';
 
 /** The part of a recipe that moves pixels. */
-export type Framing = Pick<Recipe, 'corners' | 'skew' | 'fan' | 'rotation' | 'region'>;
+export type Framing = Pick<
+  Recipe,
+  'corners' | 'skew' | 'fan' | 'crop' | 'mesh' | 'rotation' | 'region'
+>;
 
 export const WHOLE_QUAD: Quad = [
   [0, 0],
@@ -35,8 +39,10 @@ export const WHOLE_PHOTO: Framing = { corners: null, rotation: 0 };
 export interface View {
   /** The size at which nothing is enlarged. */
   size: Size;
-  /** From fractions of the view to fractions of the photo. */
+  /** From fractions of the view to fractions of the photo, after `bend`. */
   toPhoto: Matrix;
+  /** For a flattened page: where a point of the view would lie without the mesh. */
+  bend?: Mapping;
 }
 
 /** The orientation whose correction is the same turn. */
@@ -65,8 +71,8 @@ function unfanned({ width, height }: Size, [acrossWidth, acrossHeight]: Point): 
   return [1, 0, 0, 0, 1, 0, perX * share, perY * share, 1];
 }
 
-/** The whole photo with its text lines level, on a ground large enough to keep its corners. */
-function levelled(photo: Size, { skew = 0, fan = [0, 0] }: Framing): View {
+/** The photo or its crop with the text lines level, on a ground large enough to keep its corners. */
+function levelled(photo: Size, { skew = 0, fan = [0, 0], crop = WHOLE_QUAD }: Framing): View {
   const { width, height } = photo;
   const [sin, cos] = [Math.sin(skew * RADIANS), Math.cos(skew * RADIANS)];
   const level = chain(
@@ -74,7 +80,7 @@ function levelled(photo: Size, { skew = 0, fan = [0, 0] }: Framing): View {
     [cos, sin, 0, -sin, cos, 0, 0, 0, 1],
     unfanned(photo, fan),
   );
-  const ground = boundsOf(transformQuad(level, WHOLE_QUAD));
+  const ground = boundsOf(transformQuad(level, crop));
   return {
     size: { width: ground.width, height: ground.height },
     toPhoto: chain(squareToRect(ground), invert(level)),
@@ -82,19 +88,28 @@ function levelled(photo: Size, { skew = 0, fan = [0, 0] }: Framing): View {
 }
 
 export function viewOf(photo: Photo, framing: Framing): View {
-  const { corners, rotation, region } = framing;
+  const { corners, mesh, rotation, region } = framing;
   const page = corners ? straightened(photo, corners) : levelled(photo, framing);
-  const turned = uprightSize(page.size, ORIENTATIONS[rotation]);
+  const [wider, taller] = mesh?.stretch ?? [1, 1];
+  const flat = { width: page.size.width * wider, height: page.size.height * taller };
+  const turned = uprightSize(flat, ORIENTATIONS[rotation]);
   const kept = region ?? { width: 1, height: 1 };
-  return {
-    size: { width: turned.width * kept.width, height: turned.height * kept.height },
-    toPhoto: chain(squareToRect(kept), TO_STORED[ORIENTATIONS[rotation]], page.toPhoto),
-  };
+  const size = { width: turned.width * kept.width, height: turned.height * kept.height };
+  const toPage = chain(squareToRect(kept), TO_STORED[ORIENTATIONS[rotation]]);
+  const toPhoto = chain(toPage, page.toPhoto);
+  if (!mesh) return { size, toPhoto };
+  const [onPage, toView] = [bendOf(mesh), invert(toPage)];
+  return { size, toPhoto, bend: (point) => transform(toView, onPage(transform(toPage, point))) };
 }
 
-/** Whether it keeps the whole photo but straightens its text. */
+/** Whether it straightens the text of a photo that shows no page. */
 export function isLevelled({ corners, skew, fan }: Framing): boolean {
   return !corners && Boolean(skew || fan);
+}
+
+/** What moves pixels, and nothing else, of a recipe's whole page before it is turned. */
+export function pageOf({ corners, skew, fan, crop, mesh }: Framing): Framing {
+  return { corners, skew, fan, crop, mesh, rotation: 0 };
 }
 
 export function longEdgeOf({ width, height }: Size): number {
@@ -115,22 +130,48 @@ export function outputSize(photo: Photo, framing: Framing): Size {
   return fitWithin(viewOf(photo, framing).size, LIMITS.imageLongEdge);
 }
 
-/** From fractions of one view of a photo to fractions of another. */
-export function between(from: View, to: View): Matrix {
-  return chain(from.toPhoto, invert(to.toPhoto));
+/** Whether straight lines bend on the way from one image to the other. */
+export function bendsBetween(from: Framing, to: Framing): boolean {
+  return (
+    Boolean(from.mesh ?? to.mesh) && JSON.stringify(pageOf(from)) !== JSON.stringify(pageOf(to))
+  );
+}
+
+/** From fractions of one image to fractions of another made from the same photo. */
+export function mappingBetween(photo: Photo, from: Framing, to: Framing): Mapping {
+  const [before, after] = [viewOf(photo, from), viewOf(photo, to)];
+  const map = chain(before.toPhoto, invert(after.toPhoto));
+  if (!bendsBetween(from, to)) return (point) => transform(map, point);
+  const unbend = after.bend && undone(after.bend);
+  return (point) => {
+    const plain = transform(map, before.bend?.(point) ?? point);
+    return unbend?.(plain) ?? plain;
+  };
 }
 
 /** Where a point of one image lies in another made from the same photo, both in fractions. */
 export function carryPoint(point: Point, photo: Photo, from: Framing, to: Framing): Point {
-  return transform(between(viewOf(photo, from), viewOf(photo, to)), point);
+  return mappingBetween(photo, from, to)(point);
+}
+
+/** Enough for the side of a whole page to follow a mesh to about a pixel. */
+export const PIECES_PER_SIDE = 24;
+
+/** A polygon as it lies in another image, with more points where its sides bend. */
+export function carryOutline(outline: Point[], photo: Photo, from: Framing, to: Framing): Point[] {
+  const pieces = bendsBetween(from, to) ? PIECES_PER_SIDE : 1;
+  return inPieces(outline, pieces).map(mappingBetween(photo, from, to));
 }
 
 /** The smallest box that holds the same content after a page is adjusted; null if none is left. */
 export function carryRect(rect: Rect, photo: Photo, from: Framing, to: Framing): Rect | null {
-  const map = chain(squareToRect(rect), between(viewOf(photo, from), viewOf(photo, to)));
-  const inside = (value: number) => Math.min(1, Math.max(0, value));
-  const box = boundsOf(transformQuad(map, WHOLE_QUAD).map(([x, y]) => [inside(x), inside(y)]));
+  const outline = carryOutline(transformQuad(squareToRect(rect), WHOLE_QUAD), photo, from, to);
+  const box = boundsOf(outline.map(insideImage));
   return box.width > 0 && box.height > 0 ? box : null;
+}
+
+export function insideImage([x, y]: Point): Point {
+  return [Math.min(1, Math.max(0, x)), Math.min(1, Math.max(0, y))];
 }
 
 /** The same framing a quarter turn clockwise, keeping the same part of the page. */

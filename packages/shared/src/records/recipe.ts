@@ -26,6 +26,22 @@ export interface Size {
 
 const fanSchema = z.number().min(-90).max(90);
 
+const knotsSchema = z.number().int().min(4).max(24);
+const stretchSchema = z.number().min(0.1).max(10);
+
+/** Flattens a curved page: where each point of the flat page lies on the plainly scanned one. */
+export const meshSchema = z
+  .looseObject({
+    columns: knotsSchema,
+    rows: knotsSchema,
+    /** A cubic B-spline's control values, x then y, row by row, in ten-thousandths of the page. */
+    shifts: z.array(z.number()),
+    /** The flat page's width and height, as multiples of the plain page's. */
+    stretch: z.tuple([stretchSchema, stretchSchema]),
+  })
+  .refine(({ columns, rows, shifts }) => shifts.length === 2 * columns * rows);
+export type Mesh = z.infer<typeof meshSchema>;
+
 export const recipeSchema = z.looseObject({
   /** The page, in fractions of the upright photo; null keeps the whole photo. */
   corners: quadSchema.nullable(),
@@ -36,6 +52,10 @@ export const recipeSchema = z.looseObject({
    * photo's width and across its height. `skew` is then the slope at the centre.
    */
   fan: z.tuple([fanSchema, fanSchema]).optional(),
+  /** The part of a levelled photo that is kept, in fractions of the upright photo. */
+  crop: quadSchema.optional(),
+  /** Absent where the page is flat or was not examined; null where flattening is switched off. */
+  mesh: meshSchema.nullish(),
   /** Degrees clockwise, applied after straightening. */
   rotation: z.literal([0, 90, 180, 270]),
   filter: z.enum(SCAN_FILTERS),

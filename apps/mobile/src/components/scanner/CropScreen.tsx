@@ -92,10 +92,7 @@ export function CropScreen({
   const outline = useMemo(() => outlineOf(source, recipe), [source, recipe]);
   const onOutline = useCallback(
     (moved: Quad, nudged?: number) =>
-      change(
-        (last) => ({ ...framingOfOutline(source, moved, last.rotation), filter: last.filter }),
-        nudged,
-      ),
+      change((last) => ({ ...framingOfOutline(source, moved, last), filter: last.filter }), nudged),
     [change, source],
   );
 
