@@ -15,6 +15,7 @@ export const READER_FILES = {
   'tesseract.wasm': 'node_modules/tesseract.js-core/tesseract-core-simd-lstm.wasm',
   'korean.bin': tesseractData('kor'),
   'latin.bin': tesseractData('fra'),
+  'handwriting.onnx': 'models/handwriting.onnx',
 } as const;
 
 export type ReaderFile = keyof typeof READER_FILES;

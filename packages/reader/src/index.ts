@@ -2,3 +2,5 @@
 export * from './reading';
 export type { ReaderJobs } from './jobs';
 export { plainBoxAt, questionAt } from './questions/questionAt';
+export type { FoundWriting } from './writing/findWriting';
+export type { WritingMask } from './writing/strokes';

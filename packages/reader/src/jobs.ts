@@ -7,6 +7,7 @@ import { createRecogniser, textOf } from './ocr/recognise';
 import { turned } from './ocr/sampling';
 import type { LineShape, PageReading, TextLine } from './reading';
 import type { Runtime } from './runtime';
+import { findWriting, type FoundWriting } from './writing/findWriting';
 
 export interface ReaderJobs {
   /** The questions of a page, which may lie sideways or upside down. Reads only what that takes. */
@@ -19,6 +20,8 @@ export interface ReaderJobs {
   findLines(page: Pixels): Promise<LineShape[]>;
   /** Every line with its letters, handwriting too. */
   readLines(page: Pixels): Promise<TextLine[]>;
+  /** The handwriting on an upright page, or on a question cut from one. */
+  findWriting(page: Pixels): Promise<FoundWriting>;
 }
 
 export function createJobs(runtime: Runtime): ReaderJobs {
@@ -36,6 +39,7 @@ export function createJobs(runtime: Runtime): ReaderJobs {
   return {
     findLines,
     readLines,
+    findWriting: (page) => findWriting(run, page),
 
     async findQuestions(page) {
       const starts = (await readLines(page))

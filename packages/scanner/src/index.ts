@@ -23,3 +23,5 @@ export * from './photo/photoError';
 export * from './photo/photoInput';
 export * from './geometry/outline';
 export { boundsOf } from './geometry/matrix';
+export { quantile } from './quantile';
+export { measurePaperColour } from './light/paperColour';
