@@ -7,7 +7,7 @@ import sharp from 'sharp';
 import { button, expect, field, test as base, type Seed } from '../support';
 
 export const NOW = A_MORNING;
-export const TOMORROW = Date.UTC(2025, 2, 11);
+export const TOMORROW = Date.UTC(2025, 2, 11, 4);
 
 export const TEXTS = {
   whyMissed: 'Multiplied the two derivatives',

@@ -70,7 +70,7 @@ test('checks 5, 6 and 7: Good is due tomorrow, Again in 10 minutes, and detail s
   expect(await screen.findByText('1 question is back in 10 minutes.')).toBeVisible();
   await press('Done');
   expect(await screen.findByText('Nothing due — add a question')).toBeVisible();
-  expect(srsOf(first).dueAt).toBe(new Date().setHours(24, 0, 0, 0));
+  expect(srsOf(first).dueAt).toBe(new Date().setHours(28, 0, 0, 0));
   expect(srsOf(second).lapses).toBe(1);
 
   await act(async () => jest.advanceTimersByTime(10.5 * MINUTE));

@@ -11,6 +11,7 @@ export const LIMITS = {
   tagsPerQuestion: 20,
   tagLength: 30,
   textLength: 10_000,
+  workingPoints: 10_000,
   detailLength: 100,
   notebookNameLength: 60,
   marks: 20,

@@ -1,7 +1,8 @@
 // A text field with its label above and its problem below. A multiline one grows with its text.
-import { useState, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { themedStyles, useTheme } from '../theme/useTheme';
+import { useMathsSigns } from './MathsSigns';
 import { Text } from './Text';
 
 export interface FieldProps extends TextInputProps {
@@ -9,14 +10,19 @@ export interface FieldProps extends TextInputProps {
   /** For a field whose label is drawn elsewhere; it remains the field's name. */
   hideLabel?: boolean;
   problem?: string;
+  /** Offers the row of maths signs while it has the focus. */
+  maths?: boolean;
   ref?: Ref<TextInput>;
 }
 
 export function Field(props: FieldProps): ReactNode {
-  const { label, hideLabel, problem, style, onFocus, onBlur, ...rest } = props;
+  const { label, hideLabel, problem, maths, ref, style, onFocus, onBlur, ...rest } = props;
   const { colours, isDark } = useTheme();
   const styles = useStyles();
   const [isFocused, setFocused] = useState(false);
+  const input = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => input.current!, []);
+  const onSelectionChange = useMathsSigns(input, Boolean(maths) && isFocused, rest);
   return (
     <View style={styles.frame}>
       {!hideLabel && (
@@ -25,11 +31,13 @@ export function Field(props: FieldProps): ReactNode {
         </Text>
       )}
       <TextInput
+        ref={input}
         aria-label={label}
         aria-invalid={Boolean(problem)}
         placeholderTextColor={colours.placeholder}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         {...(rest.multiline && { scrollEnabled: false, textAlignVertical: 'top' })}
+        onSelectionChange={maths ? onSelectionChange : undefined}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);

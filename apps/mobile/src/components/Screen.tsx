@@ -10,6 +10,7 @@ import { themedStyles } from '../theme/useTheme';
 import { Ground } from './Ground';
 import { IconButton } from './IconButton';
 import { fill } from './layout';
+import { WithMathsSigns } from './MathsSigns';
 import { Text } from './Text';
 
 /** How much of the bottom the floating tab bar covers; 0 outside the tabs. */
@@ -67,6 +68,7 @@ export function Screen(props: Props): ReactNode {
       </View>
       {/* The keyboard covers the home bar's space, which the offset gives back. */}
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-barSpace} style={fill}>
+<WithMathsSigns>
         {layout === 'scroll' ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
@@ -78,6 +80,7 @@ export function Screen(props: Props): ReactNode {
         ) : (
           <View style={[fill, layout === 'fixed' && [column, styles.stack]]}>{children}</View>
         )}
+</WithMathsSigns>
         {footer ? (
           <View style={[column, styles.footer, { marginBottom: barSpace }]}>{footer}</View>
         ) : null}

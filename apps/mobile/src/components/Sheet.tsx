@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles, useIsTablet } from '../theme/useTheme';
 import { IconButton } from './IconButton';
 import { fill } from './layout';
+import { WithMathsSigns } from './MathsSigns';
 import { Overlay, Scrim } from './Overlay';
 import { Text } from './Text';
 
@@ -34,9 +35,11 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactNode {
             </Text>
             <IconButton icon={X} label="Close" onPress={onClose} />
           </View>
+<WithMathsSigns>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
+</WithMathsSigns>
           {footer ? <View style={styles.content}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>

@@ -28,6 +28,8 @@ export const DIFFICULTIES = [1, 2, 3, 4, 5] as const;
 
 export const srsSchema = z.looseObject({
   dueAt: z.number(),
+  /** The local date of `dueAt` after a pass, in days from 1970. It holds in any time zone. */
+  dueDay: z.number().int().optional(),
   intervalDays: z.number().min(0),
   ease: z.number(),
   reps: z.number().int().min(0),
@@ -99,6 +101,8 @@ export const questionSchema = z
     ...contentFields,
     createdAt: timestampSchema,
     srs: srsSchema,
+    /** Left out of Today, exams and the suggestions. */
+    retired: z.boolean().optional(),
     otherVersions: z.array(otherVersionSchema).max(LIMITS.otherVersions).optional(),
   })
   .refine((question) => question.deleted || hasBody(question), bodyMissing);

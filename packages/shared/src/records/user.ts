@@ -11,6 +11,10 @@ export const DEFAULT_SETTINGS = {
   timezone: 'UTC',
 } as const;
 
+export const SITTING_SIZES = [10, 20, 'all'] as const;
+export type SittingSize = (typeof SITTING_SIZES)[number];
+export const USUAL_SITTING_SIZE: SittingSize = 20;
+
 const dailyLimitRange = `The daily limit is a whole number from 0 to ${LIMITS.dailyLimit}.`;
 
 export const userSchema = z.looseObject({
@@ -25,6 +29,8 @@ export const userSchema = z.looseObject({
     .int(dailyLimitRange)
     .min(0, dailyLimitRange)
     .max(LIMITS.dailyLimit, dailyLimitRange),
+  /** How many questions Today offers at a time. */
+  sittingSize: z.literal(SITTING_SIZES).optional(),
   timezone: timeZoneSchema,
   pushId: z.string().max(256).optional(),
   revision: revisionSchema.optional(),

@@ -5,6 +5,14 @@ export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
+/** The day turns at 04:00, because students work past midnight. */
+const DAY_TURNS_AT = 4 * HOUR;
+
+export interface Moment {
+  now: number;
+  timezone: string;
+}
+
 const OFFSET_STEP = 15 * MINUTE;
 const CACHED_OFFSETS = 50_000;
 
@@ -50,20 +58,24 @@ function zoneOrOwn(name: string): Zone {
   return zoneNamed(isTimeZone(name) ? name : Intl.DateTimeFormat().resolvedOptions().timeZone);
 }
 
-/** Clocks change only on a quarter hour, so one slow Intl call serves the whole quarter. */
-function utcOffset(at: number, timeZone: string): number {
-  const { clock, offsets } = zoneOrOwn(timeZone);
-  const quarter = Math.floor(at / OFFSET_STEP) * OFFSET_STEP;
-  let offset = offsets.get(quarter);
+function offsetAt(at: number, { clock, offsets }: Zone): number {
+  let offset = offsets.get(at);
   if (offset === undefined) {
-    const [month, day, year, hour, minute] = (clock.format(quarter).match(/\d+/g) ?? []).map(
-      Number,
-    );
-    offset = Date.UTC(year, month - 1, day, hour % 24, minute) - quarter;
+    const [month, day, year, hour, minute] = (clock.format(at).match(/\d+/g) ?? []).map(Number);
+    offset = Date.UTC(year, month - 1, day, hour % 24, minute) - at;
     if (offsets.size >= CACHED_OFFSETS) offsets.clear();
-    offsets.set(quarter, offset);
+    offsets.set(at, offset);
   }
   return offset;
+}
+
+/** Intl is slow, so it is asked once for a day, and by the quarter hour only when clocks change. */
+function utcOffset(at: number, timeZone: string): number {
+  const zone = zones.get(timeZone.toLowerCase()) ?? zoneOrOwn(timeZone);
+  const day = Math.floor(at / DAY) * DAY;
+  const offset = offsetAt(day, zone);
+  if (offset === offsetAt(day + DAY, zone)) return offset;
+  return offsetAt(Math.floor(at / OFFSET_STEP) * OFFSET_STEP, zone);
 }
 
 /** The local date, as a count of days from 1 January 1970. */
@@ -71,16 +83,32 @@ export function localDay(at: number, timeZone: string): number {
   return Math.floor((at + utcOffset(at, timeZone)) / DAY);
 }
 
-/** The first moment of a local date, also where a clock change skips or repeats midnight. */
-export function startOfLocalDay(day: number, timeZone: string): number {
-  const midnight = day * DAY;
-  const candidates = [midnight - DAY, midnight + DAY].map(
-    (nearby) => midnight - utcOffset(nearby, timeZone),
-  );
-  const earlier = Math.min(...candidates);
-  return localDay(earlier, timeZone) >= day ? earlier : Math.max(...candidates);
+/** The date of the day being lived: until 04:00, still the one before. */
+export function studyDay(at: number, timeZone: string): number {
+  return Math.floor((at + utcOffset(at, timeZone) - DAY_TURNS_AT) / DAY);
 }
 
-export function startOfToday(now: number, timeZone: string): number {
-  return startOfLocalDay(localDay(now, timeZone), timeZone);
+/** 04:00 on a local date, also where a clock change skips or repeats it. */
+export function startOfStudyDay(day: number, timeZone: string): number {
+  const wallClock = day * DAY + DAY_TURNS_AT;
+  const candidates = [wallClock - DAY, wallClock + DAY].map(
+    (nearby) => wallClock - utcOffset(nearby, timeZone),
+  );
+  const earlier = Math.min(...candidates);
+  return studyDay(earlier, timeZone) >= day ? earlier : Math.max(...candidates);
+}
+
+let lastAsked = { now: NaN, timezone: '', day: 0, start: 0 };
+
+/** The study day of a moment, and when it began. Lists ask this for each of their questions. */
+export function dayOf({ now, timezone }: Moment): { day: number; start: number } {
+  if (now !== lastAsked.now || timezone !== lastAsked.timezone) {
+    const day = studyDay(now, timezone);
+    lastAsked = { now, timezone, day, start: startOfStudyDay(day, timezone) };
+  }
+  return lastAsked;
+}
+
+export function startOfToday(now: number, timezone: string): number {
+  return dayOf({ now, timezone }).start;
 }

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { A_MORNING, aLog, aQuestion } from '../../testing';
 import { GRADES } from '../records/reviewLog';
-import { DAY, MINUTE } from './localDay';
-import { applyGrade, freshSrs, isDue, replayLogs } from './schedule';
+import { DAY, HOUR, MINUTE } from './localDay';
+import { applyGrade, dueTime, freshSrs, isDue, replayLogs } from './schedule';
 
 const SEEDED = { seed: 7, numRuns: 200 };
 // Half-hour changes, changes at midnight, and both sides of the date line.
@@ -37,6 +37,7 @@ const after = (...grades) =>
     (srs, grade) => applyGrade(srs, { grade, at: A_MORNING, timezone: 'UTC' }),
     freshSrs(0),
   );
+const inUtc = (now) => ({ now, timezone: 'UTC' });
 const dateIn = (timeZone, at) => new Date(at).toLocaleDateString('en-CA', { timeZone });
 
 describe('a grade', () => {
@@ -61,8 +62,8 @@ describe('a grade', () => {
   test('of Again is a lapse, due exactly 10 minutes later', () => {
     const srs = after('again');
     expect(srs.lapses).toBe(1);
-    expect(isDue(srs, A_MORNING + 10 * MINUTE - 1)).toBe(false);
-    expect(isDue(srs, A_MORNING + 10 * MINUTE)).toBe(true);
+    expect(isDue(srs, inUtc(A_MORNING + 10 * MINUTE - 1))).toBe(false);
+    expect(isDue(srs, inUtc(A_MORNING + 10 * MINUTE))).toBe(true);
   });
 
   test('keeps the ease at 1.3 or more and the interval within a hundred years', () => {
@@ -71,17 +72,22 @@ describe('a grade', () => {
   });
 
   test.each([
-    ['Europe/London', '2025-03-30T00:30Z', '2025-03-30T23:00Z'],
-    ['Europe/London', '2025-10-26T00:30Z', '2025-10-27T00:00Z'],
-    ['America/Santiago', '2025-09-06T15:00Z', '2025-09-07T04:00Z'],
-    ['America/Santiago', '2025-04-05T15:00Z', '2025-04-06T04:00Z'],
-    ['America/Havana', '2025-11-01T15:00Z', '2025-11-02T04:00Z'],
-  ])('of Good in %s at %s, around a clock change, is due at %s', (timezone, at, due) => {
+    ['Europe/London', '2025-03-30T00:30Z', '2025-03-31T03:00Z'],
+    ['Europe/London', '2025-10-26T00:30Z', '2025-10-27T04:00Z'],
+    ['America/Santiago', '2025-09-06T15:00Z', '2025-09-07T07:00Z'],
+    ['America/Santiago', '2025-04-05T15:00Z', '2025-04-06T08:00Z'],
+    ['America/Havana', '2025-11-01T15:00Z', '2025-11-02T09:00Z'],
+    // 03:00 leaps to 04:00 in spring, and 04:00 falls back to 03:00 in autumn.
+    ['Europe/Athens', '2025-03-29T12:00Z', '2025-03-30T01:00Z'],
+    ['Europe/Athens', '2025-10-25T12:00Z', '2025-10-26T02:00Z'],
+    ['UTC', '2025-03-10T23:55Z', '2025-03-11T04:00Z'],
+    ['UTC', '2025-03-11T03:55Z', '2025-03-12T04:00Z'],
+  ])('of Good in %s at %s is due at %s', (timezone, at, due) => {
     const srs = applyGrade(freshSrs(0), { grade: 'good', at: Date.parse(at), timezone });
     expect(srs.dueAt).toBe(Date.parse(due));
   });
 
-  test('falls due at the first moment of the right local date, in any zone', () => {
+  test('falls due at 04:00 on the right local date, in any zone', () => {
     const passing = grading.filter(({ grade }) => grade !== 'again');
     fc.assert(
       fc.property(passing, fc.integer({ min: 0, max: 200 }), (given, intervalDays) => {
@@ -89,7 +95,34 @@ describe('a grade', () => {
         const date =
           Date.parse(dateIn(given.timezone, given.at)) + Math.round(srs.intervalDays) * DAY;
         expect(dateIn(given.timezone, srs.dueAt)).toBe(dateIn('UTC', date));
-        expect(dateIn(given.timezone, srs.dueAt - 1)).toBe(dateIn('UTC', date - DAY));
+        const time = new Date(srs.dueAt).toLocaleTimeString('en-GB', { timeZone: given.timezone });
+        expect(time).toBe('04:00:00');
+      }),
+      SEEDED,
+    );
+  });
+});
+
+describe('after a flight', () => {
+  const passedIn = (timezone, at) =>
+    applyGrade(freshSrs(0), { grade: 'good', at: Date.parse(at), timezone });
+
+  test.each([
+    ['west', 'Asia/Tokyo', '2025-03-10T10:00+09:00', 'America/Los_Angeles', '2025-03-11T04:00-07:00'],
+    ['west', 'Europe/London', '2025-03-10T09:00Z', 'America/Los_Angeles', '2025-03-11T04:00-07:00'],
+    ['east', 'America/Los_Angeles', '2025-03-10T20:00-07:00', 'Asia/Tokyo', '2025-03-12T04:00+09:00'],
+    ['a little east', 'Europe/London', '2025-03-10T09:00Z', 'Europe/Paris', '2025-03-11T05:00+01:00'],
+  ])('%s from %s at %s, a pass is due in %s at %s', (_way, from, at, timezone, due) => {
+    expect(dueTime(passedIn(from, at), timezone)).toBe(Date.parse(due));
+  });
+
+  test('a question is due from its due time, and not a moment before', () => {
+    fc.assert(
+      fc.property(grading, fc.constantFrom(...ZONES), (given, timezone) => {
+        const srs = applyGrade(freshSrs(0), given);
+        const now = dueTime(srs, timezone);
+        expect(isDue(srs, { now, timezone })).toBe(true);
+        expect(isDue(srs, { now: now - 1, timezone })).toBe(false);
       }),
       SEEDED,
     );
@@ -97,6 +130,24 @@ describe('a grade', () => {
 });
 
 describe('replay', () => {
+  const replayed = (...logs) =>
+    replayLogs(
+      question,
+      logs.map(([grade, hours, seenReps]) =>
+        aLog({ questionId: question.id, grade, at: A_MORNING + hours * HOUR, seenReps }),
+      ),
+    );
+
+  test.each([
+    ['two devices that pass one due question count once', ['good', 1, 0], 1],
+    ['a second pass that was asked for counts', ['good', 1, 1], 2.5],
+    ['a pass from a device long offline counts once it is due again', ['good', 30, 0], 2.5],
+    ['a miss on the other device always counts', ['again', 1, 0], 0],
+    ['a log of format 1 counts as it always did', ['good', 1, undefined], 2.5],
+  ])('%s', (_name, second, intervalDays) => {
+    expect(replayed(['good', 0, 0], second)).toMatchObject({ intervalDays, reps: 2 });
+  });
+
   test('does not depend on the order in which logs arrive', () => {
     const twoOrders = history.chain((logs) =>
       fc.tuple(fc.constant(logs), fc.shuffledSubarray(logs, { minLength: logs.length })),

@@ -1,9 +1,10 @@
 // The local suggestion score, and the reasons shown with it.
 import type { Question } from '../records/question';
 import type { Suggestion } from '../records/suggestion';
-import { DAY, startOfToday } from './localDay';
+import { DAY, dayOf, type Moment } from './localDay';
+import { lastTriedAt, type LogsOf } from './practice';
 import { isDue, isNew } from './schedule';
-import { oldestFirst, type Moment } from './today';
+import { isInPlay, oldestFirst } from './today';
 
 const LAPSE_WEIGHT = 3;
 const IMPORTANT_WEIGHT = 2;
@@ -18,48 +19,51 @@ function daysUnseen({ srs, createdAt }: Scored, now: number): number {
   return Math.max(0, now - (srs.lastViewedAt ?? createdAt)) / DAY;
 }
 
-export function localScore(question: Scored, now: number): number {
+export function localScore(question: Scored, moment: Moment): number {
   return (
     LAPSE_WEIGHT * question.srs.lapses +
     (question.important ? IMPORTANT_WEIGHT : 0) +
-    Math.min(daysUnseen(question, now), UNSEEN_DAYS_CAP) / UNSEEN_DAYS_PER_POINT +
-    (isDue(question.srs, now) ? OVERDUE_WEIGHT : 0)
+    Math.min(daysUnseen(question, moment.now), UNSEEN_DAYS_CAP) / UNSEEN_DAYS_PER_POINT +
+    (isDue(question.srs, moment) ? OVERDUE_WEIGHT : 0)
   );
 }
 
 /** Never empty, so that every suggested card can say why it is there. */
-export function localReasons(question: Scored, { now, timezone }: Moment): string[] {
+export function localReasons(question: Scored, moment: Moment): string[] {
   const { srs } = question;
-  const unseen = Math.floor(daysUnseen(question, now));
+  const unseen = Math.floor(daysUnseen(question, moment.now));
   const reasons: string[] = [];
   if (srs.lapses > 0) reasons.push(`Missed ${srs.lapses}×`);
   if (question.important) reasons.push('Important');
-  if (isDue(srs, now))
-    reasons.push(srs.dueAt < startOfToday(now, timezone) ? 'Overdue' : 'Due today');
+  if (isDue(srs, moment))
+    reasons.push(srs.dueAt < dayOf(moment).start ? 'Overdue' : 'Due today');
   if (unseen >= UNSEEN_DAYS_WORTH_SAYING) reasons.push(`Not seen ${unseen} days`);
   if (isNew(srs)) reasons.push('New');
   return reasons.length ? reasons : ['Keep it fresh'];
 }
 
-/** The best questions by local score. One reviewed today is left out unless it is due again. */
+/** The best questions by local score. One tried today is left out until it falls due again. */
 export function localSuggestions(
   questions: readonly Question[],
+  logsOf: LogsOf,
   moment: Moment,
   count: number,
 ): Suggestion[] {
-  const { now, timezone } = moment;
-  const dayStart = startOfToday(now, timezone);
+  const { start } = dayOf(moment);
+  const isRested = ({ id, srs }: Question): boolean => {
+    // The logs load after the questions, so the schedule speaks for them until then.
+    const triedAt = Math.max(srs.lastReviewedAt ?? 0, lastTriedAt(logsOf(id)));
+    return triedAt < start || (triedAt < srs.dueAt && isDue(srs, moment));
+  };
   return questions
-    .filter(
-      ({ deleted, srs }) => !deleted && ((srs.lastReviewedAt ?? 0) < dayStart || isDue(srs, now)),
-    )
-    .map((question) => ({ question, score: localScore(question, now) }))
+    .filter((question) => isInPlay(question) && isRested(question))
+    .map((question) => ({ question, score: localScore(question, moment) }))
     .sort((a, b) => b.score - a.score || oldestFirst(a.question, b.question))
     .slice(0, count)
     .map(({ question, score }) => ({
       questionId: question.id,
       score,
       reasons: localReasons(question, moment),
-      generatedAt: now,
+      generatedAt: moment.now,
     }));
 }

@@ -1,12 +1,10 @@
-// Which questions make up the day's list.
+// Which questions make up the day's list, and a sitting's share of it.
 import type { Question } from '../records/question';
-import { startOfToday } from './localDay';
+import type { SittingSize } from '../records/user';
+import { dayOf, type Moment } from './localDay';
 import { isDue, isNew } from './schedule';
 
-export interface Moment {
-  now: number;
-  timezone: string;
-}
+const SHARE_FOR_NEW = 1 / 4;
 
 export interface TodayList {
   /** Most overdue first. */
@@ -15,26 +13,48 @@ export interface TodayList {
   fresh: Question[];
 }
 
+/** Neither deleted nor retired, so it may be offered. */
+export function isInPlay({ deleted, retired }: Question): boolean {
+  return !deleted && !retired;
+}
+
+/** What is left of the daily limit. Pass deleted questions too: deleting one frees no place. */
+export function placesForNew(
+  questions: readonly Question[],
+  moment: Moment,
+  dailyLimit: number,
+): number {
+  const { start } = dayOf(moment);
+  let places = dailyLimit;
+  for (const { srs } of questions) if ((srs.firstReviewedAt ?? 0) >= start) places -= 1;
+  return Math.max(0, places);
+}
+
+/** `isChosen` narrows the list, to one subject say. The daily limit is shared by all. */
 export function todayList(
   questions: readonly Question[],
-  { now, timezone }: Moment,
+  moment: Moment,
   dailyLimit: number,
+  isChosen: (question: Question) => boolean = () => true,
 ): TodayList {
-  const dayStart = startOfToday(now, timezone);
   const due: Question[] = [];
   const fresh: Question[] = [];
-  let startedToday = 0;
   for (const question of questions) {
-    if (question.deleted) continue;
-    const { srs } = question;
-    if (isNew(srs)) fresh.push(question);
-    else if (isDue(srs, now)) due.push(question);
-    if (srs.firstReviewedAt !== undefined && srs.firstReviewedAt >= dayStart) startedToday += 1;
+    if (!isInPlay(question) || !isChosen(question)) continue;
+    if (isNew(question.srs)) fresh.push(question);
+    else if (isDue(question.srs, moment)) due.push(question);
   }
   return {
     due: due.sort((a, b) => a.srs.dueAt - b.srs.dueAt || oldestFirst(a, b)),
-    fresh: fresh.sort(oldestFirst).slice(0, Math.max(0, dailyLimit - startedToday)),
+    fresh: fresh.sort(oldestFirst).slice(0, placesForNew(questions, moment, dailyLimit)),
   };
+}
+
+/** The most overdue first. A quarter of the places are kept, so that no backlog buries the new. */
+export function sittingFrom({ due, fresh }: TodayList, size: SittingSize): Question[] {
+  if (size === 'all') return [...due, ...fresh];
+  const newOnes = fresh.slice(0, Math.max(Math.ceil(size * SHARE_FOR_NEW), size - due.length));
+  return [...due.slice(0, size - newOnes.length), ...newOnes];
 }
 
 export function oldestFirst(a: Question, b: Question): number {

@@ -1,5 +1,6 @@
 // The kinds of record that sync. The API, both stores and the app's state all follow this table.
 import type { z } from 'zod';
+import { examSchema } from '../records/exam';
 import { markSchema } from '../records/mark';
 import { notebookSchema } from '../records/notebook';
 import { questionSchema } from '../records/question';
@@ -16,6 +17,7 @@ const TABLE = {
   users: { schema: userSchema, merge: mergeRecords },
   notebooks: { schema: notebookSchema, merge: mergeRecords },
   marks: { schema: markSchema, merge: mergeRecords },
+  exams: { schema: examSchema, merge: mergeRecords },
   reviewLogs: { schema: reviewLogSchema, merge: mergeRecords },
   questions: { schema: questionSchema, merge: mergeQuestions },
 };

@@ -1,8 +1,7 @@
 // Orders a device's candidates by the learner's own review history, and says why.
-import { localReasons, type SuggestAnswer, type SuggestRequest } from '@mistake-journal/shared';
+import { assess, localReasons, type SuggestAnswer, type SuggestRequest } from '@mistake-journal/shared';
 import type { UserDocument } from '../../models/user.model';
 import { findLogs, findQuestions } from '../sync/records';
-import { assess } from './ranking';
 
 const MOST_REASONS = 3;
 const FADING_BELOW = 0.9;

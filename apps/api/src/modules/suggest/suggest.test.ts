@@ -1,8 +1,7 @@
-import { DAY, HOUR, replayLogs } from '@mistake-journal/shared';
+import { assess, DAY, HOUR, replayLogs } from '@mistake-journal/shared';
 import { aLog, aQuestion } from '@mistake-journal/shared/testing';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { startTestServer } from '../../../testing';
-import { assess } from './ranking';
 
 const now = Date.now();
 

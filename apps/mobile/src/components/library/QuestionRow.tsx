@@ -4,6 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { dueWords } from '../../features/clock/dateWords';
+import { deviceMoment } from '../../lib/deviceTime';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import { Badge } from '../Chip';
 import { MarkBadges } from '../marks/MarkBadges';
@@ -39,7 +40,7 @@ export const QuestionRow = memo(function QuestionRow(props: Props): ReactNode {
         {isNew(srs) ? (
           <Badge label="New" tone="violet" />
         ) : (
-          <Badge label={dueWords(srs, now)} tone={isDue(srs, now) ? 'rose' : 'plain'} />
+          <Badge label={dueWords(srs, now)} tone={isDue(srs, { ...deviceMoment(), now }) ? 'rose' : 'plain'} />
         )}
         <MarkBadges question={question} most={MARKS_SHOWN} />
       </QuestionCard>

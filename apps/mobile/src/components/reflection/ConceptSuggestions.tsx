@@ -7,7 +7,7 @@ import { matchConcepts, rankConcepts } from '../../features/reflection/concepts'
 import { useAppSelector, useAppStore } from '../../store/hooks';
 import { themedStyles } from '../../theme/useTheme';
 import { Chip, ChipLine } from '../Chip';
-import { keepsFocus } from './keepsFocus';
+import { keepsFocus } from '../keepsFocus';
 
 interface Props {
   typed: string;

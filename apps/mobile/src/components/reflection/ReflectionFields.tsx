@@ -8,7 +8,7 @@ import { Chip, PillRow } from '../Chip';
 import { Field } from '../Field';
 import { Text } from '../Text';
 import { ConceptSuggestions } from './ConceptSuggestions';
-import { keepsFocus } from './keepsFocus';
+import { keepsFocus } from '../keepsFocus';
 import { PartNumber } from './PartNumber';
 
 const PLACEHOLDERS: Record<Part, string> = {
@@ -71,6 +71,7 @@ export function ReflectionFields(props: Props): ReactNode {
           label={PART_LABELS[part]}
           hideLabel
           multiline
+          maths
           placeholder={PLACEHOLDERS[part]}
           value={value[part]}
           problem={problemWith(part, value[part])}

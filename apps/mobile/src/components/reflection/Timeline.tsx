@@ -1,5 +1,5 @@
 // Reviews down a line, newest first, each with its grade and its reflection.
-import type { ReviewLog } from '@mistake-journal/shared';
+import { isFirstReflection, type ReviewLog } from '@mistake-journal/shared';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -15,10 +15,6 @@ import { ReflectionTexts } from './ReflectionTexts';
 
 const PAGE = 10;
 const FIRST_REFLECTION = { label: 'First reflection', tone: 'violet' } as const;
-
-/** The quick pass keeps its reflection as a practice Again, before any review. */
-const isFirstReflection = ({ practice, grade }: ReviewLog): boolean =>
-  Boolean(practice) && grade === 'again';
 
 interface Props {
   /** Oldest first. */
@@ -37,7 +33,7 @@ export function Timeline({ logs, hideBefore = 0, onCorrect }: Props): ReactNode 
     <>
       <View role="list" aria-label="Reviews">
         {shown.map((log, index) => {
-          const isFirst = log === logs[0] && isFirstReflection(log);
+          const isFirst = isFirstReflection(log, logs);
           const { label, tone } = isFirst ? FIRST_REFLECTION : GRADE_LOOKS[log.grade];
           const date = dateWords(log.at, Date.now());
           const isOpen = log.at >= hideBefore;

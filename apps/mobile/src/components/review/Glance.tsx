@@ -9,7 +9,7 @@ import { CoveredImage } from '../images/CoveredImage';
 import { Thumbnail } from '../images/Thumbnail';
 import { fill } from '../layout';
 import { AnswerCard, hasAnswer } from '../question/AnswerCard';
-import { keepsFocus } from '../reflection/keepsFocus';
+import { keepsFocus } from '../keepsFocus';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 

@@ -8,7 +8,7 @@ import { selectAttempt } from '../../features/review/selectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { Field } from '../Field';
 import { AnswerCard, hasAnswer } from '../question/AnswerCard';
-import { keepsFocus } from '../reflection/keepsFocus';
+import { keepsFocus } from '../keepsFocus';
 import { Hint } from '../Text';
 import { TextButton } from '../TextButton';
 import { useTask } from '../useTask';
@@ -41,6 +41,7 @@ export function RevealedAnswer({ question, onTyping }: Props): ReactNode {
             label="Answer"
             hideLabel
             multiline
+            maths
             autoFocus={wasAsked}
             placeholder="The correct answer"
             value={typed ?? ''}

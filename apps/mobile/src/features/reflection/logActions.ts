@@ -1,11 +1,12 @@
 // Every change that a learner can make to review logs. Each resolves once it is stored.
+import { countsInPractice, isPracticeOn } from '@mistake-journal/shared';
 import type { Reflection, ReviewLog } from '@mistake-journal/shared';
 import { deviceMoment } from '../../lib/deviceTime';
 import type { Journal } from '../../storage/Journal';
 import type { Transaction } from '../../storage/Transaction';
-import { hasReflection, reflectionOf } from './reflection';
+import { EMPTY_REFLECTION, hasReflection, reflectionOf } from './reflection';
 
-type NewLog = Pick<ReviewLog, 'id' | 'questionId' | 'grade' | 'practice'> & { deleted?: boolean };
+type NewLog = Pick<ReviewLog, 'id' | 'questionId' | 'grade' | 'practice' | 'seenReps'> & { deleted?: boolean };
 
 export function addLog(transaction: Transaction, log: NewLog, reflection: Reflection): void {
   // Logs replay in order of time, so a grade must follow the last even if that one's clock was ahead.
@@ -16,6 +17,21 @@ export function addLog(transaction: Transaction, log: NewLog, reflection: Reflec
     at: Math.max(transaction.now, lastAt + 1),
     timezone: deviceMoment().timezone,
   });
+}
+
+/** A grade given outside a sitting, under the same rules of practice. */
+export function addReview(
+  transaction: Transaction,
+  review: Pick<ReviewLog, 'id' | 'questionId' | 'grade'>,
+  reflection: Reflection = EMPTY_REFLECTION,
+): void {
+  const { srs } = transaction.get('questions', review.questionId) ?? {};
+  if (!srs) return;
+  const moment = { ...deviceMoment(), now: transaction.now };
+  const logs = transaction.logsOf(review.questionId);
+  const isPractice = isPracticeOn(srs, moment) && !countsInPractice(review.grade, logs, moment);
+  const log = { ...review, practice: isPractice || undefined, seenReps: srs.reps };
+  addLog(transaction, log, reflection);
 }
 
 /**

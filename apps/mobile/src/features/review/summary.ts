@@ -1,6 +1,6 @@
 // What the end screen says about a sitting, and about what comes next.
-import { distinctNames, GRADES, isNew, localDay, MISTAKE_TYPES } from '@mistake-journal/shared';
-import { startOfLocalDay } from '@mistake-journal/shared';
+import { distinctNames, GRADES, isNew, MISTAKE_TYPES } from '@mistake-journal/shared';
+import { startOfStudyDay, studyDay } from '@mistake-journal/shared';
 import type { Grade, MistakeType, Moment, Question } from '@mistake-journal/shared';
 import { createSelector } from '@reduxjs/toolkit';
 import type { State } from '../../store/hooks';
@@ -57,7 +57,7 @@ export function nextDueDay(
   questions: readonly Question[],
   { now, timezone }: Moment,
 ): { at: number; count: number } | undefined {
-  const endOfDay = (at: number): number => startOfLocalDay(localDay(at, timezone) + 1, timezone);
+  const endOfDay = (at: number): number => startOfStudyDay(studyDay(at, timezone) + 1, timezone);
   const tomorrow = endOfDay(now);
   const dates = questions.flatMap(({ srs }) =>
     isNew(srs) || srs.dueAt < tomorrow ? [] : srs.dueAt,

@@ -4,7 +4,7 @@ import type { Journal } from '../../storage/Journal';
 
 export function saveSettings(
   journal: Journal,
-  settings: Partial<Pick<User, 'reminderEnabled' | 'reminderTime' | 'dailyLimit'>>,
+  settings: Partial<Pick<User, 'reminderEnabled' | 'reminderTime' | 'dailyLimit' | 'sittingSize'>>,
 ): Promise<User> {
   return journal.transact((transaction) =>
     transaction.save('users', { ...settings, id: journal.accountId }),

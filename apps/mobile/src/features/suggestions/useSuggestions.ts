@@ -4,7 +4,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import type { ViewProps } from 'react-native';
 import { useAppDispatch, useAppStore, useFocusedSelector } from '../../store/hooks';
-import { selectQuestion, selectQuestions } from '../journal/selectors';
+import { selectLogsOf, selectQuestion, selectQuestions } from '../journal/selectors';
 import { applyRanking } from './applyRanking';
 import { requestRanking } from './requestRanking';
 import { useHeldStill } from './useHeldStill';
@@ -33,10 +33,11 @@ export function useSuggestions(moment: Moment): {
 } {
   const store = useAppStore();
   const questions = useFocusedSelector(selectQuestions);
+  const logsOf = useFocusedSelector(selectLogsOf);
   const [ranking, listProps] = useHeldStill(useFocusedSelector((state) => state.suggestions));
   const candidates = useMemo(
-    () => localSuggestions(questions, moment, LIMITS.suggestionCandidates),
-    [questions, moment],
+    () => localSuggestions(questions, logsOf, moment, LIMITS.suggestionCandidates),
+    [questions, logsOf, moment],
   );
 
   const questionOf = (id: string) => selectQuestion(store.getState(), id);
