@@ -68,19 +68,19 @@ export function Screen(props: Props): ReactNode {
       </View>
       {/* The keyboard covers the home bar's space, which the offset gives back. */}
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-barSpace} style={fill}>
-<WithMathsSigns>
-        {layout === 'scroll' ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[column, styles.content]}
-          >
-            {children}
-            <View style={{ height: footer ? 0 : barSpace }} />
-          </ScrollView>
-        ) : (
-          <View style={[fill, layout === 'fixed' && [column, styles.stack]]}>{children}</View>
-        )}
-</WithMathsSigns>
+        <WithMathsSigns>
+          {layout === 'scroll' ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[column, styles.content]}
+            >
+              {children}
+              <View style={{ height: footer ? 0 : barSpace }} />
+            </ScrollView>
+          ) : (
+            <View style={[fill, layout === 'fixed' && [column, styles.stack]]}>{children}</View>
+          )}
+        </WithMathsSigns>
         {footer ? (
           <View style={[column, styles.footer, { marginBottom: barSpace }]}>{footer}</View>
         ) : null}

@@ -35,11 +35,11 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactNode {
             </Text>
             <IconButton icon={X} label="Close" onPress={onClose} />
           </View>
-<WithMathsSigns>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-</WithMathsSigns>
+          <WithMathsSigns>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          </WithMathsSigns>
           {footer ? <View style={styles.content}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>

@@ -108,10 +108,28 @@ describe('after a flight', () => {
     applyGrade(freshSrs(0), { grade: 'good', at: Date.parse(at), timezone });
 
   test.each([
-    ['west', 'Asia/Tokyo', '2025-03-10T10:00+09:00', 'America/Los_Angeles', '2025-03-11T04:00-07:00'],
+    [
+      'west',
+      'Asia/Tokyo',
+      '2025-03-10T10:00+09:00',
+      'America/Los_Angeles',
+      '2025-03-11T04:00-07:00',
+    ],
     ['west', 'Europe/London', '2025-03-10T09:00Z', 'America/Los_Angeles', '2025-03-11T04:00-07:00'],
-    ['east', 'America/Los_Angeles', '2025-03-10T20:00-07:00', 'Asia/Tokyo', '2025-03-12T04:00+09:00'],
-    ['a little east', 'Europe/London', '2025-03-10T09:00Z', 'Europe/Paris', '2025-03-11T05:00+01:00'],
+    [
+      'east',
+      'America/Los_Angeles',
+      '2025-03-10T20:00-07:00',
+      'Asia/Tokyo',
+      '2025-03-12T04:00+09:00',
+    ],
+    [
+      'a little east',
+      'Europe/London',
+      '2025-03-10T09:00Z',
+      'Europe/Paris',
+      '2025-03-11T05:00+01:00',
+    ],
   ])('%s from %s at %s, a pass is due in %s at %s', (_way, from, at, timezone, due) => {
     expect(dueTime(passedIn(from, at), timezone)).toBe(Date.parse(due));
   });

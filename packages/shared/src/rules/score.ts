@@ -35,8 +35,7 @@ export function localReasons(question: Scored, moment: Moment): string[] {
   const reasons: string[] = [];
   if (srs.lapses > 0) reasons.push(`Missed ${srs.lapses}×`);
   if (question.important) reasons.push('Important');
-  if (isDue(srs, moment))
-    reasons.push(srs.dueAt < dayOf(moment).start ? 'Overdue' : 'Due today');
+  if (isDue(srs, moment)) reasons.push(srs.dueAt < dayOf(moment).start ? 'Overdue' : 'Due today');
   if (unseen >= UNSEEN_DAYS_WORTH_SAYING) reasons.push(`Not seen ${unseen} days`);
   if (isNew(srs)) reasons.push('New');
   return reasons.length ? reasons : ['Keep it fresh'];

@@ -58,7 +58,9 @@ test.each([
   [20, 4, 3, [4, 3]],
   ['all', 277, 20, [277, 20]],
 ])('a sitting of %s from %d due and %d new takes %j', (size, dueCount, newCount, taken) => {
-  const [due, fresh] = [dueCount, newCount].map((length) => Array.from({ length }, () => aQuestion()));
+  const [due, fresh] = [dueCount, newCount].map((length) =>
+    Array.from({ length }, () => aQuestion()),
+  );
   expect(sittingFrom({ due, fresh }, size)).toEqual([
     ...due.slice(0, taken[0]),
     ...fresh.slice(0, taken[1]),
@@ -109,8 +111,8 @@ describe('local suggestions', () => {
       reviewed('waiting', [['again', MINUTE]]),
       back,
     ];
-    expect(localSuggestions(questions, noLogs, moment, 10).map(({ questionId }) => questionId)).toEqual([
-      back.id,
-    ]);
+    expect(
+      localSuggestions(questions, noLogs, moment, 10).map(({ questionId }) => questionId),
+    ).toEqual([back.id]);
   });
 });

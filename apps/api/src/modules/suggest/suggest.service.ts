@@ -1,5 +1,10 @@
 // Orders a device's candidates by the learner's own review history, and says why.
-import { assess, localReasons, type SuggestAnswer, type SuggestRequest } from '@mistake-journal/shared';
+import {
+  assess,
+  localReasons,
+  type SuggestAnswer,
+  type SuggestRequest,
+} from '@mistake-journal/shared';
 import type { UserDocument } from '../../models/user.model';
 import { findLogs, findQuestions } from '../sync/records';
 

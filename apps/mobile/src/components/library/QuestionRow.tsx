@@ -40,7 +40,10 @@ export const QuestionRow = memo(function QuestionRow(props: Props): ReactNode {
         {isNew(srs) ? (
           <Badge label="New" tone="violet" />
         ) : (
-          <Badge label={dueWords(srs, now)} tone={isDue(srs, { ...deviceMoment(), now }) ? 'rose' : 'plain'} />
+          <Badge
+            label={dueWords(srs, now)}
+            tone={isDue(srs, { ...deviceMoment(), now }) ? 'rose' : 'plain'}
+          />
         )}
         <MarkBadges question={question} most={MARKS_SHOWN} />
       </QuestionCard>

@@ -6,7 +6,9 @@ import type { Journal } from '../../storage/Journal';
 import type { Transaction } from '../../storage/Transaction';
 import { EMPTY_REFLECTION, hasReflection, reflectionOf } from './reflection';
 
-type NewLog = Pick<ReviewLog, 'id' | 'questionId' | 'grade' | 'practice' | 'seenReps'> & { deleted?: boolean };
+type NewLog = Pick<ReviewLog, 'id' | 'questionId' | 'grade' | 'practice' | 'seenReps'> & {
+  deleted?: boolean;
+};
 
 export function addLog(transaction: Transaction, log: NewLog, reflection: Reflection): void {
   // Logs replay in order of time, so a grade must follow the last even if that one's clock was ahead.
