@@ -32,7 +32,7 @@ export default ts.config(
   {
     ignores: [
       '**/{dist,.expo,.cache,test-results,bench-results}/',
-      'apps/mobile/{android,ios,public}/',
+      'apps/mobile/{android,generated,ios,public}/',
     ],
   },
   js.configs.recommended,

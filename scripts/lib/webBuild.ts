@@ -13,7 +13,8 @@ const PREPARE = join(MOBILE, 'scripts', 'prepare-web.mjs');
 const OFFLINE_WORKER = join(import.meta.dirname, 'offlineWorker.js');
 const STAMP = join(CACHE, 'web.inputs');
 const SOURCES = [MOBILE, join(ROOT, 'packages')];
-const NOT_INPUT = /^(\..*|node_modules|dist|android|ios|test|testing)$|\.test\.|^expo-env/;
+const NOT_INPUT =
+  /^(\..*|node_modules|dist|generated|android|ios|test|testing)$|\.test\.|^expo-env/;
 const COMPRESSIBLE = /\.(html|js|css|json|wasm|ttf|svg|ico)$/;
 // Within a tenth of the best size, at a fiftieth of its time.
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 5 } };

@@ -27,6 +27,11 @@ jest.mock('expo-notifications', () => require('./notificationCentre').expoNotifi
 for (const dialog of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
   jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${dialog}`, () => ({}));
 }
+jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
+// Jest has no browser to run the page reader in, so screens see it as missing.
+jest.mock('../src/lib/reader', () => ({
+  runReader: jest.fn(() => Promise.reject(new Error('The page reader could not run.'))),
+}));
 // Unit tests make no network call; the ones about sync undo this.
 jest.mock('../src/features/sync/useSync', () => ({ useSync() {} }));
 

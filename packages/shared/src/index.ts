@@ -32,3 +32,4 @@ export * from './sync/kinds';
 export * from './sync/planWrites';
 export * from './sync/values';
 export * from './sync/versions';
+export * from './base64';

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
 import { createStore } from '../../features/appStore';
+import { HiddenPages } from '../../lib/reader/HiddenPages';
 import { Themed } from '../../theme/useTheme';
 import { fill } from '../layout';
 import { Toasts } from '../Toasts';
@@ -18,6 +19,7 @@ export function AppRoot(): ReactNode {
           <StatusBar style="auto" />
           <AuthGate />
           <Toasts />
+          <HiddenPages />
         </Themed>
       </Provider>
     </GestureHandlerRootView>

@@ -1,0 +1,4 @@
+// A browser runs the reader in a worker of its own.
+export function HiddenPages(): null {
+  return null;
+}
