@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { isTimeZone } from '../rules/localDay';
 import { countCharacters } from '../rules/text';
-import { revisionSchema } from './revision';
+import { keptVersionsSchema, stampsSchema } from './stamps';
 
 const END_OF_YEAR_9999 = 253_402_300_799_999;
 
@@ -26,5 +26,6 @@ export const syncedFields = {
   ownerId: z.string().max(64).default(''),
   updatedAt: timestampSchema,
   deleted: z.boolean().default(false),
-  revision: revisionSchema.optional(),
+  stamps: stampsSchema.optional(),
+  keptVersions: keptVersionsSchema.optional(),
 };

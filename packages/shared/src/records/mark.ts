@@ -1,7 +1,7 @@
 // An icon and a label that a learner puts on questions.
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { limitedText, syncedFields } from './fields';
+import { idSchema, limitedText, syncedFields } from './fields';
 
 export const markLabelSchema = limitedText('A mark’s label', LIMITS.markLabelLength).regex(
   /\S/,
@@ -13,5 +13,7 @@ export const markSchema = z.looseObject({
   /** A lucide icon's name. */
   icon: z.string().min(1).max(64),
   label: markLabelSchema,
+  /** On the tombstone of a twin: the one that took its questions. */
+  mergedInto: idSchema.optional(),
 });
 export type Mark = z.infer<typeof markSchema>;

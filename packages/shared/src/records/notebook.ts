@@ -1,7 +1,7 @@
 // A learner's own group of questions.
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { limitedText, syncedFields, timestampSchema } from './fields';
+import { idSchema, limitedText, syncedFields, timestampSchema } from './fields';
 
 export const notebookNameSchema = limitedText('A notebook’s name', LIMITS.notebookNameLength).regex(
   /\S/,
@@ -11,6 +11,8 @@ export const notebookNameSchema = limitedText('A notebook’s name', LIMITS.note
 export const notebookSchema = z.looseObject({
   ...syncedFields,
   name: notebookNameSchema,
+  /** On the tombstone of a twin: the one that took its questions. */
+  mergedInto: idSchema.optional(),
   createdAt: timestampSchema,
 });
 export type Notebook = z.infer<typeof notebookSchema>;

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { idSchema, limitedText, syncedFields, timestampSchema } from './fields';
 import { imageInfoSchema, imagePathSchema } from './image';
-import { editIdSchema } from './revision';
+import { isStamped } from './stamps';
 
 export const MISTAKE_TYPES = [
   'careless',
@@ -54,6 +54,10 @@ const originSchema = z.object({
   /** The name of the PDF that it came from. */
   file: limitedText('A file’s name', LIMITS.detailLength).optional(),
 });
+const TOO_MANY_TAGS = `A question can have at most ${LIMITS.tagsPerQuestion} tags.`;
+const MOST_MERGED_MEMBERS = 200;
+
+const tagSchema = limitedText('A tag', LIMITS.tagLength).min(1);
 
 const contentFields = {
   text: limitedText('The question').default(''),
@@ -65,10 +69,7 @@ const contentFields = {
   examRange: limitedText('An exam range', LIMITS.detailLength).optional(),
   difficulty: z.number().int().min(1).max(5).optional(),
   mistakeType: z.enum(MISTAKE_TYPES).optional(),
-  tags: z
-    .array(limitedText('A tag', LIMITS.tagLength).min(1))
-    .max(LIMITS.tagsPerQuestion, `A question can have at most ${LIMITS.tagsPerQuestion} tags.`)
-    .default([]),
+  tags: z.array(tagSchema).max(LIMITS.tagsPerQuestion, TOO_MANY_TAGS).default([]),
   markIds: z.array(idSchema).default([]),
   notebookIds: z.array(idSchema).default([]),
   important: z.boolean().default(false),
@@ -85,16 +86,6 @@ const bodyMissing = { path: ['text'], message: 'Add some text or at least one im
 export const questionContentSchema = z.object(contentFields).refine(hasBody, bodyMissing);
 export type QuestionContent = z.infer<typeof questionContentSchema>;
 
-export const CONTENT_KEYS = Object.keys(contentFields) as (keyof QuestionContent)[];
-
-/** An edit that lost to a later one made without seeing it. */
-const otherVersionSchema = z.object({
-  id: editIdSchema,
-  updatedAt: timestampSchema,
-  content: z.looseObject(contentFields),
-});
-export type OtherVersion = z.infer<typeof otherVersionSchema>;
-
 export const questionSchema = z
   .looseObject({
     ...syncedFields,
@@ -103,7 +94,20 @@ export const questionSchema = z
     srs: srsSchema,
     /** Left out of Today, exams and the suggestions. */
     retired: z.boolean().optional(),
-    otherVersions: z.array(otherVersionSchema).max(LIMITS.otherVersions).optional(),
+    imagePaths: z.array(imagePathSchema).max(MOST_MERGED_MEMBERS).default([]),
+    imageInfo: z.array(imageInfoSchema).max(MOST_MERGED_MEMBERS).optional(),
+    tags: z.array(tagSchema).max(MOST_MERGED_MEMBERS).default([]),
+    /** While it is deleted: the notebooks that it goes back into. */
+    formerNotebookIds: z.array(idSchema).optional(),
   })
-  .refine((question) => question.deleted || hasBody(question), bodyMissing);
+  .superRefine((question, context) => {
+    // Edits that each keep these rules can break them together, and a merge must lose nothing.
+    if (isStamped(question)) return;
+    const refuse = (field: string, message: string): void =>
+      context.addIssue({ code: 'custom', path: [field], message });
+    const images = Math.max(question.imagePaths.length, question.imageInfo?.length ?? 0);
+    if (images > LIMITS.imagesPerQuestion) refuse('imagePaths', TOO_MANY_IMAGES);
+    if (question.tags.length > LIMITS.tagsPerQuestion) refuse('tags', TOO_MANY_TAGS);
+    if (!question.deleted && !hasBody(question)) refuse('text', bodyMissing.message);
+  });
 export type Question = z.infer<typeof questionSchema>;

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { idSchema, limitedText, timestampSchema, timeZoneSchema } from './fields';
-import { revisionSchema } from './revision';
+import { stampsSchema } from './stamps';
 
 export const DEFAULT_SETTINGS = {
   reminderEnabled: false,
@@ -33,6 +33,6 @@ export const userSchema = z.looseObject({
   sittingSize: z.literal(SITTING_SIZES).optional(),
   timezone: timeZoneSchema,
   pushId: z.string().max(256).optional(),
-  revision: revisionSchema.optional(),
+  stamps: stampsSchema.optional(),
 });
 export type User = z.infer<typeof userSchema>;

@@ -6,7 +6,9 @@ import { notebookSchema } from '../records/notebook';
 import { questionSchema } from '../records/question';
 import { reviewLogSchema } from '../records/reviewLog';
 import { userSchema } from '../records/user';
-import { mergeQuestions, mergeRecords } from './merge';
+import { freshSrs } from '../rules/schedule';
+import { mergeRecords } from './merge';
+import type { MergeRules } from './parts';
 import { sameJson } from './values';
 
 /**
@@ -14,22 +16,38 @@ import { sameJson } from './values';
  * stored and sent in this order: questions come last, after their logs and whatever they refer to.
  */
 const TABLE = {
-  users: { schema: userSchema, merge: mergeRecords },
-  notebooks: { schema: notebookSchema, merge: mergeRecords },
-  marks: { schema: markSchema, merge: mergeRecords },
-  exams: { schema: examSchema, merge: mergeRecords },
-  reviewLogs: { schema: reviewLogSchema, merge: mergeRecords },
-  questions: { schema: questionSchema, merge: mergeQuestions },
+  users: { schema: userSchema },
+  notebooks: { schema: notebookSchema, blank: { name: '-', createdAt: 0 } },
+  marks: { schema: markSchema, blank: { icon: '-', label: '-' } },
+  exams: { schema: examSchema, blank: { createdAt: 0, date: '1970-01-01', scope: { subject: '-' } } },
+  reviewLogs: {
+    schema: reviewLogSchema,
+    texts: ['whyMissed', 'concept', 'correctMethod'],
+    blank: { at: 0, timezone: 'UTC', grade: 'again' },
+  },
+  questions: {
+    schema: questionSchema,
+    lists: {
+      tags: {},
+      markIds: {},
+      notebookIds: { whileDeleted: 'formerNotebookIds' },
+      imagePaths: {},
+      imageInfo: { by: 'path' },
+    },
+    texts: ['text', 'answer'],
+    content: ['text', 'answer', 'imagePaths'],
+    blank: { createdAt: 0, srs: freshSrs(0) },
+  },
 };
 
 export type SyncKind = keyof typeof TABLE;
 export type SyncRecords = { [K in SyncKind]: z.infer<(typeof TABLE)[K]['schema']> };
 export type SyncRecord = SyncRecords[SyncKind];
 
-interface KindOf<R> {
+interface KindOf<R> extends MergeRules {
   schema: z.ZodType<R>;
-  /** Gives the same record whichever copy comes first. */
-  merge: (a: R, b: R) => R;
+  /** What a wiped tombstone holds in the fields that its schema demands. */
+  blank?: object;
 }
 
 export const RECORD_KINDS: { [K in SyncKind]: KindOf<SyncRecords[K]> } = TABLE;
@@ -57,8 +75,7 @@ export const changeKey = (kind: SyncKind, id: string): string => `${kind}/${id}`
 
 /** Both are of one kind and have one id. */
 export function mergeChanges(a: Change, b: Change): Change {
-  const { merge } = RECORD_KINDS[a.kind] as KindOf<SyncRecord>;
-  return changeOf(a.kind, merge(a.record, b.record));
+  return changeOf(a.kind, mergeRecords<SyncRecord>(a.record, b.record, RECORD_KINDS[a.kind]));
 }
 
 /** Whether two copies say the same, apart from the schedule, which follows from the logs. */

@@ -1,57 +1,67 @@
-// How two copies of a record become one. The table of kinds says which rule each kind follows.
-import type { Question } from '../records/question';
-import { remember, revisionOf, type Revised } from './edits';
-import { canonicalJson } from './values';
-import { keptVersions } from './versions';
+// How two copies of a record become one: part by part, the later change wins.
+import type { SrsState } from '../records/question';
+import { allowForUnseenEdit, inFormat2 } from './format1';
+import { baseOf, partOf, putTogether, takeApart } from './parts';
+import type { Mergeable, MergeRules, Part, Parts } from './parts';
+import { canonicalJson, isEmpty, sameJson } from './values';
+import { versionOf, withVersions } from './versions';
 
-type Copy = Revised & Record<string, unknown>;
+/** Gives the same record in any order and any number of times. */
+export function mergeRecords<R extends Mergeable>(one: R, other: R, rules: MergeRules): R {
+  const [a, b] = [inFormat2(one), inFormat2(other)];
+  if (a.stamps?.wiped || b.stamps?.wiped) return mergeWithWiped(a, b);
+  const merged = baseOf(a) >= baseOf(b) ? mergeParts(a, b, rules) : mergeParts(b, a, rules);
+  if (!a.stamps && !b.stamps) delete merged.stamps;
 
-export function mergeRecords<R extends Copy>(a: R, b: R): R {
-  return wins(a, b) ? havingSeen(a, b) : havingSeen(b, a);
+  const views = [a, b].flatMap(({ srs }) => (srs as SrsState | undefined)?.lastViewedAt ?? []);
+  if (!views.length) return merged;
+  return { ...merged, srs: { ...(merged.srs as SrsState), lastViewedAt: Math.max(...views) } };
 }
 
-/** Also keeps the edit that lost, and the later view. */
-export function mergeQuestions(a: Question, b: Question): Question {
-  const [winner, loser] = wins(a, b) ? [a, b] : [b, a];
-  const { otherVersions: _replaced, ...question } = havingSeen(winner, loser);
-  const otherVersions = keptVersions(winner, loser);
-  const views = [winner, loser].flatMap(({ srs }) => srs.lastViewedAt ?? []);
-  const srs = views.length ? { ...winner.srs, lastViewedAt: Math.max(...views) } : winner.srs;
-  return { ...question, srs, ...(otherVersions && { otherVersions }) } as Question;
-}
-
-function wins(a: Copy, b: Copy): boolean {
-  const [revisionA, revisionB] = [revisionOf(a), revisionOf(b)];
-  // What an edit has seen is older than it, whatever a wrong clock wrote on either.
-  const aSawB = revisionA.seen.includes(revisionB.id);
-  if (aSawB !== revisionB.seen.includes(revisionA.id)) return aSawB;
-  if (a.updatedAt !== b.updatedAt) {
-    // One edit has two times when the server has corrected it; the first correction stands.
-    return revisionA.id === revisionB.id ? a.updatedAt < b.updatedAt : a.updatedAt > b.updatedAt;
+/** `a` is the copy that was written whole last. */
+function mergeParts<R extends Mergeable>(a: R, b: R, rules: MergeRules): R {
+  const sides = allowForUnseenEdit([a, takeApart(a, rules)], [b, takeApart(b, rules)]);
+  const [left, right] = sides;
+  const parts: Parts = { base: Math.max(left.base, right.base), byKey: new Map() };
+  for (const key of new Set([...left.byKey.keys(), ...right.byKey.keys()])) {
+    parts.byKey.set(key, later(partOf(left, key), partOf(right, key)));
   }
-  if (a.deleted !== b.deleted) return a.deleted === true;
-  if (revisionA.id !== revisionB.id) return revisionA.id > revisionB.id;
-  // The smaller text is also the earlier `at` or `createdAt`, where only a correction differs.
-  return tieBreaker(a) <= tieBreaker(b);
+
+  const lost = (rules.texts ?? []).flatMap((field) =>
+    sides
+      .map((side) => partOf(side, field))
+      .filter((part) => part.at > parts.base && part.value && !sameJson(part, partOf(parts, field)))
+      .map(({ value, at }) => versionOf({ [field]: value }, at)),
+  );
+  const [wholeEdit] = [a, b]
+    .flatMap((copy) => (baseOf(copy) === parts.base && copy.stamps?.wholeEdit) || [])
+    .sort();
+  const updatedAt = Math.max(a.updatedAt, b.updatedAt);
+  const frame = { ...a, updatedAt, stamps: { ...a.stamps, at: updatedAt, wholeEdit } };
+  return withVersions(putTogether(frame, parts, rules), {
+    keep: [...lost, ...(b.keptVersions ?? [])],
+    giveUp: b.stamps?.replaced,
+  });
 }
 
-function tieBreaker(record: Copy): string {
-  const { srs, ownerId, revision, otherVersions, ...edited } = record;
-  return canonicalJson(edited);
+/** On a tie something beats nothing, so a delete wins, and then the values decide. */
+function later(a: Part, b: Part): Part {
+  if (a.at !== b.at) return a.at > b.at ? a : b;
+  if (a.value === undefined || b.value === undefined) return a.value === undefined ? b : a;
+  if (isEmpty(a.value) !== isEmpty(b.value)) return isEmpty(a.value) ? b : a;
+  return a.value === b.value || canonicalJson(a.value) <= canonicalJson(b.value) ? a : b;
 }
 
-function havingSeen<R extends Copy>(winner: R, loser: R): R {
-  if (!winner.revision && !loser.revision) return winner;
-  const [won, lost] = [revisionOf(winner), revisionOf(loser)];
-  if (won.id === lost.id) {
-    const [fuller, other] = [won.seen, lost.seen].sort(
-      (x, y) => y.length - x.length || (x.join() < y.join() ? -1 : 1),
-    );
-    return { ...winner, revision: { ...won, seen: remember(fuller, other) } };
-  }
-  // A stale copy must not push newer edits out of a full list.
-  const isStale = won.seen.includes(lost.id);
-  const learned = [lost.id, ...lost.seen].filter((id) => id !== won.id && !won.seen.includes(id));
-  const seen = isStale ? remember(won.seen, learned) : remember([lost.id], won.seen, learned);
-  return { ...winner, revision: { ...won, seen } };
+/** When the record was last deleted, restored or given new content. */
+export function fateDecidedAt(record: Mergeable): number {
+  return record.stamps?.parts?.deleted ?? baseOf(record);
+}
+
+/** A wiped tombstone has nothing to add to a copy that came back later, and empties any other. */
+function mergeWithWiped<R extends Mergeable>(a: R, b: R): R {
+  const lead = fateDecidedAt(a) - fateDecidedAt(b) || (a.stamps?.wiped ? 1 : -1);
+  const winner = lead > 0 ? a : b;
+  const at = Math.max(a.updatedAt, b.updatedAt);
+  if (at === winner.updatedAt) return winner;
+  return { ...winner, updatedAt: at, stamps: { ...winner.stamps, at, base: baseOf(winner) } };
 }

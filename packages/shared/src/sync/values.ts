@@ -26,3 +26,13 @@ export function nestsDeeperThan(levels: number, value: unknown): boolean {
   if (value === null || typeof value !== 'object') return false;
   return levels === 0 || Object.values(value).some((inner) => nestsDeeperThan(levels - 1, inner));
 }
+
+/** Nothing, `false`, or a text, list or object with nothing in it. */
+export function isEmpty(value: unknown): boolean {
+  if (typeof value === 'object' && value !== null) return Object.keys(value).length === 0;
+  return !value && value !== 0;
+}
+
+export function withoutEmpty<Value extends object>(value: Value): Value {
+  return Object.fromEntries(Object.entries(value).filter(([, inner]) => !isEmpty(inner))) as Value;
+}

@@ -1,80 +1,61 @@
-// The versions of a question that lost to a later edit, kept until the learner decides on them.
+// Texts that lost to a later edit, kept until the learner decides on them.
 import { LIMITS } from '../limits';
-import { CONTENT_KEYS, type OtherVersion, type Question } from '../records/question';
-import { isNamedByTime, revisionOf } from './edits';
-import { jsonBytes, sameJson } from './values';
+import { REMEMBERED_VERSIONS, type KeptVersion } from '../records/stamps';
+import type { Fields, Mergeable } from './parts';
+import { canonicalJson, sameJson, withoutEmpty } from './values';
 
-// Leaves room for the question to be pushed again with its versions.
-const KEPT_BYTES = LIMITS.pushBytes * 0.9;
-
-type Content = OtherVersion['content'];
-
-/** Lists every key, so that spreading it over a question also clears what it lacks. */
-function contentOf(source: Content): Content {
-  return Object.fromEntries(CONTENT_KEYS.map((key) => [key, source[key]])) as Content;
+/** Every device gives a version the same id, and ids sort by time. The hash is FNV-1a. */
+export function versionOf(content: Fields, at: number, salt = ''): KeptVersion {
+  const text = salt + canonicalJson(content);
+  let hash = 0x811c9dc5;
+  for (let index = 0; index < text.length; index += 1) {
+    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
+  }
+  const updatedAt = Math.floor(at);
+  return { id: `${updatedAt.toString(36)}-${(hash >>> 0).toString(36)}`, updatedAt, content };
 }
 
-function asVersion(question: Question): OtherVersion {
-  const { id, at } = revisionOf(question);
-  return { id, updatedAt: at, content: contentOf(question) };
-}
-
-/** Whether `question` knows of an edit and has since replaced or discarded it. */
-function hasDropped(question: Question, editId: string): boolean {
-  const stillKept = question.otherVersions?.some((version) => version.id === editId);
-  return !stillKept && revisionOf(question).seen.includes(editId);
-}
-
-function isUnseenEdit(loser: Question, winner: Question): boolean {
-  const [lost, won] = [revisionOf(loser), revisionOf(winner)];
-  if (loser.deleted || lost.id === won.id || won.seen.includes(lost.id)) return false;
-  // Clients that write no revisions never say what they have seen, so they simply take turns.
-  if (isNamedByTime(lost) && isNamedByTime(won)) return false;
-  return !sameJson(contentOf(loser), contentOf(winner));
-}
-
-/** The other versions of two merged copies, newest first; undefined when there are none. */
-export function keptVersions(winner: Question, loser: Question): OtherVersion[] | undefined {
-  const candidates = [
-    ...(winner.otherVersions ?? []).filter(({ id }) => !hasDropped(loser, id)),
-    ...(loser.otherVersions ?? []).filter(({ id }) => !hasDropped(winner, id)),
-    ...(isUnseenEdit(loser, winner) ? [asVersion(loser)] : []),
-  ];
-  if (!candidates.length) return undefined;
-
-  const winningId = revisionOf(winner).id;
-  const distinct = candidates
+/** Adds versions to those that a record keeps, and gives up others for good. */
+export function withVersions<R extends Mergeable>(
+  record: R,
+  { keep = [], giveUp = [] }: { keep?: KeptVersion[]; giveUp?: string[] },
+): R {
+  const { keptVersions: before = [], stamps = { at: record.updatedAt }, ...rest } = record;
+  const replaced = [...new Set([...giveUp, ...(stamps.replaced ?? [])])].sort().reverse();
+  const keptVersions = [...new Map([...keep, ...before].map((one) => [one.id, one])).values()]
+    .filter(({ id }) => !replaced.includes(id))
     .sort((a, b) => b.updatedAt - a.updatedAt || (a.id < b.id ? -1 : 1))
-    .map((version) => [version.id, version] as const);
-  let room = KEPT_BYTES - jsonBytes(contentOf(winner));
-  const kept = [...new Map(distinct).values()]
-    .filter((version) => version.id !== winningId && (room -= jsonBytes(version)) >= 0)
     .slice(0, LIMITS.otherVersions);
-  return kept.length ? kept : undefined;
-}
-
-/** Not an edit: it leaves `updatedAt` alone, so it cannot undo an edit made elsewhere. */
-export function discardVersion(question: Question, editId: string): Question {
-  const rest = question.otherVersions?.filter((version) => version.id !== editId);
-  return { ...question, otherVersions: rest?.length ? rest : undefined };
-}
-
-/** Swaps a kept version with the current one, so neither is lost. Save the result as an edit. */
-export function restoreVersion(question: Question, editId: string): Question {
-  const versions = question.otherVersions ?? [];
-  const restored = versions.find((version) => version.id === editId);
-  if (!restored) return question;
   return {
-    ...question,
-    ...contentOf(restored.content),
-    deleted: false,
-    otherVersions: [asVersion(question), ...versions.filter((version) => version !== restored)],
-  };
+    ...rest,
+    ...withoutEmpty({ keptVersions }),
+    stamps: withoutEmpty({ ...stamps, replaced: replaced.slice(0, REMEMBERED_VERSIONS) }),
+  } as R;
 }
 
-/** The images that must stay for a question: its own and those of its kept versions. */
-export function imagesInUse(question: Question): string[] {
-  if (question.deleted) return [];
-  const kept = question.otherVersions?.flatMap((version) => version.content.imagePaths);
-  return kept ? [...new Set([...question.imagePaths, ...kept])] : question.imagePaths;
+export function repeats(record: Fields, { content }: KeptVersion): boolean {
+  return Object.entries(content).every(([field, value]) => sameJson(record[field], value));
+}
+
+/** The kept versions that differ from the record, newest first. */
+export function versionsToOffer(record: Mergeable): KeptVersion[] {
+  return record.keptVersions?.filter((version) => !repeats(record, version)) ?? [];
+}
+
+/** Not an edit: it leaves `updatedAt` alone. */
+export function discardVersion<R extends Mergeable>(record: R, { id }: KeptVersion): R {
+  return withVersions(record, { giveUp: [id] });
+}
+
+/** Takes a discard back. The version needs a new id, as other devices may know of the discard. */
+export function keepVersionAgain<R extends Mergeable>(record: R, version: KeptVersion): R {
+  const { content, updatedAt, id } = version;
+  return withVersions(record, { keep: [versionOf(content, updatedAt, id)] });
+}
+
+/** For a record that has just been edited to say what `version` says: keeps what it said before. */
+export function swapVersion<R extends Mergeable>(edited: R, before: R, version: KeptVersion): R {
+  const content = Object.keys(version.content).map((field) => [field, before[field]]);
+  const kept = versionOf(Object.fromEntries(content), before.updatedAt, version.id);
+  return withVersions(edited, { keep: [kept], giveUp: [version.id] });
 }
