@@ -105,8 +105,7 @@ export class StandInServer {
       data.stamp = Math.max(Date.now(), data.stamp + 1);
       const stored = { change: asSent(change), stamp: data.stamp };
       data.records.set(changeKey(change.kind, change.record.id), stored);
-      if (change.kind === 'questions')
-        imagesInUse(change.record).forEach((path) => this.keep(path));
+      imagesInUse(change.record).forEach((path) => this.keep(path));
     }
     return ok({ rejected, receipt: this.receipt() } satisfies PushAnswer);
   }
@@ -153,8 +152,8 @@ export class StandInServer {
   private remove(path: string): StandInAnswer {
     const image = this.data.images.get(path);
     if (!image) return refusal(404, 'not_found');
-    const { questions } = groupChanges(this.changes());
-    if (questions.flatMap(imagesInUse).includes(path)) return refusal(409, 'image_in_use');
+    const used = this.changes().flatMap(({ record }) => imagesInUse(record));
+    if (used.includes(path)) return refusal(409, 'image_in_use');
     this.data.images.set(path, { ...image, isRemoved: true });
     this.receipt();
     return { status: 204 };

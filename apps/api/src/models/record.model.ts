@@ -13,7 +13,7 @@ export interface RecordDocument {
   json: string;
   /** On a review log. */
   questionId?: string;
-  /** On a live question that has images. */
+  /** On a live question or log that has images. */
   images?: string[];
 }
 

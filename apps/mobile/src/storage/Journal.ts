@@ -1,17 +1,17 @@
 // One account's journal on this device. Every change is stored before anything shows it.
 import { compareLogs, countsForSchedule, sameJson, type ReviewLog } from '@mistake-journal/shared';
 import pLimit from 'p-limit';
-import { z } from 'zod';
+import type { z } from 'zod';
 import type { ImageFiles } from '../lib/imageFiles.types';
 import type { KeyValueStore } from '../lib/keyValue.types';
 import { logged } from '../lib/log';
 import { readJson, writeJson } from '../lib/storedJson';
+import { datedBy } from './datedBy';
+import { checkFormat, migrate } from './format';
 import { KINDS, type Changes, type Entry, type Kind, type Records } from './kinds';
 import { RecordBuckets } from './RecordBuckets';
 import { Transaction, type JournalReader } from './Transaction';
 import { WriteTrail } from './WriteTrail';
-
-export const JOURNAL_FORMAT = 1;
 
 // About 1 MB a read: short enough for the screen to stay alive between reads.
 const BUCKETS_PER_READ = 32;
@@ -29,6 +29,8 @@ export class Journal implements JournalReader {
   readonly files: ImageFiles;
   /** What to add to this device's clock to get the server's. Edits are dated by the server's. */
   clockOffset = 0;
+  /** No change can really be older than this. */
+  lastServerTime = 0;
   private readonly store: KeyValueStore;
   private readonly clock: () => number;
   private readonly prefix: string;
@@ -55,7 +57,8 @@ export class Journal implements JournalReader {
   /** Reads everything but the logs. If a read fails so does this, and nothing can be written. */
   static async open(home: JournalHome): Promise<Journal> {
     const journal = new Journal(home);
-    await journal.checkFormat();
+    const format = { store: home.store, key: `${journal.prefix}format` };
+    const isOlder = await checkFormat(format);
     // The trail is read first, so whatever is written during the load is caught up with later.
     await journal.trail.catchUp(async () => {});
     await journal.load(KINDS_BEFORE_LOGS);
@@ -63,6 +66,7 @@ export class Journal implements JournalReader {
       // A failure here shows up again, with its message, at this tab's next write.
       journal.catchUp().catch(logged('Another tab’s write was not taken in'));
     });
+    if (isOlder) await migrate(journal, format);
     return journal;
   }
 
@@ -93,8 +97,10 @@ export class Journal implements JournalReader {
     return this.buckets[kind].unsynced.values();
   }
 
+  /** The learner's own changes: views and derived values are left out. */
   countUnsynced(): number {
-    return KINDS.reduce((count, kind) => count + this.buckets[kind].unsynced.size, 0);
+    const buckets = KINDS.map((kind) => this.buckets[kind]);
+    return buckets.reduce((count, { unsynced, quiet }) => count + unsynced.size - quiet.size, 0);
   }
 
   subscribe(listener: (changes: Changes) => void): () => void {
@@ -116,7 +122,7 @@ export class Journal implements JournalReader {
   /** Runs `change` on the newest records, one change at a time, and resolves once it is stored. */
   transact<Result>(change: (transaction: Transaction) => Result): Promise<Result> {
     return this.inTurn(async () => {
-      const transaction = new Transaction(this, this.clock());
+      const transaction = new Transaction(this, datedBy(this.clock(), this));
       const outcome = change(transaction);
       await this.commit(transaction);
       return outcome;
@@ -196,15 +202,6 @@ export class Journal implements JournalReader {
         return work();
       });
     });
-  }
-
-  private async checkFormat(): Promise<void> {
-    const key = `${this.prefix}format`;
-    const format = await readJson(this.store, key, z.number());
-    if (format === undefined) return writeJson(this.store, key, JOURNAL_FORMAT);
-    if (format > JOURNAL_FORMAT) {
-      throw new Error('This journal was saved by a newer version of the app. Update the app.');
-    }
   }
 
   private async load(kinds: readonly Kind[]): Promise<void> {

@@ -45,6 +45,8 @@ export class RecordBuckets<R extends { id: string }> {
   private lastBucket = 0;
   /** The sync queue, so that finding it needs no search. */
   readonly unsynced = new Map<string, R>();
+  /** The ids among them that are not counted as changes. */
+  readonly quiet = new Set<string>();
   /** Buckets that could not be parsed. They are never written over. */
   readonly damagedKeys = new Set<string>();
 
@@ -137,9 +139,11 @@ export class RecordBuckets<R extends { id: string }> {
   }
 
   private place(placed: Placed<R>): void {
-    const { record, unsynced } = placed.entry;
+    const { record, unsynced, isQuiet } = placed.entry;
     this.placed.set(record.id, placed);
     if (unsynced) this.unsynced.set(record.id, record);
     else this.unsynced.delete(record.id);
+    if (unsynced && isQuiet) this.quiet.add(record.id);
+    else this.quiet.delete(record.id);
   }
 }

@@ -1,11 +1,12 @@
 // A set of changes to a journal. It reads its own writes, and nothing shows until it is stored.
-import { compareLogs, perKind, RECORD_KINDS, replayLogs, stampEdit } from '@mistake-journal/shared';
-import type { ReviewLog, SyncKind } from '@mistake-journal/shared';
+import { compareLogs, deriveFields, editRecord, perKind } from '@mistake-journal/shared';
+import { RECORD_KINDS, replayLogs } from '@mistake-journal/shared';
+import type { ReviewLog, SyncKind, SyncRecord } from '@mistake-journal/shared';
+import type { Times } from './datedBy';
 import { KINDS, type Entry, type Kind, type Records } from './kinds';
 
 export interface JournalReader {
   readonly accountId: string;
-  readonly clockOffset: number;
   entry<K extends Kind>(kind: K, id: string): Entry<Records[K]> | undefined;
   logsOf(questionId: string): readonly ReviewLog[];
 }
@@ -18,12 +19,16 @@ export class Transaction {
     KINDS,
     () => new Map(),
   );
+  /** The date for whatever is added, viewed or reviewed. */
+  readonly now: number;
   private readonly stagedLogs = new Map<string, Map<string, ReviewLog>>();
 
   constructor(
     private readonly journal: JournalReader,
-    readonly now: number,
-  ) {}
+    private readonly times: Times,
+  ) {
+    this.now = times.event;
+  }
 
   entry<K extends Kind>(kind: K, id: string): Entry<Records[K]> | undefined {
     return this.staged[kind].get(id) ?? this.journal.entry(kind, id);
@@ -41,20 +46,41 @@ export class Transaction {
   }
 
   /**
-   * A learner's edit: lays the fields over the stored record, checks it, stamps it later than the
-   * version it replaces and queues it for sync.
+   * A learner's edit: checks it, stamps what it changes and queues it for sync. With `opened`, the
+   * same fields as the learner saw them, only their differences are laid over the stored record.
    */
-  save<K extends SyncKind>(kind: K, fields: Unstamped<K>): Records[K] {
-    const previous = this.entry(kind, fields.id);
-    const now = this.now + this.journal.clockOffset;
-    const record = RECORD_KINDS[kind].schema.parse({
-      ...previous?.record,
-      ...fields,
-      ...(kind !== 'users' && { ownerId: this.journal.accountId }),
-      ...(previous ? stampEdit(previous.record, now) : { updatedAt: now, revision: undefined }),
-    }) as Records[K];
-    this.putEntry(kind, { ...previous, record, unsynced: true });
+  save<K extends SyncKind>(kind: K, fields: Unstamped<K>, opened?: Partial<Records[K]>): Records[K] {
+    const rules = RECORD_KINDS[kind];
+    const previous = this.get<SyncKind>(kind, fields.id);
+    const now = this.times.edit;
+    const owner = kind !== 'users' && { ownerId: this.journal.accountId };
+    const edited = previous
+      ? editRecord(previous, { fields, opened: opened && { ...opened, id: fields.id }, now }, rules)
+      : { ...fields, ...owner, updatedAt: now, stamps: { at: now } };
+    if (edited === previous) return previous as Records[K];
+    // A merge may pass a limit. Without its stamps, a record is held to every one.
+    const { error } = rules.schema.safeParse({ ...edited, stamps: undefined });
+    if (error && (!previous || rules.schema.safeParse({ ...previous, stamps: undefined }).success)) throw error;
+    const record = rules.schema.parse(edited) as Records[K];
+    this.putEntry(kind, { record, unsynced: true });
     return record;
+  }
+
+  /** Values that any device can work out. They sync, but are no edit and lose to every edit. */
+  derive<K extends SyncKind>(kind: K, fields: Unstamped<K>): void {
+    const rules = RECORD_KINDS[kind];
+    this.amend(kind, fields.id, (record) => {
+      const derived = deriveFields<SyncRecord>(record, fields, rules);
+      return derived === record ? record : (rules.schema.parse(derived) as Records[K]);
+    });
+  }
+
+  /** Queues a change that needs no stamp and is not counted as waiting, such as a view. */
+  amend<K extends SyncKind>(kind: K, id: string, change: (record: Records[K]) => Records[K]): void {
+    const entry = this.entry(kind, id);
+    const record = entry && change(entry.record);
+    if (!entry || !record || record === entry.record) return;
+    this.putEntry(kind, { record, unsynced: true, isQuiet: !entry.unsynced || entry.isQuiet });
   }
 
   /** Stores an entry as it is, with no new stamp. */

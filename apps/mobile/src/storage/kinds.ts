@@ -19,6 +19,8 @@ export const KINDS: Kind[] = [...SYNC_KINDS, 'images'];
 export interface Entry<R> {
   record: R;
   unsynced?: boolean;
+  /** All that waits is nothing that the learner changed, such as a view. */
+  isQuiet?: boolean;
 }
 
 export type Changes = { [K in Kind]?: Records[K][] };

@@ -5,6 +5,7 @@ import { replayLogs } from '../rules/schedule';
 import type { Admitted } from './admit';
 import { groupChanges } from './contract';
 import { changeKey, mergeChanges, sayTheSame, type Change } from './kinds';
+import { isWiped, wipe } from './tombstones';
 import { sameJson } from './values';
 
 /** One owner's stored records, as they were before the push. */
@@ -46,30 +47,39 @@ export async function planWrites(admitted: Admitted[], store: StoredRecords): Pr
   const regraded = logs.map(({ questionId }) => changeKey('questions', questionId));
   const unsent = [...new Set(regraded)].filter((key) => !writes.has(key));
   const unchanged = unsent.length ? groupChanges(await store.find(unsent)).questions : [];
-  const questions = await reschedule(changed, unchanged, newLogs, store);
+  const { questions, wipedLogs } = await reschedule(changed, unchanged, newLogs, store);
+  const others = byKey([...written.filter(({ kind }) => kind !== 'questions'), ...wipedLogs]);
   return [
-    ...written.filter(({ kind }) => kind !== 'questions'),
+    ...others.values(),
     ...questions.map((record): Change => ({ kind: 'questions', record })),
   ].map((change) => ({ change, isNew: writes.has(keyOf(change)) && !stored.has(keyOf(change)) }));
 }
 
-/** All of `changed`, and those of `unchanged` whose schedule the new logs move. */
+/**
+ * All of `changed`, and those of `unchanged` whose schedule the new logs move. The logs of a wiped
+ * question are wiped with it, however late they arrive.
+ */
 async function reschedule(
   changed: Question[],
   unchanged: Question[],
   newLogs: ReviewLog[],
   store: StoredRecords,
-): Promise<Question[]> {
+): Promise<{ questions: Question[]; wipedLogs: Change[] }> {
   const ids = [...changed, ...unchanged].map(({ id }) => id);
-  if (!ids.length) return [];
+  if (!ids.length) return { questions: [], wipedLogs: [] };
   const logs = new Map([...(await store.logsOf(ids)), ...newLogs].map((log) => [log.id, log]));
   const logsByQuestion = new Map(ids.map((id) => [id, [] as ReviewLog[]]));
   for (const log of logs.values()) logsByQuestion.get(log.questionId)?.push(log);
 
+  const wipedLogs = [...changed, ...unchanged].filter(isWiped).flatMap(({ id }) => {
+    const whole = logsByQuestion.get(id)?.filter((log) => !isWiped(log)) ?? [];
+    logsByQuestion.delete(id);
+    return whole.map((record) => wipe({ kind: 'reviewLogs', record }));
+  });
   const replayed = (question: Question): Question => ({
     ...question,
     srs: replayLogs(question, logsByQuestion.get(question.id) ?? []),
   });
   const moved = unchanged.map(replayed).filter(({ srs }, at) => !sameJson(srs, unchanged[at].srs));
-  return [...changed.map(replayed), ...moved];
+  return { questions: [...changed.map(replayed), ...moved], wipedLogs };
 }

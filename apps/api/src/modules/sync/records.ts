@@ -64,7 +64,7 @@ export function findStamped(
 }
 
 export function toDocument(ownerId: string, change: Change, stamp: number): RecordDocument {
-  const images = change.kind === 'questions' ? imagesInUse(change.record) : [];
+  const images = imagesInUse(change.record);
   return {
     _id: `${ownerId}/${changeKey(change.kind, change.record.id)}`,
     ownerId,

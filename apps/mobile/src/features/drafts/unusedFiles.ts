@@ -1,5 +1,5 @@
 // Removes image files that neither a question nor a draft names.
-import { DAY, imagesInUse } from '@mistake-journal/shared';
+import { DAY, imagesNamedBy } from '@mistake-journal/shared';
 import { trimSources } from '../../lib/scanner';
 import type { Journal } from '../../storage/Journal';
 import { filesOfDrafts } from './keptDrafts';
@@ -11,8 +11,8 @@ export async function removeUnused(journal: Journal, names: readonly string[]): 
   const used = await filesOfDrafts(journal);
   await journal.catchUp();
   for (const { record } of journal.entries('questions')) {
-    // A deleted question's images stay for its undo; sync removes them.
-    for (const path of imagesInUse({ ...record, deleted: false })) used.add(path);
+    // A deleted question's images stay until it is wiped.
+    for (const path of [record, ...journal.logsOf(record.id)].flatMap(imagesNamedBy)) used.add(path);
     if (!record.deleted) record.imageInfo?.forEach(({ source }) => source && used.add(source));
   }
   for (const name of names.filter((candidate) => !used.has(candidate))) {

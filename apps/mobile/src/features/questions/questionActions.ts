@@ -1,6 +1,6 @@
 // Every change that a learner can make to questions. Each resolves once it is stored.
-import { COPY_SUFFIX, freshSrs, LIMITS, questionContentSchema } from '@mistake-journal/shared';
-import type { Question, QuestionContent } from '@mistake-journal/shared';
+import { COPY_SUFFIX, freshSrs, isWiped, LIMITS, questionContentSchema } from '@mistake-journal/shared';
+import type { ImageInfo, Question, QuestionContent } from '@mistake-journal/shared';
 import { newId } from '../../lib/ids';
 import type { Journal } from '../../storage/Journal';
 import type { Transaction } from '../../storage/Transaction';
@@ -9,7 +9,7 @@ type Edit = Partial<QuestionContent>;
 
 function stored(transaction: Transaction, id: string): Question {
   const question = transaction.get('questions', id);
-  if (!question) throw new Error('This question is no longer in your journal.');
+  if (!question || isWiped(question)) throw new Error('This question is no longer in your journal.');
   return question;
 }
 
@@ -32,19 +32,37 @@ export function createQuestions(
   );
 }
 
-/** Changes only the given fields. Editing a question that was deleted elsewhere brings it back. */
+/**
+ * Changes only the given fields or, with `opened`, only how they differ from those. A change to its
+ * text, answer or images brings back a question that was deleted elsewhere.
+ */
 export function editQuestions(
   journal: Journal,
   ids: readonly string[],
   edit: Edit | ((question: Question) => Edit),
+  opened?: Edit,
 ): Promise<void> {
   return journal.transact((transaction) => {
     for (const id of ids) {
       const question = stored(transaction, id);
       const fields = typeof edit === 'function' ? edit(question) : edit;
-      if (Object.keys(fields).length)
-        transaction.save('questions', { ...fields, id, deleted: false });
+      transaction.save('questions', { ...fields, id }, opened);
     }
+  });
+}
+
+/** Stores what a device worked out about an image. It does nothing if the image has gone. */
+export function deriveImageInfo(
+  journal: Journal,
+  id: string,
+  path: string,
+  fields: Partial<ImageInfo>,
+): Promise<void> {
+  return journal.transact((transaction) => {
+    const imageInfo = transaction
+      .get('questions', id)
+      ?.imageInfo?.map((info) => (info.path === path ? { ...info, ...fields } : info));
+    transaction.derive('questions', { id, imageInfo });
   });
 }
 
@@ -53,17 +71,17 @@ export async function deleteQuestions(
   journal: Journal,
   ids: readonly string[],
 ): Promise<() => Promise<void>> {
-  const before = await journal.transact((transaction) =>
-    ids.map((id) => {
-      const { notebookIds } = stored(transaction, id);
-      transaction.save('questions', { id, deleted: true, notebookIds: [] });
-      return { id, notebookIds };
-    }),
+  await journal.transact((transaction) =>
+    ids.forEach((id) => transaction.save('questions', { id: stored(transaction, id).id, deleted: true })),
   );
-  return () =>
-    journal.transact((transaction) => {
-      for (const fields of before) transaction.save('questions', { ...fields, deleted: false });
-    });
+  return () => restoreQuestions(journal, ids);
+}
+
+/** They come back with their history, images and notebooks. */
+export function restoreQuestions(journal: Journal, ids: readonly string[]): Promise<void> {
+  return journal.transact((transaction) =>
+    ids.forEach((id) => transaction.save('questions', { id: stored(transaction, id).id, deleted: false })),
+  );
 }
 
 /** The copy shares its original's images and starts a schedule of its own. */
@@ -78,12 +96,10 @@ export function duplicateQuestion(journal: Journal, id: string): Promise<Questio
 
 /** Viewing is no edit: it leaves `updatedAt` alone, so it cannot undo an edit made elsewhere. */
 export function markViewed(journal: Journal, id: string): Promise<void> {
-  return journal.transact((transaction) => {
-    const entry = transaction.entry('questions', id);
-    if (!entry) return;
-    const { srs } = entry.record;
-    const lastViewedAt = Math.max(transaction.now, srs.lastViewedAt ?? 0);
-    const record = { ...entry.record, srs: { ...srs, lastViewedAt } };
-    transaction.putEntry('questions', { ...entry, record, unsynced: true });
-  });
+  return journal.transact((transaction) =>
+    transaction.amend('questions', id, (question) => {
+      const lastViewedAt = Math.max(transaction.now, question.srs.lastViewedAt ?? 0);
+      return { ...question, srs: { ...question.srs, lastViewedAt } };
+    }),
+  );
 }

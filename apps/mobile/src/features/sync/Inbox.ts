@@ -3,11 +3,10 @@ import { listChanges, mergeChanges, RECEIPTS_PER_PULL, sayTheSame } from '@mista
 import { SYNC_KINDS, type Change, type PullAnswer } from '@mistake-journal/shared';
 import type { Journal } from '../../storage/Journal';
 import type { Transaction } from '../../storage/Transaction';
-import { localCopy, putChange } from './changes';
-import { keepReceipt, readProgress, updateProgress, type Progress } from './progress';
+import { joinTwins } from '../journal/twins';
+import { localCopy, putQueued, putSynced } from './changes';
+import { CLOCK_TOLERANCE_MS, keepReceipt, readProgress, updateProgress, type Progress } from './progress';
 import type { SyncServer } from './SyncServer';
-
-const CLOCK_TOLERANCE_MS = 5000;
 
 export class Inbox {
   constructor(
@@ -15,6 +14,12 @@ export class Inbox {
     private readonly server: SyncServer,
     private readonly clock: () => number,
   ) {}
+
+  /** Until the first answer, changes are dated by what the last one said. */
+  async recallClock(): Promise<void> {
+    const { clockOffset, cursor } = await readProgress(this.journal);
+    Object.assign(this.journal, { clockOffset, lastServerTime: cursor });
+  }
 
   async takePage(): Promise<PullAnswer> {
     const { journal } = this;
@@ -26,6 +31,7 @@ export class Inbox {
     const page = await this.server.pull(since, shown);
     const clockOffset = this.measureClock(page.serverTime, askedAt, progress);
     journal.clockOffset = clockOffset;
+    journal.lastServerTime = page.serverTime;
 
     if (page.restored) {
       // The receipts go last: after a crash before that, the loss is simply noticed again.
@@ -39,6 +45,7 @@ export class Inbox {
         changes.forEach((change) => take(transaction, change)),
       );
     }
+    if (changes.length && !page.hasMore) await joinTwins(journal);
     await updateProgress(journal, () => ({ cursor: page.cursor, clockOffset, mendedBuckets }));
     return page;
   }
@@ -69,9 +76,9 @@ function take(transaction: Transaction, theirs: Change): void {
   const local = localCopy(transaction, theirs);
   if (local?.unsynced) {
     const merged = mergeChanges(local.change, theirs);
-    putChange(transaction, merged, !sayTheSame(merged, theirs));
+    (sayTheSame(merged, theirs) ? putSynced : putQueued)(transaction, merged);
   } else if (!local || !sayTheSame(local.change, theirs)) {
     // The server has merged this device's copy already, and may have corrected its times.
-    putChange(transaction, theirs, false);
+    putSynced(transaction, theirs);
   }
 }

@@ -1,9 +1,9 @@
 // Sends a journal's unsynced records, a batch at a time.
 import { changeKey, groupChanges, jsonBytes, LIMITS, sayTheSame } from '@mistake-journal/shared';
-import { changeOf, SYNC_KINDS, type Change, type Rejection } from '@mistake-journal/shared';
+import { changeOf, correctClocks, SYNC_KINDS, type Change, type Rejection } from '@mistake-journal/shared';
 import type { Journal } from '../../storage/Journal';
-import { localCopy, putChange } from './changes';
-import { keepReceipt } from './progress';
+import { localCopy, putQueued, putSynced } from './changes';
+import { CLOCK_TOLERANCE_MS, keepReceipt } from './progress';
 import type { Refusals } from './Refusals';
 import { isRefusal, type SyncServer } from './SyncServer';
 
@@ -62,16 +62,22 @@ export class Outbox {
   }
 
   private acknowledge(batch: Change[], rejected: Rejection[]): Promise<void> {
-    const reasons = new Map(rejected.map(({ id, reason }) => [id, reason]));
+    const rejections = new Map(rejected.map((rejection) => [rejection.id, rejection]));
+    const serverTime = rejected.find((rejection) => rejection.serverTime)?.serverTime;
     return this.journal.transact((transaction) => {
+      const ahead: Change[] = [];
       for (const sent of batch) {
-        const reason = reasons.get(sent.record.id);
-        const local = localCopy(transaction, sent);
-        if (reason !== undefined) this.refuse(sent, reason);
+        const rejection = rejections.get(sent.record.id);
+        const local = localCopy(transaction, sent)?.change;
+        if (local && rejection?.serverTime) ahead.push(local);
+        else if (rejection) this.refuse(sent, rejection.reason);
         // A record that changed while it was on its way stays queued.
-        else if (local && sayTheSame(local.change, sent))
-          putChange(transaction, local.change, false);
+        else if (local && sayTheSame(local, sent)) putSynced(transaction, local);
       }
+      if (!serverTime) return;
+      // Later than what they replaced, even if that came from a clock that is a little fast.
+      const corrected = correctClocks(ahead, serverTime, serverTime + CLOCK_TOLERANCE_MS);
+      corrected.forEach((change) => putQueued(transaction, change));
     });
   }
 

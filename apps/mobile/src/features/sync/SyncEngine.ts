@@ -1,5 +1,5 @@
 // Keeps one journal in step with its server. It knows nothing of React or of the device.
-import { EVENT_LEEWAY, LIMITS, stampEdit } from '@mistake-journal/shared';
+import { EVENT_LEEWAY, LIMITS } from '@mistake-journal/shared';
 import type { AxiosInstance } from 'axios';
 import type { Journal } from '../../storage/Journal';
 import { describeProblem } from '../../lib/problems';
@@ -8,7 +8,6 @@ import type { FormFileReader } from './images/Uploads';
 import { Inbox } from './Inbox';
 import { RetryLoop } from './RetryLoop';
 import { Outbox } from './Outbox';
-import { readProgress } from './progress';
 import { Refusals } from './Refusals';
 import { isUnreachable, SyncServer } from './SyncServer';
 
@@ -71,8 +70,8 @@ export class SyncEngine {
       areRecordsInSync: () => this.lastPull?.hasMore === false && !this.outbox.hasWork(),
       onProgress: () => this.report(),
     });
-    this.unsubscribe = journal.subscribe(({ questions = [] }) => {
-      this.images.noticeQuestions(questions);
+    this.unsubscribe = journal.subscribe(({ questions = [], reviewLogs = [] }) => {
+      this.images.noticeRecords([...questions, ...reviewLogs]);
       if (this.outbox.hasWork()) this.records.wake();
       this.report();
     });
@@ -123,7 +122,7 @@ export class SyncEngine {
 
   /** One batch out and one page in, so that neither a long push nor a long pull starves the other. */
   private async exchange(): Promise<boolean> {
-    if (!this.lastPull) this.journal.clockOffset = (await readProgress(this.journal)).clockOffset;
+    if (!this.lastPull) await this.inbox.recallClock();
     await this.journal.catchUp();
     try {
       if (!this.isComparing) await this.outbox.sendBatch();
@@ -150,13 +149,8 @@ export class SyncEngine {
   private async followTimeZone(): Promise<void> {
     if (this.isTimeZoneChecked) return;
     const { timezone } = this.setup.device();
-    await this.journal.transact((transaction) => {
-      const user = transaction.get('users', this.journal.accountId);
-      if (!user || user.timezone === timezone) return;
-      // Dated as early as it can be, so that it never undoes a setting changed elsewhere.
-      const record = { ...user, timezone, ...stampEdit(user, 0) };
-      transaction.putEntry('users', { record, unsynced: true });
-    });
+    const id = this.journal.accountId;
+    await this.journal.transact((transaction) => transaction.derive('users', { id, timezone }));
     this.isTimeZoneChecked = true;
   }
 

@@ -1,5 +1,5 @@
 // Translates between a journal's entries and the changes that travel to and from the server.
-import { changeOf, type Change } from '@mistake-journal/shared';
+import { changeOf, mergeChanges, sayTheSame, type Change } from '@mistake-journal/shared';
 import type { Transaction } from '../../storage/Transaction';
 
 /** This device's copy of the record that `change` is about. */
@@ -11,7 +11,21 @@ export function localCopy(
   return entry && { change: changeOf(kind, entry.record), unsynced: entry.unsynced === true };
 }
 
-export function putChange(transaction: Transaction, change: Change, unsynced: boolean): void {
-  const { kind, record } = change;
-  transaction.putEntry(kind, unsynced ? { record, unsynced } : { record });
+/** The server has this copy. */
+export function putSynced(transaction: Transaction, { kind, record }: Change): void {
+  transaction.putEntry(kind, { record });
+}
+
+/** Replaces a copy that is queued, and leaves it in the queue. */
+export function putQueued(transaction: Transaction, { kind, record }: Change): void {
+  transaction.putEntry(kind, { ...transaction.entry(kind, record.id), record });
+}
+
+/** Merges a record from another journal into this one. Says whether that changed anything. */
+export function mergeIn(transaction: Transaction, change: Change): boolean {
+  const here = localCopy(transaction, change)?.change;
+  const merged = here ? mergeChanges(here, change) : change;
+  if (here && sayTheSame(here, merged)) return false;
+  transaction.putEntry(merged.kind, { record: merged.record, unsynced: true });
+  return true;
 }

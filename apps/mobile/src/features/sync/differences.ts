@@ -1,6 +1,6 @@
-// How another version of a question differs from the current one, in a learner's words.
+// How another version of a question or a reflection differs from the current one, in a learner's words.
 import { counted, MISTAKE_TYPE_LABELS, sameJson } from '@mistake-journal/shared';
-import type { Mark, Notebook, QuestionContent } from '@mistake-journal/shared';
+import type { Mark, Notebook, QuestionContent, ReviewLog } from '@mistake-journal/shared';
 
 export interface Difference {
   label: string;
@@ -34,15 +34,27 @@ export function imagesDiffer(a: QuestionContent, b: QuestionContent): boolean {
   return !sameJson([a.imagePaths, a.imageInfo ?? []], [b.imagePaths, b.imageInfo ?? []]);
 }
 
+function changedRows(other: Record<string, string>, current: Record<string, string>): Difference[] {
+  return Object.entries(other)
+    .filter(([label, value]) => value !== current[label])
+    .map(([label, value]) => ({ label, value: value || 'None' }));
+}
+
+export function reflectionDifferences(other: ReviewLog, current: ReviewLog): Difference[] {
+  const parts = (log: ReviewLog): Record<string, string> => ({
+    'Why I missed it': log.whyMissed,
+    'Concept I forgot': log.concept,
+    'Correct method': log.correctMethod,
+  });
+  return changedRows(parts(other), parts(current));
+}
+
 export function differences(
   other: QuestionContent,
   current: QuestionContent,
   names: Names,
 ): Difference[] {
-  const now = describe(current, names);
-  const changed = Object.entries(describe(other, names))
-    .filter(([label, value]) => value !== now[label])
-    .map(([label, value]) => ({ label, value: value || 'None' }));
+  const changed = changedRows(describe(other, names), describe(current, names));
   const images = { label: 'Images and covers', value: counted(other.imagePaths.length, 'image') };
   return imagesDiffer(other, current) ? [...changed, images] : changed;
 }

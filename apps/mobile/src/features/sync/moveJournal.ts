@@ -1,8 +1,9 @@
 // Moves a journal whose server is gone into the learner's new account.
-import { changeOf, LIST_KINDS, mergeChanges } from '@mistake-journal/shared';
+import { changeOf, LIST_KINDS } from '@mistake-journal/shared';
 import type { Journal } from '../../storage/Journal';
 import type { Transaction } from '../../storage/Transaction';
-import { localCopy, putChange } from './changes';
+import { joinTwins } from '../journal/twins';
+import { mergeIn } from './changes';
 import { PROGRESS_NOTE } from './progress';
 
 /** The old journal goes only once all of it is stored in the new, so a failed move can be repeated. */
@@ -19,6 +20,7 @@ export async function moveJournal(from: Journal, to: Journal): Promise<void> {
     copyRecords(from, transaction, to.accountId);
     copySettings(from, transaction, to.accountId);
   });
+  await joinTwins(to);
   // What could not be read could not be copied.
   if (!from.isDamaged()) await from.erase();
 }
@@ -36,9 +38,7 @@ async function copyFiles(from: Journal, to: Journal): Promise<void> {
 function copyRecords(from: Journal, transaction: Transaction, ownerId: string): void {
   for (const kind of LIST_KINDS) {
     for (const { record } of from.entries(kind)) {
-      const moved = changeOf(kind, { ...record, ownerId });
-      const there = localCopy(transaction, moved);
-      putChange(transaction, there ? mergeChanges(there.change, moved) : moved, true);
+      mergeIn(transaction, changeOf(kind, { ...record, ownerId }));
     }
   }
 }

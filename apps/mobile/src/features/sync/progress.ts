@@ -4,6 +4,8 @@ import { z } from 'zod';
 import type { Journal } from '../../storage/Journal';
 
 export const PROGRESS_NOTE = 'sync';
+/** A clock that is this close to the server's counts as right. */
+export const CLOCK_TOLERANCE_MS = 5000;
 
 const progressSchema = z.object({
   cursor: z.number(),

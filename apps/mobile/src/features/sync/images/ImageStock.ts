@@ -1,5 +1,5 @@
 // Which images the questions use, which of them this device holds, and what the server has.
-import { imagesInUse, type Question } from '@mistake-journal/shared';
+import { imagesInUse, imagesNamedBy, sameJson, type Question, type ReviewLog } from '@mistake-journal/shared';
 import pLimit from 'p-limit';
 import type { Journal } from '../../../storage/Journal';
 import type { ImageStatus } from '../../../storage/kinds';
@@ -11,8 +11,15 @@ export const USUAL_IMAGE_BYTES = 300_000;
 
 const LOOKUPS_WORTH_A_LISTING = 32;
 
+export type Pictured = Question | ReviewLog;
+
+/** Every record that can name an image. Logs are among them only once they are loaded. */
+export function picturedRecords(journal: Journal): Pictured[] {
+  return [...journal.entries('questions'), ...journal.entries('reviewLogs')].map(({ record }) => record);
+}
+
 export function usedImages(journal: Journal): Set<string> {
-  return new Set(journal.entries('questions').flatMap(({ record }) => imagesInUse(record)));
+  return new Set(picturedRecords(journal).flatMap(imagesInUse));
 }
 
 export function isOnServer(journal: Journal, path: string): boolean {
@@ -25,7 +32,7 @@ export class ImageStock {
   /** The size of each file on this device, as of the last `look`. */
   readonly held = new Map<string, number>();
   private readonly lookedFor = new Set<string>();
-  private readonly pathsByQuestion = new Map<string, string>();
+  private readonly namedBy = new Map<string, { paths: string[]; deleted: boolean }>();
   private usedNow?: Set<string>;
   private readonly inTurn = pLimit(1);
   private lookedAtVersion = -1;
@@ -34,16 +41,17 @@ export class ImageStock {
     readonly journal: Journal,
     private readonly server: SyncServer,
   ) {
-    this.notice(journal.entries('questions').map(({ record }) => record));
+    this.notice(picturedRecords(journal));
   }
 
   /** Whether these changes touch any image. Grading or retagging a question does not. */
-  notice(questions: readonly Question[]): boolean {
+  notice(records: readonly Pictured[]): boolean {
     const before = this.version;
-    for (const question of questions) {
-      const paths = imagesInUse(question).join() || (question.imagePaths.length ? '/' : '');
-      if (paths === (this.pathsByQuestion.get(question.id) ?? '')) continue;
-      this.pathsByQuestion.set(question.id, paths);
+    for (const record of records) {
+      const named = { paths: imagesNamedBy(record), deleted: record.deleted };
+      const known = this.namedBy.get(record.id);
+      if (known ? sameJson(known, named) : !named.paths.length) continue;
+      this.namedBy.set(record.id, named);
       this.usedNow = undefined;
       this.version += 1;
     }
@@ -51,7 +59,12 @@ export class ImageStock {
   }
 
   used(): ReadonlySet<string> {
-    return (this.usedNow ??= usedImages(this.journal));
+    return (this.usedNow ??= this.namedWhere(false));
+  }
+
+  /** Those of deleted records that can still be restored. */
+  restorable(): ReadonlySet<string> {
+    return this.namedWhere(true);
   }
 
   /** Brings `held` up to date for newly used images or, with `everywhere`, for all files. */
@@ -102,6 +115,11 @@ export class ImageStock {
   recordStored(paths: string[]): Promise<void> {
     const news = paths.filter((path) => !isOnServer(this.journal, path));
     return this.record(news.map((id) => ({ id, onServer: 'stored' })));
+  }
+
+  private namedWhere(isDeleted: boolean): Set<string> {
+    const named = [...this.namedBy.values()];
+    return new Set(named.flatMap(({ paths, deleted }) => (deleted === isDeleted ? paths : [])));
   }
 
   private async listFiles(): Promise<void> {

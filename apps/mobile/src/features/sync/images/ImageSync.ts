@@ -1,11 +1,11 @@
 // Keeps image files in step with the questions. Sending never waits for fetching, nor the reverse.
-import { MINUTE, type Question } from '@mistake-journal/shared';
+import { MINUTE } from '@mistake-journal/shared';
 import type { Journal } from '../../../storage/Journal';
 import { RetryLoop } from '../RetryLoop';
 import type { Refusals } from '../Refusals';
 import type { SyncServer } from '../SyncServer';
 import { Downloads } from './Downloads';
-import { ImageStock } from './ImageStock';
+import { ImageStock, type Pictured } from './ImageStock';
 import { Removals } from './Removals';
 import { KEPT_AFTER_REMOVAL, tidyImages } from './tidy';
 import { Uploads, type FormFileReader } from './Uploads';
@@ -47,8 +47,8 @@ export class ImageSync {
     return this.uploads.count();
   }
 
-  noticeQuestions(questions: readonly Question[]): void {
-    if (!this.stock.notice(questions)) return;
+  noticeRecords(records: readonly Pictured[]): void {
+    if (!this.stock.notice(records)) return;
     this.tidyAt = Math.min(this.tidyAt, this.parts.now() + 2 * KEPT_AFTER_REMOVAL);
     this.sending.wake();
     this.fetching.wake();

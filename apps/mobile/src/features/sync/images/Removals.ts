@@ -36,7 +36,7 @@ export class Removals {
     if (version === this.plannedVersion) return;
     const known = [
       ...journal.entries('images').map(({ record }) => record.id),
-      ...journal.entries('questions').flatMap(({ record }) => record.imagePaths),
+      ...stock.restorable(),
     ];
     const used = stock.used();
     const unused = [...new Set(known)].filter((path) => {

@@ -8,10 +8,10 @@ const NEW_QUESTIONS_AFTER = 2 * DAY;
 export function imagesByNeed(journal: Journal, now: number): string[] {
   const neededAt = ({ srs }: Question): number =>
     isNew(srs) ? now + NEW_QUESTIONS_AFTER : srs.dueAt;
-  const questions = journal
-    .entries('questions')
-    .map(({ record }) => record)
-    .filter((question) => imagesInUse(question).length > 0)
-    .sort((a, b) => neededAt(a) - neededAt(b) || oldestFirst(a, b));
-  return [...new Set(questions.flatMap(imagesInUse))];
+  const questions = journal.entries('questions').flatMap(({ record }) => {
+    const paths = [record, ...journal.logsOf(record.id)].flatMap(imagesInUse);
+    return paths.length ? { record, paths } : [];
+  });
+  questions.sort(({ record: a }, { record: b }) => neededAt(a) - neededAt(b) || oldestFirst(a, b));
+  return [...new Set(questions.flatMap(({ paths }) => paths))];
 }

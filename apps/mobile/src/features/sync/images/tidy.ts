@@ -22,7 +22,8 @@ export async function tidyImages(tidying: Tidying): Promise<void> {
   await stock.look({ everywhere: true });
   const drafted = await filesOfDrafts(stock.journal);
   const isSpared = (path: string): boolean => drafted.has(path) || isWatched(path);
-  await dropUnused(tidying, isSpared);
+  const restorable = stock.restorable();
+  await dropUnused(tidying, (path) => isSpared(path) || restorable.has(path));
 
   // Asked afresh: what the server had last month, it may since have lost or expired.
   const { found, missing } = await stock.askServer(
