@@ -1,4 +1,3 @@
-import { questionContentSchema } from '@mistake-journal/shared';
 import { aNotebook, aQuestion } from '@mistake-journal/shared/testing';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
@@ -24,9 +23,8 @@ async function addPhotos(page: Page, count: number): Promise<void> {
 test('a double tap has one effect', async ({ page, account, seed, openApp, showToCamera }) => {
   test.slow();
   const notebook = aNotebook({ name: 'Finals' });
-  const content = questionContentSchema.parse(aQuestion({ text: 'Older' }));
-  const edited = aQuestion({ text: 'Newer', otherVersions: [{ id: 'a', updatedAt: 1, content }] });
-  edited.revision = { id: 'b', at: edited.updatedAt, seen: ['a'] };
+  const keptVersions = [{ id: 'a', updatedAt: 1, content: { text: 'Older' } }];
+  const edited = aQuestion({ text: 'Newer', keptVersions });
   const filed = ['One', 'Two'].map((text) => aQuestion({ text, notebookIds: [notebook.id] }));
   await seed({ notebooks: [notebook], questions: [edited, ...filed] });
   await showToCamera((await examPhoto(1)).file.buffer);

@@ -1,6 +1,7 @@
 // What a sync server must do. The real one and the in-memory stand-in pass the same tests.
 import { startTestServer, type TestServer } from '@mistake-journal/api/testing';
-import { DAY, LIMITS, replayLogs, stampEdit, type PushRequest } from '@mistake-journal/shared';
+import { DAY, editRecord, LIMITS, RECORD_KINDS, replayLogs } from '@mistake-journal/shared';
+import type { PushRequest } from '@mistake-journal/shared';
 import { aJournal, aLog, aMark, aNotebook, aQuestion } from '@mistake-journal/shared/testing';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { noise, pullAll, standInAccount, type Account } from './support/http';
@@ -79,7 +80,7 @@ describe.each([
     for (const edit of [...edits(first), ...edits(second).reverse()])
       await push({ questions: [edit] });
     const { questions } = await pull();
-    expect(questions.map(({ text, otherVersions }) => [text, otherVersions])).toEqual([
+    expect(questions.map(({ text, keptVersions }) => [text, keptVersions])).toEqual([
       ['Tie one', undefined],
       ['Tie one', undefined],
     ]);
@@ -108,11 +109,13 @@ describe.each([
 
   test('keeps the losing side of two concurrent edits', async () => {
     const base = aQuestion();
-    await push({ questions: [{ ...base, text: 'Late', ...stampEdit(base, base.updatedAt + 9) }] });
-    await push({ questions: [{ ...base, text: 'Early', ...stampEdit(base, 0) }] });
+    const edited = (text, now) =>
+      editRecord(base, { fields: { text }, now }, RECORD_KINDS.questions);
+    await push({ questions: [edited('Late', base.updatedAt + 9)] });
+    await push({ questions: [edited('Early', 0)] });
     expect(await onlyQuestion()).toMatchObject({
       text: 'Late',
-      otherVersions: [{ content: { text: 'Early' } }],
+      keptVersions: [{ content: { text: 'Early' } }],
     });
   });
 

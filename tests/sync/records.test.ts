@@ -60,7 +60,7 @@ test('A grades Again offline while B views and retags: both end with the lapse, 
   await pass();
   for (const device of [a, b]) {
     expect(device.question(id)).toMatchObject({ tags: ['algebra'], srs: { lapses: 1 } });
-    expect(device.question(id).otherVersions).toBeUndefined();
+    expect(device.question(id).keptVersions).toBeUndefined();
     expect(device.journal.logsOf(id)).toMatchObject([{ id: logId }]);
   }
 });
@@ -90,7 +90,7 @@ test('the later of two concurrent edits wins even from a slow clock, and the oth
   await pass();
   expect(b.question(id)).toMatchObject({
     text: 'Later',
-    otherVersions: [{ content: { text: 'Earlier' } }],
+    keptVersions: [{ content: { text: 'Earlier' } }],
   });
 });
 
@@ -119,7 +119,7 @@ test('an edit made while its push is in flight is not dropped', async () => {
   await a.edit(id, { text: 'First' });
   await pass();
   expect(b.question(id).text).toBe('Second');
-  expect(b.question(id).otherVersions).toBeUndefined();
+  expect(b.question(id).keptVersions).toBeUndefined();
 });
 
 test('a 401 with a full queue loses nothing', async () => {

@@ -74,17 +74,16 @@ export class Device {
   }
 
   async edit(id: string, fields: Partial<Question>): Promise<void> {
-    await this.journal.transact((transaction) =>
-      transaction.save('questions', { deleted: false, ...fields, id }),
-    );
+    await this.journal.transact((transaction) => transaction.save('questions', { ...fields, id }));
   }
 
   async view(id: string): Promise<void> {
-    await this.journal.transact((transaction) => {
-      const question = transaction.get('questions', id)!;
-      const record = { ...question, srs: { ...question.srs, lastViewedAt: transaction.now } };
-      transaction.putEntry('questions', { record, unsynced: true });
-    });
+    await this.journal.transact((transaction) =>
+      transaction.amend('questions', id, (question) => ({
+        ...question,
+        srs: { ...question.srs, lastViewedAt: transaction.now },
+      })),
+    );
   }
 
   async grade(questionId: string, grade: Grade, id = testId()): Promise<string> {

@@ -49,18 +49,23 @@ export class Transaction {
    * A learner's edit: checks it, stamps what it changes and queues it for sync. With `opened`, the
    * same fields as the learner saw them, only their differences are laid over the stored record.
    */
-  save<K extends SyncKind>(kind: K, fields: Unstamped<K>, opened?: Partial<Records[K]>): Records[K] {
+  save<K extends SyncKind>(
+    kind: K,
+    fields: Unstamped<K>,
+    opened?: Partial<Records[K]>,
+  ): Records[K] {
     const rules = RECORD_KINDS[kind];
     const previous = this.get<SyncKind>(kind, fields.id);
     const now = this.times.edit;
     const owner = kind !== 'users' && { ownerId: this.journal.accountId };
     const edited = previous
-      ? editRecord(previous, { fields, opened: opened && { ...opened, id: fields.id }, now }, rules)
+      ? editRecord(previous, { fields, opened, now }, rules)
       : { ...fields, ...owner, updatedAt: now, stamps: { at: now } };
     if (edited === previous) return previous as Records[K];
     // A merge may pass a limit. Without its stamps, a record is held to every one.
     const { error } = rules.schema.safeParse({ ...edited, stamps: undefined });
-    if (error && (!previous || rules.schema.safeParse({ ...previous, stamps: undefined }).success)) throw error;
+    if (error && (!previous || rules.schema.safeParse({ ...previous, stamps: undefined }).success))
+      throw error;
     const record = rules.schema.parse(edited) as Records[K];
     this.putEntry(kind, { record, unsynced: true });
     return record;

@@ -38,7 +38,8 @@ export function admitPush(
   const rejected: Rejection[] = [];
   const judge = (kind: SyncKind, value: unknown, owned: object): void => {
     const verdict = check(kind, value);
-    if (typeof verdict === 'string') return void rejected.push({ id: claimedId(value), reason: verdict });
+    if (typeof verdict === 'string')
+      return void rejected.push({ id: claimedId(value), reason: verdict });
     const change = changeOf(kind, Object.assign(verdict, owned));
     // Stamps never change once they are shared, or a repeated push would count as a later edit.
     if (isStamped(verdict) && !verdict.revision && isAhead(change, now)) {
@@ -50,7 +51,10 @@ export function admitPush(
   for (const kind of LIST_KINDS) {
     for (const value of push[kind] ?? []) judge(kind, value, { ownerId: owner.id });
   }
-  const corrected = correctClocks(valid.map(({ kind, record }) => changeOf(kind, inFormat2(record))), now);
+  const corrected = correctClocks(
+    valid.map(({ kind, record }) => changeOf(kind, inFormat2(record))),
+    now,
+  );
   return { admitted: valid.map((sent, at) => ({ sent, corrected: corrected[at] })), rejected };
 }
 

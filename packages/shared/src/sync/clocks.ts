@@ -12,18 +12,23 @@ type Move = (time: number, leeway: number) => number;
 
 function withTimes({ kind, record }: Change, move: Move): Change {
   const edit = (time: number): number => move(time, EDIT_LEEWAY);
-  const event = (time: unknown): unknown => (typeof time === 'number' ? move(time, EVENT_LEEWAY) : time);
+  const event = (time: unknown): unknown =>
+    typeof time === 'number' ? move(time, EVENT_LEEWAY) : time;
   const moved: Record<string, unknown> = { ...record, updatedAt: edit(record.updatedAt) };
   if (record.stamps && isStamped(record)) {
     const { at, base, parts } = record.stamps;
     const stamps: Stamps = { ...record.stamps, at: edit(at) };
     if (base !== undefined) stamps.base = edit(base);
-    if (parts) stamps.parts = Object.fromEntries(Object.entries(parts).map(([key, time]) => [key, edit(time)]));
+    if (parts)
+      stamps.parts = Object.fromEntries(
+        Object.entries(parts).map(([key, time]) => [key, edit(time)]),
+      );
     moved.stamps = stamps;
   }
   if (kind === 'reviewLogs') moved.at = event(record.at);
   else if (record.createdAt !== undefined) moved.createdAt = event(record.createdAt);
-  if (kind === 'questions') moved.srs = { ...record.srs, lastViewedAt: event(record.srs.lastViewedAt) };
+  if (kind === 'questions')
+    moved.srs = { ...record.srs, lastViewedAt: event(record.srs.lastViewedAt) };
   return { kind, record: moved } as Change;
 }
 
@@ -46,6 +51,8 @@ export function correctClocks(changes: Change[], now: number, target = now): Cha
   const latestFirst = [...new Set(times.flat())].sort((a, b) => b - a);
   const places = new Map(latestFirst.map((time, place) => [time, place]));
   const move: Move = (time, leeway) =>
-    Math.floor(time) > now + leeway ? target - (places.get(Math.floor(time)) ?? 0) + (time % 1) : time;
+    Math.floor(time) > now + leeway
+      ? target - (places.get(Math.floor(time)) ?? 0) + (time % 1)
+      : time;
   return changes.map((change, index) => (times[index].length ? withTimes(change, move) : change));
 }

@@ -76,6 +76,8 @@ export function deriveFields<R extends Mergeable>(stored: R, fields: Fields, rul
   const changes = changedValues(record, { ...record, ...fields }, rules);
   if (!changes.size || record.stamps?.wiped) return stored;
   const parts = takeApart(record, rules);
-  changes.forEach((value, key) => parts.byKey.set(key, { at: partOf(parts, key).at + INSTANT, value }));
+  changes.forEach((value, key) =>
+    parts.byKey.set(key, { at: partOf(parts, key).at + INSTANT, value }),
+  );
   return putTogether(record, parts, rules);
 }

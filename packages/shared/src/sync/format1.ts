@@ -24,7 +24,8 @@ export function inFormat2<R extends Mergeable>(record: R): R {
   if (isStamped(record)) return withVersions({ ...fields, stamps: record.stamps } as R, { keep });
 
   const edit = revisionSchema.safeParse(revision).data;
-  if (edit?.at !== record.updatedAt) return (keep.length ? withVersions(fields as R, { keep }) : fields) as R;
+  if (edit?.at !== record.updatedAt)
+    return (keep.length ? withVersions(fields as R, { keep }) : fields) as R;
   const giveUp = edit.seen.filter((id) => !keep.some((version) => version.id === id));
   const stamps = { at: edit.at, wholeEdit: edit.id };
   return withVersions({ ...fields, stamps } as R, { keep, giveUp });
@@ -40,7 +41,9 @@ function hasSeen(record: Mergeable, other: Mergeable, at: number): boolean {
 function datedOneByOne({ base: own, byKey }: Parts, base: number): Parts {
   const held = [...byKey].filter(([, { at, value }]) => at > own || !isEmpty(value));
   const earliest = base + INSTANT;
-  const dated = held.map(([key, part]) => [key, { ...part, at: Math.max(part.at, earliest) }] as const);
+  const dated = held.map(
+    ([key, part]) => [key, { ...part, at: Math.max(part.at, earliest) }] as const,
+  );
   const empty = [...byKey].map(([key, part]) => [key, { ...part, at: 0 }] as const);
   return { base: 0, byKey: new Map([...empty, ...dated]) };
 }
@@ -49,9 +52,16 @@ function datedOneByOne({ base: own, byKey }: Parts, base: number): Parts {
  * A format-1 edit does not say what it changed. Against a copy that it has not seen, it counts as
  * setting what it holds and removing nothing, so that neither side's work is lost.
  */
-export function allowForUnseenEdit(later: [Mergeable, Parts], earlier: [Mergeable, Parts]): [Parts, Parts] {
+export function allowForUnseenEdit(
+  later: [Mergeable, Parts],
+  earlier: [Mergeable, Parts],
+): [Parts, Parts] {
   const [[edit, edited], [other, others]] = [later, earlier];
-  if (!edit.stamps?.wholeEdit || edited.base === others.base || hasSeen(edit, other, other.updatedAt)) {
+  if (
+    !edit.stamps?.wholeEdit ||
+    edited.base === others.base ||
+    hasSeen(edit, other, other.updatedAt)
+  ) {
     return [edited, others];
   }
   const { base } = others;

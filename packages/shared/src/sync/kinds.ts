@@ -19,7 +19,10 @@ const TABLE = {
   users: { schema: userSchema },
   notebooks: { schema: notebookSchema, blank: { name: '-', createdAt: 0 } },
   marks: { schema: markSchema, blank: { icon: '-', label: '-' } },
-  exams: { schema: examSchema, blank: { createdAt: 0, date: '1970-01-01', scope: { subject: '-' } } },
+  exams: {
+    schema: examSchema,
+    blank: { createdAt: 0, date: '1970-01-01', scope: { subject: '-' } },
+  },
   reviewLogs: {
     schema: reviewLogSchema,
     texts: ['whyMissed', 'concept', 'correctMethod'],

@@ -29,5 +29,8 @@ export function wipe({ kind, record }: Change): Change {
   const base = record.deleted ? fateDecidedAt(record) : updatedAt;
   const stamps = { at: updatedAt, ...(base !== updatedAt && { base }), wiped: true };
   const ids = withoutEmpty({ id, ownerId, questionId, mergedInto });
-  return changeOf(kind, schema.parse({ ...blank, ...ids, updatedAt, deleted: true, stamps }) as SyncRecord);
+  return changeOf(
+    kind,
+    schema.parse({ ...blank, ...ids, updatedAt, deleted: true, stamps }) as SyncRecord,
+  );
 }

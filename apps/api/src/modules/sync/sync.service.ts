@@ -48,7 +48,7 @@ async function store(admitted: Admitted[], write: OwnerWrite): Promise<void> {
   const stamp = firstStamp + writes.length - 1;
   const listed = writes.filter(({ change }) => change.kind !== 'users');
   const profile = writes.find(({ change }) => change.kind === 'users')?.change.record;
-  const images = listed.flatMap(({ change }) =>imagesInUse(change.record)  );
+  const images = listed.flatMap(({ change }) => imagesInUse(change.record));
   await writeRecords(account._id, listed, firstStamp, session);
   await bringBackImages(images, write);
   await UserModel.updateOne(

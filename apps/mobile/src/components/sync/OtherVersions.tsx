@@ -1,5 +1,10 @@
 // Offers back each text of a question or its reflections that lost to an edit on another device.
-import { imagesOf, questionSchema, reviewLogSchema, versionsToOffer } from '@mistake-journal/shared';
+import {
+  imagesOf,
+  questionSchema,
+  reviewLogSchema,
+  versionsToOffer,
+} from '@mistake-journal/shared';
 import type { KeptVersion, Question, ReviewLog } from '@mistake-journal/shared';
 import { format } from 'date-fns/format';
 import Files from 'lucide-react-native/icons/files';
@@ -34,7 +39,12 @@ export function OtherVersions({ question }: { question: Question }): ReactNode {
   const logs = useAppSelector((state) => selectLogs(state, question.id));
   return [undefined, ...logs].flatMap((log) =>
     versionsToOffer(log ?? question).map((version) => (
-      <VersionOffer key={`${log?.id}/${version.id}`} question={question} log={log} version={version} />
+      <VersionOffer
+        key={`${log?.id}/${version.id}`}
+        question={question}
+        log={log}
+        version={version}
+      />
     )),
   );
 }
@@ -50,8 +60,10 @@ function VersionOffer(props: Props): ReactNode {
       await restoreOtherVersion(journal, of);
       showToast('Restored. The version that it replaced is kept.');
     });
-  const discard = (): void => 
-    task.run(async () => showUndoToast('Other version discarded.', await discardOtherVersion(journal, of)));
+  const discard = (): void =>
+    task.run(async () =>
+      showUndoToast('Other version discarded.', await discardOtherVersion(journal, of)),
+    );
   const when = format(version.updatedAt, "d MMM 'at' HH:mm");
   const message = `${log ? 'A reflection was edited' : 'Edited'} on two devices. The other version, from ${when}, has been kept.`;
   return (

@@ -12,7 +12,8 @@ export async function removeUnused(journal: Journal, names: readonly string[]): 
   await journal.catchUp();
   for (const { record } of journal.entries('questions')) {
     // A deleted question's images stay until it is wiped.
-    for (const path of [record, ...journal.logsOf(record.id)].flatMap(imagesNamedBy)) used.add(path);
+    for (const path of [record, ...journal.logsOf(record.id)].flatMap(imagesNamedBy))
+      used.add(path);
     if (!record.deleted) record.imageInfo?.forEach(({ source }) => source && used.add(source));
   }
   for (const name of names.filter((candidate) => !used.has(candidate))) {

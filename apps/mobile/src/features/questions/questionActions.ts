@@ -1,5 +1,11 @@
 // Every change that a learner can make to questions. Each resolves once it is stored.
-import { COPY_SUFFIX, freshSrs, isWiped, LIMITS, questionContentSchema } from '@mistake-journal/shared';
+import {
+  COPY_SUFFIX,
+  freshSrs,
+  isWiped,
+  LIMITS,
+  questionContentSchema,
+} from '@mistake-journal/shared';
 import type { ImageInfo, Question, QuestionContent } from '@mistake-journal/shared';
 import { newId } from '../../lib/ids';
 import type { Journal } from '../../storage/Journal';
@@ -9,7 +15,8 @@ type Edit = Partial<QuestionContent>;
 
 function stored(transaction: Transaction, id: string): Question {
   const question = transaction.get('questions', id);
-  if (!question || isWiped(question)) throw new Error('This question is no longer in your journal.');
+  if (!question || isWiped(question))
+    throw new Error('This question is no longer in your journal.');
   return question;
 }
 
@@ -72,7 +79,9 @@ export async function deleteQuestions(
   ids: readonly string[],
 ): Promise<() => Promise<void>> {
   await journal.transact((transaction) =>
-    ids.forEach((id) => transaction.save('questions', { id: stored(transaction, id).id, deleted: true })),
+    ids.forEach((id) =>
+      transaction.save('questions', { id: stored(transaction, id).id, deleted: true }),
+    ),
   );
   return () => restoreQuestions(journal, ids);
 }
@@ -80,7 +89,9 @@ export async function deleteQuestions(
 /** They come back with their history, images and notebooks. */
 export function restoreQuestions(journal: Journal, ids: readonly string[]): Promise<void> {
   return journal.transact((transaction) =>
-    ids.forEach((id) => transaction.save('questions', { id: stored(transaction, id).id, deleted: false })),
+    ids.forEach((id) =>
+      transaction.save('questions', { id: stored(transaction, id).id, deleted: false }),
+    ),
   );
 }
 

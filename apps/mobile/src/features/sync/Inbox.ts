@@ -5,7 +5,13 @@ import type { Journal } from '../../storage/Journal';
 import type { Transaction } from '../../storage/Transaction';
 import { joinTwins } from '../journal/twins';
 import { localCopy, putQueued, putSynced } from './changes';
-import { CLOCK_TOLERANCE_MS, keepReceipt, readProgress, updateProgress, type Progress } from './progress';
+import {
+  CLOCK_TOLERANCE_MS,
+  keepReceipt,
+  readProgress,
+  updateProgress,
+  type Progress,
+} from './progress';
 import type { SyncServer } from './SyncServer';
 
 export class Inbox {

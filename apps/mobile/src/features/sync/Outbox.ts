@@ -1,6 +1,12 @@
 // Sends a journal's unsynced records, a batch at a time.
 import { changeKey, groupChanges, jsonBytes, LIMITS, sayTheSame } from '@mistake-journal/shared';
-import { changeOf, correctClocks, SYNC_KINDS, type Change, type Rejection } from '@mistake-journal/shared';
+import {
+  changeOf,
+  correctClocks,
+  SYNC_KINDS,
+  type Change,
+  type Rejection,
+} from '@mistake-journal/shared';
 import type { Journal } from '../../storage/Journal';
 import { localCopy, putQueued, putSynced } from './changes';
 import { CLOCK_TOLERANCE_MS, keepReceipt } from './progress';

@@ -10,7 +10,10 @@ export interface VersionOf {
 }
 
 /** What it replaces is kept in its place. */
-export function restoreOtherVersion(journal: Journal, { kind, id, version }: VersionOf): Promise<void> {
+export function restoreOtherVersion(
+  journal: Journal,
+  { kind, id, version }: VersionOf,
+): Promise<void> {
   return journal.transact((transaction) => {
     const before = transaction.get(kind, id);
     if (!before?.keptVersions?.some((kept) => kept.id === version.id)) return;
@@ -25,7 +28,9 @@ export async function discardOtherVersion(
   { kind, id, version }: VersionOf,
 ): Promise<() => Promise<void>> {
   const apply = (change: typeof discardVersion): Promise<void> =>
-    journal.transact((transaction) => transaction.amend(kind, id, (record) => change(record, version)));
+    journal.transact((transaction) =>
+      transaction.amend(kind, id, (record) => change(record, version)),
+    );
   await apply(discardVersion);
   return () => apply(keepVersionAgain);
 }

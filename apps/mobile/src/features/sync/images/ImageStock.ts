@@ -1,5 +1,11 @@
 // Which images the questions use, which of them this device holds, and what the server has.
-import { imagesInUse, imagesNamedBy, sameJson, type Question, type ReviewLog } from '@mistake-journal/shared';
+import {
+  imagesInUse,
+  imagesNamedBy,
+  sameJson,
+  type Question,
+  type ReviewLog,
+} from '@mistake-journal/shared';
 import pLimit from 'p-limit';
 import type { Journal } from '../../../storage/Journal';
 import type { ImageStatus } from '../../../storage/kinds';
@@ -15,7 +21,9 @@ export type Pictured = Question | ReviewLog;
 
 /** Every record that can name an image. Logs are among them only once they are loaded. */
 export function picturedRecords(journal: Journal): Pictured[] {
-  return [...journal.entries('questions'), ...journal.entries('reviewLogs')].map(({ record }) => record);
+  return [...journal.entries('questions'), ...journal.entries('reviewLogs')].map(
+    ({ record }) => record,
+  );
 }
 
 export function usedImages(journal: Journal): Set<string> {
