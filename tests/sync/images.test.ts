@@ -68,10 +68,10 @@ test('a deleted question’s images go after sync, except those that its duplica
 
   await b.edit(id, { deleted: false });
   await pass();
-  expect(await a.imageNames()).toEqual(imagePaths);
+  expect(await b.imageNames()).toEqual(imagePaths);
 });
 
-test('a replaced image goes, but not one that a kept version shows', async () => {
+test('a replaced image goes, and both of its replacements stay', async () => {
   const { a, b, server } = await twoDevices();
   const id = await addPhoto(a, 'first.jpg');
   await pass();
