@@ -3,6 +3,7 @@ import type { Question } from '../records/question';
 import { tidySpacing } from './text';
 
 const TITLE_LENGTH = 160;
+const FIRST_WORDS_LENGTH = 32;
 
 const joined = (parts: (string | undefined)[]): string => parts.filter(Boolean).join(' · ');
 
@@ -13,9 +14,22 @@ function openingOf(text: string): string {
   return tidySpacing(characters.slice(0, TITLE_LENGTH).join(''));
 }
 
+/** Cut between words, or anywhere in a language without spaces. */
+function firstWords(print: string): string {
+  const whole = openingOf(print);
+  const start = Array.from(whole).slice(0, FIRST_WORDS_LENGTH).join('');
+  if (start === whole) return whole;
+  const lastSpace = whole.lastIndexOf(' ', start.length);
+  return `${lastSpace > start.length / 2 ? start.slice(0, lastSpace) : start}…`;
+}
+
 function photoTitle({ examRange, origin }: Question): string {
   if (!origin) return joined([examRange, 'Photo question']);
-  return joined([examRange ?? origin.file ?? 'Photo', `page ${origin.page}`]);
+  const { page, file, printedNumber, opening } = origin;
+  const source = examRange ?? file;
+  const words = firstWords(opening ?? '');
+  if (printedNumber) return joined([source, `Q${printedNumber}`, words]);
+  return words ? joined([source, words]) : joined([source ?? 'Photo', `page ${page}`]);
 }
 
 /** A title apart from a duplicate's "(copy)", which has to show however short the rest is cut. */

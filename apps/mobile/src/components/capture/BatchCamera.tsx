@@ -14,7 +14,7 @@ import { PhotoTrouble } from '../drafts/PhotoTrouble';
 import { goBack } from '../Screen';
 import { Segmented } from '../Segmented';
 import { TextButton } from '../TextButton';
-import { LastShot } from './LastShot';
+import { LastShot } from '../camera/LastShot';
 
 const MODES = [
   { value: false, label: 'Photo' },

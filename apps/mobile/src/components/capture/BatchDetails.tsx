@@ -8,23 +8,35 @@ import { useDraftState } from '../../features/drafts/useDraft';
 import { problemsOfDetails } from '../../features/form/details';
 import { Badge, Chip } from '../Chip';
 import { DetailInputs } from '../form/DetailInputs';
+import { IconButton } from '../IconButton';
 import { RaisedButton } from '../RaisedButton';
 import { Sheet } from '../Sheet';
 
-export function BatchDetails({ draft }: { draft: OpenDraft<Batch> }): ReactNode {
+interface Props {
+  draft: OpenDraft<Batch>;
+  /** Just a button, for a short screen. */
+  isCompact?: boolean;
+}
+
+export function BatchDetails({ draft, isCompact }: Props): ReactNode {
   const { details } = useDraftState(draft);
   const [isOpen, setOpen] = useState(false);
   const close = (): void => setOpen(false);
+  const names = [details.subject.trim(), details.examRange.trim()].filter(Boolean);
+  const opener = { label: 'Details for all…', icon: PenLine, onPress: () => setOpen(true) };
   return (
     <View style={styles.line}>
-      {[details.subject, details.examRange].map((name, index) =>
-        name.trim() ? (
+      {!isCompact &&
+        names.map((name, index) => (
           <View key={index} style={styles.name}>
-            <Badge label={name.trim()} tone="violet" />
+            <Badge label={name} tone="violet" />
           </View>
-        ) : null,
+        ))}
+      {isCompact ? (
+        <IconButton {...opener} caption="Details" tone={names.length > 0 ? 'violet' : undefined} />
+      ) : (
+        <Chip {...opener} />
       )}
-      <Chip label="Details for all…" icon={PenLine} onPress={() => setOpen(true)} />
       {isOpen && (
         <Sheet
           title="Details for all"

@@ -1,36 +1,33 @@
 // From the camera button to saved questions: the camera, then picking the mistakes.
-import { useEffect, type ReactNode } from 'react';
+import { router } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
 import { BATCH, type Batch } from '../../features/capture/batch';
+import { keepReading } from '../../features/capture/pageReading';
 import { addPhotos } from '../../features/drafts/intake';
+import type { OpenDraft } from '../../features/drafts/OpenDraft';
 import { useDraftState, type HeldDraft } from '../../features/drafts/useDraft';
 import { useHandedOver } from '../../features/drafts/useHandedOver';
-import { showToast } from '../../lib/toast';
 import { LeaveGuard } from '../drafts/LeaveGuard';
 import { WithDraft } from '../drafts/WithDraft';
 import { BatchCamera } from './BatchCamera';
+import { KeptBatch } from './KeptBatch';
 import { PickMistakes } from './PickMistakes';
 
-function Steps({ draft, isResumed, restart }: HeldDraft<Batch>): ReactNode {
-  const { step, photos, isScan } = useDraftState(draft);
-  const isPicking = step === 'pick' && photos.length > 0;
+function Steps({ draft }: { draft: OpenDraft<Batch> }): ReactNode {
+  const { id, step, photos, isScan } = useDraftState(draft);
+  const hasPages = photos.length > 0;
 
   function pickFrom([first]: string[]): void {
     if (first) draft.update({ step: 'pick', shownPage: first });
   }
   useHandedOver((handed) => pickFrom(addPhotos(draft, handed, isScan)));
-
-  useEffect(() => {
-    const action = { label: 'Start afresh', onPress: () => restart() };
-    if (isResumed)
-      showToast('Here are the pages that you had not saved yet.', {
-        action,
-        until: draft.whileShown,
-      });
-  }, [draft, isResumed, restart]);
+  useEffect(() => keepReading(draft), [draft]);
+  // A reload then comes back to this batch without asking.
+  useEffect(() => void (hasPages && router.setParams({ draft: id })), [id, hasPages]);
 
   return (
     <>
-      {isPicking ? (
+      {step === 'pick' && hasPages ? (
         <PickMistakes draft={draft} />
       ) : (
         <BatchCamera draft={draft} onPicked={pickFrom} />
@@ -40,10 +37,19 @@ function Steps({ draft, isResumed, restart }: HeldDraft<Batch>): ReactNode {
   );
 }
 
+function Capture({ draft, isResumed, isNamed, restart }: HeldDraft<Batch>): ReactNode {
+  const [isAsking, setAsking] = useState(isResumed && !isNamed);
+  return isAsking ? (
+    <KeptBatch draft={draft} onCarryOn={() => setAsking(false)} onStartNew={() => restart()} />
+  ) : (
+    <Steps draft={draft} />
+  );
+}
+
 export function CaptureScreen(): ReactNode {
   return (
     <WithDraft kind={BATCH} title="Camera">
-      {(held) => <Steps {...held} />}
+      {(held) => <Capture {...held} />}
     </WithDraft>
   );
 }

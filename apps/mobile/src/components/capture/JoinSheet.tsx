@@ -1,18 +1,18 @@
-// Chooses the questions that a box goes with: one if it runs on from there, several for a figure.
-import type { QuestionImage, Rect } from '@mistake-journal/shared';
-import Check from 'lucide-react-native/icons/check';
+// Chooses the questions that a box goes with: as their answer, their continuation or their figure.
+import type { ImageRole, QuestionImage, Rect } from '@mistake-journal/shared';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { isQuestion, type PlacedBox } from '../../features/capture/boxes';
 import type { DraftPhoto } from '../../features/drafts/draft';
 import { toggled } from '../../lib/toggled';
-import { themedStyles, useTheme } from '../../theme/useTheme';
+import { themedStyles } from '../../theme/useTheme';
 import { CoveredImage } from '../images/CoveredImage';
 import { RaisedButton } from '../RaisedButton';
 import { RowWords } from '../RowWords';
 import { Sheet } from '../Sheet';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
+import { Tick } from './Tick';
 
 const GLIMPSE = { width: 150, height: 52 };
 
@@ -30,50 +30,61 @@ function Glimpse({ image, rect }: { image: QuestionImage; rect: Rect }): ReactNo
 
 interface Props {
   box: PlacedBox;
+  /** What it is to be to them. */
+  role: ImageRole;
   placed: PlacedBox[];
   photos: DraftPhoto[];
   onJoin: (partOf: string[]) => void;
   onClose: () => void;
 }
 
-export function JoinSheet({ box, placed, photos, onJoin, onClose }: Props): ReactNode {
-  const { colours } = useTheme();
+export function JoinSheet({ box, role, placed, photos, onJoin, onClose }: Props): ReactNode {
   const styles = useStyles();
   const [partOf, setPartOf] = useState(box.partOf);
+  const isAnswer = role === 'answer';
   const distance = (other: PlacedBox): number => Math.abs(other.pageNumber - box.pageNumber + 0.25);
   const nearestFirst = placed
     .filter((other) => isQuestion(other) && other.id !== box.id)
     .sort((a, b) => distance(a) - distance(b));
 
-  function finish(): void {
-    onJoin(partOf);
+  function finish(chosen: string[]): void {
+    onJoin(chosen);
     onClose();
   }
 
+  const footer = isAnswer ? (
+    box.role === 'answer' && (
+      <RaisedButton label="It is not an answer" tone="plain" onPress={() => finish([])} />
+    )
+  ) : (
+    <RaisedButton label="Done" onPress={() => finish(partOf)} />
+  );
   return (
     <Sheet
-      title="This box goes with…"
+      title={isAnswer ? 'Whose answer is this?' : 'This box goes with…'}
       onClose={onClose}
-      footer={<RaisedButton label="Done" onPress={finish} />}
+      footer={footer}
     >
-      <Text tone="soft">Tick the question that it continues, or all that share its figure.</Text>
-      {nearestFirst.map(({ id, rect, pageNumber, numbers }) => {
+      <Text tone="soft">
+        {isAnswer
+          ? 'It stays hidden until you ask for that question’s answer.'
+          : 'Tick the question that it continues, or all that share its figure.'}
+      </Text>
+      {nearestFirst.map(({ id, rect, pageNumber, names }) => {
         const { image } = photos[pageNumber - 1];
         const isOn = partOf.includes(id);
         return (
           <Tappable
             key={id}
-            role="checkbox"
-            aria-label={`Question ${numbers}, page ${pageNumber}`}
+            role={isAnswer ? 'radio' : 'checkbox'}
+            aria-label={`Question ${names}, page ${pageNumber}`}
             aria-checked={isOn}
-            onPress={() => setPartOf(toggled(partOf, id))}
+            onPress={() => (isAnswer ? finish([id]) : setPartOf(toggled(partOf, id)))}
             style={[styles.row, isOn && styles.chosen]}
           >
             {image && <Glimpse image={image} rect={rect} />}
-            <RowWords label={`Question ${numbers}`} detail={`Page ${pageNumber}`} />
-            <View style={[styles.tick, isOn && styles.ticked]}>
-              {isOn && <Check size={16} color={colours.onAccent} />}
-            </View>
+            <RowWords label={`Question ${names}`} detail={`Page ${pageNumber}`} />
+            <Tick isOn={isOn} isRound={isAnswer} />
           </Tappable>
         );
       })}
@@ -81,17 +92,8 @@ export function JoinSheet({ box, placed, photos, onJoin, onClose }: Props): Reac
   );
 }
 
-const useStyles = themedStyles(({ centred, colours, outlined, radii, row, spacing }) => ({
+const useStyles = themedStyles(({ colours, outlined, radii, row, spacing }) => ({
   row: { ...row, ...outlined, gap: spacing.md, padding: spacing.sm },
   chosen: { borderColor: colours.tones.violet.ink },
   glimpse: { width: GLIMPSE.width, borderRadius: radii.sm, overflow: 'hidden' },
-  tick: {
-    ...centred,
-    width: 24,
-    height: 24,
-    borderWidth: 2,
-    borderColor: colours.accentLight,
-    borderRadius: radii.sm,
-  },
-  ticked: { borderColor: colours.accent, backgroundColor: colours.accent },
 }));

@@ -14,11 +14,11 @@ import type { Batch } from '../../features/capture/batch';
 import type { Picking } from '../../features/capture/usePicking';
 import { coverInside, rectOf, WHOLE_IMAGE } from '../../features/covers/shapes';
 import type { OpenDraft } from '../../features/drafts/OpenDraft';
-import { placePhoto, removePhoto } from '../../features/drafts/photoEdits';
+import { placePhoto } from '../../features/drafts/photoEdits';
 import { showProblem } from '../../lib/toast';
-import { CropEditor } from '../scanner/CropEditor';
 import { Sheet } from '../Sheet';
 import { TextButton } from '../TextButton';
+import { PageCrop } from './PageCrop';
 
 interface Props {
   draft: OpenDraft<Batch>;
@@ -34,18 +34,7 @@ export function PageMenu({ draft, picking, opened, onOpen }: Props): ReactNode {
   const title = `Page ${index + 1} of ${photos.length}`;
   const close = (): void => onOpen(undefined);
 
-  if (opened === 'crop' && photo.image?.source && photo.sourceSize) {
-    const source = { path: photo.image.source, name: photo.name, ...photo.sourceSize };
-    return (
-      <CropEditor
-        title={title}
-        source={source}
-        recipe={photo.image.recipe}
-        onUse={(recipe) => picking.rescan(() => recipe).then(close)}
-        onCancel={close}
-      />
-    );
-  }
+  if (opened === 'crop') return <PageCrop {...{ title, photo, picking }} onClose={close} />;
   if (opened !== 'menu') return null;
 
   function addCover(): void {
@@ -59,11 +48,6 @@ export function PageMenu({ draft, picking, opened, onOpen }: Props): ReactNode {
   function move(by: number): void {
     placePhoto(draft, photo, index + by);
     draft.update({ shownPage: photo.key });
-  }
-
-  function remove(): void {
-    draft.update({ shownPage: (photos.at(index + 1) ?? photos.at(index - 1))?.key });
-    removePhoto(draft, photo, `Page ${index + 1} removed.`);
   }
 
   const choices = [
@@ -97,7 +81,7 @@ export function PageMenu({ draft, picking, opened, onOpen }: Props): ReactNode {
       isOff: index === photos.length - 1,
       run: () => move(1),
     },
-    { label: 'Remove this page', icon: Trash, run: remove },
+    { label: 'Remove this page', icon: Trash, run: picking.removePage },
   ];
   return (
     <Sheet title={title} onClose={close}>
@@ -107,7 +91,7 @@ export function PageMenu({ draft, picking, opened, onOpen }: Props): ReactNode {
             key={label}
             label={label}
             icon={icon}
-            tone={run === remove ? 'rose' : 'plain'}
+            tone={run === picking.removePage ? 'rose' : 'plain'}
             disabled={isOff}
             onPress={() => {
               close();

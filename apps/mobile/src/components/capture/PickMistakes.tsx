@@ -1,9 +1,10 @@
-// "Pick your mistakes": boxes the questions on each page, covers their answers and saves them.
+// "Pick your mistakes": picks the questions on each page, covers their answers and saves them.
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Batch } from '../../features/capture/batch';
-import { describeBox, placedBoxes, type PlacedBox } from '../../features/capture/boxes';
+import { describeBox, type PlacedBox } from '../../features/capture/boxes';
+import { tapToPick } from '../../features/capture/tapToPick';
 import { usePicking, type Picking } from '../../features/capture/usePicking';
 import type { Tool } from '../../features/covers/touches';
 import type { OpenDraft } from '../../features/drafts/OpenDraft';
@@ -14,7 +15,7 @@ import type { ShapeLook } from '../covers/ShapeOutline';
 import { PhotoTrouble } from '../drafts/PhotoTrouble';
 import { Preparing } from '../drafts/Preparing';
 import { IconButton } from '../IconButton';
-import { fill, untouchable } from '../layout';
+import { fill, Row, untouchable } from '../layout';
 import { Screen } from '../Screen';
 import { Hint } from '../Text';
 import { UndoButton } from '../UndoButton';
@@ -26,14 +27,17 @@ import { PageMenu } from './PageMenu';
 import { PickTools } from './PickTools';
 import { SaveBatch } from './SaveBatch';
 
-function hintFor(tool: Tool, { selected, markup }: Picking): string {
+/** Below this the details give up their line to the page. */
+const SHORT_SCREEN = 760;
+
+function hintFor(tool: Tool, { selected, findings }: Picking): string {
   if (tool === 'brush') return 'Paint over what should stay hidden.';
   if (selected?.kind === 'cover') return 'Drag the cover to move it, or a dot to resize.';
   if (tool === 'cover') return 'Drag over what should stay hidden.';
-  if (!selected) return 'Tap a question or drag a box around it.';
-  return markup.covers.length < 2
-    ? 'Drag inside the box to cover your answer.'
-    : 'Drag its number to move it, or a dot to resize.';
+  if (selected) return 'Drag a dot to resize. Tap its number to unpick.';
+  return findings?.questions.length
+    ? 'Tap each question that you got wrong.'
+    : 'Tap a question or drag a box around it.';
 }
 
 function lookOf(box?: PlacedBox): ShapeLook {
@@ -48,8 +52,8 @@ export function PickMistakes({ draft }: { draft: OpenDraft<Batch> }): ReactNode 
   const picking = usePicking(draft);
   const [tool, setTool] = useState<Tool>('box');
   const [opened, open] = useState<'menu' | 'crop'>();
-  const { page, index } = picking;
-  const placed = placedBoxes(batch);
+  const { page, index, placed } = picking;
+  const isShort = useWindowDimensions().height < SHORT_SCREEN;
   const saving = useTask();
   // A change made while the batch is being saved would be left out of it.
   const lock = saving.busy && untouchable;
@@ -64,16 +68,21 @@ export function PickMistakes({ draft }: { draft: OpenDraft<Batch> }): ReactNode 
   const footer = (
     <View style={styles.narrow}>
       <View style={lock} {...{ inert: saving.busy }}>
-        <PickTools
-          photos={batch.photos}
-          picking={picking}
-          placed={placed}
-          tool={tool}
-          onTool={setTool}
-        />
-        <BatchDetails draft={draft} />
+        <PickTools photos={batch.photos} picking={picking} tool={tool} onTool={setTool} />
+        {!isShort && <BatchDetails draft={draft} />}
       </View>
-      <SaveBatch draft={draft} placed={placed} saving={saving} onShowPage={picking.turnTo} />
+      <Row gap="sm">
+        {isShort && !saving.busy && <BatchDetails draft={draft} isCompact />}
+        <View style={fill}>
+          <SaveBatch
+            draft={draft}
+            placed={placed}
+            saving={saving}
+            isTight={isShort}
+            onShowPage={picking.turnTo}
+          />
+        </View>
+      </Row>
     </View>
   );
   return (
@@ -103,11 +112,11 @@ export function PickMistakes({ draft }: { draft: OpenDraft<Batch> }): ReactNode 
             lookOf={(id) => lookOf(placed.find((box) => box.id === id))}
             onChange={picking.change}
             onSelect={picking.select}
-            onTap={tool === 'box' ? picking.boxQuestionAt : undefined}
+            onTap={(at, scene) => tool === 'box' && tapToPick(picking, at, scene)}
+            under={(zoom) => tool === 'box' && <FoundQuestions picking={picking} zoom={zoom} />}
+            fillsWidth
             bar={bar}
-          >
-            <FoundQuestions draft={draft} page={page} picking={picking} />
-          </MarkupCanvas>
+          />
         ) : (
           <>
             {batch.photos[index].problem ? (

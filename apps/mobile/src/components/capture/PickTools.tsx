@@ -1,9 +1,11 @@
 // The tools under the page: three that draw, and three for the selected box or cover.
+import type { ImageRole } from '@mistake-journal/shared';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Link from 'lucide-react-native/icons/link';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { questionNear, type PlacedBox } from '../../features/capture/boxes';
+import { ownerOfAnswer } from '../../features/capture/answerOwner';
+import { isQuestion } from '../../features/capture/boxes';
 import type { Picking } from '../../features/capture/usePicking';
 import { without } from '../../features/covers/shapes';
 import type { Tool } from '../../features/covers/touches';
@@ -15,25 +17,26 @@ import { JoinSheet } from './JoinSheet';
 interface Props {
   photos: DraftPhoto[];
   picking: Picking;
-  placed: PlacedBox[];
   tool: Tool;
   onTool: (tool: Tool) => void;
 }
 
-export function PickTools({ photos, picking, placed, tool, onTool }: Props): ReactNode {
-  const [isJoining, setJoining] = useState(false);
-  const { selected, markup } = picking;
+export function PickTools({ photos, picking, tool, onTool }: Props): ReactNode {
+  const [asking, ask] = useState<ImageRole>();
+  const { selected, markup, placed } = picking;
   const box = placed.find(({ id }) => selected?.kind === 'frame' && id === selected.id);
-  const near = box && questionNear(placed, box.id);
+  const hasOthers = placed.some((other) => isQuestion(other) && other.id !== box?.id);
 
-  function toggleAnswer(): void {
-    if (!box || !near) return showToast('Box the question first, then its answer.');
-    if (box.role === 'answer') return picking.join(box.id, [], 'question');
-    picking.join(box.id, box.partOf.length > 0 ? box.partOf : [near.id], 'answer');
+  function makeAnswer(): void {
+    if (!box || !hasOthers) return showToast('Pick the question first, then box its answer.');
+    if (box.role === 'answer') return ask('answer');
+    const owners = isQuestion(box) ? ownerOfAnswer(placed, box)?.id : box.partOf;
+    if (owners) picking.join(box.id, [owners].flat(), 'answer');
+    else ask('answer');
   }
 
   function startJoining(): void {
-    if (near) setJoining(true);
+    if (hasOthers) ask(box?.role);
     else showToast('Box the other part too, then join the two.');
   }
 
@@ -50,18 +53,19 @@ export function PickTools({ photos, picking, placed, tool, onTool }: Props): Rea
             label: 'Answer',
             isOn: isAnswer,
             disabled: !box,
-            onPress: toggleAnswer,
+            onPress: makeAnswer,
           },
           { icon: Trash, label: 'Remove', disabled: !selected, onPress: remove },
         ]}
       />
-      {isJoining && box && (
+      {asking && box && (
         <JoinSheet
           box={box}
+          role={asking}
           placed={placed}
           photos={photos}
-          onJoin={(partOf) => picking.join(box.id, partOf, box.role)}
-          onClose={() => setJoining(false)}
+          onJoin={(partOf) => picking.join(box.id, partOf, asking)}
+          onClose={() => ask(undefined)}
         />
       )}
     </>

@@ -23,10 +23,12 @@ interface Props {
   draft: OpenDraft<Batch>;
   placed: PlacedBox[];
   saving: Task;
+  /** It shares its line, so two buttons get shorter words. */
+  isTight: boolean;
   onShowPage: (index: number) => void;
 }
 
-export function SaveBatch({ draft, placed, saving, onShowPage }: Props): ReactNode {
+export function SaveBatch({ draft, placed, saving, isTight, onShowPage }: Props): ReactNode {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const [progress, setProgress] = useState(0);
@@ -60,14 +62,14 @@ export function SaveBatch({ draft, placed, saving, onShowPage }: Props): ReactNo
       {count === 0 && pageNumbers.length > 1 ? (
         <Row gap="sm" stretch>
           <RaisedButton
-            label="Save each page"
+            label={isTight ? 'Each page' : 'Save each page'}
             detail={`as ${pageNumbers.length} questions`}
             tone="plain"
             onPress={() => save('each-page')}
             style={fill}
           />
           <RaisedButton
-            label="Save all pages"
+            label={isTight ? 'All pages' : 'Save all pages'}
             detail="as 1 question"
             tone="plain"
             onPress={() => save('all-pages')}

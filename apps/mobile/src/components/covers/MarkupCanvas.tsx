@@ -1,6 +1,8 @@
 // An image to draw boxes and covers on. One finger draws; two zoom and move it.
 import { boundsOf } from '@mistake-journal/scanner';
 import { LIMITS, type ImageInfo, type Point, type Size } from '@mistake-journal/shared';
+import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
+import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
 import Hand from 'lucide-react-native/icons/hand';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -9,7 +11,7 @@ import Animated, { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { pulled, without } from '../../features/covers/shapes';
 import type { Markup, Pull, Target } from '../../features/covers/shapes';
-import type { Tool } from '../../features/covers/touches';
+import { targetAt, type Scene, type Tool } from '../../features/covers/touches';
 import { showToast } from '../../lib/toast';
 import { themedStyles } from '../../theme/useTheme';
 import { IconButton } from '../IconButton';
@@ -21,9 +23,11 @@ import { fill } from '../layout';
 import { useLayoutSize } from '../useLayoutSize';
 import { ShapeOutline, type ShapeLook } from './ShapeOutline';
 import { useDrawing } from './useDrawing';
+import { useFullWidth } from './useFullWidth';
 
 /** Room around the image for the handles of a box at its edge. */
 const MARGIN = 12;
+const LEVEL_STEP = 0.125;
 const UNMEASURED: Size = { width: 100, height: 100 };
 
 interface Props {
@@ -35,12 +39,14 @@ interface Props {
   lookOf?: (frameId: string) => ShapeLook;
   onChange: (markup: Markup, selected?: Target) => void;
   onSelect: (target?: Target) => void;
-  /** A tap on the bare image. */
-  onTap?: (at: Point) => void;
+  /** True where it has dealt with the tap, which otherwise selects what is there. */
+  onTap?: (at: Point, scene: Scene) => boolean;
   /** Shares the line under the image with the zoom buttons. */
   bar: ReactNode;
   /** Laid over the image, under the outlines. */
-  children?: ReactNode;
+  under?: (zoom: number) => ReactNode;
+  /** Opens as wide as a phone's screen, even where the image's foot is then out of view. */
+  fillsWidth?: boolean;
 }
 
 export function MarkupCanvas(props: Props): ReactNode {
@@ -56,10 +62,12 @@ export function MarkupCanvas(props: Props): ReactNode {
   });
   const [level, setLevel] = useState(1);
   const [wantsHand, setWantsHand] = useState(false);
-  const isHandOn = wantsHand && level > 1;
+  const width = useFullWidth(zoom, viewport, fitted, MARGIN, Boolean(measured && props.fillsWidth));
+  const hasHand = level > width.scale + LEVEL_STEP;
+  const isHandOn = wantsHand && hasHand;
   const { scale } = zoom;
   useAnimatedReaction(
-    () => Math.round(scale.get() * 5) / 5,
+    () => Math.round(scale.get() / LEVEL_STEP) * LEVEL_STEP,
     (now, before) => {
       if (now !== before) scheduleOnRN(setLevel, now);
     },
@@ -68,6 +76,10 @@ export function MarkupCanvas(props: Props): ReactNode {
   function change(next: Markup, target?: Target): void {
     if (next.covers.length <= LIMITS.coversPerImage) props.onChange(next, target);
     else showToast(`An image can have at most ${LIMITS.coversPerImage} covers.`);
+  }
+
+  function tap(scene: Scene, at: Point): void {
+    if (!props.onTap?.(at, scene)) onSelect(targetAt(scene, at));
   }
 
   const shownSize = (): Point => [fitted.width * scale.get(), fitted.height * scale.get()];
@@ -79,10 +91,7 @@ export function MarkupCanvas(props: Props): ReactNode {
         0.5 + (y - viewport.height / 2 - zoom.y.get()) / shownSize()[1],
       ],
       onChange: change,
-      onTap(target, at) {
-        onSelect(target);
-        if (!target && at.every((value) => value >= 0 && value <= 1)) props.onTap?.(at);
-      },
+      onTap: tap,
     },
     !isHandOn,
   );
@@ -99,7 +108,12 @@ export function MarkupCanvas(props: Props): ReactNode {
   return (
     <View style={fill}>
       <GestureDetector gesture={gesture}>
-        <View collapsable={false} onLayout={onLayout} style={styles.viewport}>
+        <View
+          collapsable={false}
+          onLayout={onLayout}
+          {...{ onWheel: width.onWheel }}
+          style={styles.viewport}
+        >
           {measured && (
             <Animated.View testID="sheet" style={[styles.sheet, fitted, zoom.style]}>
               <CoveredImage
@@ -109,7 +123,7 @@ export function MarkupCanvas(props: Props): ReactNode {
                 sharp
                 style={styles.paper}
               />
-              {props.children}
+              {props.under?.(level)}
               {frames.map(({ id, rect }) => (
                 <ShapeOutline
                   key={id}
@@ -131,7 +145,7 @@ export function MarkupCanvas(props: Props): ReactNode {
           )}
         </View>
       </GestureDetector>
-      {level > 1 && (
+      {hasHand && (
         <IconButton
           icon={Hand}
           label="Move with one finger"
@@ -142,6 +156,14 @@ export function MarkupCanvas(props: Props): ReactNode {
       )}
       <View style={styles.bar}>
         {props.bar}
+        {level > 1 && width.scale > 1 && (
+          <IconButton
+            icon={width.isAtFoot ? ChevronsUp : ChevronsDown}
+            label={width.isAtFoot ? 'Show the top' : 'Show further down'}
+            tone="violet"
+            onPress={width.step}
+          />
+        )}
         <ZoomButtons zoom={zoom} isFullyOut={level <= 1} />
       </View>
     </View>

@@ -9,7 +9,7 @@ import { Text } from '../Text';
 
 const STEP = 0.02;
 const HANDLE = 16;
-const BADGE = 24;
+const BADGE = 22;
 
 const NUDGES: { name: string; key: string; pull: Pull; by: Point }[] = [
   { name: 'Move left', key: 'ArrowLeft', pull: 'whole', by: [-STEP, 0] },
@@ -34,7 +34,6 @@ export interface ShapeLook {
 interface Props extends ShapeLook {
   rect: Rect;
   isSelected: boolean;
-  /** Lines and handles keep their size on the screen at any zoom. */
   zoom: number;
   onSelect: () => void;
   onPull: (pull: Pull, by: Point) => void;
@@ -52,11 +51,51 @@ export function placedAt({ x, y, width, height }: Rect): ViewStyle {
   };
 }
 
+interface PartProps {
+  /** Lines and badges keep their size on the screen at any zoom. */
+  zoom: number;
+  tone?: Tone;
+  /** For a question that has been found but not picked. */
+  isFaint?: boolean;
+}
+
+const unzoomed = (zoom: number): ViewStyle => ({ transform: [{ scale: 1 / zoom }] });
+
+export function OutlineLine({ zoom, tone = 'violet', isFaint }: PartProps): ReactNode {
+  const { face } = useTheme().colours.tones[tone];
+  const line = { borderColor: face, borderRadius: 6 / zoom, borderWidth: (isFaint ? 1 : 2) / zoom };
+  return <View style={[useStyles().fill, line, isFaint && { opacity: 0.45 }]} />;
+}
+
+/** Centred on the top right corner, or ending there if it holds more than a number. */
+export function NumberBadge(props: PartProps & { text: string }): ReactNode {
+  const { text, zoom, tone = 'violet', isFaint } = props;
+  const { paper, onAccent, tones } = useTheme().colours;
+  const { face } = tones[tone];
+  const styles = useStyles();
+  return (
+    <View style={[styles.corner, unzoomed(zoom)]}>
+      <View style={styles.badgeRoom}>
+        <View
+          style={[styles.badge, { borderColor: face, backgroundColor: isFaint ? paper : face }]}
+        >
+          <Text
+            look="caption"
+            allowFontScaling={false}
+            style={{ color: isFaint ? face : onAccent }}
+          >
+            {text}
+          </Text>
+        </View>
+      </View>
+    </View>
+  );
+}
+
 export function ShapeOutline(props: Props): ReactNode {
   const { label, badge, tone = 'violet', rect, isSelected, zoom, onSelect } = props;
   const colour = useTheme().colours.tones[tone].face;
   const styles = useStyles();
-  const unzoomed = { transform: [{ scale: 1 / zoom }] };
 
   function perform(name?: string): void {
     const nudge = NUDGES.find((candidate) => candidate.name === name);
@@ -74,12 +113,6 @@ export function ShapeOutline(props: Props): ReactNode {
       perform(name);
     },
   };
-  const line: ViewStyle = {
-    borderColor: colour,
-    borderRadius: 8 / zoom,
-    borderWidth: 2 / zoom,
-    borderStyle: isSelected ? 'solid' : 'dashed',
-  };
   return (
     <Pressable
       role="button"
@@ -94,17 +127,14 @@ export function ShapeOutline(props: Props): ReactNode {
       style={placedAt(rect)}
     >
       {badge ? <View style={[styles.fill, styles.tint, { backgroundColor: colour }]} /> : null}
-      {badge || isSelected ? <View style={[styles.fill, line]} /> : null}
-      {badge ? (
-        <View style={[styles.badge, { backgroundColor: colour }, unzoomed]}>
-          <Text look="caption" allowFontScaling={false} numberOfLines={1} tone="onAccent">
-            {badge}
-          </Text>
-        </View>
-      ) : null}
+      {badge || isSelected ? <OutlineLine {...{ zoom, tone }} /> : null}
+      {badge ? <NumberBadge text={badge} {...{ zoom, tone }} /> : null}
       {isSelected &&
         [styles.start, styles.end].map((corner, index) => (
-          <View key={index} style={[styles.handle, corner, { borderColor: colour }, unzoomed]} />
+          <View
+            key={index}
+            style={[styles.handle, corner, { borderColor: colour }, unzoomed(zoom)]}
+          />
         ))}
     </Pressable>
   );
@@ -112,15 +142,21 @@ export function ShapeOutline(props: Props): ReactNode {
 
 const useStyles = themedStyles(({ centred, colours, radii }) => ({
   fill: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
-  tint: { opacity: 0.05 },
-  badge: {
-    ...centred,
+  tint: { opacity: 0.09 },
+  corner: { position: 'absolute', top: 0, right: 0 },
+  badgeRoom: {
     position: 'absolute',
     top: -BADGE / 2,
     right: -BADGE / 2,
+    width: 8 * BADGE,
+    alignItems: 'flex-end',
+  },
+  badge: {
+    ...centred,
     minWidth: BADGE,
     height: BADGE,
-    paddingHorizontal: 6,
+    paddingHorizontal: 4,
+    borderWidth: 1,
     borderRadius: radii.round,
   },
   handle: {

@@ -3,7 +3,7 @@ import type { Point } from '@mistake-journal/shared';
 import { useMemo, useRef, useState } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import type { Markup, Target } from '../../features/covers/shapes';
-import { dragged, gripAt, targetAt, type Grip, type Scene } from '../../features/covers/touches';
+import { dragged, gripAt, type Grip, type Scene } from '../../features/covers/touches';
 import { newId } from '../../lib/ids';
 
 /** Less movement than this is a tap. */
@@ -15,7 +15,7 @@ export interface Drawing {
   scene(): Scene;
   toImage(viewportX: number, viewportY: number): Point;
   onChange(markup: Markup, selected?: Target): void;
-  onTap(target: Target | undefined, at: Point): void;
+  onTap(scene: Scene, at: Point): void;
 }
 
 type Finger = { x: number; y: number };
@@ -51,13 +51,13 @@ function fingerHandlers(latest: { current: Drawing }, show: (preview?: Markup) =
       const { scene, grip, path } = drag;
       const markup = dragged(scene, grip, [...path, pointOf(finger)]);
       if (markup === scene.markup) return;
-      latest.current.onChange(markup, selectionAfter(scene, grip, path[0]));
+      latest.current.onChange(markup, selectionAfter(grip));
     },
     tap(finger: Finger & { numberOfPointers: number }, isDone: boolean) {
       if (!isDone || finger.numberOfPointers > 1) return;
       const [scene, at] = [latest.current.scene(), pointOf(finger)];
       if (scene.tool === 'brush') latest.current.onChange(dragged(scene, { does: 'stroke' }, [at]));
-      else latest.current.onTap(targetAt(scene, at), at);
+      else latest.current.onTap(scene, at);
     },
   };
 }
@@ -96,8 +96,7 @@ export function useDrawing(
 }
 
 /** A new cover is left unselected, so that the next drag beside it covers more. */
-function selectionAfter(scene: Scene, grip: Grip, start: Point): Target | undefined {
+function selectionAfter(grip: Grip): Target | undefined {
   if (grip.does === 'pull') return grip.target;
-  if (grip.does === 'frame') return { kind: 'frame', id: grip.id };
-  return targetAt({ ...scene, markup: { ...scene.markup, covers: [] } }, start);
+  return grip.does === 'frame' ? { kind: 'frame', id: grip.id } : undefined;
 }

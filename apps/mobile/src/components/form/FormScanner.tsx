@@ -1,18 +1,19 @@
 // The form's Scan: shoot or pick, then crop each photo in turn. A photo is in the draft from the
-// moment it arrives, so nothing is lost if the app ends in the crop editor.
+// moment it arrives, so nothing is lost by going back, or if the app ends in the crop editor.
 import { useState, type ReactNode } from 'react';
-import { addPhotos, pickInto } from '../../features/drafts/intake';
+import type { DraftPhoto } from '../../features/drafts/draft';
+import { addPhotos, pickInto, requireRoom } from '../../features/drafts/intake';
 import type { OpenDraft } from '../../features/drafts/OpenDraft';
-import { replacePhoto } from '../../features/drafts/photoEdits';
+import { removePhoto } from '../../features/drafts/photoEdits';
 import { useDraftPhotos } from '../../features/drafts/useDraft';
-import { keepScan } from '../../features/form/formPhotos';
 import { showProblem } from '../../lib/toast';
 import { CameraStage } from '../camera/CameraStage';
+import { LastShot } from '../camera/LastShot';
 import { PhotoTrouble } from '../drafts/PhotoTrouble';
 import { Preparing } from '../drafts/Preparing';
 import { Overlay } from '../Overlay';
 import { PhotoScreen } from '../PhotoScreen';
-import { AdjustImage } from '../scanner/AdjustImage';
+import { ScanPhoto } from './ScanPhoto';
 
 const TITLE = 'Scan';
 
@@ -24,45 +25,68 @@ interface Props {
 
 export function FormScanner({ draft, onScanned, onClose }: Props): ReactNode {
   const photos = useDraftPhotos(draft);
-  const [keys, setKeys] = useState<string[]>([]);
-  const [photo, ...waiting] = photos.filter(({ key }) => keys.includes(key));
+  // Whatever arrives from here on is to be scanned, such as each part of a long screenshot.
+  const [done, setDone] = useState(() => photos.map(({ key }) => key));
+  const [earlier] = useState(done);
+  const [isCropping, setCropping] = useState(false);
+  const isWaiting = ({ key, cutFrom }: DraftPhoto): boolean =>
+    !done.includes(key) && !(cutFrom && earlier.includes(cutFrom));
+  const waiting = photos.filter(isWaiting);
+  const [photo] = waiting;
+  const last = waiting.at(-1);
+  const isAtCamera = !isCropping || !photo || Boolean(photo.problem);
+  const crop = (keys: string[]): void => setCropping(keys.length > 0);
+  const back = isAtCamera ? onClose : () => setCropping(false);
+
+  function next(): void {
+    onScanned(photo.key);
+    if (waiting.length === 1) onClose();
+    else setDone([...done, photo.key]);
+  }
 
   function content(): ReactNode {
-    if (!photo || photo.problem) {
+    if (isAtCamera) {
       return (
         <CameraStage
           title={TITLE}
           onLeave={onClose}
-          onShot={(uri) => setKeys(addPhotos(draft, [{ uri, name: 'The photo' }], false))}
-          onLibrary={() => void pickInto(draft, 'library', false).then(setKeys, showProblem)}
+          mayShoot={() => requireRoom(draft)}
+          onShot={(uri) => crop(addPhotos(draft, [{ uri, name: 'The photo' }], false))}
+          onLibrary={() => void pickInto(draft, 'library', false).then(crop, showProblem)}
+          done={photo && { label: 'Crop', onPress: () => setCropping(true) }}
           banners={<PhotoTrouble draft={draft} />}
-        />
+        >
+          {last && (
+            <LastShot
+              key={last.key}
+              photo={last}
+              onRetake={() => removePhoto(draft, last, 'Photo removed. Take it again.')}
+            />
+          )}
+        </CameraStage>
       );
     }
     if (!photo.image) {
       return (
-        <PhotoScreen title={TITLE} leave="close" onLeave={onClose}>
+        <PhotoScreen title={TITLE} leave="back" onLeave={back}>
           <Preparing message="Preparing your photo…" />
         </PhotoScreen>
       );
     }
     return (
-      <AdjustImage
+      <ScanPhoto
+        key={photo.key}
         isEmbedded
+        {...{ draft, photo }}
         image={photo.image}
-        onDone={(scans) => {
-          keepScan(draft, photo, scans);
-          onScanned(photo.key);
-          if (waiting.length === 0) onClose();
-          else setKeys(waiting.map(({ key }) => key));
-        }}
-        onCancel={() => replacePhoto(draft, photo.key, [])}
+        onDone={next}
+        onCancel={back}
       />
     );
   }
 
   return (
-    <Overlay label={TITLE} onClose={onClose}>
+    <Overlay label={TITLE} onClose={back}>
       {content()}
     </Overlay>
   );

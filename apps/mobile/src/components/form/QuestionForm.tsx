@@ -1,12 +1,14 @@
 // The Add and Edit form.
+import { titleParts } from '@mistake-journal/shared';
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useDraftState, type HeldDraft } from '../../features/drafts/useDraft';
 import type { Problems } from '../../features/form/details';
 import { formStartingWith, type FormDraft, type FormValues } from '../../features/form/formDraft';
 import { saveForm } from '../../features/form/saveForm';
+import { selectQuestion } from '../../features/journal/selectors';
 import { showToast } from '../../lib/toast';
-import { useAppDispatch } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { themedStyles } from '../../theme/useTheme';
 import { Card } from '../Card';
 import { LeaveGuard } from '../drafts/LeaveGuard';
@@ -29,6 +31,10 @@ export function QuestionForm(props: HeldDraft<FormDraft> & { title: string }): R
   const { values, editedId, photos } = useDraftState(draft);
   const [problems, setProblems] = useState<Problems>({});
   const saving = useTask();
+  const usualTitle = useAppSelector((state) => {
+    const question = editedId && selectQuestion(state, editedId);
+    return question && titleParts({ ...question, title: undefined }).name;
+  });
   useEffect(() => setProblems({}), [values, photos.length]);
 
   function change(changed: Partial<FormValues>): void {
@@ -99,6 +105,16 @@ export function QuestionForm(props: HeldDraft<FormDraft> & { title: string }): R
       </Card>
       <Card style={styles.section}>
         <Text look="subheading">Where it is from</Text>
+        {photos.length > 0 || draft.state.start.values.title || values.title ? (
+          <Field
+            label="Title"
+            placeholder={usualTitle ?? 'What lists call it (optional)'}
+            value={values.title}
+            problem={problems.title}
+            returnKeyType="done"
+            onChangeText={(name) => change({ title: name })}
+          />
+        ) : null}
         <DetailInputs details={values} problems={problems} onChange={change} />
       </Card>
       <Card style={styles.section}>

@@ -11,7 +11,7 @@ import { View } from 'react-native';
 import { readyImages, type DraftPhoto } from '../../features/drafts/draft';
 import type { OpenDraft } from '../../features/drafts/OpenDraft';
 import { changePhoto, placePhoto, removePhoto, turnPhoto } from '../../features/drafts/photoEdits';
-import { keepScan, toggleAnswer } from '../../features/form/formPhotos';
+import { toggleAnswer } from '../../features/form/formPhotos';
 import { showProblem } from '../../lib/toast';
 import { themedStyles } from '../../theme/useTheme';
 import { CoverEditor } from '../covers/CoverEditor';
@@ -19,10 +19,10 @@ import { Tools } from '../covers/ToolRow';
 import { Preparing } from '../drafts/Preparing';
 import { CoveredImage, sizeOf } from '../images/CoveredImage';
 import { ImageViewer } from '../images/ImageViewer';
-import { AdjustImage } from '../scanner/AdjustImage';
 import { Stepper } from '../Stepper';
 import { Tappable } from '../Tappable';
 import { Hint } from '../Text';
+import { ScanPhoto } from './ScanPhoto';
 
 const PREVIEW_HEIGHT = 200;
 const MOVES = {
@@ -105,14 +105,7 @@ export function SelectedPhoto({ draft, photo, onSelect }: Props): ReactNode {
         />
       )}
       {image && open === 'crop' && (
-        <AdjustImage
-          image={image}
-          onDone={(scans) => {
-            keepScan(draft, photo, scans);
-            close();
-          }}
-          onCancel={close}
-        />
+        <ScanPhoto {...{ draft, photo, image }} onDone={close} onCancel={close} />
       )}
     </View>
   );

@@ -1,11 +1,10 @@
-// The slow work on a batch's pages. Each result is remembered, so that it can be started early.
-import type { PageLayout } from '@mistake-journal/scanner';
+// Cuts a batch's images from its pages. Each is remembered, so that it can be started early.
 import type { ImageInfo } from '@mistake-journal/shared';
 import { logged } from '../../lib/log';
-import { layoutOfPage, saveScans, type StoredPhoto } from '../../lib/scanner';
+import { saveScans, type StoredPhoto } from '../../lib/scanner';
 import type { OpenDraft } from '../drafts/OpenDraft';
-import type { Batch } from './batch';
-import { planQuestions, type Cut, type Page } from './plan';
+import type { Batch, Page } from './batch';
+import { planQuestions, type Cut } from './plan';
 
 const results = new WeakMap<OpenDraft, Map<string, Promise<unknown>>>();
 
@@ -21,15 +20,9 @@ function once<Result>(draft: OpenDraft, key: string, work: () => Promise<Result>
   return known.get(key) as Promise<Result>;
 }
 
-const sourceOf = ({ image, name }: Page): StoredPhoto => ({ path: image.source, name });
+export const sourceOf = ({ image, name }: Page): StoredPhoto => ({ path: image.source, name });
 
-export function layoutOf(draft: OpenDraft, page: Page): Promise<PageLayout> {
-  return once(draft, page.image.path, () =>
-    layoutOfPage(draft.files, sourceOf(page), page.image.recipe),
-  );
-}
-
-/** Cuts from the full-size photo. A whole page is its own image already. */
+/** Cuts from the full-size photo. A whole page in colour is its own image already. */
 export async function imageOf(
   draft: OpenDraft,
   { page, recipe, ...marked }: Cut,

@@ -1,14 +1,13 @@
 // What saving a batch will make: its questions, and the part of a page behind each image.
 import { coversInRegion, type Covered } from '@mistake-journal/scanner';
-import { LIMITS, TOO_MANY_IMAGES } from '@mistake-journal/shared';
-import type { Cover, ImageInfo, ImageRole, Recipe, Rect } from '@mistake-journal/shared';
+import { LIMITS, tidySpacing, TOO_MANY_IMAGES } from '@mistake-journal/shared';
+import type { Cover, ImageRole, Question, Recipe, Rect } from '@mistake-journal/shared';
 import { areaOver } from '../covers/shapes';
-import type { DraftPhoto } from '../drafts/draft';
-import type { Batch } from './batch';
+import { isPage, type Batch, type Page, type Picks } from './batch';
 import { isQuestion, placedBoxes, type PlacedBox } from './boxes';
+import { findingsOn, takesIn, type PlacedFound } from './found';
 
-/** A page that has been prepared. */
-export type Page = DraftPhoto & { image: ImageInfo & { recipe: Recipe; source: string } };
+type Origin = NonNullable<Question['origin']>;
 
 export interface Cut extends Covered {
   page: Page;
@@ -18,27 +17,19 @@ export interface Cut extends Covered {
 
 export interface PlannedQuestion {
   id: string;
-  origin: { page: number; number: number };
+  origin: Origin;
   cuts: Cut[];
 }
 
 /** Without boxes, each page is a question or all pages are one. */
 export type Grouping = 'each-page' | 'all-pages';
 
-export function isPage(photo: DraftPhoto): photo is Page {
-  return Boolean(photo.image?.recipe);
-}
-
 function cutOf(page: Page, role: ImageRole, covers: Cover[], region?: Rect): Cut {
-  const { image } = page;
+  const { image, filter = image.recipe.filter } = page;
   const covered = { covers, coversOutside: role === 'answer' ? undefined : image.coversOutside };
-  if (!region) return { page, role, recipe: image.recipe, ...covered };
-  return {
-    page,
-    role,
-    recipe: { ...image.recipe, region },
-    ...coversInRegion(covered, image, region),
-  };
+  const recipe = filter === image.recipe.filter ? image.recipe : { ...image.recipe, filter };
+  if (!region) return { page, role, recipe, ...covered };
+  return { page, role, recipe: { ...recipe, region }, ...coversInRegion(covered, image, region) };
 }
 
 /** An answer's box is hidden in every question's box that it reaches into. */
@@ -66,40 +57,65 @@ function withCorrections(cuts: Cut[]): Cut[] {
   ];
 }
 
-function fromBoxes(pages: Page[], placed: PlacedBox[]): PlannedQuestion[] {
-  const cuts = placed.map((box) => cutOfBox(pages[box.pageNumber - 1], box, placed));
-  return placed.filter(isQuestion).map(({ id, pageNumber, numbers: [number] }) => ({
-    id,
-    origin: { page: pageNumber, number },
-    cuts: cuts.filter((_, index) => placed[index].numbers.includes(number)),
-  }));
+const clipped = (text?: string | null): string | undefined =>
+  Array.from(tidySpacing(text ?? ''))
+    .slice(0, LIMITS.detailLength)
+    .join('') || undefined;
+
+/** `place` is the page's in the batch. A PDF's pages keep their own numbers. */
+function originOf({ pdf }: Page, place: number, number: number, found?: PlacedFound): Origin {
+  return {
+    page: pdf?.page ?? place,
+    number,
+    printedNumber: clipped(found?.number),
+    opening: clipped(found?.words),
+    file: clipped(pdf?.name.replace(/\.pdf$/i, '')),
+  };
 }
 
-function fromPages(pages: Page[], grouping: Grouping): PlannedQuestion[] {
+function fromBoxes(pages: Page[], placed: PlacedBox[]): PlannedQuestion[] {
+  const cuts = placed.map((box) => cutOfBox(pages[box.pageNumber - 1], box, placed));
+  return placed.filter(isQuestion).map(({ id, pageNumber, rect, found, places: [place] }) => {
+    // A piece of a question has its number, but does not begin with its words.
+    const printed = found && (takesIn(rect, found.box) ? found : { ...found, words: undefined });
+    return {
+      id,
+      origin: originOf(pages[pageNumber - 1], pageNumber, place, printed),
+      cuts: cuts.filter((_, index) => placed[index].places.includes(place)),
+    };
+  });
+}
+
+function fromPages(picks: Picks, pages: Page[], grouping: Grouping): PlannedQuestion[] {
   const groups =
     grouping === 'all-pages' && pages.length > 0 ? [pages] : pages.map((page) => [page]);
-  return groups.map((group, index) => ({
-    id: group[0].key,
-    origin: { page: index + 1, number: index + 1 },
-    cuts: group.map((page) => cutOf(page, 'question', page.image.covers)),
-  }));
+  return groups.map((group, index) => {
+    const [only, ...others] = group.flatMap((page) => findingsOn(picks, page)?.questions ?? []);
+    return {
+      id: group[0].key,
+      origin: originOf(group[0], index + 1, index + 1, others.length === 0 ? only : undefined),
+      cuts: group.map((page) => cutOf(page, 'question', page.image.covers)),
+    };
+  });
 }
 
 /** Pages that are not ready are left out. */
-export function planQuestions(
-  batch: Pick<Batch, 'photos' | 'boxes'>,
-  grouping: Grouping,
-): PlannedQuestion[] {
-  const pages = batch.photos.filter(isPage);
-  const placed = placedBoxes({ photos: pages, boxes: batch.boxes });
-  const questions = placed.length > 0 ? fromBoxes(pages, placed) : fromPages(pages, grouping);
+export function planQuestions(picks: Picks, grouping: Grouping): PlannedQuestion[] {
+  const pages = picks.photos.filter(isPage);
+  const placed = placedBoxes({ ...picks, photos: pages });
+  const questions =
+    placed.length > 0 ? fromBoxes(pages, placed) : fromPages(picks, pages, grouping);
   return questions.map((question) => ({ ...question, cuts: withCorrections(question.cuts) }));
 }
 
-export function problemWithPlan(questions: readonly PlannedQuestion[]): string | undefined {
-  const crowded = questions.find(({ cuts }) => cuts.length > LIMITS.imagesPerQuestion);
-  return (
-    crowded &&
-    `Question ${crowded.origin.number} would have ${crowded.cuts.length} images. ${TOO_MANY_IMAGES}`
-  );
+export function problemWithPlan(
+  questions: readonly PlannedQuestion[],
+  schemeAnswers: Batch['schemeAnswers'],
+): string | undefined {
+  for (const { id, origin, cuts } of questions) {
+    const count = cuts.length + (schemeAnswers[id]?.length ?? 0);
+    if (count > LIMITS.imagesPerQuestion)
+      return `Question ${origin.printedNumber ?? origin.number} would have ${count} images. ${TOO_MANY_IMAGES}`;
+  }
+  return undefined;
 }

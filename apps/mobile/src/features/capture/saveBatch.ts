@@ -7,6 +7,7 @@ import { problemsOfDetails, detailsToSave } from '../form/details';
 import { selectQuestions } from '../journal/selectors';
 import { createQuestions } from '../questions/questionActions';
 import type { Batch } from './batch';
+import { awaitReading } from './pageReading';
 import { imageOf } from './pageWork';
 import { planQuestions, problemWithPlan, type Cut, type Grouping } from './plan';
 
@@ -19,9 +20,11 @@ export const saveBatch =
   ): Thunk<Promise<string[]>> =>
   async (_dispatch, getState) => {
     await awaitPhotos(draft);
-    const { details, photos } = draft.state;
+    await awaitReading(draft);
+    const { details, photos, schemeAnswers } = draft.state;
     const planned = planQuestions(draft.state, grouping);
-    const problem = problemWithPlan(planned) ?? Object.values(problemsOfDetails(details))[0];
+    const problem =
+      problemWithPlan(planned, schemeAnswers) ?? Object.values(problemsOfDetails(details))[0];
     if (problem) throw new Error(problem);
 
     // Page by page, because only one photo is decoded at a time.
@@ -37,7 +40,10 @@ export const saveBatch =
 
     const shared = detailsToSave(details, selectQuestions(getState()));
     const contents = planned.map(({ id, origin, cuts: own }) => {
-      const imageInfo = own.flatMap((cut) => images.get(cut) ?? []);
+      const imageInfo = [
+        ...own.flatMap((cut) => images.get(cut) ?? []),
+        ...(schemeAnswers[id] ?? []),
+      ];
       const imagePaths = imageInfo.map(({ path }) => path);
       return { id, ...questionContentSchema.parse({ ...shared, origin, imagePaths, imageInfo }) };
     });

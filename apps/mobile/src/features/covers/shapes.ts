@@ -1,6 +1,7 @@
 // The boxes and covers on one image, and the ways to change them. All in fractions of the image.
 import { boundsOf } from '@mistake-journal/scanner';
 import { LIMITS, type Cover, type Point, type Rect } from '@mistake-journal/shared';
+import { centreOf, holds, overlaps } from './rects';
 
 export interface Frame {
   id: string;
@@ -32,12 +33,6 @@ export const rounded = ([x, y]: Point): Point => [
 ];
 
 export const onImage = ([x, y]: Point): Point => rounded([within(x, 0, 1), within(y, 0, 1)]);
-
-export function holds({ x, y, width, height }: Rect, [atX, atY]: Point): boolean {
-  return atX >= x && atX <= x + width && atY >= y && atY <= y + height;
-}
-
-export const centreOf = ({ x, y, width, height }: Rect): Point => [x + width / 2, y + height / 2];
 
 export function areaOver({ x, y, width, height }: Rect): Cover {
   const [right, bottom] = [x + width, y + height];
@@ -114,11 +109,5 @@ export function without(markup: Markup, target: Target): Markup {
     const isInside = removed && holds(removed, centreOf(bounds));
     return !isInside || frames.some(({ rect }) => overlaps(rect, bounds));
   });
-  return { frames, covers };
-}
-
-function overlaps(a: Rect, b: Rect): boolean {
-  const meets = (at: 'x' | 'y', along: 'width' | 'height'): boolean =>
-    a[at] <= b[at] + b[along] && b[at] <= a[at] + a[along];
-  return meets('x', 'width') && meets('y', 'height');
+  return { frames, covers: covers.length < markup.covers.length ? covers : markup.covers };
 }

@@ -1,7 +1,8 @@
 // What a finger does to an image's boxes and covers, decided by where it comes down.
 import { boundsOf } from '@mistake-journal/scanner';
 import type { Cover, Point, Rect } from '@mistake-journal/shared';
-import { areaOver, holds, onImage, pulled, rectOf, strokeAlong } from './shapes';
+import { areaOf, holds } from './rects';
+import { areaOver, onImage, pulled, rectOf, strokeAlong } from './shapes';
 import type { Markup, Pull, Target } from './shapes';
 
 export type Tool = 'box' | 'cover' | 'brush';
@@ -22,6 +23,7 @@ export type Grip =
 
 // In points on the screen, so that zooming in gives a finer brush and a closer aim.
 const REACH = 22;
+const NUMBER_REACH = 16;
 const BRUSH = 14;
 const SMALLEST_FRAME = 12;
 const THINNEST_AREA = 6;
@@ -30,8 +32,8 @@ const apart = ({ shown }: Scene, a: Point, b: Point): number =>
   Math.hypot((a[0] - b[0]) * shown[0], (a[1] - b[1]) * shown[1]);
 
 /**
- * Only two corners resize. The bottom left stays free, because that is where the drag for an
- * answer's cover or for the next question's box begins. The top right carries a box's number.
+ * Only two corners resize. The bottom left stays free, because that is where the drag for the
+ * next question's box begins. The top right carries a box's number.
  */
 export function handlesOf({ x, y, width, height }: Rect): Record<Pull, Point> {
   return { start: [x, y], end: [x + width, y + height], whole: [x + width, y] };
@@ -58,41 +60,47 @@ function isOnCover(scene: Scene, cover: Cover | undefined, at: Point): boolean {
   return touchesStroke(scene, cover, Math.max(halfWidth, REACH / 2), at);
 }
 
+/** Of the boxes given, the one whose number is there. */
+export function numberAt<Box extends { rect: Rect }>(
+  scene: Scene,
+  boxes: readonly Box[],
+  at: Point,
+): Box | undefined {
+  const gapTo = ({ rect }: Box): number => apart(scene, handlesOf(rect).whole, at);
+  return boxes.filter((box) => gapTo(box) <= NUMBER_REACH).sort((a, b) => gapTo(a) - gapTo(b))[0];
+}
+
 /** The topmost cover there, or else the smallest box. */
 export function targetAt(scene: Scene, at: Point): Target | undefined {
   const { covers, frames } = scene.markup;
   const index = covers.map((cover) => isOnCover(scene, cover, at)).lastIndexOf(true);
   if (index >= 0) return { kind: 'cover', index };
   const [frame] = frames
-    .filter(({ rect }) => holds(rect, at) || apart(scene, handlesOf(rect).whole, at) <= REACH / 2)
-    .sort((a, b) => a.rect.width * a.rect.height - b.rect.width * b.rect.height);
+    .filter(({ rect }) => holds(rect, at))
+    .sort((a, b) => areaOf(a.rect) - areaOf(b.rect));
   return frame && { kind: 'frame', id: frame.id };
 }
 
-function handleAt(scene: Scene, at: Point): Grip | undefined {
-  const { markup, selected } = scene;
-  const handles = markup.frames.map(({ id }): [Target, Pull] => [{ kind: 'frame', id }, 'whole']);
-  if (selected) handles.push([selected, 'start'], [selected, 'end']);
-  const [nearest] = handles
-    .map(([target, pull]) => {
-      const rect = rectOf(markup, target);
-      return { target, pull, gap: rect ? apart(scene, handlesOf(rect)[pull], at) : Infinity };
-    })
-    .filter(({ gap }) => gap <= REACH)
-    .sort((a, b) => a.gap - b.gap);
-  return nearest && { does: 'pull', target: nearest.target, pull: nearest.pull };
+/** Only the selected shape has handles, so that on a dense page no other catches a drag. */
+function handleAt(scene: Scene, target: Target, at: Point): Pull | undefined {
+  const rect = rectOf(scene.markup, target);
+  if (!rect) return undefined;
+  const pulls: Pull[] = target.kind === 'frame' ? ['start', 'end', 'whole'] : ['start', 'end'];
+  const gapTo = (pull: Pull): number => apart(scene, handlesOf(rect)[pull], at);
+  const [nearest] = pulls.sort((a, b) => gapTo(a) - gapTo(b));
+  if (gapTo(nearest) <= REACH) return nearest;
+  const cover = target.kind === 'cover' ? scene.markup.covers[target.index] : undefined;
+  return isOnCover(scene, cover, at) ? 'whole' : undefined;
 }
 
+/** Wherever it starts, a drag draws what the tool draws, unless it takes hold of the selection. */
 export function gripAt(scene: Scene, at: Point, newFrameId: string): Grip {
-  const { markup, selected, tool } = scene;
+  const { selected, tool } = scene;
   if (tool === 'brush') return { does: 'stroke' };
-  const handle = handleAt(scene, at);
-  if (handle) return handle;
-  if (selected?.kind === 'cover' && isOnCover(scene, markup.covers[selected.index], at)) {
-    return { does: 'pull', target: selected, pull: 'whole' };
-  }
-  const isInABox = markup.frames.some(({ rect }) => holds(rect, at));
-  return tool === 'cover' || isInABox ? { does: 'area' } : { does: 'frame', id: newFrameId };
+  const isMovable = selected && (tool === 'box' || selected.kind === 'cover');
+  const pull = isMovable && handleAt(scene, selected, at);
+  if (pull) return { does: 'pull', target: selected, pull };
+  return tool === 'cover' ? { does: 'area' } : { does: 'frame', id: newFrameId };
 }
 
 /** The markup after a drag along the path. One that is too small to mean anything changes nothing. */

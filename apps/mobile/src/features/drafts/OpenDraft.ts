@@ -28,8 +28,8 @@ export class OpenDraft<D extends Draft = Draft> {
     this.ownPhotos();
     this.files = {
       ...files,
-      write: (folder, name, bytes) => files.write(folder, this.own(name), bytes),
-      adopt: (folder, name, uri) => files.adopt(folder, this.own(name), uri),
+      write: (folder, name, bytes) => this.own(name).then(() => files.write(folder, name, bytes)),
+      adopt: (folder, name, uri) => this.own(name).then(() => files.adopt(folder, name, uri)),
     };
   }
 
@@ -65,9 +65,7 @@ export class OpenDraft<D extends Draft = Draft> {
     this.state = { ...this.state, ...fields };
     if (fields.photos) this.ownPhotos();
     this.listeners.forEach((listener) => listener());
-    const { state, summary } = this;
-    const kept = { draft: state, summary, files: [...this.ownFiles] };
-    void this.track(this.store.keep(state.id, summary || state.picking ? kept : undefined));
+    void this.keep();
   }
 
   /** Notes work that `whenIdle` waits for. Its failure is the caller's to report. */
@@ -93,13 +91,20 @@ export class OpenDraft<D extends Draft = Draft> {
       .catch(logged('A draft’s files were left for the next sweep'));
   }
 
-  private own(name: string): string {
+  private keep(): Promise<void> {
+    const { state, summary } = this;
+    const kept = { draft: state, summary, files: [...this.ownFiles] };
+    return this.track(this.store.keep(state.id, summary || state.picking ? kept : undefined));
+  }
+
+  /** Noted before the file is written, so that it is still known after a crash. */
+  private async own(name: string): Promise<void> {
     this.ownFiles.add(name);
-    return name;
+    if (!this.signal.aborted) await this.keep();
   }
 
   private ownPhotos(): void {
     for (const { stored, image } of this.state.photos)
-      for (const name of [stored, image?.path, image?.source]) if (name) this.own(name);
+      for (const name of [stored, image?.path, image?.source]) if (name) this.ownFiles.add(name);
   }
 }

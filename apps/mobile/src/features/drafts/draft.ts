@@ -1,5 +1,10 @@
 // Work that is not saved yet. A draft's schema holds no limits, as what is typed may break them.
-import { imageInfoSchema, type QuestionImage } from '@mistake-journal/shared';
+import {
+  imageInfoSchema,
+  recipeSchema,
+  type QuestionImage,
+  type ScanFilter,
+} from '@mistake-journal/shared';
 import { z } from 'zod';
 
 export const draftImageSchema: z.ZodType<QuestionImage> = imageInfoSchema.partial({
@@ -18,6 +23,12 @@ const photoSchema = z.object({
   sourceSize: z.object({ width: z.number(), height: z.number() }).optional(),
   /** Whether it is to be straightened and cleaned as it is prepared. */
   isScan: z.boolean().optional(),
+  /** What it is saved with, while its image is in colour for picking from. */
+  filter: recipeSchema.shape.filter.optional(),
+  /** The key of the long screenshot that it is a later part of. */
+  cutFrom: z.string().optional(),
+  /** The PDF among the sources that it is a page of, counted from 1. */
+  pdf: z.object({ path: z.string(), name: z.string(), page: z.number() }).optional(),
   /** Where the picker left it, until it has been stored. */
   uri: z.string().optional(),
   /** Its file among the sources, until it has been prepared. */
@@ -47,10 +58,16 @@ export interface DraftKind<D extends Draft> {
   schema: z.ZodType<D>;
   /** How many photos it can hold, and the sentence that says so. */
   limit: { photos: number; message: string };
+  /** Its scans are shown in colour, and get their filter only as they are saved. */
+  showsColour?: boolean;
   fresh(): Omit<D, keyof Draft> & Partial<Draft>;
   /** A few words for it, or nothing while it holds nothing that could be lost. */
   summarise(draft: D): string | undefined;
 }
+
+/** The filter that shows the teacher's red, and is otherwise closest to the given one. */
+export const inColour = (filter: ScanFilter): ScanFilter =>
+  filter === 'original' ? filter : 'colour';
 
 export function readyImages(photos: readonly DraftPhoto[]): QuestionImage[] {
   return photos.flatMap((photo) => photo.image ?? []);

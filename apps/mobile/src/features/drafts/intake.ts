@@ -6,7 +6,7 @@ import { picker } from '../../lib/photos/picker';
 import { describeProblem } from '../../lib/problems';
 import { importPhoto, lastFilter, storePhoto, type ImportedPage } from '../../lib/scanner';
 import { showProblem, showToast } from '../../lib/toast';
-import type { DraftPhoto } from './draft';
+import { inColour, type DraftPhoto } from './draft';
 import type { OpenDraft } from './OpenDraft';
 import { changePhoto, photoOf, replacePhoto, roomIn } from './photoEdits';
 
@@ -14,24 +14,29 @@ function addNotice(draft: OpenDraft, notice: string): void {
   draft.update({ notices: [...draft.state.notices, notice] });
 }
 
-/** A bad file is dropped. After any other failure, such as a full disk, it can be tried again. */
-function fail(draft: OpenDraft, key: string, error: unknown): void {
-  if (!photoOf(draft, key)) return;
+/** A bad file is dropped, and gives false. Any other failure, such as a full disk, can be retried. */
+function fail(draft: OpenDraft, key: string, error: unknown): boolean {
+  if (!photoOf(draft, key)) return true;
   if (!(error instanceof PhotoError)) {
-    return changePhoto(draft, key, { problem: describeProblem(error) });
+    changePhoto(draft, key, { problem: describeProblem(error) });
+    return true;
   }
   replacePhoto(draft, key, []);
   addNotice(draft, error.message);
+  return false;
 }
 
 /** A long screenshot comes back as several pages, which may not all fit. */
-function arrive(draft: OpenDraft, { key, name }: DraftPhoto, pages: ImportedPage[]): void {
+function arrive(draft: OpenDraft, photo: DraftPhoto, pages: ImportedPage[]): void {
+  const { key, name, filter, pdf } = photo;
   if (!photoOf(draft, key)) return;
   const kept = pages.slice(0, roomIn(draft) + 1).map(({ source, image }, index) => ({
-    key: index === 0 ? key : newId(),
+    ...(index === 0 ? { key } : { key: newId(), cutFrom: key }),
     name: source.name,
     image,
     sourceSize: { width: source.width, height: source.height },
+    filter,
+    pdf,
   }));
   replacePhoto(draft, key, kept);
   if (kept.length === pages.length) return;
@@ -47,37 +52,52 @@ async function store(draft: OpenDraft, { key, name, uri, stored }: DraftPhoto): 
 }
 
 async function prepare(draft: OpenDraft, photo: DraftPhoto, path: string): Promise<void> {
+  const { files, signal, kind } = draft;
   const filter = photo.isScan ? await lastFilter() : null;
-  const { files, signal } = draft;
-  arrive(draft, photo, await importPhoto(files, { path, name: photo.name }, filter, { signal }));
+  const shown = filter && kind.showsColour ? inColour(filter) : filter;
+  const pages = await importPhoto(files, { path, name: photo.name }, shown, { signal });
+  arrive(draft, { ...photo, ...(filter && filter !== shown && { filter }) }, pages);
 }
 
-/** Storing does not wait for the preparing, because the system may clear the picker's cache. */
-async function takeIn(draft: OpenDraft, photos: readonly DraftPhoto[]): Promise<void> {
+/**
+ * Resolves with how many were no usable photo. Storing does not wait for the preparing, because
+ * the system may clear the picker's cache.
+ */
+async function takeIn(draft: OpenDraft, photos: readonly DraftPhoto[]): Promise<number> {
+  const outcomes: Promise<boolean>[] = [];
   for (const photo of photos) {
-    const failed = (error: unknown): void => fail(draft, photo.key, error);
-    await store(draft, photo).then((path) => {
-      const preparing = prepare(draft, photo, path).catch(failed);
-      void draft.track(preparing.then(() => photo.uri && picker.release(photo.uri)));
-    }, failed);
+    const stored = store(draft, photo);
+    const release = (): unknown => photo.uri && picker.release(photo.uri);
+    const ready = stored.then((path) => prepare(draft, photo, path).finally(release));
+    outcomes.push(ready.then(() => true).catch((error) => fail(draft, photo.key, error)));
+    await Promise.allSettled([stored]);
   }
+  return (await Promise.all(outcomes)).filter((isUsable) => !isUsable).length;
 }
 
-/** Keeps as many as there is room for, in order, and gives their keys. */
-export function addPhotos(draft: OpenDraft, inputs: PhotoInput[], isScan: boolean): string[] {
-  const room = roomIn(draft);
-  const added = inputs.slice(0, room).map(({ uri, name }) => ({ key: newId(), name, uri, isScan }));
-  draft.update({ photos: [...draft.state.photos, ...added], picking: undefined });
-  void draft.track(takeIn(draft, added));
+/** Shows the photos at once, and prepares them in their turn. */
+export function admit(draft: OpenDraft, photos: DraftPhoto[]): Promise<number> {
+  draft.update({ photos: [...draft.state.photos, ...photos], picking: undefined });
+  return draft.track(takeIn(draft, photos));
+}
 
-  const leftOut = inputs.slice(room);
-  leftOut.forEach(({ uri }) => picker.release(uri));
-  if (leftOut.length > 0) {
-    showToast(
-      `${draft.kind.limit.message} Left out: the last ${counted(leftOut.length, 'photo')}.`,
-    );
+/** Keeps as many as there is room for, in order, and gives their keys. A bad file takes no place. */
+export function addPhotos(draft: OpenDraft, inputs: PhotoInput[], isScan: boolean): string[] {
+  const { message } = draft.kind.limit;
+  const waiting = inputs.map(({ uri, name }) => ({ key: newId(), name, uri, isScan }));
+  const keys = waiting.map(({ key }) => key).slice(0, roomIn(draft));
+
+  async function fill(): Promise<void> {
+    let dropped;
+    do dropped = await admit(draft, waiting.splice(0, roomIn(draft)));
+    while (dropped > 0 && waiting.length > 0 && !draft.signal.aborted);
+    waiting.forEach(({ uri }) => picker.release(uri));
+    if (waiting.length > 0 && !draft.signal.aborted)
+      showToast(`${message} Left out: the last ${counted(waiting.length, 'photo')}.`);
   }
-  return added.map(({ key }) => key);
+  if (keys.length < inputs.length) showToast(message);
+  void draft.track(fill());
+  return keys;
 }
 
 /** False, with a message that names the limit, when the draft can take no more. */

@@ -11,6 +11,8 @@ import type { OpenDraft } from './OpenDraft';
 export interface HeldDraft<D extends Draft> {
   draft: OpenDraft<D>;
   isResumed: boolean;
+  /** The address named this very draft, as Today's card and a reload do. */
+  isNamed: boolean;
   /** Moves on to a fresh draft. One that is not finished stays on the device. */
   restart(fields?: Partial<D>): void;
 }
@@ -20,7 +22,8 @@ export function useDraft<D extends Draft>(
   kind: DraftKind<D>,
 ): { held?: HeldDraft<D>; problem?: string } {
   const { drafts } = useAccount();
-  const wantedId = useLocalSearchParams<{ draft?: string }>().draft;
+  // A screen may name its draft in the address later on, for the sake of a reload.
+  const [wantedId] = useState(useLocalSearchParams<{ draft?: string }>().draft);
   const [restarted, setRestarted] = useState<{ fields?: Partial<D> }>();
   const [outcome, setOutcome] = useState<{ held?: HeldDraft<D>; problem?: string }>({});
 
@@ -30,7 +33,8 @@ export function useDraft<D extends Draft>(
       const isResumed = from !== 'fresh' && draft.summary !== undefined;
       const restart = (fields?: Partial<D>): void => setRestarted({ fields });
       if (from === 'stored') resumePhotos(draft);
-      if (isWanted) setOutcome({ held: { draft, isResumed, restart } });
+      if (isWanted)
+        setOutcome({ held: { draft, isResumed, isNamed: draft.state.id === wantedId, restart } });
       return draft;
     };
     const taking = (

@@ -1,0 +1,80 @@
+// What is done to one page of a batch without being asked: it is read, and set upright.
+import type { Recipe } from '@mistake-journal/shared';
+import { runReader } from '../../lib/reader';
+import { beginAdjusting, finishAdjusting } from '../../lib/scanner';
+import { inColour } from '../drafts/draft';
+import type { OpenDraft } from '../drafts/OpenDraft';
+import { photoOf } from '../drafts/photoEdits';
+import type { Batch, Page, Reading } from './batch';
+import { carriedBoxes } from './boxes';
+
+async function pictureAt(draft: OpenDraft, path: string): Promise<{ picture: string }> {
+  const picture = await draft.files.uri('images', path);
+  if (!picture) throw new Error('The page is not on this device.');
+  return { picture };
+}
+
+function keepReadingOf(draft: OpenDraft<Batch>, { key }: Page, reading: Reading): void {
+  draft.update({ readings: { ...draft.state.readings, [key]: reading } });
+}
+
+const cropOf = (recipe: Recipe): string => JSON.stringify({ ...recipe, rotation: 0, filter: 0 });
+
+/** A new crop is read again. Until then the old outlines are carried over to it. */
+export function isRead({ readings }: Batch, { key, image, pdf }: Page): boolean {
+  const reading = readings[key];
+  return reading && (Boolean(pdf) || cropOf(reading.recipe) === cropOf(image.recipe));
+}
+
+export async function readPage(draft: OpenDraft<Batch>, page: Page): Promise<void> {
+  const { path, recipe } = page.image;
+  const options = { isUrgent: true, signal: draft.whileShown };
+  const read = await runReader('findQuestions', [await pictureAt(draft, path)], options);
+  const rotation = ((recipe.rotation + read.rotation) % 360) as Recipe['rotation'];
+  keepReadingOf(draft, page, { ...read, path, recipe: { ...recipe, rotation } });
+}
+
+/** The first words of the questions at these places in the page's reading. */
+export async function readWords(
+  draft: OpenDraft<Batch>,
+  page: Page,
+  places: number[],
+): Promise<void> {
+  const reading = draft.state.readings[page.key];
+  const wanted = { ...reading, questions: places.map((place) => reading.questions[place]) };
+  const read = await runReader('readOpenings', [await pictureAt(draft, reading.path), wanted], {
+    isUrgent: true,
+    signal: draft.whileShown,
+  });
+  const questions = reading.questions.map((found, place) =>
+    places.includes(place) ? { ...found, words: read[places.indexOf(place)] ?? '' } : found,
+  );
+  keepReadingOf(draft, page, { ...reading, questions });
+}
+
+/** Changes nothing if the learner has changed the page's image meanwhile. */
+function replaceImage(draft: OpenDraft<Batch>, page: Page, image: Page['image']): void {
+  const now = photoOf(draft, page.key);
+  if (now?.image !== page.image || now.isBusy) return;
+  const filter = page.filter ?? page.image.recipe.filter;
+  const { photos, boxes } = draft.state;
+  draft.update({
+    photos: photos.map((photo) => (photo === now ? { ...now, image, filter } : photo)),
+    boxes: carriedBoxes(boxes, page, image),
+  });
+}
+
+/** The work that would give the page a better image, if there is any. */
+export function improvementOf(draft: OpenDraft<Batch>, page: Page): (() => Promise<void>) | null {
+  const { readings, adjusted } = draft.state;
+  const { recipe } = page.image;
+  const upright = adjusted.includes(page.key) ? recipe : (readings[page.key]?.recipe ?? recipe);
+  // A batch that was begun in format 1 has its pages in their filter.
+  const wanted = { ...recipe, rotation: upright.rotation, filter: inColour(recipe.filter) };
+  if (wanted.rotation === recipe.rotation && wanted.filter === recipe.filter) return null;
+  return async () => {
+    const before = await beginAdjusting(draft.files, page.image);
+    const [image] = await finishAdjusting(draft.files, before, wanted);
+    replaceImage(draft, page, image);
+  };
+}

@@ -1,0 +1,114 @@
+// Reads a batch's pages behind the screen, the one on show first. Nothing waits for it: without
+// the reader a tap keeps its plain box.
+import { logged } from '../../lib/log';
+import type { OpenDraft } from '../drafts/OpenDraft';
+import { isPage, type Batch, type Page } from './batch';
+import { isQuestion, placedBoxes } from './boxes';
+import { improvementOf, isRead, readPage, readWords } from './pageJobs';
+import { awaitedPages, settledBoxes } from './snap';
+
+/** As long as a save waits for a box to snap, for its continuation and for its first words. */
+const LONGEST_WAIT_MS = 4000;
+
+interface Job {
+  /** A job that has failed is not tried again under the same name. */
+  name: string;
+  run(): Promise<void>;
+  /** It would change what a save makes. */
+  isAwaited?: boolean;
+}
+
+const failures = new WeakMap<OpenDraft, Set<string>>();
+
+/** What is left to do, the most wanted first. */
+function jobsOf(draft: OpenDraft<Batch>): Job[] {
+  const batch = draft.state;
+  const pages = batch.photos.filter(isPage).filter((page) => !page.isBusy);
+  const shown = Math.max(
+    0,
+    pages.findIndex(({ key }) => key === batch.shownPage),
+  );
+  const awaited = awaitedPages(batch);
+  // Each new tap gives a reader that has failed another try.
+  const taps = batch.boxes.filter((box) => box.tappedAt).length;
+
+  const jobsOn = (page: Page): Job[] => {
+    const { path } = page.image;
+    const improve = improvementOf(draft, page);
+    const isAwaited = awaited.includes(page);
+    return [
+      ...(improve ? [{ name: `improve ${path}`, run: () => draft.track(improve()) }] : []),
+      ...(isRead(batch, page)
+        ? []
+        : [{ name: `read ${path} ${taps}`, run: () => readPage(draft, page), isAwaited }]),
+    ];
+  };
+  const picked = placedBoxes(batch).filter(isQuestion);
+  const words = pages.flatMap((page): Job[] => {
+    const places = picked.flatMap(({ found, page: key }) =>
+      key === page.key && found && found.words === undefined ? found.index : [],
+    );
+    const run = (): Promise<void> => readWords(draft, page, places);
+    return places.length ? [{ name: `words ${page.key} ${places}`, run, isAwaited: true }] : [];
+  });
+
+  const inTurn = [...pages.slice(shown), ...pages.slice(0, shown).reverse()].map(jobsOn);
+  const later = inTurn.slice(2).flat();
+  return [
+    ...inTurn.slice(0, 2).flat(),
+    ...later.filter((job) => job.isAwaited),
+    ...words,
+    ...later,
+  ].filter(({ name }) => !failures.get(draft)?.has(name));
+}
+
+/** Goes on until the returned function is called. */
+export function keepReading(draft: OpenDraft<Batch>): () => void {
+  const failed = new Set<string>();
+  failures.set(draft, failed);
+  let isWorking = false;
+  let isWanted = true;
+
+  function advance(): void {
+    if (!isWanted || draft.signal.aborted) return;
+    const boxes = settledBoxes(draft.state);
+    if (boxes !== draft.state.boxes) return draft.update({ boxes });
+    const job = isWorking ? undefined : jobsOf(draft).at(0);
+    if (!job) return;
+    isWorking = true;
+    void job
+      .run()
+      .catch((error: unknown) => {
+        failed.add(job.name);
+        logged('Reading a page failed')(error);
+      })
+      .then(() => {
+        isWorking = false;
+        draft.update({});
+      });
+  }
+
+  const stopListening = draft.subscribe(advance);
+  advance();
+  return () => {
+    isWanted = false;
+    stopListening();
+  };
+}
+
+/** Gives the reader a moment to finish what a save would use. */
+export function awaitReading(draft: OpenDraft<Batch>): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(end, LONGEST_WAIT_MS);
+    const stopListening = draft.subscribe(check);
+    function end(): void {
+      clearTimeout(timer);
+      stopListening();
+      resolve();
+    }
+    function check(): void {
+      if (!jobsOf(draft).some((job) => job.isAwaited)) end();
+    }
+    check();
+  });
+}
