@@ -2,11 +2,12 @@ import { imagesOf } from '@mistake-journal/shared';
 import { button, expect, expectAccessible, field, pickPhotos, test, touch } from '../support';
 import { captureExam, countTaps, coverWriting, examPhoto, middleOf, openCamera } from './exam';
 import { pickPages, savedQuestions, scanOneQuestion, sheet, tapQuestion } from './exam';
+import { blankPage, edgesOf } from './exam';
 import { storedFiles } from './storage';
 
 test.beforeEach(({ openApp }) => openApp());
 
-test('14 covered questions from 5 pages take at most 50 taps', async ({
+test('14 questions from 5 pages take at most 30 taps, and are titled by their print', async ({
   page,
   account,
   showToCamera,
@@ -16,14 +17,15 @@ test('14 covered questions from 5 pages take at most 50 taps', async ({
   await showToCamera(photo.file.buffer);
   const taps = await countTaps(page);
   await captureExam(page, photo);
-  expect(await taps()).toBeLessThanOrEqual(50);
-  await expect(page.getByText('Mock 2 · page 1 · 3')).toBeVisible();
+  expect(await taps()).toBeLessThanOrEqual(30);
+  const firstWord = photo.questions[4].stem.split(' ')[0];
+  await expect(page.getByText(`Mock 2 · Q5 · ${firstWord}`).first()).toBeVisible();
 
   const questions = await savedQuestions(account, 14);
   expect(questions.map(({ origin }) => origin?.page).join('')).toBe('11122233344455');
   for (const question of questions) {
     expect(question).toMatchObject({ subject: 'Maths', examRange: 'Mock 2' });
-    expect(imagesOf(question)).toMatchObject([{ covers: [{ kind: 'area' }] }]);
+    expect(imagesOf(question)).toMatchObject([{ recipe: { filter: 'clean' } }]);
   }
   const images = async () => (await storedFiles(page)).filter((name) => name.startsWith('images/'));
   await expect.poll(images, 'only the cut questions stay').toHaveLength(14);
@@ -56,23 +58,32 @@ test('one scanned question takes 4 taps, and the quick pass adds to it', async (
     });
 });
 
-test('a batch comes back after a reload, and discarding it leaves no file', async ({ page }) => {
+test('a batch survives a reload, is kept apart from new shots, and leaves no file when discarded', async ({
+  page,
+}) => {
   const [first, second] = await Promise.all([examPhoto(3, 2), examPhoto(4)]);
   await pickPages(page, [first.file, second.file]);
-  await tapQuestion(page, first.questions[1], 1);
+  await tapQuestion(page, first.questions[1]);
   await coverWriting(page, first.questions[1]);
   await expectAccessible(page);
 
   await page.reload();
-  await expect(button(page, 'Question 1')).toBeVisible();
+  await expect(button(page, 'Question 2')).toBeVisible();
   await expect(button(page, 'Cover 1')).toBeVisible();
   await button(page, 'Close').click();
   await button(page, 'Keep for later').click();
+  await openCamera(page);
+  await expectAccessible(page);
+  await button(page, 'Start a new batch').click();
+  await expect(page.getByRole('heading', { name: 'Camera' })).toBeVisible();
+  await button(page, 'Close').click();
   await button(page, 'Carry on: Photographed · 2 pages').click();
   await button(page, 'Save 1 question').click();
   await button(page, 'Go to page 2').click();
   await expect(page.getByRole('img', { name: 'Page 2' })).toBeVisible();
 
+  // By now page 1's question has been cut ahead, to a file that only the draft knows of.
+  await page.reload();
   await button(page, 'Close').click();
   await button(page, 'Discard').click();
   await expect(page.getByRole('heading', { name: 'Today' })).toBeVisible();
@@ -81,7 +92,7 @@ test('a batch comes back after a reload, and discarding it leaves no file', asyn
 });
 
 test('boxes join across pages, share a figure and hold an answer', async ({ page, account }) => {
-  const { file } = await examPhoto(1);
+  const file = await blankPage();
   await pickPages(page, [file, file]);
   const drag = (top: number) => touch(sheet(page), [0.1, top], [0.8, top + 0.12]);
   async function joinTo(...names: string[]) {
@@ -101,6 +112,7 @@ test('boxes join across pages, share a figure and hold an answer', async ({ page
   await joinTo('Question 2');
   await drag(0.4);
   await page.getByRole('switch', { name: 'Answer' }).click();
+  await page.getByRole('radio', { name: 'Question 2, page 1' }).click();
   await button(page, 'Save 2 questions').click();
 
   const [one, two] = await savedQuestions(account, 2);
@@ -117,17 +129,9 @@ test('boxes join across pages, share a figure and hold an answer', async ({ page
 test('a box is moved, resized, removed and restored, also zoomed in and after a turn', async ({
   page,
 }) => {
-  await pickPages(page, [(await examPhoto(1)).file]);
+  await pickPages(page, [await blankPage()]);
   async function expectBoxAt(...edges: number[]) {
-    const edgesNow = async () => {
-      const [box, all] = await Promise.all([
-        button(page, 'Question 1').boundingBox(),
-        sheet(page).boundingBox(),
-      ]);
-      if (!box || !all) return [];
-      const [left, top] = [(box.x - all.x) / all.width, (box.y - all.y) / all.height];
-      return [left, top, left + box.width / all.width, top + box.height / all.height];
-    };
+    const edgesNow = () => edgesOf(page, 'Question 1');
     await expect.poll(edgesNow).toEqual(edges.map((edge) => expect.closeTo(edge, 2)));
   }
   await touch(sheet(page), [0.2, 0.3], [0.6, 0.4]);
@@ -156,8 +160,8 @@ test('a tap fits the box to a question in either column', async ({ page, account
   const { file, questions } = await examPhoto(5, 2);
   const picked = [questions[0], questions[questions.length - 2]];
   await pickPages(page, [file]);
-  await tapQuestion(page, picked[1], 1);
-  await tapQuestion(page, picked[0], 2);
+  await tapQuestion(page, picked[1]);
+  await tapQuestion(page, picked[0]);
   await button(page, 'Save 2 questions').click();
   const saved = await savedQuestions(account, 2);
   expect(saved.map((question) => middleOf(imagesOf(question)[0].recipe!.region!))).toEqual(

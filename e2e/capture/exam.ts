@@ -3,6 +3,7 @@ import type { TestAccount } from '@mistake-journal/api/testing';
 import { examPage, photographed, type ExamQuestion } from '@mistake-journal/scanner/testing';
 import type { Point, Question, Rect } from '@mistake-journal/shared';
 import { expect, type Locator, type Page } from '@playwright/test';
+import sharp from 'sharp';
 import { button, field, jpegFile, pickPhotos, touch, type PhotoFile } from '../support/capture';
 
 export interface ExamPhoto {
@@ -10,10 +11,19 @@ export interface ExamPhoto {
   questions: ExamQuestion[];
 }
 
-export async function examPhoto(seed: number, columns: 1 | 2 = 1): Promise<ExamPhoto> {
-  const page = await examPage({ seed, columns });
+export async function examPhoto(
+  seed: number,
+  columns: 1 | 2 = 1,
+  firstNumber = 1,
+): Promise<ExamPhoto> {
+  const page = await examPage({ seed, columns, firstNumber });
   const { jpeg } = await photographed(page, { seed, width: 1200, height: 1600, desk: 'wood' });
   return { file: jpegFile(jpeg, `page-${seed}.jpg`), questions: page.questions };
+}
+
+export async function blankPage(): Promise<PhotoFile> {
+  const create = { width: 700, height: 990, channels: 3, background: 'white' } as const;
+  return jpegFile(await sharp({ create }).jpeg().toBuffer(), 'blank.jpg');
 }
 
 export const sheet = (page: Page): Locator => page.getByTestId('sheet');
@@ -31,14 +41,26 @@ export async function pickPages(page: Page, files: PhotoFile[] | string[]): Prom
   await expect(sheet(page)).toBeVisible({ timeout: 60_000 });
 }
 
-export async function tapQuestion(
-  page: Page,
-  question: ExamQuestion,
-  number: number,
-): Promise<void> {
-  await touch(sheet(page), middleOf(question.printed));
+/** Once the page has been read. The first reading also loads the reader. */
+export async function tapQuestion(page: Page, { number, printed }: ExamQuestion): Promise<void> {
+  await expect(button(page, `Pick question ${number}`)).toBeVisible({ timeout: 90_000 });
+  await touch(sheet(page), middleOf(printed));
   await expect(button(page, `Question ${number}`)).toBeVisible();
 }
+
+/** A box's left, top, right and bottom, in fractions of the page. */
+export async function edgesOf(page: Page, name: string): Promise<number[]> {
+  const [box, all] = await Promise.all([
+    button(page, name).boundingBox(),
+    sheet(page).boundingBox(),
+  ]);
+  if (!box || !all) return [];
+  const [left, top] = [(box.x - all.x) / all.width, (box.y - all.y) / all.height];
+  return [left, top, left + box.width / all.width, top + box.height / all.height];
+}
+
+export const chooseTool = (page: Page, name: string): Promise<void> =>
+  page.getByRole('radio', { name, exact: true }).click();
 
 /** The student's answer and the teacher's marking together. */
 export function writingOf({ answer, marking }: ExamQuestion): [Point, Point] {
@@ -54,6 +76,7 @@ export function writingOf({ answer, marking }: ExamQuestion): [Point, Point] {
 
 export async function coverWriting(page: Page, question: ExamQuestion): Promise<void> {
   const [[left, top], [right, bottom]] = writingOf(question);
+  await chooseTool(page, 'Cover');
   await touch(sheet(page), [left - 0.01, top], [right + 0.01, bottom + 0.005]);
 }
 
@@ -87,7 +110,7 @@ export async function scanOneQuestion(page: Page): Promise<void> {
   });
 }
 
-/** Five shots of the page that the camera sees, then 14 covered questions with their details. */
+/** Five shots of the page that the camera sees, then 14 questions with their details. */
 export async function captureExam(page: Page, { questions }: ExamPhoto): Promise<void> {
   const mistakesByPage = [
     [0, 2, 4],
@@ -100,16 +123,12 @@ export async function captureExam(page: Page, { questions }: ExamPhoto): Promise
   for (let shot = 0; shot < mistakesByPage.length; shot += 1)
     await button(page, 'Take photo').click();
   await button(page, 'Done (5)').click();
-  let number = 0;
   for (const [index, mistakes] of mistakesByPage.entries()) {
     if (index > 0) await button(page, 'Next page').click();
     await expect(page.getByRole('img', { name: `Page ${index + 1}` })).toBeVisible({
       timeout: 60_000,
     });
-    for (const mistake of mistakes) {
-      await tapQuestion(page, questions[mistake], (number += 1));
-      await coverWriting(page, questions[mistake]);
-    }
+    for (const mistake of mistakes) await tapQuestion(page, questions[mistake]);
   }
   await button(page, 'Details for all…').click();
   for (const [name, text] of Object.entries({ Subject: 'Maths', 'Exam range': 'Mock 2' })) {
