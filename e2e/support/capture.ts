@@ -12,7 +12,7 @@ export async function saveForm(page: Page): Promise<string> {
   await button(page, 'Save').click();
   // Saving waits for photos that are still being scanned.
   await expect(page).toHaveURL(/\/question\//, { timeout: 60_000 });
-  return new URL(page.url()).pathname.split('/')[2];
+  return /\/question\/([\w-]+)/.exec(page.url())![1];
 }
 
 /** From a screen with an Add button to the new question's detail. Keys are the fields' names. */

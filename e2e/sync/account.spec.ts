@@ -1,14 +1,6 @@
 import { aQuestion } from '@mistake-journal/shared/testing';
 import sharp from 'sharp';
-import {
-  addTypedQuestion,
-  button,
-  expect,
-  expectAccessible,
-  field,
-  signInByLink,
-  test,
-} from '../support';
+import { addTypedQuestion, button, expect, expectAccessible, field, test } from '../support';
 
 const synced = (page) => expect(page.getByText('Synced')).toBeVisible();
 const atSignIn = (page) => expect(field(page, 'Pairing code')).toBeVisible();
@@ -122,7 +114,7 @@ test('after a 401 the journal carries on offline, and syncs at the next sign-in'
   expect(await textsOn(account)).toEqual(['Mine', 'Written offline']);
 });
 
-test('a tab keeps to its own account when another tab signs in to a different one', async ({
+test('a link for another account asks first, and other tabs keep to their own', async ({
   page,
   context,
   server,
@@ -130,7 +122,15 @@ test('a tab keeps to its own account when another tab signs in to a different on
 }) => {
   const other = await server.signIn();
   const tab = await context.newPage();
-  await signInByLink(tab, server, other.name);
+  const followLink = async () => tab.goto(`/sign-in#code=${await server.pairingCode(other.name)}`);
+  await followLink();
+  await expect(tab.getByText(`Switch to the account “${other.name}”?`)).toBeVisible();
+  await expectAccessible(tab);
+  await button(tab, 'Cancel').click();
+  await expect(tab.getByText('Mine')).toBeVisible();
+  await followLink();
+  await button(tab, 'Switch account').click();
+  await synced(tab);
   await addTypedQuestion(tab, { Question: 'Theirs' });
   await addTypedQuestion(page, { Question: 'Also mine' });
   await expect.poll(() => textsOn(account)).toEqual(['Also mine', 'Mine']);
@@ -158,13 +158,38 @@ test('deleting the account asks first, then clears the server and every device',
   expect((await account.get('/sync/pull?since=0')).body.error.code).toBe('account_deleted');
 });
 
-test('a journal can be moved into a new account', async ({ page, server, account }) => {
+test('a device that had signed out erases the journal once the account is deleted', async ({
+  page,
+  account,
+}) => {
+  const asked = page.waitForResponse('**/standing');
+  await button(await choose(page, 'Sign out'), 'Sign out').click();
+  expect(await (await asked).json()).toEqual({ deleted: false });
+  expect(await storedKeysOf(page, account)).not.toEqual([]);
+  await expect(page.getByText(/has cleared/)).toBeHidden();
+
+  await account.delete('/account');
+  await page.reload();
+  await expect(page.getByText(/The account has been deleted/)).toBeVisible();
+  await expect.poll(() => storedKeysOf(page, account)).toEqual([]);
+});
+
+test('a journal moves into a new account, once that has been named', async ({
+  page,
+  server,
+  account,
+}) => {
   await expect
     .poll(() => storedKeysOf(page, account))
     .toContainEqual(expect.stringContaining('page.jpg'));
   const fresh = await server.signIn();
   await button(await choose(page, 'Move to another server'), 'Continue').click();
-  await enterCode(page, await server.pairingCode(fresh.name));
+  await field(page, 'Pairing code').fill(await server.pairingCode(fresh.name));
+  await button(page, 'Sign in').click();
+  await expect(page.getByText(`Move your journal into the account “${fresh.name}”?`)).toBeVisible();
+  expect(await textsOn(fresh)).toEqual([]);
+  await button(page, 'Move my journal').click();
+  await synced(page);
   expect(await textsOn(fresh)).toEqual(['Mine']);
   await expect.poll(async () => (await fresh.get('/media/page.jpg')).status).toBe(200);
 });

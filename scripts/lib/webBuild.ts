@@ -1,16 +1,18 @@
 // Builds the web app, but only when something that goes into it has changed.
 import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { mkdir, mkdtemp, readFile, rename, rm, writeFile } from 'node:fs/promises';
-import { join, relative, sep } from 'node:path';
+import { join, relative } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { runExpoOffline } from './expo';
+import { filesUnder } from './files';
 import { CACHE, MOBILE, ROOT, WEB_BUILD } from './paths';
 import { mustRun, secondsSince, withHeartbeat } from './processes';
+import { finishSite } from './webSite';
 
 const PREPARE = join(MOBILE, 'scripts', 'prepare-web.mjs');
-const OFFLINE_WORKER = join(import.meta.dirname, 'offlineWorker.js');
+const BUILDERS = ['webBuild.ts', 'webSite.ts', 'offlineWorker.js'];
 const STAMP = join(CACHE, 'web.inputs');
 const SOURCES = [MOBILE, join(ROOT, 'packages')];
 const NOT_INPUT =
@@ -19,23 +21,13 @@ const COMPRESSIBLE = /\.(html|js|css|json|wasm|ttf|svg|ico)$/;
 // Within a tenth of the best size, at a fiftieth of its time.
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 5 } };
 
-export function filesUnder(folder: string, skip?: RegExp): string[] {
-  return readdirSync(folder, { withFileTypes: true })
-    .filter(({ name }) => !skip?.test(name))
-    .flatMap((entry) => {
-      const path = join(folder, entry.name);
-      return entry.isDirectory() ? filesUnder(path, skip) : [path];
-    });
-}
-
 function hashOfInputs(): string {
   const hash = createHash('sha256');
   const files = SOURCES.flatMap((folder) => filesUnder(folder, NOT_INPUT)).sort();
   for (const file of [
     ...files,
     join(ROOT, 'pnpm-lock.yaml'),
-    import.meta.filename,
-    OFFLINE_WORKER,
+    ...BUILDERS.map((name) => join(import.meta.dirname, name)),
   ]) {
     hash.update(relative(ROOT, file)).update(readFileSync(file));
   }
@@ -51,12 +43,6 @@ async function compress(file: string): Promise<void> {
   await Promise.all([writeFile(`${file}.br`, br), writeFile(`${file}.gz`, gz)]);
 }
 
-async function addOfflineWorker(folder: string, version: string): Promise<void> {
-  const files = filesUnder(folder).map((file) => `/${relative(folder, file).replaceAll(sep, '/')}`);
-  const build = `const BUILD = ${JSON.stringify({ version, files })};\n`;
-  await writeFile(join(folder, 'offline.js'), build + (await readFile(OFFLINE_WORKER, 'utf8')));
-}
-
 async function build(): Promise<void> {
   if (existsSync(PREPARE)) await mustRun('Preparing the web build', [PREPARE], { cwd: MOBILE });
   const inputs = hashOfInputs();
@@ -64,7 +50,7 @@ async function build(): Promise<void> {
   const staging = await mkdtemp(`${WEB_BUILD}-`);
   try {
     await runExpoOffline(['export', '--platform', 'web', '--output-dir', staging]);
-    await addOfflineWorker(staging, inputs);
+    await finishSite(staging);
     await Promise.all(
       filesUnder(staging)
         .filter((file) => COMPRESSIBLE.test(file))

@@ -2,12 +2,17 @@
 <html lang="en-GB">
   <head>
     <meta charset="utf-8" />
+    <base href="/" />
     <!-- resizes-content keeps bottom bars above a phone browser's keyboard. -->
     <meta
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" content="#fcfded" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#171515" media="(prefers-color-scheme: dark)" />
+    <link rel="manifest" href="manifest.json" />
+    <link rel="apple-touch-icon" href="icon-180.png" />
     <title>Mistake Journal</title>
     <style>
       html,

@@ -38,7 +38,8 @@ const envSchema = z
       .regex(/^mongodb(\+srv)?:\/\//, 'must start with mongodb:// or mongodb+srv://')
       .optional(),
     PUBLIC_URL: address.optional(),
-    CORS_ORIGINS: commaList,
+    // Browsers name a page by its origin, whatever folder it is in.
+    CORS_ORIGINS: commaList.pipe(z.array(address.transform((url) => new URL(url).origin))),
     TRUSTED_PROXIES: z.coerce.number('must be the number of proxies').int().min(0).default(0),
     REQUESTS_PER_MINUTE: z.coerce.number('must be a number').int().positive().default(30_000),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),

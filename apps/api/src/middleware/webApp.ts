@@ -2,6 +2,9 @@
 import type { RequestHandler } from 'express';
 import sirv from 'sirv';
 
+/** `index.html` is the page for plain file hosts. */
+export const SERVED_PAGE = 'served.html';
+
 const NAMED_BY_CONTENT = /[.-][\da-f]{32}(@\dx)?\.\w+$/;
 
 export function webApp(folder: string): RequestHandler {
@@ -11,7 +14,7 @@ export function webApp(folder: string): RequestHandler {
     etag: true,
     brotli: true,
     gzip: true,
-    dotfiles: true,
+    extensions: [],
     setHeaders: (response, path) => {
       const forEver = NAMED_BY_CONTENT.test(path);
       response.setHeader('Cache-Control', forEver ? 'max-age=31536000, immutable' : 'no-cache');
@@ -19,11 +22,8 @@ export function webApp(folder: string): RequestHandler {
   });
   return (request, response, next) => {
     if (request.method !== 'GET' && request.method !== 'HEAD') return next();
-    serve(request, response, () => {
-      const isPage = !request.path.includes('.') && request.accepts(['html', 'json']) === 'html';
-      if (!isPage) return next();
-      request.url = '/';
-      serve(request, response, next);
-    });
+    const isRoute = !request.path.includes('.') && request.accepts(['html', 'json']) === 'html';
+    if (isRoute || request.path === '/index.html') request.url = `/${SERVED_PAGE}`;
+    serve(request, response, next);
   };
 }

@@ -6,6 +6,8 @@ const schema = new Schema(
     /** The code's hash. */
     _id: String,
     ownerId: { type: String, required: true, index: true },
+    /** The session that asked for it, if a device did. */
+    sessionId: String,
     expiresAt: { type: Date, required: true, expires: 0 },
   },
   { versionKey: false },

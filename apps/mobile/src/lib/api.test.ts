@@ -42,6 +42,16 @@ test('a refusal keeps its code, also when an image was asked for', async () => {
   );
 });
 
+test.each([
+  [502, 'The server is down or restarting.'],
+  [504, 'The server is down or restarting.'],
+  [413, 'It is larger than the server accepts.'],
+  [403, 'turned the request away.'],
+])('a proxy’s %i is put in the learner’s words', async (status, words) => {
+  const { client } = answering({ status, data: `<html><h1>${status}</h1>nginx</html>` });
+  await expect(client.post('/media')).rejects.toThrow(words);
+});
+
 test('without a token nothing leaves the device', async () => {
   const { client, adapter } = answering({ status: 200 }, null);
   await expect(client.post('/sync/push', {})).rejects.toMatchObject({ status: 401 });

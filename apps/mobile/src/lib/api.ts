@@ -24,14 +24,21 @@ function bodyOf({ data, config, headers }: AxiosResponse): ErrorBody | undefined
   return isJsonInBytes ? JSON.parse(new TextDecoder().decode(data)) : data;
 }
 
+/** For an answer without the server's own words, which as a rule is a proxy's. */
+function describeStatus(status: number): string {
+  if (status === 413) {
+    return 'It is larger than the server accepts. Whoever runs the server can raise that limit.';
+  }
+  if (status === 408 || status === 429) return 'The server is busy. Try again in a moment.';
+  if (status >= 500) return 'The server is down or restarting. Try again in a moment.';
+  if (status === 404) return 'No Mistake Journal server answers at this address.';
+  return 'Something between this device and the server turned the request away.';
+}
+
 function problemOf({ response }: AxiosError): ApiProblem {
   if (!response) return new ApiProblem('The server cannot be reached.');
   const { code, message } = bodyOf(response)?.error ?? {};
-  return new ApiProblem(
-    message ?? `The server answered ${response.status}.`,
-    response.status,
-    code,
-  );
+  return new ApiProblem(message ?? describeStatus(response.status), response.status, code);
 }
 
 /** Answers can arrive late, so each callback is told which token the call was made with. */
@@ -45,7 +52,7 @@ const BEARER = 'Bearer ';
 const tokenOf = ({ config }: AxiosResponse): string =>
   String(config.headers.getAuthorization()).slice(BEARER.length);
 
-export function createApiClient(serverUrl: string, credentials?: Credentials): AxiosInstance {
+export function createApiClient(serverUrl?: string, credentials?: Credentials): AxiosInstance {
   const client = axios.create({ baseURL: serverUrl, timeout: TIMEOUT_MS });
   client.interceptors.request.use(async (request) => {
     if (!credentials) return request;

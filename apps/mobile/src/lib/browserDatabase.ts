@@ -7,6 +7,9 @@ interface Stores extends DBSchema {
   files: { key: string; value: { blob: Blob; modifiedAt: number } };
 }
 
+/** Says `lost` when the browser closes the database under the app, as it does to clear it. */
+export const databaseEvents = new EventTarget();
+
 let opening: Promise<IDBPDatabase<Stores>> | undefined;
 
 export function browserDatabase(): Promise<IDBPDatabase<Stores>> {
@@ -17,6 +20,7 @@ export function browserDatabase(): Promise<IDBPDatabase<Stores>> {
     },
     terminated() {
       opening = undefined;
+      databaseEvents.dispatchEvent(new Event('lost'));
     },
   }).catch((error: unknown) => {
     opening = undefined;

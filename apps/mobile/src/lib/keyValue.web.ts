@@ -1,5 +1,5 @@
 // The key-value store in a browser, which all of its tabs share.
-import { askToPersist, browserDatabase, keyRangeOf } from './browserDatabase';
+import { askToPersist, browserDatabase, databaseEvents, keyRangeOf } from './browserDatabase';
 import type { KeyValueStore } from './keyValue.types';
 
 const otherTabs = new BroadcastChannel('mistake-journal');
@@ -30,6 +30,10 @@ export const keyValue: KeyValueStore = {
       if (event.data === name) listener();
     };
     otherTabs.addEventListener('message', hear);
-    return () => otherTabs.removeEventListener('message', hear);
+    databaseEvents.addEventListener('lost', listener);
+    return () => {
+      otherTabs.removeEventListener('message', hear);
+      databaseEvents.removeEventListener('lost', listener);
+    };
   },
 };

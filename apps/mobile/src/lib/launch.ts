@@ -12,6 +12,7 @@ export const launch: Launch = {
       process.env.EXPO_PUBLIC_API_URL ?? (computer && port ? `http://${computer}:${port}` : '')
     );
   },
+  checkServerUrl() {},
   prepare() {},
   takeLinkedSignIn: () => undefined,
   onLinkFollowed: () => () => {},

@@ -34,6 +34,12 @@ export interface PairingCodeAnswer {
 export interface ProvidersAnswer {
   apple: boolean;
   google: { web?: string; ios?: string; android?: string };
+  /** The asking page's origin, when the server lets it call no other route. */
+  closedTo?: string;
+}
+
+export interface AccountStanding {
+  deleted: boolean;
 }
 
 export interface ProviderEndpoints {

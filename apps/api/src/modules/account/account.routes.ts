@@ -1,6 +1,8 @@
 // /account
 import { Router } from 'express';
 import { requireSession } from '../auth/auth.middleware';
-import { removeAccount } from './account.controller';
+import { describeStanding, removeAccount } from './account.controller';
 
-export const accountRoutes = Router().delete('/', requireSession, removeAccount);
+export const accountRoutes = Router()
+  .get('/:id/standing', describeStanding)
+  .delete('/', requireSession, removeAccount);

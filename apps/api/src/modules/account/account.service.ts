@@ -20,6 +20,10 @@ export function findOrCreateAccount(identity: string, displayName?: string): Pro
     .orFail();
 }
 
+export async function isDeleted(_id: string): Promise<boolean> {
+  return (await DeletedAccountModel.exists({ _id })) !== null;
+}
+
 /** Every model with an `ownerId` is covered, so a new collection cannot be forgotten. */
 async function removeEverythingOf(ownerId: string): Promise<void> {
   await UserModel.deleteOne({ _id: ownerId });

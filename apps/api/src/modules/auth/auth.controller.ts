@@ -1,6 +1,7 @@
 // HTTP for signing in and out.
 import { sessionRequestSchema } from '@mistake-journal/shared';
 import type { Request, Response } from 'express';
+import { env } from '../../config/env';
 import { parseRequest } from '../../utils/ApiError';
 import { accountOf, sessionOf } from './auth.middleware';
 import { signIn } from './auth.service';
@@ -8,8 +9,12 @@ import { cancelPairingCodes, issuePairingCode } from './pairing.service';
 import { googleEndpoints, offeredProviders } from './providers.service';
 import { revokeOtherSessions, revokeSession } from './token.service';
 
-export function listProviders(_request: Request, response: Response): void {
-  response.set('Cache-Control', 'no-store').json(offeredProviders());
+/** Any page may ask, so that one on a file host can say why it is turned away everywhere else. */
+export function listProviders(request: Request, response: Response): void {
+  const { origin } = request.headers;
+  const closedTo = origin && !env().CORS_ORIGINS.includes(origin) ? origin : undefined;
+  response.set({ 'Cache-Control': 'no-store', 'Access-Control-Allow-Origin': '*' });
+  response.json({ ...offeredProviders(), closedTo });
 }
 
 export async function describeGoogle(_request: Request, response: Response): Promise<void> {
@@ -32,5 +37,6 @@ export async function endOtherSessions(_request: Request, response: Response): P
 }
 
 export async function createPairingCode(_request: Request, response: Response): Promise<void> {
-  response.json(await issuePairingCode(accountOf(response)._id));
+  const { account, id } = sessionOf(response);
+  response.json(await issuePairingCode(account._id, id));
 }

@@ -21,12 +21,20 @@ function hashOf(code: string): string {
   return createHash('sha256').update(plain).digest('hex');
 }
 
+/** A device shows one code at a time, so its session's earlier code ends. The terminal has none. */
 export async function issuePairingCode(
   ownerId: string,
+  sessionId?: string,
 ): Promise<{ code: string; expiresAt: number }> {
   const code = `${randomGroup()}-${randomGroup()}`;
   const expiresAt = Date.now() + LIFETIME_MS;
-  await PairingCodeModel.create({ _id: hashOf(code), ownerId, expiresAt: new Date(expiresAt) });
+  if (sessionId) await PairingCodeModel.deleteMany({ ownerId, sessionId });
+  await PairingCodeModel.create({
+    _id: hashOf(code),
+    ownerId,
+    sessionId,
+    expiresAt: new Date(expiresAt),
+  });
   return { code, expiresAt };
 }
 

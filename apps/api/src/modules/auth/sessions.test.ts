@@ -79,6 +79,14 @@ describe('a pairing code', () => {
     expect((await server.anonymous.post('/auth/pairing-code')).status).toBe(401);
   });
 
+  it('ends when its device asks for a new one, and leaves the terminal’s alone', async () => {
+    const account = await server.signIn();
+    const ask = async () => (await account.post('/auth/pairing-code')).body.code;
+    const codes = [await server.pairingCode(account.name), await ask(), await ask()];
+    const answers = await Promise.all(codes.map((code) => redeem(code)));
+    expect(answers.map(({ status }) => status)).toEqual([200, 401, 200]);
+  });
+
   it('is limited in attempts, without locking out those who are signed in', async () => {
     const account = await server.signIn();
     const second = await startTestServer({ env: { MONGODB_URI: server.mongoUri } });

@@ -2,10 +2,10 @@
 import { randomBytes, randomUUID, webcrypto } from 'node:crypto';
 import { DAY } from '@mistake-journal/shared';
 import { errors, jwtVerify, SignJWT } from 'jose';
-import { DeletedAccountModel } from '../../models/deletedAccount.model';
 import { SecretModel } from '../../models/secret.model';
 import { UserModel, type UserDocument } from '../../models/user.model';
 import { accountDeleted, ApiError } from '../../utils/ApiError';
+import { isDeleted } from '../account/account.service';
 
 const LIFETIME = 180 * DAY;
 const RENEW_AFTER = DAY;
@@ -64,7 +64,7 @@ export async function openSession(token: string): Promise<Session> {
   const account = await UserModel.findById(sub).lean<UserDocument>();
   if (!account) {
     // An account that is merely missing, as after a restored backup, must not clear its devices.
-    if (!(await DeletedAccountModel.exists({ _id: sub }))) throw signInAgain();
+    if (!(await isDeleted(sub))) throw signInAgain();
     throw accountDeleted();
   }
   const isCurrent = epoch >= account.sessionEpoch || sid === account.keptSession;

@@ -10,6 +10,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { selectUser } from '../../features/journal/selectors';
 import { deleteAccount, signOutOtherDevices } from '../../features/auth/accountApi';
+import { isOnDeviceAlone } from '../../features/auth/authSlice';
 import { showLapsed } from '../../features/auth/signOut';
 import { showToast } from '../../lib/toast';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -93,12 +94,25 @@ const ACTIONS: Action[] = [
 ];
 
 export function AccountSection(): ReactNode {
+  const dispatch = useAppDispatch();
   const auth = useAppSelector((state) => state.auth);
   const name = useAppSelector((state) => selectUser(state)?.displayName);
   const [open, setOpen] = useState<Action>();
   if (auth.stage !== 'signedIn') return null;
 
   const { account, hasToken } = auth;
+  if (isOnDeviceAlone(account)) {
+    return (
+      <Card>
+        <ListRow
+          icon={TabletSmartphone}
+          label="Sync with my other devices"
+          detail="Sign in to a server, and this journal comes along"
+          onPress={() => dispatch(showLapsed(account))}
+        />
+      </Card>
+    );
+  }
   return (
     <>
       <Text look="subheading">Account</Text>

@@ -28,7 +28,7 @@ export function LinkDeviceSheet({ account, onClose }: AccountSheetProps): ReactN
   const onOpen = useEffectEvent(renew);
   useEffect(() => onOpen(), []);
 
-  const isOnlyHere = /\/\/(localhost|127\.)/.test(account.serverUrl);
+  const isOnlyHere = /\/\/(localhost|127\.)/.test(account.serverUrl ?? '');
   return (
     <Sheet title="Link a device" onClose={onClose}>
       <Text tone="soft">

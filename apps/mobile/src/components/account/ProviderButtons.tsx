@@ -1,4 +1,4 @@
-// Apple and Google, each with the reason when it cannot be used.
+// Apple and Google, where the server has set them up.
 import type { SessionRequest } from '@mistake-journal/shared';
 import {
   AppleAuthenticationButton,
@@ -15,49 +15,37 @@ import { Hint } from '../Text';
 
 interface Props {
   serverUrl: string;
-  offer: ServerOffer;
+  offer: Extract<ServerOffer, { stage: 'ready' }>;
   onChoose: (ask: () => Promise<SessionRequest | undefined>) => void;
-}
-
-function whyUnavailable(offer: ServerOffer): string {
-  if (offer.stage !== 'ready') return '';
-  const off = [!offer.apple && 'Apple', !offer.googleClientId && 'Google'].filter(Boolean);
-  const reasons = [
-    off.length > 0 && `This server has not set up sign-in with ${off.join(' or ')}.`,
-    offer.apple &&
-      Platform.OS !== 'ios' &&
-      'For an Apple account, sign in on an iPhone or iPad and choose “Link a device” there.',
-  ];
-  return reasons.filter(Boolean).join(' ');
 }
 
 export function ProviderButtons({ serverUrl, offer, onChoose }: Props): ReactNode {
   const { isDark, radii } = useTheme();
-  const ready = offer.stage === 'ready' ? offer : undefined;
-  const googleClientId = ready?.googleClientId;
-  const reason = whyUnavailable(offer);
-  const chooseApple = (): void => onChoose(askApple);
+  const { apple, googleClientId } = offer;
   return (
     <>
-      {ready?.apple && Platform.OS === 'ios' ? (
+      {apple && Platform.OS === 'ios' && (
         // Apple's guidelines ask for its own button.
         <AppleAuthenticationButton
           buttonType={AppleAuthenticationButtonType.CONTINUE}
           buttonStyle={AppleAuthenticationButtonStyle[isDark ? 'WHITE' : 'BLACK']}
           cornerRadius={radii.md}
-          onPress={chooseApple}
+          onPress={() => onChoose(askApple)}
           style={styles.apple}
         />
-      ) : (
-        <RaisedButton label="Continue with Apple" tone="plain" disabled onPress={chooseApple} />
       )}
-      <RaisedButton
-        label="Continue with Google"
-        tone="plain"
-        disabled={!googleClientId}
-        onPress={() => onChoose(() => googleRequest(serverUrl, googleClientId!))}
-      />
-      {reason !== '' && <Hint centred>{reason}</Hint>}
+      {googleClientId !== undefined && (
+        <RaisedButton
+          label="Continue with Google"
+          tone="plain"
+          onPress={() => onChoose(() => googleRequest(serverUrl, googleClientId))}
+        />
+      )}
+      {apple && Platform.OS !== 'ios' && (
+        <Hint centred>
+          For an Apple account, sign in on an iPhone or iPad and choose “Link a device” there.
+        </Hint>
+      )}
     </>
   );
 }

@@ -1,5 +1,6 @@
 // The address field of Sign-in. No server is called until the typing is done.
 import { useState } from 'react';
+import { launch } from '../../lib/launch';
 import { describeProblem } from '../../lib/problems';
 import { parseServerAddress } from '../../lib/serverAddress';
 
@@ -15,7 +16,9 @@ export interface ServerAddress {
 
 function read(text: string): Pick<ServerAddress, 'url' | 'problem'> {
   try {
-    return { url: parseServerAddress(text) };
+    const url = parseServerAddress(text);
+    launch.checkServerUrl(url);
+    return { url };
   } catch (error) {
     return { url: '', problem: describeProblem(error) };
   }

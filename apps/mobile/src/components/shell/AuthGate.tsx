@@ -3,6 +3,7 @@ import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
+import { useDeletionWatch } from '../../features/auth/deletedAccounts';
 import { resumeSignIn, startAuth } from '../../features/auth/startAuth';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { FONT_FILES } from '../../theme/fonts';
@@ -19,6 +20,7 @@ export function AuthGate(): ReactNode {
   const isReady = auth.stage !== 'starting' && (areFontsLoaded || fontProblem !== null);
 
   useEffect(() => dispatch(startAuth()), [dispatch]);
+  useDeletionWatch();
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);

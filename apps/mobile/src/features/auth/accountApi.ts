@@ -7,12 +7,9 @@ import { showProblem } from '../../lib/toast';
 import { readToken } from '../../lib/tokenStore';
 import type { Thunk } from '../../store/hooks';
 import type { Account } from './authSlice';
-import { ACCOUNT_DELETED, leave } from './signOut';
+import { forgetDeleted } from './signOut';
 import { followStoredAuth } from './startAuth';
 import { replaceToken } from './storedAuth';
-
-const forgetDeleted = (account: Account): Thunk<Promise<void>> =>
-  leave(account, { erase: true, notice: ACCOUNT_DELETED });
 
 /** Only `account_deleted` clears the device. Any other 401 clears the token and nothing else. */
 const takeRefusal =

@@ -1,9 +1,16 @@
 // Who is signed in on this device.
+import type { SessionAnswer } from '@mistake-journal/shared';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
-export const accountSchema = z.object({ id: z.string(), serverUrl: z.string() });
+/** Without a server, it is a journal that lives on this device alone. */
+export const accountSchema = z.object({ id: z.string(), serverUrl: z.string().optional() });
 export type Account = z.infer<typeof accountSchema>;
+
+/** A session that a server has granted. */
+export interface Arrival extends SessionAnswer {
+  serverUrl: string;
+}
 
 export interface SignedOut {
   stage: 'signedOut';
@@ -12,7 +19,11 @@ export interface SignedOut {
   lapsed?: Account;
   /** Whether the lapsed account's journal is to be moved into the next account. */
   isMoving?: boolean;
+  /** A session in another account than the lapsed one, which waits for the learner's yes. */
+  arrival?: Arrival;
 }
+
+export const NOBODY: SignedOut = { stage: 'signedOut' };
 
 export type AuthState =
   | { stage: 'starting' }
@@ -26,6 +37,11 @@ export function shownAccount(auth: AuthState): Account | undefined {
   if (auth.stage === 'signedIn') return auth.account;
   return auth.stage === 'signedOut' ? auth.lapsed : undefined;
 }
+
+export const isOnDeviceAlone = (account: Account): boolean => account.serverUrl === undefined;
+
+export const selectIsOnDeviceAlone = ({ auth }: { auth: AuthState }): boolean =>
+  auth.stage === 'signedIn' && isOnDeviceAlone(auth.account);
 
 const slice = createSlice({
   name: 'auth',

@@ -4,23 +4,31 @@ import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { createApiClient, type ApiProblem } from '../../lib/api';
 import { askGoogle } from '../../lib/identity/google';
+import { NOT_A_SERVER } from './signIn';
 
 const RETRY_MS = 3000;
 const TIMEOUT_MS = 5000;
 
 export type ServerOffer =
-  | { stage: 'unknown' | 'unreachable' | 'notAServer' }
+  | { stage: 'unknown' | 'unreachable' }
+  | { stage: 'unfit'; problem: string }
   | { stage: 'ready'; apple: boolean; googleClientId?: string };
 
 async function fetchOffer(serverUrl: string): Promise<ServerOffer> {
   try {
     const client = createApiClient(serverUrl);
     const { data } = await client.get<ProvidersAnswer>('/auth/providers', { timeout: TIMEOUT_MS });
-    if (!data?.google) return { stage: 'notAServer' };
+    if (!data?.google) return { stage: 'unfit', problem: NOT_A_SERVER };
+    if (data.closedTo) {
+      const problem = `That server does not accept this site yet. Whoever runs it can add ${data.closedTo} to CORS_ORIGINS.`;
+      return { stage: 'unfit', problem };
+    }
     const googleClientId = data.google[Platform.OS as keyof ProvidersAnswer['google']];
     return { stage: 'ready', apple: data.apple, googleClientId };
   } catch (error) {
-    return { stage: (error as ApiProblem).status === 404 ? 'notAServer' : 'unreachable' };
+    return (error as ApiProblem).status === 404
+      ? { stage: 'unfit', problem: NOT_A_SERVER }
+      : { stage: 'unreachable' };
   }
 }
 
@@ -51,5 +59,5 @@ export async function googleRequest(
 ): Promise<SessionRequest | undefined> {
   const { data } =
     await createApiClient(serverUrl).get<ProviderEndpoints>('/auth/providers/google');
-  return askGoogle(clientId, data);
+  return askGoogle(clientId, data, serverUrl);
 }

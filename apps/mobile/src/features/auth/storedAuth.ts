@@ -1,4 +1,6 @@
 // What the device remembers of sessions between starts. Browser tabs share it, and take turns.
+import { newId } from '../../lib/ids';
+import { journalWitness } from '../../lib/journalWitness';
 import { keyValue } from '../../lib/keyValue';
 import { readJson, writeJson } from '../../lib/storedJson';
 import { readToken, writeToken } from '../../lib/tokenStore';
@@ -6,22 +8,39 @@ import { journalOf } from '../account/accountActions';
 import { accountSchema, type Account } from './authSlice';
 
 const LAST_ACCOUNT = 'account';
+const DEVICE_ACCOUNT = 'device-account';
+const SIGNED_OUT = 'signed-out/';
+const JOURNAL_FORMAT_KEY = /^journal\/([^/]+)\/format$/;
 const TO_ERASE = 'erase/';
 const SIGN_INS = 'sign-ins';
 
-const readLastAccount = (): Promise<Account | undefined> =>
-  readJson(keyValue, LAST_ACCOUNT, accountSchema);
+const readAccount = (key: string): Promise<Account | undefined> =>
+  readJson(keyValue, key, accountSchema);
 
-/** The last account to sign in, or a given one, with how it stands. */
+/** A given account, or the last to sign in, or else the device's own, with how it stands. */
 export function readSignIn(
   wanted?: Account,
 ): Promise<{ account: Account; hasToken: boolean } | undefined> {
   return keyValue.exclusively(SIGN_INS, async () => {
-    const last = await readLastAccount();
-    const account = wanted ?? last;
+    const [last, own] = await Promise.all([LAST_ACCOUNT, DEVICE_ACCOUNT].map(readAccount));
+    const account = wanted ?? last ?? own;
     if (!account) return undefined;
     const hasToken = (await readToken(account.id)) !== null;
-    return hasToken || account.id === last?.id ? { account, hasToken } : undefined;
+    return hasToken || [last?.id, own?.id].includes(account.id) ? { account, hasToken } : undefined;
+  });
+}
+
+/** The accounts whose journal is here without a token, each with its server where that is known. */
+export function signedOutAccounts(): Promise<Account[]> {
+  return keyValue.exclusively(SIGN_INS, async () => {
+    const [last, own] = await Promise.all([LAST_ACCOUNT, DEVICE_ACCOUNT].map(readAccount));
+    const keys = await keyValue.keysStartingWith('journal/');
+    const accounts: Account[] = [];
+    for (const id of keys.flatMap((key) => JOURNAL_FORMAT_KEY.exec(key)?.[1] ?? [])) {
+      if (id === own?.id || (await readToken(id)) !== null) continue;
+      accounts.push(id === last?.id ? last : ((await readAccount(SIGNED_OUT + id)) ?? { id }));
+    }
+    return accounts;
   });
 }
 
@@ -49,6 +68,15 @@ export function finishErasures(): Promise<void> {
   });
 }
 
+/** The account of the journal that has no server, made at first need. */
+export function deviceAccount(): Promise<Account> {
+  return change(async () => {
+    const account = (await readAccount(DEVICE_ACCOUNT)) ?? { id: newId() };
+    await writeJson(keyValue, DEVICE_ACCOUNT, account);
+    return account;
+  });
+}
+
 export function rememberSignIn(account: Account, token: string): Promise<void> {
   return change(async () => {
     await writeToken(account.id, token);
@@ -64,10 +92,15 @@ export function replaceToken(accountId: string, used: string, next: string | nul
 }
 
 /** With `erase`, the journal is marked, so that it goes even if the app ends this moment. */
-export function forgetSignIn(accountId: string, { erase }: { erase: boolean }): Promise<void> {
+export function forgetSignIn(account: Account, { erase }: { erase: boolean }): Promise<void> {
   return change(async () => {
-    if (erase) await writeJson(keyValue, TO_ERASE + accountId, true);
-    if ((await readLastAccount())?.id === accountId) await keyValue.removeMany([LAST_ACCOUNT]);
-    await writeToken(accountId, null);
+    const { id } = account;
+    journalWitness.write(undefined);
+    if (erase) await writeJson(keyValue, TO_ERASE + id, true);
+    await writeJson(keyValue, SIGNED_OUT + id, erase ? undefined : account);
+    for (const key of [LAST_ACCOUNT, DEVICE_ACCOUNT]) {
+      if ((await readAccount(key))?.id === id) await keyValue.removeMany([key]);
+    }
+    await writeToken(id, null);
   });
 }

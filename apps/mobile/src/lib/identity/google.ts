@@ -9,6 +9,8 @@ import { createNonce } from './nonce';
 export async function askGoogle(
   clientId: string,
   endpoints: ProviderEndpoints,
+  /** Only a browser, which leaves the page, has to remember it. */
+  _serverUrl: string,
 ): Promise<SessionRequest | undefined> {
   const { nonce, hash } = await createNonce();
   // Google wants the app's id as the scheme, and a single slash.

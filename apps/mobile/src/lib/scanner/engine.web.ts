@@ -4,7 +4,7 @@ import type { Scanner } from '@mistake-journal/scanner/engine';
 import { log } from '../log';
 import type { JobReply, JobRequest } from './worker/messages';
 
-const WORKER_ADDRESS = '/scanner/worker.js';
+const WORKER_ADDRESS = 'scanner/worker.js';
 
 let worker: Worker | null = null;
 
