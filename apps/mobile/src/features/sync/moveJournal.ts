@@ -1,4 +1,4 @@
-// Moves a journal whose server is gone into the learner's new account.
+// Moves a journal that has no server, or has lost it, into the learner's account.
 import { changeOf, LIST_KINDS } from '@mistake-journal/shared';
 import type { Journal } from '../../storage/Journal';
 import type { Transaction } from '../../storage/Transaction';
@@ -6,7 +6,7 @@ import { joinTwins } from '../journal/twins';
 import { mergeIn } from './changes';
 import { PROGRESS_NOTE } from './progress';
 
-/** The old journal goes only once all of it is stored in the new, so a failed move can be repeated. */
+/** It only copies, so a failed move can be repeated. The old journal is the caller's to erase. */
 export async function moveJournal(from: Journal, to: Journal): Promise<void> {
   if (from.accountId === to.accountId) return;
   await from.catchUp();
@@ -21,8 +21,6 @@ export async function moveJournal(from: Journal, to: Journal): Promise<void> {
     copySettings(from, transaction, to.accountId);
   });
   await joinTwins(to);
-  // What could not be read could not be copied.
-  if (!from.isDamaged()) await from.erase();
 }
 
 async function copyFiles(from: Journal, to: Journal): Promise<void> {
