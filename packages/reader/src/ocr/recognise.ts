@@ -12,12 +12,13 @@ const STRIDE = 8;
 /** The strip that it sees, in heights of the line. */
 const STRIP = 1.15;
 
-/** Reads from and to so many pixels along the line; by default, all of it. */
+/** Reads from and to so many pixels along the line; by default all of it, and red ink too. */
 export type Recognise = (
   page: Pixels,
   line: LineShape,
   from?: number,
   to?: number,
+  noRed?: true,
 ) => Promise<Letter[]>;
 
 export function createRecogniser(runtime: Runtime, run: RunModel): Recognise {
@@ -26,11 +27,14 @@ export function createRecogniser(runtime: Runtime, run: RunModel): Recognise {
     return ['', ...characters.filter(Boolean), ' '];
   });
 
-  return async (page, line, from = 0, to = lengthOf(line)) => {
+  return async (page, line, from = 0, to = lengthOf(line), noRed) => {
     const alphabet = await alphabetOf('characters.bin');
     const scale = (line.height * STRIP) / HEIGHT;
     const width = Math.max(2, Math.ceil((to - from) / scale / STRIDE)) * STRIDE;
     const strip = sampleLine(page, line, from, scale, { width, height: HEIGHT });
+    // Red ink is as light as paper in the red plane.
+    const plane = width * HEIGHT;
+    if (noRed) strip.data.copyWithin(0, 2 * plane).copyWithin(plane, 2 * plane);
     const { data, dims } = await run('line-recogniser.onnx', strip);
     const [, steps, classes] = dims;
 

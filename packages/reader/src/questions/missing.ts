@@ -1,0 +1,143 @@
+// Finds the questions whose numbers could not be read, being ringed, ticked, torn off or faint.
+import { quantileBy, widthOf } from '@mistake-journal/scanner/ink';
+import { readHead } from './heads';
+import { headingBetween, type Numbered, type Start } from './sequences';
+import { isText, type Row, type Sheet } from './sheet';
+
+/** The evidence that is needed where a number is known to be missing, and where none need be. */
+const IN_A_GAP = 0.6;
+const AT_AN_END = 2.6;
+
+interface Search {
+  sheet: Sheet;
+  /** The nearest known question. */
+  near: Numbered;
+  /** How far the text of a question's later rows is set in from its number. */
+  hang: number;
+}
+
+function hangOf(column: Numbered[], { rows, size }: Sheet): number {
+  const hangs = column.flatMap(({ row, x }) => {
+    const next = rows.find(
+      (other) =>
+        other.y > row.y + 0.7 * size &&
+        other.y < row.y + 3 * size &&
+        Math.abs(other.left - x) < 4 * size &&
+        isText(other, size, 4),
+    );
+    return next && next.label?.kind !== 'number' ? [(next.left - x) / size] : [];
+  });
+  return hangs.length > 0 ? quantileBy(hangs, 0.5, Number, () => 1) : 0;
+}
+
+/** Whether the row above runs on into this one. */
+function carriesOn(row: Row, { rows, size }: Sheet): boolean {
+  return rows.some(
+    (above) =>
+      above.y < row.y - 0.7 * size &&
+      above.y > row.y - 2.3 * size &&
+      Math.abs(above.left - row.left) < 3 * size &&
+      above.right > row.right - 2 * size &&
+      isText(above, size, 15) &&
+      above.label?.kind !== 'heading',
+  );
+}
+
+function evidenceFor(row: Row, value: number, { sheet, near, hang }: Search): number {
+  const { size } = sheet;
+  const { label, lead } = row;
+  const slack = 0.6 + Math.min(1.2, (0.04 * Math.abs(row.y - near.row.y)) / size);
+  const offLine = (x: number) => Math.abs(x - near.x) / size;
+  const hasLead = lead !== null && offLine(lead.left) < slack + 0.4;
+  const isFlush = offLine(row.left) < slack;
+  const isMisread = label?.kind === 'number' && label.style !== 'bare' && (isFlush || hasLead);
+  const isRead = label?.kind === 'number' && label.value === value && (isFlush || hasLead);
+  if (label?.kind === 'heading' || row.left < near.x - 2 * size || row.left > near.x + 4.5 * size)
+    return -Infinity;
+  const startsBadly = (row.head[0]?.confidence ?? 1) < 0.8;
+  return (
+    (isRead ? 1.6 : isMisread ? 0.6 : 0) +
+    (hasLead ? 1.2 : isFlush && hang > 0.7 ? 0.9 : isFlush && startsBadly ? 0.4 : 0) +
+    (isText(row, size, 10) ? 1 : isText(row, size, 4) ? 0.3 : -1) +
+    (row.head.some(({ confidence }) => confidence > 0.98) ? 0.4 : 0) -
+    (carriesOn(row, sheet) ? 0.9 : 0) -
+    (label?.kind === 'part' && !hasLead ? 1.5 : 0)
+  );
+}
+
+async function search(
+  value: number,
+  [top, bottom]: [number, number],
+  needed: number,
+  context: Search,
+): Promise<Start | null> {
+  const { sheet, near } = context;
+  const margin = 0.7 * sheet.size;
+  const evidence = (row: Row) => evidenceFor(row, value, context);
+  const likeliest = sheet.rows
+    .filter((row) => row.y > top + margin && row.y < bottom - margin && evidence(row) > needed - 1.6)
+    .sort((a, b) => evidence(b) - evidence(a));
+  // A second look without the red may show the number under a tick.
+  for (const row of likeliest.slice(0, 2)) {
+    if (evidence(row) >= needed + 1) break;
+    const again = { ...row };
+    await readHead(again, sheet, true);
+    if (evidence(again) > evidence(row)) Object.assign(row, again);
+  }
+  const [row] = likeliest.sort((a, b) => evidence(b) - evidence(a) || a.y - b.y);
+  if (!row || evidence(row) < needed) return null;
+  return { row, x: Math.min(near.x, row.left), number: String(value) };
+}
+
+/** To save paper, a section's first question may follow its heading on the same row. */
+async function inHeading(heading: Row | undefined, sheet: Sheet): Promise<Start | null> {
+  if (!heading) return null;
+  const letters = await sheet.read(heading.shape, 0, Math.min(widthOf(heading), 25 * sheet.size));
+  const hasFirst = /\D1[.．、]\D/u.test(letters.map(({ text }) => text).join(''));
+  const runsOn = sheet.rows.some(
+    ({ y, label }) => Math.abs(y - heading.y) < sheet.size && label?.kind === 'number' && label.value === 1,
+  );
+  if (!hasFirst && !runsOn) return null;
+  heading.label = null;
+  return { row: heading, x: heading.left, number: '1' };
+}
+
+/** A column with the questions added that its sequence calls for. `taken` is the page's numbers. */
+export async function withMissing(column: Numbered[], taken: number[], sheet: Sheet): Promise<Start[]> {
+  const hang = hangOf(column, sheet);
+  const isFree = (value: number) => column.some(({ label }) => label.value === value) || !taken.includes(value);
+  const starts: Start[] = [...column];
+
+  for (const [index, near] of column.entries()) {
+    const above: Numbered | undefined = column[index - 1];
+    const heading = headingBetween(sheet, above ?? { ...near, row: { ...near.row, y: 0 } }, near);
+    const step = above ? near.label.value - above.label.value : 0;
+    const lowest = step > 0 ? above.label.value + 1 : 1;
+    const top = (step > 0 ? above.row : (heading ?? above?.row))?.y ?? -sheet.size;
+    const isGap = step > 0 ? step <= 4 : heading !== undefined && near.label.value === 2;
+    let bottom = near.row.y;
+    for (let value = near.label.value - 1; value >= lowest && isFree(value); value--) {
+      const found =
+        (value === 1 ? await inHeading(heading, sheet) : null) ??
+        (await search(value, [top, bottom], isGap ? IN_A_GAP : AT_AN_END, { sheet, near, hang }));
+      if (!found) break;
+      starts.push(found);
+      bottom = found.row.y;
+    }
+  }
+
+  // The ends of the column, and of each run before the numbers start again.
+  for (const [index, near] of column.entries()) {
+    const below: Numbered | undefined = column[index + 1];
+    if (below && below.label.value > near.label.value) continue;
+    const bottom = below ? (headingBetween(sheet, near, below) ?? below.row).y : sheet.height;
+    let top = near.row.y;
+    for (let value = near.label.value + 1; isFree(value); value++) {
+      const found = await search(value, [top, bottom], AT_AN_END, { sheet, near, hang });
+      if (!found || starts.some(({ row }) => row === found.row)) break;
+      starts.push(found);
+      top = found.row.y;
+    }
+  }
+  return starts.sort((a, b) => a.row.y - b.row.y);
+}

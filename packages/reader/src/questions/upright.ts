@@ -1,0 +1,34 @@
+// Finds which way up a page is, from its lines of text.
+import type { Pixels } from '@mistake-journal/scanner';
+import type { RunModel } from '../models';
+import { lengthOf, sampleLine } from '../ocr/sampling';
+import type { LineShape } from '../reading';
+import { runsAcross } from './sheet';
+
+const STRIP = { width: 192, height: 48 };
+const SAMPLES = 10;
+
+const lettersIn = (line: LineShape): number => lengthOf(line) / line.height;
+
+export function isSideways(lines: LineShape[]): boolean {
+  const long = lines.filter((line) => lettersIn(line) > 4);
+  return long.reduce((sum, line) => sum + (runsAcross(line) ? -1 : 1) * lettersIn(line), 0) > 0;
+}
+
+export function longestLines(lines: LineShape[], count: number): LineShape[] {
+  return lines.filter(runsAcross).sort((a, b) => lettersIn(b) - lettersIn(a)).slice(0, count);
+}
+
+/** The share of the longest lines that look upside down. The network knows Chinese and Latin. */
+export async function upsideDownShare(run: RunModel, page: Pixels, lines: LineShape[]): Promise<number> {
+  const longest = longestLines(lines, SAMPLES).filter((line) => lettersIn(line) > 3);
+  if (longest.length === 0) return 0;
+  let sum = 0;
+  for (let sample = 0; sample < SAMPLES; sample++) {
+    const line = longest[sample % longest.length];
+    const scale = (1.25 * line.height) / STRIP.height;
+    const from = (Math.max(0, lengthOf(line) - STRIP.width * scale) * (sample + 0.5)) / SAMPLES;
+    sum += (await run('line-turner.onnx', sampleLine(page, line, from, scale, STRIP))).data[1];
+  }
+  return sum / SAMPLES;
+}
