@@ -5,6 +5,7 @@ import { createModels } from './models';
 import { detectLines } from './ocr/detect';
 import { createRecogniser, textOf } from './ocr/recognise';
 import { turned } from './ocr/sampling';
+import { readPage } from './questions/readPage';
 import type { LineShape, PageReading, TextLine } from './reading';
 import type { Runtime } from './runtime';
 import { findWriting, type FoundWriting } from './writing/findWriting';
@@ -41,19 +42,7 @@ export function createJobs(runtime: Runtime): ReaderJobs {
     readLines,
     findWriting: (page) => findWriting(run, page),
 
-    async findQuestions(page) {
-      const starts = (await readLines(page))
-        .map((line) => ({ line, number: /^(\d{1,2})[.、) ]/.exec(textOf(line.letters))?.[1] }))
-        .filter(({ number }) => number);
-      const tops = starts.map(({ line }) => (line.spine[0][1] - line.height) / page.height);
-      const questions = starts.map(({ line, number = null }, index) => ({
-        number,
-        box: { x: 0, y: tops[index], width: 1, height: (tops[index + 1] ?? 1) - tops[index] },
-        more: [],
-        opening: [line],
-      }));
-      return { rotation: 0, questions, continuation: [] };
-    },
+    findQuestions: (page) => readPage(page, { run, recognise }),
 
     async readOpenings(page, { rotation, questions }) {
       const upright = turned(page, rotation);

@@ -2,11 +2,20 @@
 // inside a question.
 import { widthOf } from '@mistake-journal/scanner/ink';
 import type { NumberStyle } from './labels';
-import { findSequences, headingBetween, type Numbered, type Sequence, type Start } from './sequences';
+import {
+  findSequences,
+  headingsBetween,
+  type Numbered,
+  type Sequence,
+  type Start,
+} from './sequences';
 import { isText, type Sheet } from './sheet';
 
 /** Circled numbers are options or paragraphs on any page that numbers its questions otherwise. */
-const RANKS: NumberStyle[][] = [['word', 'dot', 'paren', 'bracket', 'bare', 'decimal'], ['circled']];
+const RANKS: NumberStyle[][] = [
+  ['word', 'dot', 'paren', 'bracket', 'bare', 'decimal'],
+  ['circled'],
+];
 const CONVINCING = 1;
 
 /** Whether a start lies in the text of one of a column's questions. */
@@ -14,7 +23,8 @@ export function liesWithin(start: Start, column: Start[], sheet: Sheet): boolean
   const { rows, size } = sheet;
   const index = column.findLastIndex(({ row }) => row.y < start.row.y + 0.6 * size);
   const owner = column[Math.max(index, 0)];
-  if (index < 0 || start.x < owner.x - 4 * size || headingBetween(sheet, owner, start)) return false;
+  if (index < 0 || start.x < owner.x - 4 * size) return false;
+  if (headingsBetween(sheet, owner.x, owner.row.y, start.row.y).length > 0) return false;
   if (start.x < owner.x + 6 * size) return true;
   const end = column[index + 1]?.row.y ?? start.row.y;
   return rows.some(
@@ -45,10 +55,11 @@ function isAnotherColumn(sequence: Sequence, columns: Sequence[], sheet: Sheet):
     columns.some((column) => liesWithin(start, column.starts, sheet));
   if (starts.filter(isInside).length > starts.length / 2) return false;
   const [taken, values] = [columns.flatMap(valuesOf), valuesOf(sequence)];
-  const joinsOn = values.every((value) => !taken.includes(value)) &&
+  const joinsOn =
+    values.every((value) => !taken.includes(value)) &&
     values.some((value) => taken.some((other) => Math.abs(other - value) <= 2));
   const isProse = starts.some(({ row }) => isText(row, sheet.size, 12));
-  if (joinsOn) return score >= (isProse ? 0.5 : CONVINCING);
+  if (joinsOn) return score >= (isProse ? 0 : CONVINCING);
   return isProse && score >= 1.4 && starts.some(({ score }) => score >= 1.1);
 }
 
@@ -56,13 +67,16 @@ function columnsAmong(sequences: Sequence[], sheet: Sheet): Sequence[] {
   const outermost = sequences.filter(
     (inner) => !sequences.some((outer) => outer !== inner && isListIn(inner, outer, sheet)),
   );
+  const isWorded = ({ starts }: Sequence) => Number(starts[0].label.style === 'word');
+  outermost.sort((a, b) => isWorded(b) - isWorded(a));
   const columns: Sequence[] = [];
   // Twice, as a weak run may join on to one that was taken after it.
   for (const sequence of [...outermost, ...outermost]) {
     if (columns.includes(sequence)) continue;
     const isColumn =
       columns.length === 0
-        ? sequence.score >= CONVINCING && sequence.starts.some(({ row }) => widthOf(row) > 2.5 * sheet.size)
+        ? sequence.score >= CONVINCING &&
+          sequence.starts.some(({ row }) => widthOf(row) > 2.5 * sheet.size)
         : isAnotherColumn(sequence, columns, sheet);
     if (isColumn) columns.push(sequence);
   }

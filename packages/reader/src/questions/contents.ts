@@ -10,7 +10,7 @@ import {
   type Box,
 } from '@mistake-journal/scanner/ink';
 import type { LineShape } from '../reading';
-import { heightAt, isText, type Piece, type Row, type Sheet } from './sheet';
+import { courseOf, heightAt, isPart, isText, type Piece, type Row, type Sheet } from './sheet';
 
 export interface Stretch {
   /** The left edge of the numbers, and how far right anything may lie. */
@@ -34,8 +34,7 @@ function footOf(pieces: Piece[], { height, size, rows }: Sheet): number {
   const upwards = [...pieces].sort((a, b) => b.top - a.top);
   for (const [index, piece] of upwards.entries()) {
     const row = rows.find(({ first }) => first === piece);
-    const isPart = row?.label?.kind === 'part' || (row?.label?.kind === 'number' && row.label.style === 'circled');
-    if (piece.top < 0.78 * height || isPart) break;
+    if (piece.top < 0.78 * height || (row && isPart(row)) || index === upwards.length - 1) break;
     const gap = piece.top - Math.max(...upwards.slice(index + 1).map(({ bottom }) => bottom));
     const isLastRow = piece.top > Math.max(0.88 * height, upwards[0].top - 2 * size);
     if (gap > 0.2 * height || (isLastRow && gap > 1.2 * size && piece.shape.height < 1.5 * size))
@@ -46,12 +45,22 @@ function footOf(pieces: Piece[], { height, size, rows }: Sheet): number {
 
 /** The edge of the page, a rule between columns, a frame, or a grid that everything is written on. */
 function isFurniture(mark: Box, { from, to }: Stretch, { width, height, size }: Sheet): boolean {
-  const [long, short] = [Math.max(widthOf(mark), heightOf(mark)), Math.min(widthOf(mark), heightOf(mark))];
+  const [long, short] = [
+    Math.max(widthOf(mark), heightOf(mark)),
+    Math.min(widthOf(mark), heightOf(mark)),
+  ];
   if (long < 0.5 * size) return true;
-  if (mark.left < 2 || mark.top < 2 || mark.right > width - 2 || mark.bottom > height - 2) return true;
+  if (mark.left < 2 || mark.top < 2 || mark.right > width - 2 || mark.bottom > height - 2)
+    return true;
   if (long > 12 * size && short < 0.1 * long) return true;
-  return mark.top < from.y - 6 * size || (to !== null && mark.bottom > to.y + 6 * size);
+  const isTall = heightOf(mark) > 20 * size;
+  return (
+    mark.top < from.top - (isTall ? 0 : 5 * size) || (to !== null && mark.bottom > to.y + 6 * size)
+  );
 }
+
+const isFigure = (mark: Box, size: number): boolean =>
+  Math.min(widthOf(mark), heightOf(mark)) > 2.5 * size;
 
 const lowestOf = ({ spine }: LineShape): number => Math.max(...spine.map(([, y]) => y));
 
@@ -59,9 +68,9 @@ export function boxOf(stretch: Stretch, sheet: Sheet): Box {
   const { x, right, printRight, from, to } = stretch;
   const { size } = sheet;
   const paper = sheet.lightAround(from);
+  const [upper, lower] = [courseOf(from, sheet), to ? courseOf(to, sheet) : () => Infinity];
   const isBetween = (box: Box, y: number): boolean =>
-    y > heightAt(from.shape, centreX(box)) - ROW_REACH * size &&
-    (to === null || y < heightAt(to.shape, centreX(box)) - ROW_REACH * size);
+    y + ROW_REACH * size > upper(centreX(box)) && y + ROW_REACH * size < lower(centreX(box));
   const isHere = (box: Box, y: number): boolean => {
     const light = sheet.lightAround(box);
     const isOnPaper = Math.min(light, paper) > 0.5 * Math.max(light, paper) - 20;
@@ -69,33 +78,52 @@ export function boxOf(stretch: Stretch, sheet: Sheet): Box {
   };
 
   let pieces = sheet.pieces.filter(
-    (piece) => isHere(piece, heightAt(piece.shape, centreX(piece))) && (piece.left > x - 5 * size || centreX(piece) > x - 2 * size),
+    (piece) =>
+      isHere(piece, heightAt(piece.shape, centreX(piece))) &&
+      (piece.left > x - 5 * size || centreX(piece) > x - 2 * size),
   );
   const foot = to ? Infinity : footOf(pieces, sheet);
   pieces = pieces.filter((piece) => piece.top < foot || piece === from.first);
-  const text = boundsOf([{ ...from, left: Math.min(x, from.left), right: Math.min(from.right, right) }, ...pieces]);
+  const text = boundsOf([
+    { ...from, left: Math.min(x, from.left), right: Math.min(from.right, right) },
+    ...pieces,
+  ]);
 
   // Figures join at any distance, and scraps of ink only next to what is there already.
   const marks = sheet.loose
-    .filter((mark) => !isFurniture(mark, stretch, sheet) && mark.bottom < foot && isHere(mark, centreY(mark)))
+    .filter(
+      (mark) =>
+        !isFurniture(mark, stretch, sheet) && mark.bottom < foot && isHere(mark, centreY(mark)),
+    )
     .sort((a, b) => a.top - b.top);
   let all = text;
   for (const mark of [...marks, ...marks]) {
-    const isFigure = Math.min(widthOf(mark), heightOf(mark)) > 2.5 * size;
+    const [reachX, reachY] = isFigure(mark, size) ? [8, 10] : [1, 2];
     const across = gapX(mark, { ...all, right: Math.max(all.right, printRight) });
-    if (across < (isFigure ? 8 : 1) * size && gapY(mark, all) < (isFigure ? 10 : 2) * size)
-      all = boundsOf([all, mark]);
+    if (across < reachX * size && gapY(mark, all) < reachY * size) all = boundsOf([all, mark]);
   }
 
   const padding = PADDING * size;
+  // The working of the question above often hangs down beside the first row, and must not raise it.
+  const printTop = Math.min(
+    from.top,
+    ...pieces.filter((piece) => isText(piece, size, 0)).map(({ top }) => top),
+  );
+  const figures = marks.filter((mark) => isFigure(mark, size) && mark.left > from.right);
+  const figureTop = Math.max(
+    from.top - 3 * size,
+    Math.min(from.top - 0.3 * size, ...figures.map(({ top }) => top)),
+  );
   // Only print may reach into the next question, and it leaves the middle of that one's row free.
-  const print = pieces.filter((piece) => isText(piece, size, 3)).map(({ shape }) => lowestOf(shape));
+  const print = pieces
+    .filter((piece) => isText(piece, size, 3))
+    .map(({ shape }) => lowestOf(shape));
   const ownEnd = Math.max(lowestOf(from.shape), ...print) + 0.6 * size;
   const limit = to ? Math.min(Math.max(ownEnd, to.top - 1), to.top + 0.3 * size) : Infinity;
   return {
     left: Math.max(Math.min(text.left, Math.max(all.left, x - 2 * size)) - padding, 0),
     right: Math.min(all.right + padding, right, sheet.width),
-    top: Math.max(Math.min(text.top, Math.max(all.top, from.top - 2 * size)) - padding, 0),
+    top: Math.max(Math.min(printTop, Math.max(all.top, figureTop)) - padding, 0),
     bottom: Math.min(all.bottom + padding, Math.max(limit, ownEnd - 0.45 * size), sheet.height),
   };
 }

@@ -35,7 +35,11 @@ function fromTheRight(letters: Letter[], length: number): Letter[] {
   const places = letters.map(({ at }) => length - at).reverse();
   return runs.flat().map((letter, index) => {
     const bracket = BRACKETS.indexOf(letter.text.normalize('NFKC'));
-    return { ...letter, at: places[index], text: bracket < 0 ? letter.text : BRACKETS[bracket ^ 1] };
+    return {
+      ...letter,
+      at: places[index],
+      text: bracket < 0 ? letter.text : BRACKETS[bracket ^ 1],
+    };
   });
 }
 
@@ -49,7 +53,12 @@ export function mirrored(source: Source): Source {
     lightAround: (seen) => source.lightAround(box(seen)),
     async read(line, from, to, noRed) {
       const length = lengthOf(line);
-      const letters = await source.read(mirroredLine(line, source), length - to, length - from, noRed);
+      const letters = await source.read(
+        mirroredLine(line, source),
+        length - to,
+        length - from,
+        noRed,
+      );
       return fromTheRight(letters, length);
     },
   };

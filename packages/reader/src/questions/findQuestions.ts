@@ -6,8 +6,9 @@ import { boxOf, type Stretch } from './contents';
 import { columnOf, isCutOff, nearestTo, rightLimitOf, rowsAlong, type Column } from './margins';
 import { withMissing } from './missing';
 import { findParagraphs, headingsWithoutQuestions } from './paragraphs';
-import type { Start } from './sequences';
-import { isText, type Row, type Sheet } from './sheet';
+import { readHeads } from './heads';
+import type { Numbered, Start } from './sequences';
+import { isLegible, isText, type Row, type Sheet } from './sheet';
 
 /** In pixels. */
 export interface Layout {
@@ -18,13 +19,23 @@ export interface Layout {
 /** The room for an answer's brackets before a number, in heights of the print. */
 const BLANK = 4.5;
 
+const countsInSteps = (column: Numbered[]): boolean =>
+  column.slice(1).some(({ label }, index) => label.value - column[index].label.value > 1);
+
 async function findStarts(sheet: Sheet): Promise<Start[][]> {
-  const numbered = findColumns(sheet);
+  let numbered = findColumns(sheet);
+  // Short items may be numbered across the page, and then the margin shows only some.
+  if (numbered.length === 0 || numbered.some(countsInSteps)) {
+    await readHeads(sheet, true);
+    numbered = findColumns(sheet);
+  }
   const taken = numbered.flat().map(({ label }) => label.value);
   const columns: Start[][] = [];
   for (const column of numbered) columns.push(await withMissing(column, taken, sheet));
   for (const start of headingsWithoutQuestions(columns.flat(), sheet)) {
-    const column = columns.find((starts) => Math.abs(nearestTo(start.row.y, starts).x - start.x) < 8 * sheet.size);
+    const column = columns.find(
+      (starts) => Math.abs(nearestTo(start.row.y, starts).x - start.x) < 8 * sheet.size,
+    );
     column?.push(start);
     column?.sort((a, b) => a.row.y - b.row.y);
     if (!column) columns.push([start]);
@@ -43,7 +54,7 @@ function titleAbove({ row, x, number }: Start, { rows, size }: Sheet): Row[] {
       above.right > x &&
       isText(above, size, 3) &&
       above.label === null &&
-      (above.head[1]?.confidence ?? 0) > 0.95 &&
+      isLegible(above) &&
       widthOf(above) < 0.6 * widthOf(row),
   );
 }
@@ -58,10 +69,16 @@ function stretchOf(start: Start, column: Column, columns: Column[], sheet: Sheet
     ...sheet.rows.filter((row) => row.label?.kind === 'heading'),
   ];
   const [to = null] = breaks
-    .filter((row) => row.y > from.y + 0.6 * size && row.left < Math.min(right, Math.max(column.printRight, x + 8 * size)))
+    .filter(
+      (row) =>
+        row.y > from.y + 0.6 * size &&
+        row.left < Math.min(right, Math.max(column.printRight, x + 8 * size)),
+    )
     .filter((row) => row.first.right > x + 2 * size || row.left > x - 4 * size)
     .sort((a, b) => a.y - b.y);
-  const afterBlank = column.starts.some(({ row }) => row.label?.kind === 'number' && row.label.afterBlank);
+  const afterBlank = column.starts.some(
+    ({ row }) => row.label?.kind === 'number' && row.label.afterBlank,
+  );
   return { x: afterBlank ? x - BLANK * size : x, right, printRight: column.printRight, from, to };
 }
 
@@ -71,12 +88,17 @@ function leadIn(column: Column, columns: Column[], sheet: Sheet): Box[] {
   const [first] = column.starts;
   if (!/^\d+$/.test(first.number ?? '')) return [];
   const stretch = stretchOf(first, column, columns, sheet);
-  const above = rowsAlong(column.starts, sheet).filter((row) => row.y < first.row.y - size && row.first.right < stretch.right + size);
+  const above = rowsAlong(column.starts, sheet).filter(
+    (row) => row.y < first.row.y - size && row.first.right < stretch.right + size,
+  );
   const to = above.find((row) => row.label?.kind === 'heading') ?? first.row;
-  const body = above.filter((row) => row.y < to.y && (row.label?.kind === 'part' || isText(row, size, 12)));
+  const body = above.filter(
+    (row) => row.y < to.y && (row.label?.kind === 'part' || isText(row, size, 12)),
+  );
   const hasParts = body.some((row) => row.label?.kind === 'part');
   const from = body.find(
-    (row, index) => row.label?.kind === 'part' || (body[index + 1]?.y ?? Infinity) < row.y + 3 * size,
+    (row, index) =>
+      row.label?.kind === 'part' || (body[index + 1]?.y ?? Infinity) < row.y + 3 * size,
   );
   if (!from || (first.number === '1' && (to === first.row || !hasParts))) return [];
   return [boxOf({ ...stretch, from, to }, sheet)];
@@ -85,7 +107,11 @@ function leadIn(column: Column, columns: Column[], sheet: Sheet): Box[] {
 /** The rows that a title is taken from: the first, and the next where that holds little else. */
 function openingOf({ from, to }: Stretch, box: Box, { rows, size }: Sheet): LineShape[] {
   const next = rows.find(
-    (row) => row.y > from.y + 0.7 * size && row.y < (to?.y ?? box.bottom) && gapX(row, box) < 0 && isText(row, size, 6),
+    (row) =>
+      row.y > from.y + 0.7 * size &&
+      row.y < (to?.y ?? box.bottom) &&
+      gapX(row, box) < 0 &&
+      isText(row, size, 6),
   );
   return next && widthOf(from) < 12 * size ? [from.shape, next.shape] : [from.shape];
 }
@@ -100,7 +126,11 @@ export async function layoutOf(sheet: Sheet): Promise<Layout> {
   const columns = (await findStarts(sheet)).map((starts) => columnOf(starts, sheet));
   const isAbove = (a: Column, b: Column) => a.starts[a.starts.length - 1].row.y < b.starts[0].row.y;
   columns.sort((a, b) =>
-    a.printRight > b.starts[0].x && b.printRight > a.starts[0].x ? (isAbove(a, b) ? -1 : 1) : a.starts[0].x - b.starts[0].x,
+    a.printRight > b.starts[0].x && b.printRight > a.starts[0].x
+      ? isAbove(a, b)
+        ? -1
+        : 1
+      : a.starts[0].x - b.starts[0].x,
   );
 
   const layout: Layout = { questions: [], continuation: [] };

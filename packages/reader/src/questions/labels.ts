@@ -25,12 +25,16 @@ export type Label =
   | { kind: 'heading'; name: string | null };
 
 const WORDS =
-  'question|problem[ae]?|task|aufgabe|exercice|ejercicio|pregunta|questao|esercizio|soal|cau|bai|' +
-  'example|例题?|问题|問題?|题目|变式|문제';
+  'question|problem[ae]?|task|aufgabe|exercice|ejercicio|pregunta|questao|esercizio|soal|' +
+  '问题|問題?|题目';
 /** Its first letters may be torn off, or lost in the binding. */
 const TORN_WORDS = 'p?r?oblem|q?u?estion';
 const NUMBERS: [NumberStyle, RegExp][] = [
-  ['word', new RegExp(`^[[【]?(?:${WORDS}|${TORN_WORDS}|q|no) ?[.:#]? ?(\\d{1,3})(?!\\d)[\\]】]?`, 'iu')],
+  [
+    'word',
+    new RegExp(`^[[【]?(?:${WORDS}|${TORN_WORDS}) ?[.:#]? ?(\\d{1,3})(?!\\d)[\\]】]?`, 'iu'),
+  ],
+  ['word', /^Q ?\.? ?(\d{1,3})(?!\d| ?[=+])/u],
   ['word', /^第 ?(\d{1,3}) ?[题題問](?![图圖)])/u],
   ['bracket', /^[[【] ?(\d{1,3}) ?[\]】]/u],
   ['dot', /^(\d{1,3}) ?(?:[.,:·。](?!\d)|、)/u],
@@ -49,16 +53,19 @@ const HEADINGS = [
   new RegExp(`^\\((${CHINESE_NUMERAL})\\)`, 'u'),
   new RegExp(`^第.{1,2}[部节章卷单]|^、\\p{Script=Han}`, 'u'),
   /^(?:Section|SECTION|Part|PART) ?(?:[A-H]|[IVX]+|\d)(?![a-z])/,
-  /^(?:Exercise|EXERCISE|练习) ?(\d{1,3})/u,
+  /^[[【]?(?:Exercise|EXERCISE|Example|EXAMPLE|练习|例题?|变式) ?(\d{1,3})/u,
   /^(I{1,3}|IV|VI{0,3})[.、] ?[A-Z\p{Script=Han}]/u,
   /^[[【] ?\d{1,2} ?[~～-] ?\d{1,2}/u,
 ];
-const PART = /^(?:\( ?(\d{1,2}|[a-z]|[ivx]{1,4}) ?\)|([a-h]|[ivx]{1,4})[.)]|\(?([A-E])(?:[.、)]| (?![a-z])|$))/;
+const PART =
+  /^(?:\( ?(\d{1,2}|[a-z]|[ivx]{1,4}) ?\)|([a-h]|[ivx]{1,4})[.)]|\(?([A-E])(?:[.、)]| (?![a-z])|$))/;
 
 /** Whether these letters may be the beginning of a label that needs more of the row. */
 export function isUnfinished(letters: Letter[]): boolean {
-  const text = spelled(letters, Infinity).text.toLowerCase().replace(/[^a-z]/g, '');
-  const words = `${WORDS}|section|part|exercise|roblem|uestion`.split('|');
+  const text = spelled(letters, Infinity)
+    .text.toLowerCase()
+    .replace(/[^a-z]/g, '');
+  const words = `${WORDS}|section|part|exercise|example|roblem|uestion`.split('|');
   return text.length >= 2 && words.some((word) => word.startsWith(text.slice(0, 4)));
 }
 
@@ -88,14 +95,22 @@ function numberOf(text: string, from: Letter[]): NumberLabel | null {
     style,
     value,
     at: from[skipped].at,
-    confidence: from[skipped].confidence,
+    confidence: Math.min(
+      ...from
+        .slice(skipped, skipped + end)
+        .filter(({ text }) => /\p{N}/u.test(text))
+        .map(({ confidence }) => confidence),
+    ),
     setOff: /^(?:[ A-Z]|$)/.test(rest.slice(end)) && !/^ [a-z]/.test(rest.slice(end)),
     afterBlank: blank !== null,
   });
   if (CIRCLED.test(rest)) return found('circled', Number(rest[0].normalize('NFKC')), 1);
   for (const [style, pattern] of NUMBERS) {
     const match = pattern.exec(rest);
-    if (match && Number(match[1]) > 0) return found(style, Number(match[1]), match[0].length);
+    if (!match || Number(match[1]) === 0) continue;
+    // Letters of a script that the reader lacks come out as unsure digits.
+    const isDot = style === 'decimal' && from[skipped + match[0].length].confidence < 0.8;
+    return found(isDot ? 'dot' : style, Number(match[1]), match[0].length);
   }
   return null;
 }
@@ -115,6 +130,6 @@ export function labelOf(letters: Letter[], height: number): Label | null {
 /** A question's text without the number that it is known to start with. */
 export function withoutNumber(text: string, number: string | null): string {
   if (number === null) return text;
-  const label = `^(?:\\(? ?\\S? ?\\))? ?[[【(]?(?:${WORDS}|${TORN_WORDS}|exercise|第|q|no)? ?[.#]? ?0?${number}`;
+  const label = `^(?:\\(? ?\\S? ?\\))? ?[[【(]?(?:${WORDS}|${TORN_WORDS}|exercise|example|例题?|第|q)? ?[.#]? ?0?${number}`;
   return text.replace(new RegExp(`${label}[题題問]? ?[.,:、)\\]】]?\\s*`, 'iu'), '');
 }

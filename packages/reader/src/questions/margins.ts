@@ -1,14 +1,14 @@
 // How far a question may reach to each side: up to the next column, or to the facing page.
 import { centreY, widthOf } from '@mistake-journal/scanner/ink';
 import type { Start } from './sequences';
-import { isText, type Row, type Sheet } from './sheet';
+import { isPart, isText, type Row, type Sheet } from './sheet';
 
 export interface Column {
   starts: Start[];
   /** Where its rows of print end. */
   printRight: number;
-  /** Where text begins that is beside it and none of its own. */
-  foreignLeft: number;
+  /** The rows beside it that are none of its own. */
+  foreign: Row[];
 }
 
 export const nearestTo = (y: number, starts: Start[]): Start =>
@@ -25,23 +25,28 @@ export function rowsAlong(starts: Start[], { rows, size }: Sheet): Row[] {
 export function columnOf(starts: Start[], sheet: Sheet): Column {
   const { size } = sheet;
   const own = rowsAlong(starts, sheet).filter((row) => isText(row, size, 3));
-  const printRight = Math.max(...[...own, ...starts.map(({ row }) => row)].map(({ right }) => right));
+  const printRight = Math.max(
+    ...[...own, ...starts.map(({ row }) => row)].map(({ right }) => right),
+  );
   const beside = sheet.rows.filter(
     (row) =>
       row.left > printRight - 0.5 * size &&
       row.shape.height < 1.4 * size &&
-      widthOf(row) > 0.8 * size &&
-      row.label?.kind !== 'part',
+      (widthOf(row) > 4 * size || row.right > sheet.width - 5 * size) &&
+      !isPart(row),
   );
   // Rows that stop short of the margin leave room for options, and so prove no margin.
-  const isMargin = own.filter((row) => row.right > printRight - 3 * size && isText(row, size, 16)).length > 0;
+  const isMargin =
+    own.filter((row) => row.right > printRight - 3 * size && isText(row, size, 16)).length > 0;
   const stack = beside.filter(
     (row) => beside.filter((other) => Math.abs(other.left - row.left) < 3 * size).length >= 3,
   );
-  const owners = new Set(stack.map((row) => starts.findLast((start) => start.row.y < centreY(row))));
-  const isForeign = isMargin && (owners.size > 1 || stack.filter((row) => isText(row, size, 8)).length >= 4);
-  const foreignLeft = isForeign ? Math.min(...stack.map((row) => row.lead?.left ?? row.left)) : Infinity;
-  return { starts, printRight, foreignLeft };
+  const owners = new Set(
+    stack.map((row) => starts.findLast((start) => start.row.y < centreY(row))),
+  );
+  const isForeign =
+    isMargin && (owners.size > 1 || stack.filter((row) => isText(row, size, 8)).length >= 4);
+  return { starts, printRight, foreign: isForeign ? stack : [] };
 }
 
 /** A strip of the facing page shows the beginnings of its questions, and no more. */
@@ -51,7 +56,12 @@ export function isCutOff(column: Column, columns: Column[], { width, size }: She
   return width - column.starts[0].x < 0.45 * widest && column.printRight > width - 6 * size;
 }
 
-export function rightLimitOf(start: Start, column: Column, columns: Column[], sheet: Sheet): number {
+export function rightLimitOf(
+  start: Start,
+  column: Column,
+  columns: Column[],
+  sheet: Sheet,
+): number {
   const { size } = sheet;
   const edges = columns.flatMap(({ starts }) => {
     const { x } = nearestTo(start.row.y, starts);
@@ -62,5 +72,7 @@ export function rightLimitOf(start: Start, column: Column, columns: Column[], sh
       .map(({ left }) => left);
     return [Math.min(x, ...lefts)];
   });
-  return Math.min(sheet.width + size, column.foreignLeft, ...edges) - 0.5 * size;
+  const away = ({ y }: Row) => Math.abs(y - start.row.y - 3 * size);
+  const beside = [...column.foreign].sort((a, b) => away(a) - away(b)).slice(0, 4);
+  return Math.min(sheet.width + size, ...beside.map(({ left }) => left), ...edges) - 0.3 * size;
 }

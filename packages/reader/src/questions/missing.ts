@@ -1,7 +1,7 @@
 // Finds the questions whose numbers could not be read, being ringed, ticked, torn off or faint.
 import { quantileBy, widthOf } from '@mistake-journal/scanner/ink';
 import { readHead } from './heads';
-import { headingBetween, type Numbered, type Start } from './sequences';
+import { headingsBetween, type Numbered, type Start } from './sequences';
 import { isText, type Row, type Sheet } from './sheet';
 
 /** The evidence that is needed where a number is known to be missing, and where none need be. */
@@ -27,7 +27,7 @@ function hangOf(column: Numbered[], { rows, size }: Sheet): number {
     );
     return next && next.label?.kind !== 'number' ? [(next.left - x) / size] : [];
   });
-  return hangs.length > 0 ? quantileBy(hangs, 0.5, Number, () => 1) : 0;
+  return hangs.length > 0 ? quantileBy(hangs, 0.5, Number) : 0;
 }
 
 /** Whether the row above runs on into this one. */
@@ -45,23 +45,25 @@ function carriesOn(row: Row, { rows, size }: Sheet): boolean {
 
 function evidenceFor(row: Row, value: number, { sheet, near, hang }: Search): number {
   const { size } = sheet;
-  const { label, lead } = row;
+  const { label, lead, head } = row;
+  if (label?.kind === 'heading' || row.left < near.x - 2 * size || row.left > near.x + 4.5 * size)
+    return -Infinity;
   const slack = 0.6 + Math.min(1.2, (0.04 * Math.abs(row.y - near.row.y)) / size);
   const offLine = (x: number) => Math.abs(x - near.x) / size;
   const hasLead = lead !== null && offLine(lead.left) < slack + 0.4;
   const isFlush = offLine(row.left) < slack;
-  const isMisread = label?.kind === 'number' && label.style !== 'bare' && (isFlush || hasLead);
-  const isRead = label?.kind === 'number' && label.value === value && (isFlush || hasLead);
-  if (label?.kind === 'heading' || row.left < near.x - 2 * size || row.left > near.x + 4.5 * size)
-    return -Infinity;
-  const startsBadly = (row.head[0]?.confidence ?? 1) < 0.8;
+  const number = label?.kind === 'number' && (isFlush || hasLead) ? label : null;
+  const isSubNumber = number?.style === 'decimal' && number.value === near.label.value;
+  const startsBadly = (head?.[0]?.confidence ?? 1) < 0.8;
+  const reads = number?.value === value ? 1.6 : number?.style === 'dot' ? 0.6 : 0;
+  const stands = hasLead ? 1.2 : !isFlush ? 0 : (hang > 0.7 ? 0.7 : 0) + (startsBadly ? 0.4 : 0);
   return (
-    (isRead ? 1.6 : isMisread ? 0.6 : 0) +
-    (hasLead ? 1.2 : isFlush && hang > 0.7 ? 0.9 : isFlush && startsBadly ? 0.4 : 0) +
+    reads +
+    stands +
     (isText(row, size, 10) ? 1 : isText(row, size, 4) ? 0.3 : -1) +
-    (row.head.some(({ confidence }) => confidence > 0.98) ? 0.4 : 0) -
+    (head?.some(({ confidence }) => confidence > 0.98) ? 0.4 : 0) -
     (carriesOn(row, sheet) ? 0.9 : 0) -
-    (label?.kind === 'part' && !hasLead ? 1.5 : 0)
+    (isSubNumber || (label?.kind === 'part' && !hasLead) ? 1.5 : 0)
   );
 }
 
@@ -74,15 +76,22 @@ async function search(
   const { sheet, near } = context;
   const margin = 0.7 * sheet.size;
   const evidence = (row: Row) => evidenceFor(row, value, context);
+  // Where none need be missing, only something in the number's own place will do.
+  const isMarked = ({ lead, label, head }: Row) =>
+    needed === IN_A_GAP ||
+    lead !== null ||
+    label?.kind === 'number' ||
+    (head?.[0]?.confidence ?? 0) < 0.9;
   const likeliest = sheet.rows
-    .filter((row) => row.y > top + margin && row.y < bottom - margin && evidence(row) > needed - 1.6)
+    .filter((row) => row.y > top + margin && row.y < bottom - margin)
+    .filter((row) => isMarked(row) && evidence(row) > needed - 1.2)
     .sort((a, b) => evidence(b) - evidence(a));
   // A second look without the red may show the number under a tick.
   for (const row of likeliest.slice(0, 2)) {
     if (evidence(row) >= needed + 1) break;
     const again = { ...row };
     await readHead(again, sheet, true);
-    if (evidence(again) > evidence(row)) Object.assign(row, again);
+    if (!row.head || evidence(again) > evidence(row)) Object.assign(row, again);
   }
   const [row] = likeliest.sort((a, b) => evidence(b) - evidence(a) || a.y - b.y);
   if (!row || evidence(row) < needed) return null;
@@ -95,7 +104,8 @@ async function inHeading(heading: Row | undefined, sheet: Sheet): Promise<Start 
   const letters = await sheet.read(heading.shape, 0, Math.min(widthOf(heading), 25 * sheet.size));
   const hasFirst = /\D1[.．、]\D/u.test(letters.map(({ text }) => text).join(''));
   const runsOn = sheet.rows.some(
-    ({ y, label }) => Math.abs(y - heading.y) < sheet.size && label?.kind === 'number' && label.value === 1,
+    ({ y, label }) =>
+      Math.abs(y - heading.y) < sheet.size && label?.kind === 'number' && label.value === 1,
   );
   if (!hasFirst && !runsOn) return null;
   heading.label = null;
@@ -103,14 +113,19 @@ async function inHeading(heading: Row | undefined, sheet: Sheet): Promise<Start 
 }
 
 /** A column with the questions added that its sequence calls for. `taken` is the page's numbers. */
-export async function withMissing(column: Numbered[], taken: number[], sheet: Sheet): Promise<Start[]> {
+export async function withMissing(
+  column: Numbered[],
+  taken: number[],
+  sheet: Sheet,
+): Promise<Start[]> {
   const hang = hangOf(column, sheet);
-  const isFree = (value: number) => column.some(({ label }) => label.value === value) || !taken.includes(value);
+  const isFree = (value: number) =>
+    column.some(({ label }) => label.value === value) || !taken.includes(value);
   const starts: Start[] = [...column];
 
   for (const [index, near] of column.entries()) {
     const above: Numbered | undefined = column[index - 1];
-    const heading = headingBetween(sheet, above ?? { ...near, row: { ...near.row, y: 0 } }, near);
+    const heading = headingsBetween(sheet, near.x, above?.row.y ?? 0, near.row.y).at(-1);
     const step = above ? near.label.value - above.label.value : 0;
     const lowest = step > 0 ? above.label.value + 1 : 1;
     const top = (step > 0 ? above.row : (heading ?? above?.row))?.y ?? -sheet.size;
@@ -130,7 +145,8 @@ export async function withMissing(column: Numbered[], taken: number[], sheet: Sh
   for (const [index, near] of column.entries()) {
     const below: Numbered | undefined = column[index + 1];
     if (below && below.label.value > near.label.value) continue;
-    const bottom = below ? (headingBetween(sheet, near, below) ?? below.row).y : sheet.height;
+    const end = below?.row.y ?? sheet.height;
+    const bottom = headingsBetween(sheet, near.x, near.row.y, end)[0]?.y ?? end;
     let top = near.row.y;
     for (let value = near.label.value + 1; isFree(value); value++) {
       const found = await search(value, [top, bottom], AT_AN_END, { sheet, near, hang });

@@ -2,14 +2,11 @@
 import { gapX, quantileBy } from '@mistake-journal/scanner/ink';
 import { liesWithin } from './columns';
 import type { Start } from './sequences';
-import { isText, type Row, type Sheet } from './sheet';
-
-const isLegible = ({ head }: Row): boolean =>
-  head.filter(({ confidence }) => confidence > 0.9).length >= Math.max(2, 0.6 * head.length);
+import { isLegible, isPart, isText, type Row, type Sheet } from './sheet';
 
 /** The rows of print. In a script that the reader cannot read, their size alone tells. */
 function printedRows({ rows, size }: Sheet): Row[] {
-  const text = rows.filter((row) => isText(row, size, 4));
+  const text = rows.filter((row) => row.head && isText(row, size, 4));
   const legible = text.filter(isLegible);
   return legible.length > text.length / 2 ? legible : text;
 }
@@ -21,16 +18,17 @@ export function findParagraphs(sheet: Sheet): Start[][] {
     const above = printed.findLast((other) => other.y < row.y - 0.7 * size && gapX(other, row) < 0);
     return above ? row.y - above.y : Infinity;
   });
-  const leading = Math.min(2.4 * size, quantileBy(drops, 0.25, Number, () => 1));
+  const leading = Math.min(2.4 * size, quantileBy(drops, 0.25, Number));
 
   const columns: Start[][] = [];
   printed.forEach((row, index) => {
-    const { label } = row;
-    const isPart = label?.kind === 'part' || (label?.kind === 'number' && label.style === 'circled');
     const isFirst = columns.length === 0;
-    if (!isText(row, size, 7) || (!isFirst && (isPart || drops[index] < 1.45 * leading))) return;
+    if (!isText(row, size, 7) || (!isFirst && (isPart(row) || drops[index] < 1.45 * leading)))
+      return;
     const start = { row, x: row.lead?.left ?? row.left, number: null };
-    const column = columns.find((other) => Math.abs(other[other.length - 1].x - start.x) < 4 * size);
+    const column = columns.find(
+      (other) => Math.abs(other[other.length - 1].x - start.x) < 4 * size,
+    );
     if (column) column.push(start);
     else if (!columns.some((other) => liesWithin(start, other, sheet))) columns.push([start]);
   });
@@ -43,7 +41,9 @@ export function headingsWithoutQuestions(starts: Start[], { rows, size }: Sheet)
   return headings.flatMap((row) => {
     const isBelow = (y: number, x: number) => y > row.y && Math.abs(x - row.left) < 12 * size;
     const end = headings.find((next) => isBelow(next.y, next.left))?.y ?? Infinity;
-    const under = rows.filter(({ y, left }) => y > row.y + size && y < end && left > row.left - 2 * size);
+    const under = rows.filter(
+      ({ y, left }) => y > row.y + size && y < end && left > row.left - 2 * size,
+    );
     const isAnswered = starts.some((start) => isBelow(start.row.y, start.x) && start.row.y < end);
     const number = row.label?.kind === 'heading' ? row.label.name : null;
     return isAnswered || under.length < 2 || number === null ? [] : [{ row, x: row.left, number }];

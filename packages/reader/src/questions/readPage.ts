@@ -7,11 +7,19 @@ import { detectLines } from '../ocr/detect';
 import type { Recognise } from '../ocr/recognise';
 import { turned } from '../ocr/sampling';
 import type { LineShape, PageReading, Rotation } from '../reading';
-import { findSequences } from './sequences';
+import { findColumns } from './columns';
 import { mirrored, mirroredBox, mirroredLine, upsideDownLine } from './directions';
 import { layoutOf } from './findQuestions';
 import { readHeads } from './heads';
-import { isText, lightAround, sheetOf, type Read, type Sheet, type Source } from './sheet';
+import {
+  isLegible,
+  isText,
+  lightAround,
+  sheetOf,
+  type Read,
+  type Sheet,
+  type Source,
+} from './sheet';
 import { isSideways, upsideDownShare } from './upright';
 
 export interface Networks {
@@ -28,7 +36,7 @@ interface Attempt {
 }
 
 /** The order that two numbers in sequence reach, beyond which no other way need be tried. */
-const ORDERLY = 3;
+const ORDERLY = 2.5;
 
 export function sourceOf(page: Pixels, lines: LineShape[], read: Read): Source {
   const { marks, cores } = runToEnd(findInk(page));
@@ -39,8 +47,13 @@ export function sourceOf(page: Pixels, lines: LineShape[], read: Read): Source {
 async function attempt(source: Source, isMirrored: boolean): Promise<Attempt> {
   const sheet = sheetOf(isMirrored ? mirrored(source) : source);
   await readHeads(sheet);
-  const sequences = findSequences(sheet, ['word', 'dot', 'paren', 'bracket', 'bare']);
-  return { sheet, isMirrored, order: sequences[0]?.score ?? 0 };
+  const numbers = findColumns(sheet).flat();
+  const values = numbers.map(({ label }) => label.value);
+  const order = numbers.reduce(
+    (sum, { score, label }) => sum + score + Number(values.includes(label.value - 1)),
+    0,
+  );
+  return { sheet, isMirrored, order };
 }
 
 /** How many more pairs of rows are flush on the right than on the left. */
@@ -49,14 +62,16 @@ function rightFlush({ rows, size }: Sheet): number {
   const isFlush = (a: number, b: number) => Number(Math.abs(a - b) < 0.5 * size);
   return text
     .slice(1)
-    .reduce((sum, row, at) => sum + isFlush(row.right, text[at].right) - isFlush(row.left, text[at].left), 0);
+    .reduce(
+      (sum, row, at) => sum + isFlush(row.right, text[at].right) - isFlush(row.left, text[at].left),
+      0,
+    );
 }
 
 /** The share of the heads' letters that were read as surely as print is. */
 function legibility({ rows, size }: Sheet): number {
-  const heads = rows.filter((row) => isText(row, size, 8)).map(({ head }) => head);
-  const sure = heads.filter((head) => head.filter(({ confidence }) => confidence > 0.95).length >= 2);
-  return sure.length / Math.max(1, heads.length);
+  const read = rows.filter((row) => row.head && isText(row, size, 8));
+  return read.filter(isLegible).length / Math.max(1, read.length);
 }
 
 export async function eitherDirection(source: Source): Promise<Attempt> {
@@ -68,10 +83,18 @@ export async function eitherDirection(source: Source): Promise<Attempt> {
 }
 
 function inFractions(box: Box, { width, height }: Size): Rect {
-  return { x: box.left / width, y: box.top / height, width: widthOf(box) / width, height: heightOf(box) / height };
+  return {
+    x: box.left / width,
+    y: box.top / height,
+    width: widthOf(box) / width,
+    height: heightOf(box) / height,
+  };
 }
 
-export async function readingOf({ sheet, isMirrored }: Attempt, rotation: Rotation): Promise<PageReading> {
+export async function readingOf(
+  { sheet, isMirrored }: Attempt,
+  rotation: Rotation,
+): Promise<PageReading> {
   const { questions, continuation } = await layoutOf(sheet);
   const rect = (box: Box) => inFractions(isMirrored ? mirroredBox(box, sheet) : box, sheet);
   return {
@@ -95,7 +118,9 @@ export async function readPage(given: Pixels, { run, recognise }: Networks): Pro
   async function wayUp(isOver: boolean) {
     const pixels = isOver ? turned(page, 180) : page;
     const shapes = isOver ? lines.map((line) => upsideDownLine(line, page)) : lines;
-    const found = await eitherDirection(sourceOf(pixels, shapes, (...part) => recognise(pixels, ...part)));
+    const found = await eitherDirection(
+      sourceOf(pixels, shapes, (...part) => recognise(pixels, ...part)),
+    );
     return { ...found, rotation: (quarter + (isOver ? 180 : 0)) as Rotation };
   }
 

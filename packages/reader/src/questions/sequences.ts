@@ -51,18 +51,24 @@ function scored(row: Row, label: NumberLabel, { rows, size }: Sheet): Numbered {
     (isIndented ? 0 : 0.3) +
     (label.style === 'bare' && label.setOff && hasText ? 0.5 : 0) -
     (scale > 1.45 || scale < 0.55 ? 1 : 0) -
-    (label.confidence < 0.75 ? 0.4 : 0);
+    (label.confidence < 0.75 ? 0.7 : label.confidence < 0.9 ? 0.3 : 0);
   return { row, x, number: String(label.value), label, score };
 }
 
-export function headingBetween({ rows, size }: Sheet, above: Start, below: Start): Row | undefined {
-  return rows.findLast(
-    (row) =>
-      row.label?.kind === 'heading' &&
-      row.y > above.row.y &&
-      row.y < below.row.y &&
-      row.left > Math.min(above.x, below.x) - 8 * size &&
-      row.left < Math.max(above.x, below.x) + 12 * size,
+/** The section headings in a stretch of the column whose numbers stand at x. */
+export function headingsBetween(
+  { rows, size }: Sheet,
+  x: number,
+  top: number,
+  bottom: number,
+): Row[] {
+  return rows.filter(
+    ({ label, y, left }) =>
+      label?.kind === 'heading' &&
+      y > top &&
+      y < bottom &&
+      left > x - 8 * size &&
+      left < x + 14 * size,
   );
 }
 
@@ -70,16 +76,16 @@ function linkScore(above: Numbered, below: Numbered, sheet: Sheet): number {
   const down = (below.row.y - above.row.y) / sheet.size;
   if (down < 0.7) return -Infinity;
   const step = below.label.value - above.label.value;
-  const isNewSection = headingBetween(sheet, above, below) !== undefined;
+  const isNewSection = headingsBetween(sheet, below.x, above.row.y, below.row.y).length > 0;
   // A margin drifts in perspective, and numbers may be set flush with their last digit.
-  const slack = 0.7 + Math.min(0.05 * down, 1.5) + (isNewSection ? 3.5 : 0);
+  const slack = 0.5 + Math.min(0.05 * down, 1.5) + (isNewSection ? 3.5 : 0);
   const offLine = Math.max(0, Math.abs(below.x - above.x) / sheet.size - slack);
   if (offLine > (step === 1 ? 2.5 : 0.8)) return -Infinity;
 
   const styles = [above.label.style, below.label.style];
   const isDotted = styles.every((style) => DOTTED.includes(style));
   const restyled = styles[0] === styles[1] ? 0 : isDotted ? 0.4 : 1.8;
-  const restart = isNewSection ? 0.6 : -0.7;
+  const restart = isNewSection ? 0.6 : offLine > 0 ? OUT_OF_SEQUENCE : -0.8;
   const sequence = STEP_SCORES[step] ?? (below.label.value === 1 ? restart : OUT_OF_SEQUENCE);
   const renumbered = isNewSection && below.label.value === 2 && step < 1 ? 1.2 : 0;
   return sequence + renumbered - restyled - 0.7 * offLine;
@@ -121,7 +127,7 @@ export function findSequences(sheet: Sheet, styles: NumberStyle[]): Sequence[] {
   const sequences: Sequence[] = [];
   while (candidates.length > 0) {
     const { starts, score } = bestSequence(candidates, sheet);
-    if (score < 0.5) break;
+    if (score < 0) break;
     sequences.push({ starts: withoutInnerLists(starts), score });
     candidates = candidates.filter((candidate) => !starts.includes(candidate));
   }

@@ -40,7 +40,8 @@ export interface Row extends Piece {
   first: Piece;
   /** Undetected ink just before it, such as a lone, ringed or ticked number. */
   lead: Box | null;
-  head: Letter[];
+  /** Its first letters; null until they are read. */
+  head: Letter[] | null;
   label: Label | null;
 }
 
@@ -56,7 +57,12 @@ export interface Sheet extends Source {
 
 function pieceOf(shape: LineShape): Piece {
   const half = shape.height / 2;
-  const boxes = shape.spine.map(([x, y]) => ({ left: x, right: x, top: y - half, bottom: y + half }));
+  const boxes = shape.spine.map(([x, y]) => ({
+    left: x,
+    right: x,
+    top: y - half,
+    bottom: y + half,
+  }));
   return { ...boundsOf(boxes), shape };
 }
 
@@ -68,6 +74,24 @@ export function heightAt({ spine }: LineShape, x: number): number {
   return y0 + ((y1 - y0) * (x - x0)) / (x1 - x0);
 }
 
+/** How high a row would run at some x, bending beyond its end as the nearest longer line does. */
+export function courseOf(row: Row, { pieces, size }: Sheet): (x: number) => number {
+  const guides = pieces
+    .filter(
+      (piece) =>
+        piece.right > row.right + 4 * size && piece.left < row.right && isText(piece, size, 12),
+    )
+    .map(({ shape }) => ({
+      shape,
+      away: heightAt(shape, row.right) - heightAt(row.shape, row.right),
+    }))
+    .filter(({ away }) => Math.abs(away) < 12 * size)
+    .sort((a, b) => Math.abs(a.away) - Math.abs(b.away));
+  const [guide] = guides;
+  return (x) =>
+    guide && x > row.right ? heightAt(guide.shape, x) - guide.away : heightAt(row.shape, x);
+}
+
 /** The size of the long lines. Handwriting is mostly larger, so this leans to the smaller ones. */
 function printSize(pieces: Piece[]): number {
   const long = pieces.filter((piece) => widthOf(piece) > 8 * piece.shape.height);
@@ -76,9 +100,10 @@ function printSize(pieces: Piece[]): number {
 }
 
 function follows(before: Piece, piece: Piece, gap: number, size: number): boolean {
-  const step = heightAt(before.shape, piece.left) - heightAt(piece.shape, before.right);
+  const joint = (before.right + piece.left) / 2;
+  const step = heightAt(before.shape, joint) - heightAt(piece.shape, joint);
   return (
-    piece.left > before.left &&
+    piece.left > Math.max(before.left, before.right - 3 * size) &&
     piece.right > before.right &&
     piece.left - before.right < gap * size &&
     Math.abs(step) < 0.6 * size
@@ -104,7 +129,7 @@ function rowFrom(first: Piece, pieces: Piece[], cores: Box[], size: number): Row
   for (const piece of pieces) {
     const last = members[members.length - 1];
     // A number may stand far out in the margin.
-    const gap = last.right - first.left < 3 * size ? 4.5 : 1.3;
+    const gap = last.right - first.left < 3 * size && widthOf(piece) > 4 * size ? 4.5 : 1.3;
     if (follows(last, piece, gap, size)) members.push(piece);
   }
   const spine: Point[] = [];
@@ -116,7 +141,7 @@ function rowFrom(first: Piece, pieces: Piece[], cores: Box[], size: number): Row
     y: spine[0][1],
     first,
     lead: leadOf(first, cores, size),
-    head: [],
+    head: null,
     label: null,
   };
 }
@@ -159,6 +184,16 @@ export function isText({ shape, ...box }: Piece, size: number, length: number): 
   return widthOf(box) >= length * size && shape.height > 0.65 * size && shape.height < 1.4 * size;
 }
 
+/** Whether a row starts with letters that were read as surely as print is. */
+export function isLegible({ head }: Row): boolean {
+  return (head ?? []).filter(({ confidence }) => confidence > 0.95).length >= 2;
+}
+
+/** Whether a row starts a sub-part or an option. */
+export function isPart({ label }: Row): boolean {
+  return label?.kind === 'part' || (label?.kind === 'number' && label.style === 'circled');
+}
+
 export function lightAround({ data, width, height }: Pixels, box: Box): number {
   const within = (value: number, end: number) => Math.min(Math.max(Math.round(value), 0), end - 1);
   const levels = [0, 0.25, 0.5, 0.75, 1].flatMap((share) =>
@@ -167,5 +202,5 @@ export function lightAround({ data, width, height }: Pixels, box: Box): number {
       return data[(within(y, height) * width + within(x, width)) * 4 + 2];
     }),
   );
-  return quantileBy(levels, 0.5, Number, () => 1);
+  return quantileBy(levels, 0.5, Number);
 }

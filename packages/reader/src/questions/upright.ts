@@ -7,6 +7,8 @@ import { runsAcross } from './sheet';
 
 const STRIP = { width: 192, height: 48 };
 const SAMPLES = 10;
+/** So many samples are enough when they all agree. */
+const ENOUGH = 4;
 
 const lettersIn = (line: LineShape): number => lengthOf(line) / line.height;
 
@@ -16,11 +18,18 @@ export function isSideways(lines: LineShape[]): boolean {
 }
 
 export function longestLines(lines: LineShape[], count: number): LineShape[] {
-  return lines.filter(runsAcross).sort((a, b) => lettersIn(b) - lettersIn(a)).slice(0, count);
+  return lines
+    .filter(runsAcross)
+    .sort((a, b) => lettersIn(b) - lettersIn(a))
+    .slice(0, count);
 }
 
 /** The share of the longest lines that look upside down. The network knows Chinese and Latin. */
-export async function upsideDownShare(run: RunModel, page: Pixels, lines: LineShape[]): Promise<number> {
+export async function upsideDownShare(
+  run: RunModel,
+  page: Pixels,
+  lines: LineShape[],
+): Promise<number> {
   const longest = longestLines(lines, SAMPLES).filter((line) => lettersIn(line) > 3);
   if (longest.length === 0) return 0;
   let sum = 0;
@@ -29,6 +38,7 @@ export async function upsideDownShare(run: RunModel, page: Pixels, lines: LineSh
     const scale = (1.25 * line.height) / STRIP.height;
     const from = (Math.max(0, lengthOf(line) - STRIP.width * scale) * (sample + 0.5)) / SAMPLES;
     sum += (await run('line-turner.onnx', sampleLine(page, line, from, scale, STRIP))).data[1];
+    if (sample === ENOUGH - 1 && Math.min(sum, ENOUGH - sum) < 0.2) return sum / ENOUGH;
   }
   return sum / SAMPLES;
 }
