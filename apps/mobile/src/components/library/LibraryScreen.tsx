@@ -5,10 +5,12 @@ import LibraryIcon from 'lucide-react-native/icons/library';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, use, useCallback, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useMoment } from '../../features/clock/useMoment';
 import { useLibrary, type Library } from '../../features/library/useLibrary';
 import { useSelection, type Selection } from '../../features/library/useSelection';
 import { EmptyState } from '../EmptyState';
+import { fill, Row } from '../layout';
 import { RaisedButton } from '../RaisedButton';
 import { Screen, TabBarSpace } from '../Screen';
 import { Hint } from '../Text';
@@ -19,6 +21,7 @@ import { QuestionList } from './QuestionList';
 import { QuestionRow } from './QuestionRow';
 import { SearchBar } from './SearchBar';
 import { SelectionBar } from './SelectionBar';
+import { SortButton } from './SortButton';
 
 const addQuestion = (): void => router.push('/add');
 
@@ -35,23 +38,19 @@ function HeaderActions(props: { shown: readonly Question[]; selection: Selection
   const { shown, selection } = props;
   const { ids } = selection;
   if (!ids) return <BrowseActions onSelect={selection.start} />;
-  const hasAll = shown.length > 0 && shown.every(({ id }) => ids.has(id));
+  const hasAll = selection.chosen.length > 0 && shown.every(({ id }) => ids.has(id));
   return (
     <TextButton
       label={hasAll ? 'Select none' : 'Select all'}
-      disabled={!shown.length}
-      onPress={() => selection.setChosen(shown, !hasAll)}
+      disabled={!shown.length && !hasAll}
+      onPress={hasAll ? selection.start : () => selection.add(shown)}
     />
   );
 }
 
 function NoMatch({ library }: { library: Library }): ReactNode {
   return (
-    <EmptyState
-      icon={SearchX}
-      title="No questions match"
-      message="Try fewer words or filters. Words inside photos are not searched."
-    >
+    <EmptyState icon={SearchX} title="No questions match" message="Try fewer words or filters.">
       <RaisedButton
         label="Show all questions"
         tone="plain"
@@ -65,11 +64,11 @@ function NoMatch({ library }: { library: Library }): ReactNode {
 }
 
 export function LibraryScreen(): ReactNode {
-  const library = useLibrary();
-  const { all, shown, query, active } = library;
+  const { now } = useMoment();
+  const library = useLibrary(now);
+  const { all, shown, query, active, order } = library;
   const selection = useSelection(all);
   const { ids, chosen, toggle } = selection;
-  const { now } = useMoment();
   const tabBarSpace = use(TabBarSpace);
   const [isFiltering, setFiltering] = useState(false);
   const openFilters = useCallback(() => setFiltering(true), []);
@@ -81,9 +80,10 @@ export function LibraryScreen(): ReactNode {
         now={now}
         isSelected={ids?.has(question.id)}
         onSelect={toggle}
+        showsMisses={order === 'mostMissed'}
       />
     ),
-    [now, ids, toggle],
+    [now, ids, toggle, order],
   );
 
   if (!all.length) {
@@ -108,7 +108,7 @@ export function LibraryScreen(): ReactNode {
       onLeave={selection.stop}
       layout="fixed"
       actions={<HeaderActions shown={shown} selection={selection} />}
-      footer={ids && <SelectionBar questions={chosen} onDone={selection.stop} />}
+      footer={ids && <SelectionBar questions={chosen} shown={shown} onDone={selection.stop} />}
     >
       <SearchBar
         query={query}
@@ -121,17 +121,23 @@ export function LibraryScreen(): ReactNode {
         onRemove={library.toggleFilter}
         onClear={library.clearFilters}
       />
-      <Hint aria-live="polite" testID="question-count">
-        {shown === all ? total : `${shown.length} of ${total}`}
-      </Hint>
+      <Row style={styles.summary}>
+        <Hint aria-live="polite" testID="question-count" style={fill}>
+          {shown.length === all.length ? total : `${shown.length} of ${total}`}
+        </Hint>
+        <SortButton order={order} isSearching={query.trim() !== ''} onChange={library.setOrder} />
+      </Row>
       <QuestionList
         questions={shown}
         renderRow={renderRow}
         empty={<NoMatch library={library} />}
-        scope={[query, ...active.map(({ id }) => id)].join('\n')}
+        scope={[query, order, ...active.map(({ id }) => id)].join('\n')}
         bottomSpace={ids ? 0 : tabBarSpace}
       />
       {isFiltering && <FilterSheet library={library} onClose={closeFilters} />}
     </Screen>
   );
 }
+
+// The button's target is taller than its words, and need not push the list down.
+const styles = StyleSheet.create({ summary: { marginVertical: -8, marginRight: -8 } });

@@ -18,11 +18,12 @@ interface Props {
   /** Undefined outside multi-select. */
   isSelected?: boolean;
   onSelect?: (id: string) => void;
+  showsMisses?: boolean;
   end?: ReactNode;
 }
 
 export const QuestionRow = memo(function QuestionRow(props: Props): ReactNode {
-  const { question, now, isSelected, onSelect, end } = props;
+  const { question, now, isSelected, onSelect, showsMisses, end } = props;
   const { colours } = useTheme();
   const styles = useStyles();
   const { id, srs } = question;
@@ -45,6 +46,7 @@ export const QuestionRow = memo(function QuestionRow(props: Props): ReactNode {
             tone={isDue(srs, { ...deviceMoment(), now }) ? 'rose' : 'plain'}
           />
         )}
+        {showsMisses && srs.lapses > 0 && <Badge label={`Missed ${srs.lapses}×`} tone="rose" />}
         <MarkBadges question={question} most={MARKS_SHOWN} />
       </QuestionCard>
       {isSelecting && (

@@ -1,7 +1,9 @@
 // What can be done with the selected questions.
 import { counted, type Question } from '@mistake-journal/shared';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileDown from 'lucide-react-native/icons/file-down';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import Play from 'lucide-react-native/icons/play';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
@@ -14,19 +16,31 @@ import { themedStyles } from '../../theme/useTheme';
 import { Card } from '../Card';
 import { ConfirmSheet } from '../ConfirmSheet';
 import { IconButtons, type ButtonList } from '../IconButton';
+import { ListRow } from '../ListRow';
 import { AddToNotebookSheet } from '../notebooks/AddToNotebookSheet';
+import { Sheet } from '../Sheet';
+import { EditDetailsSheet } from './EditDetailsSheet';
 
 interface Props {
   questions: readonly Question[];
+  /** What the search and filters show, which need not be all that is selected. */
+  shown: readonly Question[];
   onDone: () => void;
 }
 
-export function SelectionBar({ questions, onDone }: Props): ReactNode {
+function deletionWarning(questions: readonly Question[], shown: readonly Question[]): string {
+  const inView = new Set(shown);
+  const unseen = questions.filter((question) => !inView.has(question)).length;
+  const hidden = unseen ? `That includes ${unseen} that the search or filters now hide. ` : '';
+  return `${hidden}Photos and reflections go too, on all your devices.`;
+}
+
+export function SelectionBar({ questions, shown, onDone }: Props): ReactNode {
   const { journal } = useAccount();
   const ids = questions.map(({ id }) => id);
   const startReview = useStartReview();
   const styles = useStyles();
-  const [sheet, setSheet] = useState<'notebook' | 'delete'>();
+  const [sheet, setSheet] = useState<'notebook' | 'more' | 'details' | 'delete'>();
   const closeSheet = (): void => setSheet(undefined);
 
   function review(): void {
@@ -40,9 +54,15 @@ export function SelectionBar({ questions, onDone }: Props): ReactNode {
   }
 
   const actions: ButtonList = [
-    { icon: NotebookPen, label: 'Add to notebook', onPress: () => setSheet('notebook') },
+    {
+      icon: NotebookPen,
+      label: 'Add to notebook',
+      caption: 'Notebook',
+      onPress: () => setSheet('notebook'),
+    },
     { icon: Play, label: 'Review', onPress: review },
     { icon: FileDown, label: 'Export PDF', onPress: () => openPdfExport(ids) },
+    { icon: Ellipsis, label: 'More', onPress: () => setSheet('more') },
     { icon: Trash, label: 'Delete', tone: 'rose', onPress: () => setSheet('delete') },
   ];
   return (
@@ -51,10 +71,23 @@ export function SelectionBar({ questions, onDone }: Props): ReactNode {
       {sheet === 'notebook' && (
         <AddToNotebookSheet questionIds={ids} onAdded={onDone} onClose={closeSheet} />
       )}
+      {sheet === 'more' && (
+        <Sheet title={counted(ids.length, 'question')} onClose={closeSheet}>
+          <ListRow
+            icon={PenLine}
+            label="Edit details"
+            detail="Subject, exam range, chapter and tags"
+            onPress={() => setSheet('details')}
+          />
+        </Sheet>
+      )}
+      {sheet === 'details' && (
+        <EditDetailsSheet questions={questions} onSaved={onDone} onClose={closeSheet} />
+      )}
       {sheet === 'delete' && (
         <ConfirmSheet
           title={`Delete ${counted(ids.length, 'question')}?`}
-          message="Photos and reflections go too, on all your devices."
+          message={deletionWarning(questions, shown)}
           confirmLabel={`Delete ${counted(ids.length, 'question')}`}
           onConfirm={remove}
           onCancel={closeSheet}

@@ -1,25 +1,50 @@
 // What the Library can be filtered by. Choices of one facet widen the list; facets narrow it.
-import { DIFFICULTIES, MISTAKE_TYPE_LABELS, MISTAKE_TYPES, nameKey } from '@mistake-journal/shared';
+import { compareNames, isDue, isNew, nameKey } from '@mistake-journal/shared';
+import { DIFFICULTIES, MISTAKE_TYPE_LABELS, MISTAKE_TYPES } from '@mistake-journal/shared';
 import type { Question } from '@mistake-journal/shared';
 import { createSelector } from '@reduxjs/toolkit';
 import { selectKnownDetails, selectMarks, selectNotebooks } from '../journal/selectors';
 import { IMPORTANT_MARK } from '../marks/markActions';
+import { mistakeTypesOf, type LogsOf } from './searchEntries';
 
 type Has = (value?: string) => boolean;
+
+/** What a filter needs to know beside the question. */
+export interface Circumstances {
+  now: number;
+  logsOf: LogsOf;
+}
+
+const OFTEN_MISSED = 3;
+
+const STATUSES: Record<string, (question: Question, now: number) => boolean> = {
+  Due: ({ srs }, now) => isDue(srs, now),
+  New: ({ srs }) => isNew(srs),
+  [`Missed ${OFTEN_MISSED}+ times`]: ({ srs }) => srs.lapses >= OFTEN_MISSED,
+};
+const STATUS_NAMES = Object.keys(STATUSES);
 
 interface FacetRule {
   title: string;
   /** Whether its values are typed names, of which several spellings are one. */
   isNamed?: boolean;
-  test(question: Question, has: Has): boolean;
+  test(question: Question, has: Has, circumstances: Circumstances): boolean;
 }
 
 const RULES = {
+  status: {
+    title: 'Status',
+    test: (question, has, { now }) =>
+      STATUS_NAMES.some((name) => has(name) && STATUSES[name](question, now)),
+  },
   subject: { title: 'Subject', isNamed: true, test: ({ subject }, has) => has(subject) },
   chapter: { title: 'Chapter', isNamed: true, test: ({ chapter }, has) => has(chapter) },
   examRange: { title: 'Exam range', isNamed: true, test: ({ examRange }, has) => has(examRange) },
   difficulty: { title: 'Difficulty', test: ({ difficulty }, has) => has(String(difficulty)) },
-  mistakeType: { title: 'Mistake type', test: ({ mistakeType }, has) => has(mistakeType) },
+  mistakeType: {
+    title: 'Mistake type',
+    test: (question, has, { logsOf }) => mistakeTypesOf(question, logsOf(question.id)).some(has),
+  },
   tag: { title: 'Tags', isNamed: true, test: ({ tags }, has) => tags.some(has) },
   mark: {
     title: 'Marks',
@@ -47,13 +72,13 @@ export function filterFor(facet: Facet, value: string, label = value): Filter {
   return { id: `${facet}:${key}`, facet, key, label };
 }
 
-const naturalOrder = new Intl.Collator(undefined, { numeric: true });
-const inOrder = (names: string[]): string[] => [...names].sort(naturalOrder.compare);
+const inOrder = (names: string[]): string[] => [...names].sort(compareNames);
 
 /** Every filter on offer for this journal. */
 export const selectFilters = createSelector(
   [selectKnownDetails, selectMarks, selectNotebooks],
   ({ subjects, chapters, examRanges, tags }, marks, notebooks): Filter[] => [
+    ...STATUS_NAMES.map((name) => filterFor('status', name)),
     ...inOrder(subjects).map((name) => filterFor('subject', name)),
     ...inOrder(chapters).map((name) => filterFor('chapter', name)),
     ...inOrder(examRanges).map((name) => filterFor('examRange', name)),
@@ -81,11 +106,12 @@ function hasAnyOf(facet: Facet, keys: Set<string>): Has {
 export function filterQuestions(
   questions: readonly Question[],
   filters: readonly Filter[],
+  circumstances: Circumstances,
 ): readonly Question[] {
   return FACETS.reduce((left, facet) => {
     const keys = filters.filter((filter) => filter.facet === facet).map(({ key }) => key);
     if (!keys.length) return left;
     const has = hasAnyOf(facet, new Set(keys));
-    return left.filter((question) => FACET_RULES[facet].test(question, has));
+    return left.filter((question) => FACET_RULES[facet].test(question, has, circumstances));
   }, questions);
 }

@@ -1,57 +1,59 @@
-// Finds the questions that hold every word of a query.
-import { MISTAKE_TYPE_LABELS, questionTitle } from '@mistake-journal/shared';
-import type { Question, ReviewLog } from '@mistake-journal/shared';
-import { foldForSearch } from './foldForSearch';
+// Finds the questions that hold every word of a query, the best matches first. It scans the text:
+// an index of words would miss the middle of a formula, a Chinese sentence or a Korean syllable.
+import type { Question } from '@mistake-journal/shared';
+import type { Query } from './parseQuery';
+import { PART_BREAK, searchEntry, type LogsOf, type SearchEntry } from './searchEntries';
 
-export type LogsOf = (questionId: string) => readonly ReviewLog[];
+/** Where a question holds the query's words together, from the best place to the worst. */
+const RANKS = { wholeDetail: 0, question: 1, notes: 2, insideWord: 3, scattered: 4 };
 
-const PREPARED_AT_ONCE = 100;
+const isDigit = (code: number): boolean => code >= 48 && code <= 57;
+const isLatinLetter = (code: number): boolean => code >= 97 && code <= 122;
 
-// Records are replaced and never changed, so an entry is good for as long as its key lives.
-const prepared = new WeakMap<Question, { logs: readonly ReviewLog[]; text: string }>();
-
-function searchableText(question: Question, logs: readonly ReviewLog[]): string {
-  const known = prepared.get(question);
-  if (known?.logs === logs) return known.text;
-  const parts = [
-    question.imagePaths.length > 0 && questionTitle(question),
-    question.text,
-    question.answer,
-    question.subject,
-    question.chapter,
-    question.examRange,
-    question.mistakeType && MISTAKE_TYPE_LABELS[question.mistakeType],
-    ...question.tags.map((tag) => `#${tag}`),
-  ];
-  for (const log of logs) parts.push(log.whyMissed, log.concept, log.correctMethod);
-  // Not a space, which would let a Chinese or Korean word match across two parts.
-  const text = foldForSearch(parts.filter(Boolean).join('\0'));
-  prepared.set(question, { logs, text });
-  return text;
+/** As `indexOf`, but a number matches whole: "1" is not in "12". */
+function find(text: string, term: string, from = 0): number {
+  const startsWithDigit = isDigit(term.charCodeAt(0));
+  const endsWithDigit = isDigit(term.charCodeAt(term.length - 1));
+  for (let at = text.indexOf(term, from); at >= 0; at = text.indexOf(term, at + 1)) {
+    if (startsWithDigit && isDigit(text.charCodeAt(at - 1))) continue;
+    if (!endsWithDigit || !isDigit(text.charCodeAt(at + term.length))) return at;
+  }
+  return -1;
 }
 
+function rankOf({ text, detailsEnd, questionEnd }: SearchEntry, phrase: string): number {
+  let best = RANKS.scattered;
+  for (let at = find(text, phrase); at >= 0; at = find(text, phrase, at + 1)) {
+    const isAlone = text[at - 1] === PART_BREAK && text[at + phrase.length] === PART_BREAK;
+    if (at < detailsEnd && isAlone) return RANKS.wholeDetail;
+    const isInside = isLatinLetter(text.charCodeAt(at - 1)) && isLatinLetter(text.charCodeAt(at));
+    const place = at < questionEnd ? RANKS.question : RANKS.notes;
+    best = Math.min(best, isInside ? RANKS.insideWord : place);
+    if (at >= detailsEnd && best <= place) break;
+  }
+  return best;
+}
+
+function matches({ text, tags }: SearchEntry, query: Query): boolean {
+  for (const { name, isWhole } of query.tags) {
+    if (!tags.some((tag) => (isWhole ? tag === name : tag.startsWith(name)))) return false;
+  }
+  for (const term of query.terms) if (find(text, term) < 0) return false;
+  return true;
+}
+
+/** Questions that rank alike keep their order. */
 export function searchQuestions(
   questions: readonly Question[],
-  query: string,
+  query: Query,
   logsOf: LogsOf,
 ): readonly Question[] {
-  const words = query.split(/\s+/).map(foldForSearch).filter(Boolean);
-  if (!words.length) return questions;
-  return questions.filter((question) => {
-    const text = searchableText(question, logsOf(question.id));
-    return words.every((word) => text.includes(word));
-  });
-}
-
-/** Does the first search's work ahead of it, between frames. Returns the way to stop. */
-export function prepareSearch(questions: readonly Question[], logsOf: LogsOf): () => void {
-  let timer = setTimeout(prepareFrom, 0, 0);
-  function prepareFrom(start: number): void {
-    const end = start + PREPARED_AT_ONCE;
-    for (const question of questions.slice(start, end)) {
-      searchableText(question, logsOf(question.id));
-    }
-    if (end < questions.length) timer = setTimeout(prepareFrom, 0, end);
+  if (!query.terms.length && !query.tags.length) return questions;
+  const ranked = Object.keys(RANKS).map((): Question[] => []);
+  for (const question of questions) {
+    const entry = searchEntry(question, logsOf(question.id));
+    if (!matches(entry, query)) continue;
+    ranked[query.phrase ? rankOf(entry, query.phrase) : 0].push(question);
   }
-  return () => clearTimeout(timer);
+  return ([] as Question[]).concat(...ranked);
 }

@@ -11,7 +11,8 @@ export interface Selection {
   chosen: Question[];
   /** Starts multi-select, if need be. */
   toggle(id: string): void;
-  setChosen(questions: readonly Question[], isChosen: boolean): void;
+  add(questions: readonly Question[]): void;
+  /** Starts multi-select, or starts it again, with nothing chosen. */
   start(): void;
   stop(): void;
 }
@@ -29,11 +30,8 @@ export function useSelection(questions: readonly Question[]): Selection {
     });
   }, []);
 
-  function setChosen(these: readonly Question[], isChosen: boolean): void {
-    const after = new Set(ids);
-    for (const { id } of these) after[isChosen ? 'add' : 'delete'](id);
-    setIds(after);
-  }
+  const add = (more: readonly Question[]): void =>
+    setIds(new Set([...(ids ?? []), ...more.map(({ id }) => id)]));
 
   useFocusEffect(
     useCallback(() => {
@@ -50,5 +48,5 @@ export function useSelection(questions: readonly Question[]): Selection {
     () => (ids ? questions.filter(({ id }) => ids.has(id)).sort(oldestFirst) : []),
     [questions, ids],
   );
-  return { ids, chosen, toggle, setChosen, start, stop };
+  return { ids, chosen, toggle, add, start, stop };
 }
