@@ -9,6 +9,8 @@ const freshSystem = () => ({
   timesAsked: 0,
   channels: new Set<string>(),
   pending: new Map<string, { title: string; timestamp: number; channelId?: string }>(),
+  delivered: [] as string[],
+  isExpoGo: false,
   tapListeners: new Set<() => void>(),
 });
 
@@ -18,11 +20,27 @@ export function resetSystem(state: Partial<typeof system> = {}) {
   Object.assign(system, freshSystem(), state);
 }
 
+let handler;
+
+/** Shows the reminders whose time has come, as far as the app's handler lets them. */
+export async function deliver(now: number) {
+  for (const [identifier, { timestamp, title }] of system.pending) {
+    if (timestamp > now) continue;
+    system.pending.delete(identifier);
+    const { shouldShowBanner } = await handler.handleNotification();
+    if (shouldShowBanner && system.permission.granted) system.delivered.push(title);
+  }
+}
+
 export const expoNotifications = {
   AndroidImportance,
   SchedulableTriggerInputTypes,
-  setNotificationHandler() {},
-  setNotificationChannelAsync: async (id) => void system.channels.add(id),
+  setNotificationHandler: (given) => void (handler = given),
+  async setNotificationChannelAsync(id) {
+    if (system.isExpoGo) throw new Error('Failed to find NotificationsChannelsProvider');
+    system.channels.add(id);
+  },
+  dismissAllNotificationsAsync: async () => void (system.delivered = []),
   getPermissionsAsync: async () => system.permission,
   async requestPermissionsAsync() {
     if (!system.permission.granted && system.permission.canAskAgain) {

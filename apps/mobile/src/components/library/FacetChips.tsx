@@ -37,19 +37,20 @@ interface Props extends Pick<ChoiceProps, 'onToggle'> {
   active: readonly Filter[];
 }
 
+const ownOf = (facet: Facet, filters: readonly Filter[]): Filter[] =>
+  filters.filter((filter) => filter.facet === facet);
+
 /** A choice redraws its own facet only. */
 function looksTheSame(before: Props, after: Props): boolean {
-  const own = ({ facet, active }: Props) => active.filter((filter) => filter.facet === facet);
-  return (
-    shallowEqual({ ...before, active: null }, { ...after, active: null }) &&
-    shallowEqual(own(before), own(after))
-  );
+  const isSame = (key: 'offered' | 'active'): boolean =>
+    shallowEqual(ownOf(before.facet, before[key]), ownOf(after.facet, after[key]));
+  return before.onToggle === after.onToggle && isSame('offered') && isSame('active');
 }
 
 export const FacetChips = memo(function FacetChips(props: Props): ReactNode {
   const { facet, offered, active, onToggle } = props;
   const [room, setRoom] = useState(SHOWN_AT_FIRST);
-  const choices = offered.filter((filter) => filter.facet === facet);
+  const choices = ownOf(facet, offered);
   if (!choices.length) return null;
   const shown = choices.filter((filter, index) => index < room || active.includes(filter));
   return (

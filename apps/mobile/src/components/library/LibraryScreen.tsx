@@ -64,8 +64,8 @@ function NoMatch({ library }: { library: Library }): ReactNode {
 }
 
 export function LibraryScreen(): ReactNode {
-  const { now } = useMoment();
-  const library = useLibrary(now);
+  const moment = useMoment();
+  const library = useLibrary(moment);
   const { all, shown, query, active, order } = library;
   const selection = useSelection(all);
   const { ids, chosen, toggle } = selection;
@@ -77,13 +77,13 @@ export function LibraryScreen(): ReactNode {
     (question: Question) => (
       <QuestionRow
         question={question}
-        now={now}
+        moment={moment}
         isSelected={ids?.has(question.id)}
         onSelect={toggle}
         showsMisses={order === 'mostMissed'}
       />
     ),
-    [now, ids, toggle, order],
+    [moment, ids, toggle, order],
   );
 
   if (!all.length) {

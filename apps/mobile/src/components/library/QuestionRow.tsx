@@ -1,10 +1,9 @@
 // A question in the Library or a notebook: when it is due, its marks and whether it is selected.
-import { isDue, isNew, type Question } from '@mistake-journal/shared';
+import { isDue, isNew, type Moment, type Question } from '@mistake-journal/shared';
 import Check from 'lucide-react-native/icons/check';
-import { memo, type ReactNode } from 'react';
+import { memo, type ComponentProps, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { dueWords } from '../../features/clock/dateWords';
-import { deviceMoment } from '../../lib/deviceTime';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import { Badge } from '../Chip';
 import { MarkBadges } from '../marks/MarkBadges';
@@ -14,7 +13,7 @@ const MARKS_SHOWN = 3;
 
 interface Props {
   question: Question;
-  now: number;
+  moment: Moment;
   /** Undefined outside multi-select. */
   isSelected?: boolean;
   onSelect?: (id: string) => void;
@@ -22,8 +21,14 @@ interface Props {
   end?: ReactNode;
 }
 
+function statusOf({ srs, retired }: Question, moment: Moment): ComponentProps<typeof Badge> {
+  if (retired) return { label: 'Retired', tone: 'emerald' };
+  if (isNew(srs)) return { label: 'New', tone: 'violet' };
+  return { label: dueWords(srs, moment.now), tone: isDue(srs, moment) ? 'rose' : 'plain' };
+}
+
 export const QuestionRow = memo(function QuestionRow(props: Props): ReactNode {
-  const { question, now, isSelected, onSelect, showsMisses, end } = props;
+  const { question, moment, isSelected, onSelect, showsMisses, end } = props;
   const { colours } = useTheme();
   const styles = useStyles();
   const { id, srs } = question;
@@ -38,14 +43,7 @@ export const QuestionRow = memo(function QuestionRow(props: Props): ReactNode {
         onLongPress={select}
         end={end}
       >
-        {isNew(srs) ? (
-          <Badge label="New" tone="violet" />
-        ) : (
-          <Badge
-            label={dueWords(srs, now)}
-            tone={isDue(srs, { ...deviceMoment(), now }) ? 'rose' : 'plain'}
-          />
-        )}
+        <Badge {...statusOf(question, moment)} />
         {showsMisses && srs.lapses > 0 && <Badge label={`Missed ${srs.lapses}×`} tone="rose" />}
         <MarkBadges question={question} most={MARKS_SHOWN} />
       </QuestionCard>

@@ -1,5 +1,7 @@
 // What can be done with the selected questions.
 import { counted, type Question } from '@mistake-journal/shared';
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileDown from 'lucide-react-native/icons/file-down';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
@@ -10,6 +12,7 @@ import { useState, type ReactNode } from 'react';
 import { useAccount } from '../../features/account/useAccount';
 import { deleteWithUndo } from '../../features/library/deleteWithUndo';
 import { openPdfExport } from '../../features/pdf/openPdfExport';
+import { retireWithUndo } from '../../features/review/retire';
 import { useStartReview } from '../../features/review/useStartReview';
 import { showProblem } from '../../lib/toast';
 import { themedStyles } from '../../theme/useTheme';
@@ -79,6 +82,22 @@ export function SelectionBar({ questions, shown, onDone }: Props): ReactNode {
             detail="Subject, exam range, chapter and tags"
             onPress={() => setSheet('details')}
           />
+          {questions.some(({ retired }) => !retired) && (
+            <ListRow
+              icon={Archive}
+              label="Retire"
+              detail="Out of Today, and kept in the Library"
+              onPress={() => retireWithUndo(journal, ids).then(onDone)}
+            />
+          )}
+          {questions.some(({ retired }) => retired) && (
+            <ListRow
+              icon={ArchiveRestore}
+              label="Bring back"
+              detail="Retired questions return to Today when due"
+              onPress={() => retireWithUndo(journal, ids, false).then(onDone)}
+            />
+          )}
         </Sheet>
       )}
       {sheet === 'details' && (

@@ -46,7 +46,7 @@ function Contents({ notebook }: { notebook: Notebook }): ReactNode {
   const { journal } = useAccount();
   const { id, name } = notebook;
   const questions = useFocusedSelector(selectContentsOf)(id);
-  const { now } = useMoment();
+  const moment = useMoment();
   const startReview = useStartReview();
   const [sheet, setSheet] = useState<'rename' | 'delete'>();
   const [onShow] = useState(() => new AbortController());
@@ -92,7 +92,7 @@ function Contents({ notebook }: { notebook: Notebook }): ReactNode {
         renderRow={(question) => (
           <QuestionRow
             question={question}
-            now={now}
+            moment={moment}
             end={
               <IconButton
                 icon={CircleMinus}

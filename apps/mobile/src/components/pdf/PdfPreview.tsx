@@ -1,29 +1,48 @@
-// The document as it will print or, until it is ready, how far it has come.
-import type { ReactNode } from 'react';
+// The document as it will print. Until all of it is ready: its first page, and how far it has come.
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Worksheet } from '../../features/pdf/useWorksheet';
+import { log } from '../../lib/log';
 import { HtmlView } from '../../lib/pdf/HtmlView';
 import { themedStyles } from '../../theme/useTheme';
+import { Banner } from '../Banner';
+import { fill } from '../layout';
 import { ProgressTrack } from '../ProgressTrack';
-import { Text } from '../Text';
+import { Hint } from '../Text';
+import { TextButton } from '../TextButton';
 import { useLayoutSize } from '../useLayoutSize';
 
-export function PdfPreview({
-  worksheet: { html, done, total },
-}: {
-  worksheet: Worksheet;
-}): ReactNode {
+/** A document that is too much for the phone would have its renderer killed again and again. */
+const RESTARTS = 2;
+
+function Document({ html, width }: { html: string; width: number }): ReactNode {
+  const [kills, setKills] = useState(0);
+  function restart(): void {
+    log.warn('The preview’s renderer was killed');
+    setKills(kills + 1);
+  }
+  if (kills <= RESTARTS) {
+    return (
+      <HtmlView key={kills} html={html} label="PDF preview" width={width} onKilled={restart} />
+    );
+  }
+  return (
+    <Banner message="The preview needs more memory than is free. Close other apps, or choose fewer questions.">
+      <TextButton label="Show the preview" tone="amber" onPress={() => setKills(0)} />
+    </Banner>
+  );
+}
+
+export function PdfPreview({ worksheet }: { worksheet: Worksheet }): ReactNode {
+  const { html, pages, done, total } = worksheet;
   const styles = useStyles();
   const [size, onLayout] = useLayoutSize();
   return (
     <View testID="pdf-frame" style={styles.frame} onLayout={onLayout}>
-      {html && size ? (
-        <HtmlView html={html} label="PDF preview" width={size.width} />
-      ) : (
+      <View style={fill}>{html && size && <Document html={html} width={size.width} />}</View>
+      {!pages && (
         <View style={styles.progress}>
-          <Text tone="soft" centred>
-            {total ? `Preparing image ${done + 1} of ${total}…` : 'Preparing…'}
-          </Text>
+          <Hint centred>{total ? `Preparing image ${done + 1} of ${total}…` : 'Preparing…'}</Hint>
           <ProgressTrack label="Preparing the PDF" fraction={done / total} />
         </View>
       )}
@@ -39,5 +58,5 @@ const useStyles = themedStyles(({ colours, radii, spacing }) => ({
     backgroundColor: colours.card,
     overflow: 'hidden',
   },
-  progress: { flex: 1, justifyContent: 'center', gap: spacing.md, padding: spacing.xl },
+  progress: { gap: spacing.xs, padding: spacing.md },
 }));

@@ -6,12 +6,17 @@ import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAccount } from '../../features/account/useAccount';
 import { selectQuestion } from '../../features/journal/selectors';
 import { pdfRefusal } from '../../features/pdf/openPdfExport';
+import { usePdfOptions } from '../../features/pdf/usePdfOptions';
 import { useWorksheet } from '../../features/pdf/useWorksheet';
-import type { PdfOptions } from '../../features/pdf/worksheet';
+import { LAYOUTS, type PdfOptions } from '../../features/pdf/worksheet';
+import { keepPrintedSheet } from '../../features/sheets/sheets';
 import { pdfOutput } from '../../lib/pdf/output';
 import type { PdfOutput } from '../../lib/pdf/output.types';
+import { PAPER_NAMES, type PaperName } from '../../lib/pdf/paper';
+import { showToast } from '../../lib/toast';
 import { useAppStore } from '../../store/hooks';
 import { themedStyles } from '../../theme/useTheme';
 import { Banner } from '../Banner';
@@ -21,18 +26,18 @@ import { fill, Row } from '../layout';
 import { RaisedButton } from '../RaisedButton';
 import { Screen } from '../Screen';
 import { Segmented } from '../Segmented';
-import { Hint } from '../Text';
+import { Hint, Text } from '../Text';
 import { TextButton } from '../TextButton';
 import { ToggleRow } from '../ToggleRow';
 import { useTask } from '../useTask';
 import { PdfPreview } from './PdfPreview';
 
 const TITLE = 'Export PDF';
-const FIRST_OPTIONS: PdfOptions = { perPage: 2, withAnswers: false, withReflections: false };
-const LAYOUTS = [
-  { value: 1, label: '1 per page' },
-  { value: 2, label: '2 per page' },
-] as const;
+const LAYOUT_CHOICES = LAYOUTS.map((value) => ({
+  value,
+  label: value === 'compact' ? 'Compact' : `${value} per page`,
+}));
+const PAPER_CHOICES = PAPER_NAMES.map((value) => ({ value, label: value }));
 
 export function PdfScreen({ ids }: { ids: string[] }): ReactNode {
   const store = useAppStore();
@@ -41,7 +46,10 @@ export function PdfScreen({ ids }: { ids: string[] }): ReactNode {
     ids.flatMap((id) => selectQuestion(store.getState(), id) ?? []),
   );
   const refusal = pdfRefusal(questions.length);
-  if (questions.length && !refusal) return <Export questions={questions} />;
+  const [options, setOptions] = usePdfOptions();
+  if (questions.length && !refusal) {
+    return options && <Export questions={questions} options={options} onChange={setOptions} />;
+  }
   return (
     <Screen title={TITLE} leave="back">
       <EmptyState
@@ -53,19 +61,31 @@ export function PdfScreen({ ids }: { ids: string[] }): ReactNode {
   );
 }
 
-function Outlets({ html }: { html?: string }): ReactNode {
+interface OutletsProps {
+  /** Undefined until the document is whole. */
+  html?: string;
+  paper: PaperName;
+  questions: readonly Question[];
+}
+
+function Outlets({ html, paper, questions }: OutletsProps): ReactNode {
+  const { drafts } = useAccount();
   const task = useTask();
   const [used, setUsed] = useState<keyof PdfOutput>();
+
+  async function send(way: keyof PdfOutput): Promise<void> {
+    setUsed(way);
+    const fileName = `Mistake Journal ${format(Date.now(), 'yyyy-MM-dd')}`;
+    if (!html || !(await pdfOutput[way]?.({ html, paper, fileName }))) return;
+    await keepPrintedSheet(drafts, questions);
+    showToast('Once you have solved it, mark the sheet from Today.');
+  }
+
   const outlet = (way: keyof PdfOutput) => ({
     style: fill,
     disabled: !html,
     busy: task.busy && used === way,
-    onPress: () =>
-      task.run(async () => {
-        setUsed(way);
-        if (html)
-          await pdfOutput[way]?.(html, `Mistake Journal ${format(Date.now(), 'yyyy-MM-dd')}`);
-      }),
+    onPress: () => task.run(() => send(way)),
   });
   return (
     <>
@@ -84,35 +104,55 @@ function Outlets({ html }: { html?: string }): ReactNode {
   );
 }
 
-function Export({ questions }: { questions: readonly Question[] }): ReactNode {
+interface ExportProps {
+  questions: readonly Question[];
+  options: PdfOptions;
+  onChange: (changed: Partial<PdfOptions>) => void;
+}
+
+function Export({ questions, options, onChange }: ExportProps): ReactNode {
   const styles = useStyles();
-  const [options, setOptions] = useState(FIRST_OPTIONS);
   const worksheet = useWorksheet(questions, options);
-  const { html, missing, retry } = worksheet;
+  const { html, pages, missing, retry } = worksheet;
   return (
     <Screen
       title={TITLE}
       leave="back"
       actions={<Hint style={styles.count}>{counted(questions.length, 'question')}</Hint>}
-      footer={<Outlets html={html} />}
+      footer={
+        <Outlets html={pages ? html : undefined} paper={options.paper} questions={questions} />
+      }
     >
       <View>
         <Segmented
           label="Layout"
-          options={LAYOUTS}
-          value={options.perPage}
-          onChange={(perPage) => setOptions({ ...options, perPage })}
+          options={LAYOUT_CHOICES}
+          value={options.layout}
+          onChange={(layout) => onChange({ layout })}
         />
         <ToggleRow
           label="Include answers"
           isOn={options.withAnswers}
-          onChange={(withAnswers) => setOptions({ ...options, withAnswers })}
+          onChange={(withAnswers) => onChange({ withAnswers })}
         />
         <ToggleRow
           label="Include reflections"
           isOn={options.withReflections}
-          onChange={(withReflections) => setOptions({ ...options, withReflections })}
+          onChange={(withReflections) => onChange({ withReflections })}
         />
+        <Row gap="md">
+          <Text look="strong" style={fill}>
+            {pages ? `Paper · ${counted(pages, 'page')}` : 'Paper'}
+          </Text>
+          <View style={styles.papers}>
+            <Segmented
+              label="Paper"
+              options={PAPER_CHOICES}
+              value={options.paper}
+              onChange={(paper) => onChange({ paper })}
+            />
+          </View>
+        </Row>
       </View>
       {missing && (
         <Banner message={`${counted(missing.count, 'image')} left out. ${missing.reason}`}>
@@ -125,5 +165,6 @@ function Export({ questions }: { questions: readonly Question[] }): ReactNode {
 }
 
 const useStyles = themedStyles(({ spacing }) => ({
+  papers: { minWidth: 140 },
   count: { marginRight: spacing.sm },
 }));

@@ -13,10 +13,12 @@ import { ReflectionFields } from './ReflectionFields';
 interface Props {
   log: ReviewLog;
   subject?: string;
+  title?: string;
   onClose: () => void;
 }
 
-export function CorrectionSheet({ log, subject, onClose }: Props): ReactNode {
+export function CorrectionSheet(props: Props): ReactNode {
+  const { log, subject, title = 'Correct this reflection', onClose } = props;
   const { journal } = useAccount();
   const [reflection, setReflection] = useState(() => reflectionOf(log));
   const [isLeaving, setLeaving] = useState(false);
@@ -29,7 +31,7 @@ export function CorrectionSheet({ log, subject, onClose }: Props): ReactNode {
 
   return (
     <Sheet
-      title="Correct this reflection"
+      title={title}
       onClose={isChanged ? () => setLeaving(true) : onClose}
       footer={<TaskButton label="Save" onPress={save} />}
     >

@@ -10,6 +10,7 @@ import { UnfinishedCards } from '../drafts/UnfinishedCards';
 import { IconButton } from '../IconButton';
 import { UnfinishedReview } from '../review/UnfinishedReview';
 import { Screen } from '../Screen';
+import { SheetCards } from '../sheets/SheetCards';
 import { SyncStatus } from '../sync/SyncStatus';
 import { DueCard } from './DueCard';
 import { NothingDue } from './NothingDue';
@@ -41,6 +42,7 @@ export function TodayScreen(): ReactNode {
         <NothingDue today={today} now={moment.now} onAdd={addQuestion} />
       )}
       <UnfinishedReview now={moment.now} />
+      <SheetCards now={moment.now} />
       <UnfinishedCards />
       {isDrawn && <SuggestedList moment={moment} />}
     </Screen>

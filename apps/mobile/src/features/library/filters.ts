@@ -1,8 +1,9 @@
 // What the Library can be filtered by. Choices of one facet widen the list; facets narrow it.
-import { compareNames, isDue, isNew, nameKey } from '@mistake-journal/shared';
+import { compareNames, isDue, isInPlay, isNew, nameKey } from '@mistake-journal/shared';
 import { DIFFICULTIES, MISTAKE_TYPE_LABELS, MISTAKE_TYPES } from '@mistake-journal/shared';
-import type { Question } from '@mistake-journal/shared';
+import type { Moment, Question } from '@mistake-journal/shared';
 import { createSelector } from '@reduxjs/toolkit';
+import { chaptersOf } from '../form/details';
 import { selectKnownDetails, selectMarks, selectNotebooks } from '../journal/selectors';
 import { IMPORTANT_MARK } from '../marks/markActions';
 import { mistakeTypesOf, type LogsOf } from './searchEntries';
@@ -11,16 +12,17 @@ type Has = (value?: string) => boolean;
 
 /** What a filter needs to know beside the question. */
 export interface Circumstances {
-  now: number;
+  moment: Moment;
   logsOf: LogsOf;
 }
 
 const OFTEN_MISSED = 3;
 
-const STATUSES: Record<string, (question: Question, now: number) => boolean> = {
-  Due: ({ srs }, now) => isDue(srs, now),
-  New: ({ srs }) => isNew(srs),
+const STATUSES: Record<string, (question: Question, moment: Moment) => boolean> = {
+  Due: (question, moment) => isInPlay(question) && isDue(question.srs, moment),
+  New: (question) => isInPlay(question) && isNew(question.srs),
   [`Missed ${OFTEN_MISSED}+ times`]: ({ srs }) => srs.lapses >= OFTEN_MISSED,
+  Retired: ({ retired }) => retired === true,
 };
 const STATUS_NAMES = Object.keys(STATUSES);
 
@@ -34,8 +36,8 @@ interface FacetRule {
 const RULES = {
   status: {
     title: 'Status',
-    test: (question, has, { now }) =>
-      STATUS_NAMES.some((name) => has(name) && STATUSES[name](question, now)),
+    test: (question, has, { moment }) =>
+      STATUS_NAMES.some((name) => has(name) && STATUSES[name](question, moment)),
   },
   subject: { title: 'Subject', isNamed: true, test: ({ subject }, has) => has(subject) },
   chapter: { title: 'Chapter', isNamed: true, test: ({ chapter }, has) => has(chapter) },
@@ -92,6 +94,21 @@ export const selectFilters = createSelector(
     ...notebooks.map(({ id, name }) => filterFor('notebook', id, name)),
   ],
 );
+
+/** With subjects chosen, only their chapters are worth offering. One that is in force stays. */
+export function filtersWorthOffering(
+  offered: readonly Filter[],
+  active: readonly Filter[],
+  questions: readonly Question[],
+): readonly Filter[] {
+  const subjects = active.filter(({ facet }) => facet === 'subject');
+  if (!subjects.length) return offered;
+  const chapters = subjects.flatMap(({ label }) => chaptersOf(questions, label));
+  const keys = new Set(chapters.map(nameKey));
+  return offered.filter(
+    (filter) => filter.facet !== 'chapter' || keys.has(filter.key) || active.includes(filter),
+  );
+}
 
 function hasAnyOf(facet: Facet, keys: Set<string>): Has {
   // A journal has few spellings and many questions, so each spelling is folded once.

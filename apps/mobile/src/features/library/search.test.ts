@@ -4,6 +4,8 @@ import { foldForSearch } from './foldForSearch';
 import { parseQuery } from './parseQuery';
 import { searchQuestions } from './search';
 
+const moment = { now: 100, timezone: 'UTC' };
+
 function search(questions, query, logs = []) {
   const tags = new Set(questions.flatMap(({ tags }) => tags.map(foldForSearch)));
   return searchQuestions(questions, parseQuery(query, tags), () => logs);
@@ -130,7 +132,7 @@ test('a mistake type chosen in a review is found by search and by its filter', (
   const logs = [aLog({ questionId: questions[0].id, mistakeType: 'misread' })];
   const filters = [filterFor('mistakeType', 'misread')];
   expect(search(questions, 'misread', logs)).toEqual(questions);
-  expect(filterQuestions(questions, filters, { now: 0, logsOf: () => logs })).toEqual(questions);
+  expect(filterQuestions(questions, filters, { moment, logsOf: () => logs })).toEqual(questions);
 });
 
 describe('filters', () => {
@@ -138,6 +140,8 @@ describe('filters', () => {
   const questions = [
     aQuestion({ text: 'e', srs: reviewed(100, 2) }),
     aQuestion({ text: 'f', srs: reviewed(101, 3) }),
+    aQuestion({ text: 'g', srs: reviewed(100, 0), retired: true }),
+    aQuestion({ text: 'h', retired: true }),
     aQuestion({ text: 'a', subject: 'Further Maths', difficulty: 2, markIds: ['m'], tags: ['t'] }),
     aQuestion({ text: 'b', subject: 'further  maths', chapter: 'Waves', important: true }),
     aQuestion({ text: 'c', subject: 'Physics', examRange: 'June', difficulty: 2 }),
@@ -147,13 +151,14 @@ describe('filters', () => {
     filterQuestions(
       questions,
       choices.map((choice) => filterFor(...choice.split('='))),
-      { now: 100, logsOf: () => [] },
+      { moment, logsOf: () => [] },
     )
       .map(({ text }) => text)
       .join('');
 
   test.each([
     ['status=Due', 'e'],
+    ['status=Retired', 'gh'],
     ['status=New', 'abcd'],
     ['status=Missed 3+ times', 'f'],
     ['subject=Further Maths', 'ab'],

@@ -1,12 +1,12 @@
 // The Library's search and filters, and the questions that pass them.
-import { oldestFirst, type Question } from '@mistake-journal/shared';
+import { oldestFirst, type Moment, type Question } from '@mistake-journal/shared';
 import { createSelector } from '@reduxjs/toolkit';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
 import { toggled } from '../../lib/toggled';
 import { useFocusedSelector } from '../../store/hooks';
 import { selectKnownDetails, selectLogsOf, selectQuestions } from '../journal/selectors';
-import { filterQuestions, selectFilters, type Filter } from './filters';
+import { filterQuestions, filtersWorthOffering, selectFilters, type Filter } from './filters';
 import { foldForSearch } from './foldForSearch';
 import { parseQuery } from './parseQuery';
 import { searchQuestions } from './search';
@@ -44,9 +44,9 @@ const selectFoldedTags = createSelector(
 const mostMissedFirst = (questions: readonly Question[]): Question[] =>
   [...questions].sort((a, b) => b.srs.lapses - a.srs.lapses);
 
-export function useLibrary(now: number): Library {
+export function useLibrary({ now, timezone }: Moment): Library {
   const all = useFocusedSelector(selectNewestFirst);
-  const offered = useFocusedSelector(selectFilters);
+  const known = useFocusedSelector(selectFilters);
   const logsOf = useFocusedSelector(selectLogsOf);
   const tags = useFocusedSelector(selectFoldedTags);
   const [query, setQuery] = useState('');
@@ -55,17 +55,18 @@ export function useLibrary(now: number): Library {
   useFocusEffect(useCallback(() => prepareSearch(all, logsOf), [all, logsOf]));
 
   const active = useMemo(
-    () => offered.filter(({ id }) => filterIds.includes(id)),
-    [offered, filterIds],
+    () => known.filter(({ id }) => filterIds.includes(id)),
+    [known, filterIds],
   );
   // A filter that is no longer offered is forgotten, or it would come back on with its subject.
   if (active.length < filterIds.length) setFilterIds(active.map(({ id }) => id));
 
+  const offered = useMemo(() => filtersWorthOffering(known, active, all), [known, active, all]);
   // Only a status depends on the time, so the clock's ticks leave other lists alone.
   const asOf = active.some(({ facet }) => facet === 'status') ? now : 0;
   const filtered = useMemo(
-    () => filterQuestions(all, active, { now: asOf, logsOf }),
-    [all, active, asOf, logsOf],
+    () => filterQuestions(all, active, { moment: { now: asOf, timezone }, logsOf }),
+    [all, active, asOf, timezone, logsOf],
   );
   const shown = useMemo(() => {
     const found = searchQuestions(filtered, parseQuery(query, tags), logsOf);

@@ -6,9 +6,11 @@ export interface HtmlViewProps {
   html: string;
   label: string;
   width: number;
+  /** The system has ended the view's renderer, which leaves it blank until it is mounted anew. */
+  onKilled: () => void;
 }
 
-export function HtmlView({ html, label }: HtmlViewProps): ReactNode {
+export function HtmlView({ html, label, onKilled }: HtmlViewProps): ReactNode {
   return (
     <WebView
       aria-label={label}
@@ -18,6 +20,8 @@ export function HtmlView({ html, label }: HtmlViewProps): ReactNode {
       dataDetectorTypes={['none']}
       textZoom={100}
       nestedScrollEnabled
+      onContentProcessDidTerminate={onKilled}
+      onRenderProcessGone={onKilled}
     />
   );
 }

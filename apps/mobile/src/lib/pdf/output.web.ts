@@ -4,7 +4,7 @@ import type { PdfOutput } from './output.types';
 let lastFrame: HTMLIFrameElement | undefined;
 
 export const pdfOutput: PdfOutput = {
-  async print(html, fileName) {
+  async print({ html, fileName }) {
     // Some browsers return from print() while their dialog still needs the frame.
     lastFrame?.remove();
     const frame = document.createElement('iframe');
@@ -22,5 +22,6 @@ export const pdfOutput: PdfOutput = {
     document.title = fileName;
     frame.contentWindow?.print();
     document.title = title;
+    return true;
   },
 };

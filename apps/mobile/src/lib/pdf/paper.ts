@@ -1,10 +1,24 @@
-// The A4 page that a PDF is printed on, in the units that each printer of HTML wants.
+// The papers that a PDF is printed on. Measures are in CSS pixels, of which four make three points.
+import type { Size } from '@mistake-journal/shared';
+import { getLocales } from 'expo-localization';
 
-/** For expo-print. */
-export const PAPER_POINTS = { width: 595, height: 842, margin: 39 };
+export const PAPER_NAMES = ['A4', 'Letter'] as const;
+export type PaperName = (typeof PAPER_NAMES)[number];
 
-/** For CSS, which has four pixels to three points. */
-export const PAPER = { width: 793, height: 1122, margin: 52 };
+export const PAPERS: Record<PaperName, Size> = {
+  A4: { width: 793, height: 1122 },
+  Letter: { width: 816, height: 1056 },
+};
+export const MARGIN = 52;
 
-/** A page with the desk around it, as the preview shows it. */
-export const PREVIEW_WIDTH = PAPER.width + 48;
+/** The widest page with the desk around it, as the preview shows it. */
+export const PREVIEW_WIDTH = PAPERS.Letter.width + 48;
+
+/** From Unicode CLDR's measurement data. */
+const LETTER_REGIONS = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
+
+export function paperOfRegion(): PaperName {
+  return LETTER_REGIONS.includes(getLocales()[0]?.regionCode ?? '') ? 'Letter' : 'A4';
+}
+
+export const inPoints = (pixels: number): number => Math.round(pixels * 0.75);

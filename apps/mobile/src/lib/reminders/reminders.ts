@@ -4,6 +4,7 @@ import { counted } from '@mistake-journal/shared';
 import { format } from 'date-fns/format';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { logged } from '../log';
 import type { ReminderPermission, Reminders } from './reminders.types';
 import { atTimeOfDay } from './timeOfDay';
 
@@ -22,10 +23,11 @@ Notifications.setNotificationHandler({
 
 async function ensureChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
+  // Expo Go has no channels to give. A reminder whose channel is missing uses the library's own.
   await Notifications.setNotificationChannelAsync(CHANNEL, {
     name: 'Daily reminder',
     importance: Notifications.AndroidImportance.DEFAULT,
-  });
+  }).catch(logged('The reminders’ channel could not be made'));
 }
 
 function stateOf(answer: Notifications.NotificationPermissionsStatus): ReminderPermission {
@@ -67,6 +69,7 @@ export const reminders: Reminders = {
       });
     }
   },
+  dismiss: () => Notifications.dismissAllNotificationsAsync(),
   cancel: () => cancelAllBut([]),
   permissionState: async () => stateOf(await Notifications.getPermissionsAsync()),
   async askPermission() {

@@ -15,6 +15,8 @@ export interface ReminderScheduler {
 
 export interface Reminders extends ReminderScheduler {
   askPermission(): Promise<ReminderPermission>;
+  /** Takes away a reminder that has been delivered. */
+  dismiss(): Promise<void>;
   /** Returns the way to stop listening. */
   onTapped(listener: () => void): () => void;
 }

@@ -3,6 +3,7 @@ import type { Reminders } from './reminders.types';
 
 export const reminders: Reminders = {
   schedule: async () => {},
+  dismiss: async () => {},
   cancel: async () => {},
   permissionState: async () => 'unavailable',
   askPermission: async () => 'unavailable',
