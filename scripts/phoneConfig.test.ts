@@ -3,6 +3,7 @@ import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs'
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { HOME_DOMAINS } from '../apps/mobile/src/lib/serverAddress';
 import { runExpoOffline } from './lib/expo';
 import { MOBILE } from './lib/paths';
 
@@ -36,6 +37,12 @@ describe('the iOS project', () => {
   it('allows plain HTTP on the local network only', () => {
     expect(plist()).toMatch(/NSAllowsLocalNetworking<\/key>\s*<true/);
     expect(plist()).not.toMatch(/NSAllowsArbitraryLoads<\/key>\s*<true/);
+  });
+
+  it('makes an exception for exactly the home domains that the app accepts', () => {
+    const exception =
+      /<key>([a-z.]+)<\/key>\s*<dict>\s*<key>NSIncludesSubdomains<\/key>\s*<true\/>\s*<key>NSExceptionAllowsInsecureHTTPLoads<\/key>\s*<true/g;
+    expect(matches(plist(), exception).flat()).toEqual(HOME_DOMAINS);
   });
 
   it('supports tablets, and has no entitlement that a free Apple ID cannot sign', () => {

@@ -14,6 +14,17 @@ jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: () => require('node:crypto').randomUUID(),
 }));
+// The preset's stand-in for the older functions knows no files, so these read the newer one's.
+jest.mock('expo-file-system/legacy', () => {
+  const { Directory, File } = require('expo-file-system');
+  return {
+    readDirectoryAsync: async (uri) => new Directory(uri).list().map(({ name }) => name),
+    async getInfoAsync(uri) {
+      const { exists, size, lastModified } = new File(uri);
+      return { exists, size, modificationTime: lastModified / 1000 };
+    },
+  };
+});
 jest.mock('expo-secure-store', () => {
   const secrets = new Map();
   return {

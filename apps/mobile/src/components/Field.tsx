@@ -1,7 +1,16 @@
 // A text field with its label above and its problem below. A multiline one grows with its text.
-import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import {
+  use,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { themedStyles, useTheme } from '../theme/useTheme';
+import { FieldSight } from './FormScroll';
 import { useMathsSigns } from './MathsSigns';
 import { Text } from './Text';
 
@@ -23,8 +32,15 @@ export function Field(props: FieldProps): ReactNode {
   const input = useRef<TextInput>(null);
   useImperativeHandle(ref, () => input.current!, []);
   const onSelectionChange = useMathsSigns(input, Boolean(maths) && isFocused, rest);
+  const frame = useRef<View>(null);
+  const sight = use(FieldSight);
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    sight?.follow(frame.current);
+    return () => sight?.follow(null);
+  }, [isFocused, sight]);
   return (
-    <View style={styles.frame}>
+    <View ref={frame} collapsable={false} style={styles.frame}>
       {!hideLabel && (
         <Text look="smallStrong" aria-hidden>
           {label}

@@ -4,9 +4,10 @@ import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import { createContext, use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../theme/useTheme';
+import { FormScroll } from './FormScroll';
 import { Ground } from './Ground';
 import { IconButton } from './IconButton';
 import { fill } from './layout';
@@ -70,13 +71,10 @@ export function Screen(props: Props): ReactNode {
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-barSpace} style={fill}>
         <WithMathsSigns>
           {layout === 'scroll' ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[column, styles.content]}
-            >
+            <FormScroll contentContainerStyle={[column, styles.content]}>
               {children}
               <View style={{ height: footer ? 0 : barSpace }} />
-            </ScrollView>
+            </FormScroll>
           ) : (
             <View style={[fill, layout === 'fixed' && [column, styles.stack]]}>{children}</View>
           )}

@@ -1,9 +1,10 @@
 // A panel for a short task: at the bottom of a phone, in the middle of a tablet.
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles, useIsTablet } from '../theme/useTheme';
+import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
 import { fill } from './layout';
 import { WithMathsSigns } from './MathsSigns';
@@ -36,9 +37,7 @@ export function Sheet({ title, onClose, footer, children }: Props): ReactNode {
             <IconButton icon={X} label="Close" onPress={onClose} />
           </View>
           <WithMathsSigns>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
+            <FormScroll contentContainerStyle={styles.content}>{children}</FormScroll>
           </WithMathsSigns>
           {footer ? <View style={styles.content}>{footer}</View> : null}
         </View>

@@ -1,6 +1,19 @@
 // Image files on phones. Only names are stored elsewhere, because iOS moves the document folder.
 import { Directory, File, Paths } from 'expo-file-system';
-import type { ImageFiles, ImageFolder } from './imageFiles.types';
+import { getInfoAsync, readDirectoryAsync } from 'expo-file-system/legacy';
+import pLimit from 'p-limit';
+import type { ImageFiles, ImageFolder, StoredFile } from './imageFiles.types';
+
+const LOOK_UPS_AT_ONCE = 8;
+
+/** Only the older functions list and measure files off the JS thread. */
+async function filesIn({ uri }: Directory): Promise<StoredFile[]> {
+  const lookUp = async (name: string): Promise<StoredFile[]> => {
+    const info = await getInfoAsync(`${uri.replace(/\/$/, '')}/${name}`);
+    return info.exists ? [{ name, size: info.size, modifiedAt: info.modificationTime * 1000 }] : [];
+  };
+  return (await pLimit(LOOK_UPS_AT_ONCE).map(await readDirectoryAsync(uri), lookUp)).flat();
+}
 
 export function imageFilesOf(accountId: string): ImageFiles {
   const root = new Directory(Paths.document, 'journals', accountId);
@@ -35,9 +48,7 @@ export function imageFilesOf(accountId: string): ImageFiles {
     },
     async list(folder) {
       const directory = new Directory(root, folder);
-      return (directory.exists ? directory.list() : [])
-        .filter((item) => item instanceof File)
-        .map((file) => ({ name: file.name, size: file.size, modifiedAt: file.lastModified ?? 0 }));
+      return directory.exists ? filesIn(directory) : [];
     },
     async remove(folder, name) {
       const file = fileAt(folder, name);

@@ -5,6 +5,7 @@ test.each([
   ['HTTP://Laptop.local:4600/', 'http://laptop.local:4600'],
   ['１０．０．０．２：４６００', 'http://10.0.0.2:4600'],
   ['[fd00::2]:4600', 'http://[fd00::2]:4600'],
+  ['nas.home.arpa:4600', 'http://nas.home.arpa:4600'],
   ['journal.example.com', 'https://journal.example.com'],
   ['10.0.0.2.example.com', 'https://10.0.0.2.example.com'],
   ['https://example.com/journal/', 'https://example.com/journal'],

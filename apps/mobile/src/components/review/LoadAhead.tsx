@@ -1,9 +1,9 @@
 // Loads a question's images before they are shown. It draws nothing.
 import { imagesOf, type ImageRole } from '@mistake-journal/shared';
-import { Image } from 'expo-image';
 import { useEffect, type ReactNode } from 'react';
 import { useImageUri } from '../../features/images/useImageUri';
 import { selectQuestion } from '../../features/journal/selectors';
+import { loadAhead } from '../../lib/imageAhead';
 import { useAppSelector } from '../../store/hooks';
 
 // The rest lie below the fold, and ten decoded pages would crowd a phone's memory.
@@ -11,9 +11,7 @@ export const IMAGES_AHEAD = 3;
 
 function Prefetch({ path }: { path: string }): ReactNode {
   const uri = useImageUri(path);
-  useEffect(() => {
-    if (uri) void Image.prefetch(uri, 'memory');
-  }, [uri]);
+  useEffect(() => (uri ? loadAhead(uri) : undefined), [uri]);
   return null;
 }
 

@@ -30,7 +30,8 @@ export function TurnedPhoto({ uri, rotation, size }: ShownPhoto & { size: Size }
       {uri && (
         <Image
           source={{ uri }}
-          contentFit="fill"
+          // Android decodes every pixel for "fill". The frame has the photo’s own proportions.
+          contentFit="cover"
           cachePolicy="none"
           accessibilityLabel=""
           style={{ flex: 1 }}
