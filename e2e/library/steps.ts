@@ -12,6 +12,14 @@ export const rows = (page: Page): Locator =>
     .filter({ visible: true })
     .getByRole('button', { name: /^(?!Remove )/ });
 
+/** The words of the rows on show, from the top down. */
+export const titlesInOrder = (page: Page): Promise<string[]> =>
+  rows(page).evaluateAll((all: HTMLElement[]) =>
+    all
+      .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+      .map(({ innerText }) => innerText),
+  );
+
 /** Waits for the account's records to arrive first. */
 export async function openTab(page: Page, name: string): Promise<void> {
   await page.getByText('Synced').waitFor({ state: 'attached', timeout: 600_000 });

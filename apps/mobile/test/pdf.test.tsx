@@ -1,11 +1,15 @@
 import { aQuestion } from '@mistake-journal/shared/testing';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
-import { launchApp } from './launchApp';
+import { Platform } from 'react-native';
+import { DraftStore } from '../src/features/drafts/DraftStore';
+import { readSheets } from '../src/features/sheets/sheets';
+import { appJournal, launchApp } from './launchApp';
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
+jest.mock('expo-localization', () => ({ getLocales: () => [{ regionCode: 'CA' }] }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
@@ -14,16 +18,17 @@ const questions = [1, 2, 3, 4].map((n) =>
 );
 const press = async (name, role = 'button') =>
   fireEvent.press(await screen.findByRole(role, { name }));
-const previewed = () => screen.getByLabelText('PDF preview').props.source.html;
+const preview = () => screen.getByLabelText('PDF preview');
+const previewed = () => preview().props.source.html;
 
 beforeEach(async () => {
   printAsync.mockReset();
   shareAsync.mockReset();
-  printToFileAsync.mockImplementation(async ({ html }) => {
-    const file = new File(Paths.cache, 'printed.pdf');
-    file.write(html);
-    return { uri: file.uri, numberOfPages: 2 };
-  });
+  // As in Expo Go on Android, the app can neither move nor read the printed file.
+  printToFileAsync.mockImplementation(async ({ html, base64 }) => ({
+    uri: 'file:///outside/Print/printed.pdf',
+    base64: base64 ? Buffer.from(html).toString('base64') : undefined,
+  }));
   await launchApp({ questions }, '/library');
   await press('Select');
   await press('Select all');
@@ -43,6 +48,8 @@ test('check 12, PDF export: the preview has four answers, and the Share sheet op
   expect(decodeURI(uri)).toMatch(/\/Mistake Journal \d{4}-\d\d-\d\d\.pdf$/);
   expect(await new File(uri).text()).toBe(previewed());
   expect(options).toMatchObject({ mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  expect(printToFileAsync.mock.lastCall[0]).toMatchObject({ width: 612, height: 792 });
+  expect(await readSheets(new DraftStore(appJournal()))).toMatchObject([{ rows: { length: 4 } }]);
 });
 
 test('closing the print dialog is no problem, but a failure is shown', async () => {
@@ -50,12 +57,26 @@ test('closing the print dialog is no problem, but a failure is shown', async () 
     code: 'ERR_PRINT_INCOMPLETE',
   });
   printAsync.mockRejectedValueOnce(cancelled).mockRejectedValueOnce(new Error('No printer.'));
+  await screen.findByLabelText('PDF preview');
   await press('Print');
   await waitFor(() =>
     expect(printAsync).toHaveBeenCalledWith({ uri: expect.stringMatching(/\.pdf$/) }),
   );
   await waitFor(() => expect(screen.getByRole('button', { name: 'Print' })).toBeEnabled());
   expect(screen.queryByText(cancelled.message)).toBeNull();
+  expect(await readSheets(new DraftStore(appJournal()))).toEqual([]);
   await press('Print');
   expect(await screen.findByText('No printer.')).toBeVisible();
+});
+
+test('a preview whose renderer is killed is drawn again, but not for ever', async () => {
+  const killed = Platform.OS === 'ios' ? 'contentProcessDidTerminate' : 'renderProcessGone';
+  for (let kills = 0; kills < 3; kills += 1) {
+    const before = await screen.findByLabelText('PDF preview');
+    expect(previewed()).toContain('Problem 4');
+    fireEvent(before, killed);
+    expect(screen.queryByLabelText('PDF preview') === before).toBe(false);
+  }
+  await press('Show the preview');
+  expect(previewed()).toContain('Problem 4');
 });

@@ -4,7 +4,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 import { appJournal, launchApp } from './launchApp';
-import { resetSystem, system } from './notificationCentre';
+import { deliver, resetSystem, system } from './notificationCentre';
 
 const ALLOWED = { permission: { granted: true, canAskAgain: true } };
 const REMINDED = [{ reminderEnabled: true }];
@@ -35,6 +35,17 @@ test('permission is asked at the toggle, and then each of 30 days has one remind
 
   flipToggle();
   await waitFor(() => expect(planned()).toEqual([]));
+});
+
+test('in Expo Go, which has no channels, the reminder is still planned and delivered', async () => {
+  resetSystem({ isExpoGo: true });
+  await launchApp({ questions: [aQuestion()] }, '/settings');
+  flipToggle();
+  await expectFirst(march(10));
+  await deliver(march(10, 18, 59));
+  expect(system.delivered).toEqual([]);
+  await deliver(march(10));
+  expect(system.delivered).toEqual(['1 question due']);
 });
 
 test('a refusal shows "Notifications off" and plans nothing', async () => {

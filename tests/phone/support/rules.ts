@@ -7,13 +7,14 @@ export default function apply({ questions: stored, reviewLogs, moment, texts }) 
   const questions = stored.map((question) => rules.questionSchema.parse(question));
   const { due, fresh } = rules.todayList(questions, moment, 5);
   const [first] = questions;
-  const edited = (fields, after) => ({ ...first, ...fields, updatedAt: first.updatedAt + after });
+  const edited = (fields, after) =>
+    rules.changeOf('questions', { ...first, ...fields, updatedAt: first.updatedAt + after });
   return {
     schedules: questions.map((question) => rules.replayLogs(question, logsOf(question.id))),
     today: [...due, ...fresh].map(({ id }) => id),
     suggestions: rules.localSuggestions(questions, logsOf, moment, 10),
     memory: questions.map((question) => rules.assess(question, logsOf(question.id), moment.now)),
-    merged: rules.RECORD_KINDS.questions.merge(edited({ text: 'a' }, 1), edited({ text: 'b' }, 2)),
+    merged: rules.mergeChanges(edited({ text: 'a' }, 1), edited({ text: 'b' }, 2)),
     texts: texts.map((text) => [
       rules.parseTags(text),
       rules.nameKey(text),

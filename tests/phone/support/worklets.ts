@@ -48,8 +48,12 @@ function faultOf(use, binding, file: string): string | undefined {
 
 /** A gesture with `runOnJS(true)` has its callbacks made into worklets too, but calls the originals. */
 function staysOnJs(made): boolean {
+  if (made.parentPath.isVariableDeclarator()) {
+    const uses = made.scope.getBinding(made.parent.id.name).referencePaths;
+    return uses.length > 0 && uses.every(staysOnJs);
+  }
   let link = made.parentPath;
-  while (link.parentPath.isMemberExpression() || link.key === 'callee') link = link.parentPath;
+  while (link.parentPath?.isMemberExpression() || link.key === 'callee') link = link.parentPath;
   for (let call = link.node; call?.callee?.object; call = call.callee.object) {
     if (call.callee.property.name === 'runOnJS') return true;
   }

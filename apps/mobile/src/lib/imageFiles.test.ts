@@ -1,6 +1,7 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { imageFilesOf } from './imageFiles';
 
+const legacy = require('expo-file-system/legacy');
 const bytes = Uint8Array.from([0xff, 0xd8, 0xff, 0xd9]);
 
 test('an image is stored in the document folder, for its account alone', async () => {
@@ -29,4 +30,15 @@ test('a copy that fails leaves no file', async () => {
     files.adopt('sources', 'c.jpg', new File(Paths.cache, 'gone.jpg').uri),
   ).rejects.toThrow();
   expect(await files.list('sources')).toEqual([]);
+});
+
+test('listing leaves the JS thread free, and skips a file that goes meanwhile', async () => {
+  const files = imageFilesOf('eve');
+  await files.write('images', 'd.jpg', bytes);
+  const list = jest.spyOn(Directory.prototype, 'list');
+  jest.spyOn(legacy, 'readDirectoryAsync').mockResolvedValueOnce(['d.jpg', 'removed-since.jpg']);
+  expect(await files.list('images')).toEqual([
+    { name: 'd.jpg', size: 4, modifiedAt: expect.any(Number) },
+  ]);
+  expect(list).not.toHaveBeenCalled();
 });

@@ -1,7 +1,7 @@
 // Edits the details of several questions at once. Only what was changed is written.
-import { LIMITS, questionTitle, type Question } from '@mistake-journal/shared';
+import type { Question } from '@mistake-journal/shared';
 import type { Journal } from '../../storage/Journal';
-import { detailsToSave, NO_DETAILS, type DetailFields, type Details } from '../form/details';
+import { detailsToSave, NO_DETAILS, type Details } from '../form/details';
 import { editQuestions } from '../questions/questionActions';
 
 const NAMES = ['subject', 'chapter', 'examRange'] as const;
@@ -33,25 +33,5 @@ export function changeDetails(
   ids: readonly string[],
   { opened, typed, known }: DetailsChange,
 ): Promise<void> {
-  const wanted = detailsToSave(typed, known);
-  return editQuestions(journal, ids, (question) => {
-    const edit: Partial<DetailFields> = {};
-    for (const key of NAMES) {
-      if (typed[key] !== opened[key] && question[key] !== wanted[key]) edit[key] = wanted[key];
-    }
-    for (const key of LISTS) {
-      const own = question[key];
-      const kept = own.filter((item) => wanted[key].includes(item) || !opened[key].includes(item));
-      const added = wanted[key].filter(
-        (item) => !own.includes(item) && !opened[key].includes(item),
-      );
-      if (added.length || kept.length < own.length) edit[key] = [...kept, ...added];
-    }
-    if (edit.tags && edit.tags.length > LIMITS.tagsPerQuestion) {
-      throw new Error(
-        `“${questionTitle(question)}” would have more than ${LIMITS.tagsPerQuestion} tags.`,
-      );
-    }
-    return edit;
-  });
+  return editQuestions(journal, ids, detailsToSave(typed, known), detailsToSave(opened, known));
 }
