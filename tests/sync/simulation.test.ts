@@ -1,20 +1,18 @@
 // Three devices run the app's sync code through lost, repeated and late requests, crashes, wrong
-// clocks and restored backups. SEEDS=500 runs a longer search.
-import { DAY, discardVersion, GRADES, HOUR, imagesInUse, MINUTE } from '@mistake-journal/shared';
-import { LIST_KINDS, replayLogs, restoreVersion } from '@mistake-journal/shared';
+// clocks and restored backups. SEEDS=500 runs the full search.
+import { DAY, HOUR, imagesInUse, LIST_KINDS, MINUTE, replayLogs } from '@mistake-journal/shared';
 import { refusal, seededRandom, type StandInServer } from '@mistake-journal/shared/testing';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { chance, pick, upTo } from './support/chance';
 import { jpegOf, type Device } from './support/Device';
 import { household, pass } from './support/household';
+import { Learner } from './support/Learner';
 import type { Link } from './support/link';
 
 const SEEDS = Array.from({ length: Number(process.env.SEEDS ?? 20) }, (_, index) => index + 1);
 const STEPS = 150;
 const SKEWS = [0, 0, 0, -HOUR, HOUR, 400 * DAY, -400 * DAY];
 
-const chance = (odds: number) => Math.random() < odds;
-const pick = <T>(items: readonly T[]) => items[Math.floor(Math.random() * items.length)];
-const upTo = (most: number) => Math.ceil(Math.random() * most);
 const wait = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
 const byId = <T extends { id: string }>(records: T[]) =>
   Object.fromEntries(records.map((record) => [record.id, record]));
@@ -32,67 +30,6 @@ function badLink(server: StandInServer): Link {
     if (chance(0.1)) throw new Error('The answer is lost.');
     return answer;
   };
-}
-
-/** What the learner did, and so what must be there in the end. */
-class Learner {
-  readonly logs = new Set<string>();
-  readonly texts = new Set<string>();
-  /** Texts that they saw, and then replaced, deleted or discarded. */
-  readonly givenUp = new Set<string>();
-  private names = 0;
-
-  async act(device: Device) {
-    const question = pick(device.journal.entries('questions'))?.record;
-    if (!question || chance(0.1)) return this.add(device, [await this.photo(device)]);
-    const { id, text, imagePaths, otherVersions } = question;
-    const version = pick(otherVersions ?? []);
-    const edit = async (fields: object) => {
-      const newText = this.name('text');
-      this.givenUp.add(text);
-      await device.edit(id, { ...fields, text: newText });
-      this.texts.add(newText);
-    };
-    const save = (kind: 'notebooks' | 'users', fields: { id: string }) =>
-      device.journal.transact((transaction) => transaction.save(kind, fields));
-    const actions: (() => Promise<unknown>)[] = [
-      () => edit({}),
-      () => edit({ tags: [this.name('tag')] }),
-      async () => edit({ imagePaths: [await this.photo(device)] }),
-      async () => this.logs.add(await device.grade(id, pick(GRADES), this.name('log'))),
-      async () => this.logs.add(await device.grade(id, 'again', this.name('log'))),
-      () => device.view(id),
-      () => (question.deleted ? device.view(id) : this.add(device, imagePaths)),
-      () => (this.givenUp.add(text), device.edit(id, { deleted: !question.deleted })),
-      () => {
-        const notebook = { name: this.name('book'), createdAt: 0, deleted: chance(0.3) };
-        return save('notebooks', { ...notebook, id: pick(['red', 'blue']) });
-      },
-      () => save('users', { ...{ dailyLimit: upTo(99) }, id: device.user.id }),
-      async () => version && device.edit(id, restoreVersion(question, version.id)),
-      async () => {
-        if (!version) return;
-        this.givenUp.add(version.content.text);
-        const entry = { record: discardVersion(question, version.id), unsynced: true };
-        await device.journal.transact((transaction) => transaction.putEntry('questions', entry));
-      },
-    ];
-    await pick(actions)();
-  }
-
-  private async add(device: Device, imagePaths: string[]) {
-    const text = this.name('text');
-    await device.add({ id: this.name('question'), text, imagePaths });
-    this.texts.add(text);
-  }
-
-  private photo(device: Device) {
-    return device.photograph(`${this.name('photo')}.jpg`);
-  }
-
-  private name(kind: string) {
-    return `${kind}-${(this.names += 1)}`;
-  }
 }
 
 async function restart(device: Device) {
@@ -129,7 +66,7 @@ test.each(SEEDS)('three devices converge and lose nothing (seed %i)', async (see
   await pass(4 * MINUTE);
 
   const truth = stored();
-  const images = [...new Set(truth.questions.flatMap(imagesInUse))];
+  const images = [...new Set([...truth.questions, ...truth.reviewLogs].flatMap(imagesInUse))];
   for (const { journal, status, toasts } of devices) {
     expect(status).toMatchObject({ stage: 'synced', waiting: 0, refused: 0 });
     expect(toasts).toEqual([]);
@@ -144,13 +81,7 @@ test.each(SEEDS)('three devices converge and lose nothing (seed %i)', async (see
     }
   }
 
-  expect(truth.reviewLogs.map(({ id }) => id)).toEqual(expect.arrayContaining([...learner.logs]));
-  const keptTexts = truth.questions.flatMap(({ text, otherVersions = [] }) => [
-    text,
-    ...otherVersions.map(({ content }) => content.text),
-  ]);
-  const mustKeep = [...learner.texts].filter((text) => !learner.givenUp.has(text));
-  expect(mustKeep.filter((text) => !keptTexts.includes(text))).toEqual([]);
+  expect(learner.findLosses(truth)).toEqual([]);
   for (const question of truth.questions) {
     const logs = truth.reviewLogs.filter((log) => log.questionId === question.id);
     expect(question.srs).toEqual(replayLogs(question, logs));

@@ -8,6 +8,8 @@ import { env } from './config/env';
 import { logger } from './config/logger';
 import { sweepDeletedAccounts } from './modules/account/account.service';
 import { loadSigningKey } from './modules/auth/token.service';
+import { migrateAccounts } from './modules/sync/migration';
+import { wipeOldTombstones } from './modules/sync/wipe';
 import { SetupError } from './utils/SetupError';
 
 const GRACE_MS = 10_000;
@@ -49,8 +51,10 @@ export async function checkPort(): Promise<void> {
   await close(probe);
 }
 
-function sweep(): Promise<void> {
-  return sweepDeletedAccounts().catch((err: unknown) => logger.warn({ err }, 'sweep failed'));
+async function sweep(): Promise<void> {
+  for (const chore of [sweepDeletedAccounts, migrateAccounts, wipeOldTombstones]) {
+    await chore().catch((err: unknown) => logger.warn({ err }, `${chore.name} failed`));
+  }
 }
 
 export async function startServer(webFolder?: string): Promise<RunningServer> {

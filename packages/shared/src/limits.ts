@@ -29,7 +29,7 @@ export const LIMITS = {
   otherVersions: 10,
   daysInRecentlyDeleted: 30,
   recordsPerAccount: 1_100_000,
-  recordBytesPerAccount: 1000 * MEGABYTE,
+  recordCharactersPerAccount: 1_000_000_000,
   pushRecords: 500,
   pushBytes: 5 * MEGABYTE,
   suggestionCandidates: 30,

@@ -15,6 +15,8 @@ export interface RecordDocument {
   questionId?: string;
   /** On a live question or log that has images. */
   images?: string[];
+  /** On a tombstone that still has its content. */
+  wipeAt?: number;
 }
 
 const schema = new Schema<RecordDocument>(
@@ -26,10 +28,12 @@ const schema = new Schema<RecordDocument>(
     json: { type: String, required: true },
     questionId: String,
     images: { type: [String], default: undefined },
+    wipeAt: Number,
   },
   { versionKey: false },
 )
   .index({ ownerId: 1, stamp: 1 })
+  .index({ wipeAt: 1 }, { sparse: true })
   .index(
     { ownerId: 1, questionId: 1 },
     { partialFilterExpression: { questionId: { $exists: true } } },

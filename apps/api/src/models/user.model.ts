@@ -1,5 +1,5 @@
 // An account: who signs in to it, and the User record that its devices share.
-import type { User } from '@mistake-journal/shared';
+import { STORED_FORMAT, type User } from '@mistake-journal/shared';
 import { model, Schema } from 'mongoose';
 
 export interface UserDocument {
@@ -21,6 +21,10 @@ export interface UserDocument {
   profileStamp?: number;
   /** The receipt of the last write. */
   receipt?: string;
+  /** The stored format of its records. Absent for format 1. */
+  format?: number;
+  /** How many records it holds, and the length of their text. */
+  usage?: { records: number; characters: number };
 }
 
 const schema = new Schema<UserDocument>(
@@ -35,6 +39,8 @@ const schema = new Schema<UserDocument>(
     stamp: Number,
     profileStamp: Number,
     receipt: String,
+    format: { type: Number, default: STORED_FORMAT, index: true },
+    usage: Schema.Types.Mixed,
   },
   { versionKey: false },
 );

@@ -32,17 +32,19 @@ function withTimes({ kind, record }: Change, move: Move): Change {
   return { kind, record: moved } as Change;
 }
 
+export function isAhead({ kind, record }: Change, now: number): boolean {
+  const events = kind === 'reviewLogs' ? [record.at] : [record.createdAt, kind === 'questions' && record.srs.lastViewedAt];
+  return record.updatedAt > now + EDIT_LEEWAY || events.some((time) => Number(time) > now + EVENT_LEEWAY);
+}
+
 function futureTimes(change: Change, now: number): number[] {
+  if (!isAhead(change, now)) return [];
   const times: number[] = [];
   withTimes(change, (time, leeway) => {
     if (Math.floor(time) > now + leeway) times.push(Math.floor(time));
     return time;
   });
   return times;
-}
-
-export function isAhead(change: Change, now: number): boolean {
-  return futureTimes(change, now).length > 0;
 }
 
 /** Moves future times to just before `target`, keeping their order across all the changes. */

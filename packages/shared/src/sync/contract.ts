@@ -10,6 +10,7 @@ export type PushRequest = Partial<Changes>;
 export interface Rejection {
   id: string;
   reason: string;
+  code?: 'storage_full';
   /** The record is dated in the future. The device dates it by this, and sends it again. */
   serverTime?: number;
 }

@@ -3,7 +3,7 @@ import type { Question } from '../records/question';
 import type { ReviewLog } from '../records/reviewLog';
 import { replayLogs } from '../rules/schedule';
 import type { Admitted } from './admit';
-import { groupChanges } from './contract';
+import { groupChanges, listChanges } from './contract';
 import { changeKey, mergeChanges, sayTheSame, type Change } from './kinds';
 import { isWiped, wipe } from './tombstones';
 import { sameJson } from './values';
@@ -21,7 +21,8 @@ const byKey = (changes: Change[]): Map<string, Change> =>
 
 export interface Write {
   change: Change;
-  isNew: boolean;
+  /** The stored record that it replaces. */
+  before?: Change;
 }
 
 /**
@@ -46,29 +47,32 @@ export async function planWrites(admitted: Admitted[], store: StoredRecords): Pr
   const logs = [...newLogs, ...groupChanges(replaced).reviewLogs];
   const regraded = logs.map(({ questionId }) => changeKey('questions', questionId));
   const unsent = [...new Set(regraded)].filter((key) => !writes.has(key));
-  const unchanged = unsent.length ? groupChanges(await store.find(unsent)).questions : [];
-  const { questions, wipedLogs } = await reschedule(changed, unchanged, newLogs, store);
+  const found = unsent.length ? await store.find(unsent) : [];
+  const unchanged = groupChanges(found).questions;
+  const ids = [...changed, ...unchanged].map(({ id }) => id);
+  const oldLogs = ids.length ? await store.logsOf(ids) : [];
+  const { questions, wipedLogs } = reschedule(changed, unchanged, [...oldLogs, ...newLogs]);
+  const wipedIds = new Set(wipedLogs.map(({ record }) => record.id));
+  const wiped = listChanges({ reviewLogs: oldLogs.filter(({ id }) => wipedIds.has(id)) });
+  for (const change of [...found, ...wiped]) stored.set(keyOf(change), change);
   const others = byKey([...written.filter(({ kind }) => kind !== 'questions'), ...wipedLogs]);
   return [
     ...others.values(),
     ...questions.map((record): Change => ({ kind: 'questions', record })),
-  ].map((change) => ({ change, isNew: writes.has(keyOf(change)) && !stored.has(keyOf(change)) }));
+  ].map((change) => ({ change, before: stored.get(keyOf(change)) }));
 }
 
 /**
  * All of `changed`, and those of `unchanged` whose schedule the new logs move. The logs of a wiped
  * question are wiped with it, however late they arrive.
  */
-async function reschedule(
+function reschedule(
   changed: Question[],
   unchanged: Question[],
-  newLogs: ReviewLog[],
-  store: StoredRecords,
-): Promise<{ questions: Question[]; wipedLogs: Change[] }> {
-  const ids = [...changed, ...unchanged].map(({ id }) => id);
-  if (!ids.length) return { questions: [], wipedLogs: [] };
-  const logs = new Map([...(await store.logsOf(ids)), ...newLogs].map((log) => [log.id, log]));
-  const logsByQuestion = new Map(ids.map((id) => [id, [] as ReviewLog[]]));
+  newestLast: ReviewLog[],
+): { questions: Question[]; wipedLogs: Change[] } {
+  const logs = new Map(newestLast.map((log) => [log.id, log]));
+  const logsByQuestion = new Map([...changed, ...unchanged].map(({ id }) => [id, [] as ReviewLog[]]));
   for (const log of logs.values()) logsByQuestion.get(log.questionId)?.push(log);
 
   const wipedLogs = [...changed, ...unchanged].filter(isWiped).flatMap(({ id }) => {

@@ -1,12 +1,12 @@
 // Reads and writes an owner's records. It goes past Mongoose's casting, which would triple the cost.
-import { changeKey, imagesInUse } from '@mistake-journal/shared';
-import type { Change, ListKind, Question, ReviewLog, Write } from '@mistake-journal/shared';
+import { changeKey, imagesInUse, wipeTimeOf } from '@mistake-journal/shared';
+import type { Change, ListKind, Question, ReviewLog } from '@mistake-journal/shared';
 import type { ClientSession, mongo } from 'mongoose';
 import { RecordModel, type RecordDocument } from '../../models/record.model';
 
 export type StoredText = Pick<RecordDocument, 'kind' | 'stamp' | 'json'>;
 
-const records = (): mongo.Collection<RecordDocument> =>
+export const records = (): mongo.Collection<RecordDocument> =>
   RecordModel.db.db!.collection(RecordModel.collection.name);
 
 // Large enough for any usual answer to come in one round trip.
@@ -65,6 +65,7 @@ export function findStamped(
 
 export function toDocument(ownerId: string, change: Change, stamp: number): RecordDocument {
   const images = imagesInUse(change.record);
+  const wipeAt = wipeTimeOf(change.record);
   return {
     _id: `${ownerId}/${changeKey(change.kind, change.record.id)}`,
     ownerId,
@@ -73,22 +74,22 @@ export function toDocument(ownerId: string, change: Change, stamp: number): Reco
     json: JSON.stringify(change.record),
     ...(change.kind === 'reviewLogs' && { questionId: change.record.questionId }),
     ...(images.length > 0 && { images }),
+    ...(wipeAt !== undefined && { wipeAt }),
   };
 }
 
-/** Stamps them one by one from `firstStamp`. */
-export async function writeRecords(
-  ownerId: string,
-  writes: Write[],
-  firstStamp: number,
-  session: ClientSession,
-): Promise<void> {
+export interface DocumentWrite {
+  document: RecordDocument;
+  isNew: boolean;
+}
+
+export async function writeDocuments(writes: DocumentWrite[], session: ClientSession): Promise<void> {
   if (!writes.length) return;
-  const operations = writes.map(({ change, isNew }, index) => {
-    const document = toDocument(ownerId, change, firstStamp + index);
+  const operations = writes.map(({ document, isNew }) => {
+    const { _id, ownerId } = document;
     return isNew
       ? { insertOne: { document } }
-      : { replaceOne: { filter: { _id: document._id, ownerId }, replacement: document } };
+      : { replaceOne: { filter: { _id, ownerId }, replacement: document } };
   });
   await records().bulkWrite(operations, { session, ordered: false });
 }

@@ -1,20 +1,17 @@
 // Takes in a device's changes, and hands out everyone's in the order that they were written.
-import { admitPush, changeKey, countRecords, imagesInUse } from '@mistake-journal/shared';
-import { LIMITS, LIST_KINDS, planWrites } from '@mistake-journal/shared';
-import type { Admitted, Change, ListKind, PullAnswer, PullQuery } from '@mistake-journal/shared';
-import type { PushAnswer, StoredRecords, UncheckedPush } from '@mistake-journal/shared';
+import { admitPush, countRecords, LIMITS, LIST_KINDS } from '@mistake-journal/shared';
+import type { ListKind, PullAnswer, PullQuery, Rejection } from '@mistake-journal/shared';
+import type { PushAnswer, UncheckedPush } from '@mistake-journal/shared';
 import mongoose, { type ClientSession } from 'mongoose';
 import { UserModel, type UserDocument } from '../../models/user.model';
 import { accountDeleted, ApiError } from '../../utils/ApiError';
-import { bringBackImages } from '../media/media.service';
-import { knowsReceipts, writeAsOwner, type OwnerWrite } from './ownerWrite';
-import { findLogs, findRecords, findStamped, writeRecords, type StoredText } from './records';
+import { knowsReceipts, writeAsOwner } from './ownerWrite';
+import { findStamped, type StoredText } from './records';
+import { lastStampOf, storeChanges } from './store';
 
 export const PAGE_RECORDS = 2000;
 const PAGE_CHARACTERS = 2_000_000;
 
-// A new account's only record is its profile, which dates from its creation.
-const lastStampOf = (account: UserDocument): number => account.stamp ?? account.profile.createdAt;
 const profileStampOf = (account: UserDocument): number =>
   account.profileStamp ?? account.profile.createdAt;
 
@@ -23,39 +20,11 @@ export async function pushChanges(account: UserDocument, push: UncheckedPush): P
     throw new ApiError(413, 'too_large', `A push can hold at most ${LIMITS.pushRecords} records.`);
   }
   const { admitted, rejected } = admitPush(push, account.profile, Date.now());
-  const receipt = await writeAsOwner(account._id, (write) => store(admitted, write));
-  return { rejected, receipt };
-}
-
-function recordsOf({ account, session }: OwnerWrite): StoredRecords {
-  const profile: Change = { kind: 'users', record: account.profile };
-  return {
-    async find(keys) {
-      const found = await findRecords(account._id, keys, session);
-      return keys.includes(changeKey('users', account._id)) ? [profile, ...found] : found;
-    },
-    logsOf: (questionIds) => findLogs(account._id, questionIds, session),
-  };
-}
-
-/** The stamps are taken under the owner's lock, so they become visible in their own order. */
-async function store(admitted: Admitted[], write: OwnerWrite): Promise<void> {
-  const { account, session } = write;
-  const writes = await planWrites(admitted, recordsOf(write));
-  if (!writes.length) return;
-
-  const firstStamp = Math.max(Date.now(), lastStampOf(account) + 1);
-  const stamp = firstStamp + writes.length - 1;
-  const listed = writes.filter(({ change }) => change.kind !== 'users');
-  const profile = writes.find(({ change }) => change.kind === 'users')?.change.record;
-  const images = listed.flatMap(({ change }) => imagesInUse(change.record));
-  await writeRecords(account._id, listed, firstStamp, session);
-  await bringBackImages(images, write);
-  await UserModel.updateOne(
-    { _id: account._id },
-    { stamp, ...(profile && { profile, profileStamp: stamp }) },
-    { session },
-  );
+  let turnedAway: Rejection[] = [];
+  const receipt = await writeAsOwner(account._id, async (write) => {
+    turnedAway = await storeChanges(admitted, write);
+  });
+  return { rejected: [...rejected, ...turnedAway], receipt };
 }
 
 interface Page {

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import ClipboardCopy from 'lucide-react-native/icons/clipboard-copy';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Shapes from 'lucide-react-native/icons/shapes';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { selectSettings } from '../../features/journal/selectors';
 import { copyDiagnostics } from '../../features/settings/copyDiagnostics';
@@ -34,6 +35,13 @@ export function SettingsScreen(): ReactNode {
           label="Marks"
           detail="Your icons for questions"
           onPress={() => router.push('/marks')}
+        />
+        <ListRow
+          icon={Trash}
+          tone="rose"
+          label="Recently deleted"
+          detail="Restore a question"
+          onPress={() => router.push('/recently-deleted')}
         />
         <ListRow
           icon={ClipboardCopy}

@@ -103,7 +103,7 @@ export class DraftStore {
     if (running) return { draft: running as OpenDraft<D>, from: 'running' };
     const release = await claim(DRAFT_NOTES + kept.id);
     if (!release) return this.start(kind);
-    const draft = new OpenDraft(this, kind, kept.draft, kept.files);
+    const draft = new OpenDraft(this, kind, kind.resumed?.(kept.draft) ?? kept.draft, kept.files);
     this.open.set(kept.id, { draft, release });
     return { draft, from: 'stored' };
   }

@@ -61,6 +61,8 @@ export interface DraftKind<D extends Draft> {
   /** Its scans are shown in colour, and get their filter only as they are saved. */
   showsColour?: boolean;
   fresh(): Omit<D, keyof Draft> & Partial<Draft>;
+  /** Brings a draft that was left up to date with whatever it is a draft of. */
+  resumed?(draft: D): D;
   /** A few words for it, or nothing while it holds nothing that could be lost. */
   summarise(draft: D): string | undefined;
 }

@@ -1,7 +1,8 @@
-// Clears out unused source photos, a while after the start so that it never slows it.
+// Clears out old tombstones and unused source photos, a while after the start so that it never slows it.
 import { useEffect } from 'react';
 import { logged } from '../../lib/log';
 import { useAccount } from '../account/useAccount';
+import { wipeOldTombstones } from '../questions/recentlyDeleted';
 import { sweepSources } from './unusedFiles';
 
 const DELAY_MS = 30_000;
@@ -9,7 +10,7 @@ const DELAY_MS = 30_000;
 export function useSourceSweep(): void {
   const { journal } = useAccount();
   useEffect(() => {
-    const sweep = (): unknown => sweepSources(journal, Date.now()).catch(logged('Sweeping failed'));
+    const sweep = (): unknown => wipeOldTombstones(journal).then(() => sweepSources(journal, Date.now())).catch(logged('Sweeping failed'));
     const timer = setTimeout(sweep, DELAY_MS);
     return () => clearTimeout(timer);
   }, [journal]);

@@ -1,9 +1,10 @@
 // The Add and Edit form's draft, and what it saves.
 import { counted, imagesOf, LIMITS, tidySpacing, TOO_MANY_IMAGES } from '@mistake-journal/shared';
-import { questionContentSchema } from '@mistake-journal/shared';
+import { editRecord, questionContentSchema, RECORD_KINDS } from '@mistake-journal/shared';
 import type { Question, QuestionContent, QuestionImage } from '@mistake-journal/shared';
 import { z } from 'zod';
-import { draftImageSchema, draftSchema, readyImages, type DraftKind } from '../drafts/draft';
+import { draftImageSchema, draftSchema, readyImages } from '../drafts/draft';
+import type { DraftKind, DraftPhoto } from '../drafts/draft';
 import { isMeasured } from '../images/measure';
 import { detailsSchema, detailsToSave, NO_DETAILS } from './details';
 import { problemsOfContent, problemsOfDetails, type Problems } from './details';
@@ -74,20 +75,45 @@ export const ADD_FORM: DraftKind<FormDraft> = {
   summarise,
 };
 
+/** The draft's changes, laid over the question as it now is. */
+function carriedOnto(now: FormDraft['start'], draft: FormDraft): FormDraft {
+  const { start } = draft;
+  const edit = { fields: draft.values, opened: start.values, now: 0 };
+  const values = valuesSchema.parse(editRecord({ ...now.values, id: '', updatedAt: 0 }, edit, RECORD_KINDS.questions));
+  // A text that both sides changed is still a conflict, whose loser the save keeps.
+  const retyped = (['text', 'answer'] as const).filter((key) => draft.values[key] !== start.values[key]);
+  const unseen = Object.fromEntries(retyped.map((key) => [key, start.values[key]]));
+
+  const at = (images: QuestionImage[], path?: string): QuestionImage | undefined => images.find((image) => image.path === path);
+  const isUntouched = ({ image }: DraftPhoto): boolean => image !== undefined && !differs(image, at(start.images, image.path));
+  const kept = draft.photos.flatMap((photo) => {
+    const image = at(now.images, photo.image?.path);
+    return isUntouched(photo) ? (image ? { ...photo, image } : []) : photo;
+  });
+  const added = now.images.filter(({ path }) => !at(start.images, path));
+  const touched = draft.photos.filter((photo) => !isUntouched(photo)).map(({ image }) => image?.path);
+  const images = now.images.map((image) => (touched.includes(image.path) && at(start.images, image.path)) || image);
+  return {
+    ...draft,
+    values,
+    photos: [...kept, ...formStartingWith({}, added).photos],
+    borrowed: [...(draft.borrowed ?? []), ...added.map(({ path }) => path)],
+    start: { values: { ...now.values, ...unseen }, images },
+  };
+}
+
 export function editFormOf(question: Question): DraftKind<FormDraft> {
   const { subject = '', chapter = '', examRange = '', tags, notebookIds } = question;
   const { title = '', text, answer, difficulty, mistakeType, markIds, important } = question;
   const details = { subject, chapter, examRange, tags, notebookIds };
   const values = { ...details, title, text, answer, difficulty, mistakeType, markIds, important };
+  const form = formStartingWith(values, imagesOf(question));
   return {
     place: `/edit/${question.id}`,
     schema,
     limit,
-    fresh: () => ({
-      editedId: question.id,
-      borrowed: question.imagePaths,
-      ...formStartingWith(values, imagesOf(question)),
-    }),
+    fresh: () => ({ editedId: question.id, borrowed: question.imagePaths, ...form }),
+    resumed: (draft) => (question.deleted ? draft : carriedOnto(form.start, draft)),
     summarise,
   };
 }
@@ -107,6 +133,12 @@ export function contentOf(draft: FormDraft, others: readonly Question[]): Questi
 /** Only the fields that the form changed, so that it cannot undo an edit made elsewhere. */
 export function changesOf(draft: FormDraft, content: QuestionContent): Partial<QuestionContent> {
   return Object.fromEntries(changedKeys(draft).map((key) => [key, content[key]]));
+}
+
+/** The same fields as the form opened with them. */
+export function openedWith({ start }: FormDraft): Partial<QuestionContent> {
+  const { values, images } = start;
+  return { ...values, imagePaths: images.map(({ path }) => path), imageInfo: images.filter(isMeasured) };
 }
 
 export function problemsOf({ values }: FormDraft, content: QuestionContent): Problems {

@@ -1,6 +1,6 @@
 // Takes in the server's changes, a page at a time, and notices when the server has lost some.
 import { listChanges, mergeChanges, RECEIPTS_PER_PULL, sayTheSame } from '@mistake-journal/shared';
-import { SYNC_KINDS, type Change, type PullAnswer } from '@mistake-journal/shared';
+import { changeOf, inFormat2, SYNC_KINDS, type Change, type PullAnswer } from '@mistake-journal/shared';
 import type { Journal } from '../../storage/Journal';
 import type { Transaction } from '../../storage/Transaction';
 import { joinTwins } from '../journal/twins';
@@ -45,7 +45,7 @@ export class Inbox {
       await updateProgress(journal, () => ({ cursor: 0 }));
     }
     await keepReceipt(journal, page, shown);
-    const changes = listChanges(page);
+    const changes = listChanges(page).map(({ kind, record }) => changeOf(kind, inFormat2(record)));
     if (changes.length) {
       await journal.transact((transaction) =>
         changes.forEach((change) => take(transaction, change)),
