@@ -32,6 +32,7 @@ describe.each([
       reviewLogs: [aLog({ questionId: 'elsewhere' })],
       notebooks: [aNotebook()],
       marks: [aMark()],
+      exams: [{ ...aMark(), createdAt: 0, date: '2030-06-01', scope: { subject: 'Maths' } }],
     };
     const user = { ...account.user, dailyLimit: 7, updatedAt: 1 };
     await push({ ...sent, user: { ...user, id: 'someone-else', createdAt: 0 } });
@@ -44,6 +45,7 @@ describe.each([
       reviewLogs: [],
       notebooks: [],
       marks: [],
+      exams: [],
     });
   });
 

@@ -5,7 +5,10 @@ import { expect, test, vi } from 'vitest';
 import { saveMark } from '../../apps/mobile/src/features/marks/markActions';
 import * as notebooks from '../../apps/mobile/src/features/notebooks/notebookActions';
 import * as questions from '../../apps/mobile/src/features/questions/questionActions';
-import { daysLeft, wipeOldTombstones } from '../../apps/mobile/src/features/questions/recentlyDeleted';
+import {
+  daysLeft,
+  wipeOldTombstones,
+} from '../../apps/mobile/src/features/questions/recentlyDeleted';
 import { addReview, correctReflection } from '../../apps/mobile/src/features/reflection/logActions';
 import { saveSettings } from '../../apps/mobile/src/features/settings/saveSettings';
 import type { Device } from './support/Device';
@@ -24,7 +27,9 @@ async function apart(b: Device, ...steps: (() => Promise<unknown>)[]) {
 
 const reflection = { whyMissed: 'Rushed', concept: 'Signs', correctMethod: '' };
 const review = (device: Device, questionId: string, id = testId()) =>
-  device.journal.transact((change) => addReview(change, { id, questionId, grade: 'good' }, reflection));
+  device.journal.transact((change) =>
+    addReview(change, { id, questionId, grade: 'good' }, reflection),
+  );
 const live = (device: Device, kind: 'notebooks' | 'marks') =>
   device.journal.entries(kind).flatMap(({ record }) => (record.deleted ? [] : record.id));
 
@@ -57,8 +62,10 @@ test('corrections to different parts of a reflection both stay, and a lost one i
   await review(a, id, 'log').then(() => pass());
   await apart(
     b,
-    () => correctReflection(a.journal, 'log', { ...reflection, whyMissed: 'A', correctMethod: 'By A' }),
-    () => correctReflection(b.journal, 'log', { ...reflection, concept: 'B', correctMethod: 'By B' }),
+    () =>
+      correctReflection(a.journal, 'log', { ...reflection, whyMissed: 'A', correctMethod: 'By A' }),
+    () =>
+      correctReflection(b.journal, 'log', { ...reflection, concept: 'B', correctMethod: 'By B' }),
   );
   const [log] = a.journal.logsOf(id);
   expect(log).toMatchObject({ whyMissed: 'A', concept: 'B', correctMethod: 'By B' });
@@ -80,7 +87,11 @@ test('a due question that both devices pass grows once, and keeps both reflectio
   const { a, b, id } = await twoDevices();
   await review(a, id).then(() => pass());
   vi.setSystemTime(Date.now() + 2 * DAY);
-  await apart(b, () => review(a, id), () => review(b, id));
+  await apart(
+    b,
+    () => review(a, id),
+    () => review(b, id),
+  );
   for (const device of [a, b]) {
     expect(device.question(id).srs.intervalDays).toBe(2.5);
     expect(device.journal.logsOf(id).map(({ whyMissed }) => whyMissed)).toHaveLength(3);
@@ -93,11 +104,22 @@ test('twin notebooks and marks become one with both sets, late additions include
   const file = async ({ journal }: Device, questionId: string, name: string) => {
     const mark = await saveMark(journal, { icon: 'flag', label: name });
     const notebook = await notebooks.createNotebook(journal, name);
-    await questions.editQuestions(journal, [questionId], { markIds: [mark.id], notebookIds: [notebook.id] });
+    await questions.editQuestions(journal, [questionId], {
+      markIds: [mark.id],
+      notebookIds: [notebook.id],
+    });
   };
-  await apart(b, () => file(a, id, 'Finals'), () => file(b, second, 'finals '));
+  await apart(
+    b,
+    () => file(a, id, 'Finals'),
+    () => file(b, second, 'finals '),
+  );
   const twin = a.journal.entries('notebooks').find(({ record }) => record.deleted).record;
-  await notebooks.addToNotebook((await device().then(async (c) => (await pass(), c))).journal, twin.id, [third]);
+  await notebooks.addToNotebook(
+    (await device().then(async (c) => (await pass(), c))).journal,
+    twin.id,
+    [third],
+  );
   await pass(MINUTE);
   for (const one of [a, b]) {
     const [notebookIds, markIds] = [live(one, 'notebooks'), live(one, 'marks')];
@@ -124,7 +146,11 @@ test('work on a question that is then deleted elsewhere is in Recently deleted',
   vi.setSystemTime(Date.now() + 29 * DAY);
   await pass(HOUR / 2);
   await questions.restoreQuestions(a.journal, [id]).then(() => pass(MINUTE));
-  expect(a.question(id)).toMatchObject({ deleted: false, notebookIds: ['finals'], srs: { reps: 1 } });
+  expect(a.question(id)).toMatchObject({
+    deleted: false,
+    notebookIds: ['finals'],
+    srs: { reps: 1 },
+  });
   expect(await a.imageNames()).toEqual(['b.jpg']);
 });
 
@@ -153,7 +179,10 @@ test('views and derived values sync, but are not counted as changes', async () =
   await a.edit(id, { answer: '3' }).then(() => questions.markViewed(a.journal, id));
   expect(a.journal.countUnsynced()).toBe(1);
   await apart(a);
-  expect(b.question(id)).toMatchObject({ words: 'parabola', srs: { lastViewedAt: expect.any(Number) } });
+  expect(b.question(id)).toMatchObject({
+    words: 'parabola',
+    srs: { lastViewedAt: expect.any(Number) },
+  });
 });
 
 test('a clock that is a year behind does not date a review, online or not', async () => {

@@ -1,6 +1,9 @@
 // Acts at random on any device, and remembers what must be there in the end.
 import { GRADES, listChanges, versionsToOffer, type Changes } from '@mistake-journal/shared';
-import { discardOtherVersion, restoreOtherVersion } from '../../../apps/mobile/src/features/sync/versionActions';
+import {
+  discardOtherVersion,
+  restoreOtherVersion,
+} from '../../../apps/mobile/src/features/sync/versionActions';
 import { chance, pick, upTo } from './chance';
 import type { Device } from './Device';
 
@@ -11,7 +14,10 @@ const UNKNOWN = Symbol('unknown');
 
 export class Learner {
   /** For each field or member that was edited: who did, and what they last set. */
-  private readonly edits = new Map<string, { by: Set<Device>; value: unknown; read(record): unknown }>();
+  private readonly edits = new Map<
+    string,
+    { by: Set<Device>; value: unknown; read(record): unknown }
+  >();
   private readonly written = new Set<string>();
   /** Texts that they saw, and then replaced or discarded. */
   private readonly givenUp = new Set<unknown>();
@@ -25,32 +31,53 @@ export class Learner {
     const log = pick(journal.logsOf(id));
     const edit = (fields: object) => this.save(device, 'questions', id, fields);
     const some = (members: string[]) => members.filter(() => chance(0.7)).slice(-5);
-    const [kind, kept] = log && chance(0.3) ? (['reviewLogs', log] as const) : (['questions', question] as const);
+    const [kind, kept] =
+      log && chance(0.3) ? (['reviewLogs', log] as const) : (['questions', question] as const);
     const version = pick(versionsToOffer(kept));
     const versionOf = { kind, id: kept.id, version };
 
     await pick<() => unknown>([
       () => edit({ text: this.name('text') }),
       () => edit({ [pick(['text', 'answer'])]: this.name('text'), difficulty: upTo(5) }),
-      () => edit({ [pick(['subject', 'chapter', 'examRange'])]: chance(0.8) ? this.name('detail') : undefined }),
+      () =>
+        edit({
+          [pick(['subject', 'chapter', 'examRange'])]: chance(0.8)
+            ? this.name('detail')
+            : undefined,
+        }),
       () => edit({ important: !question.important }),
       () => edit({ tags: [...some(tags), this.name('tag')] }),
       async () => edit({ imagePaths: [...some(imagePaths), await this.photo(device)] }),
       () => this.grade(device, id),
-      () => log && this.save(device, 'reviewLogs', log.id, { [pick(['whyMissed', 'concept'])]: this.name('text') }),
-      async () => log && this.save(device, 'reviewLogs', log.id, { workingPath: await this.photo(device) }),
+      () =>
+        log &&
+        this.save(device, 'reviewLogs', log.id, {
+          [pick(['whyMissed', 'concept'])]: this.name('text'),
+        }),
+      async () =>
+        log && this.save(device, 'reviewLogs', log.id, { workingPath: await this.photo(device) }),
       () => device.view(id),
-      () => journal.transact((change) => change.derive('questions', { id, words: this.name('words') })),
+      () =>
+        journal.transact((change) => change.derive('questions', { id, words: this.name('words') })),
       () => (question.deleted ? device.view(id) : this.add(device, imagePaths.slice(-5))),
       () => edit({ deleted: !question.deleted }),
       () => {
         const notebook = { name: this.name('book'), createdAt: 0, deleted: chance(0.3) };
-        return journal.transact((change) => change.save('notebooks', { ...notebook, id: pick(['red', 'blue']) }));
+        return journal.transact((change) =>
+          change.save('notebooks', { ...notebook, id: pick(['red', 'blue']) }),
+        );
       },
-      () => this.save(device, 'users', device.user.id, pick([{ dailyLimit: upTo(99) }, { reminderTime: `0${upTo(9)}:00` }])),
+      () =>
+        this.save(
+          device,
+          'users',
+          device.user.id,
+          pick([{ dailyLimit: upTo(99) }, { reminderTime: `0${upTo(9)}:00` }]),
+        ),
       async () => {
         if (!version) return;
-        for (const field of [...Object.keys(version.content), 'deleted']) this.note(device, kept.id, field, UNKNOWN);
+        for (const field of [...Object.keys(version.content), 'deleted'])
+          this.note(device, kept.id, field, UNKNOWN);
         await restoreOtherVersion(journal, versionOf);
       },
       async () => {
@@ -71,7 +98,9 @@ export class Learner {
     const texts = [...records.values()]
       .flatMap((record) => [record, ...versionsToOffer(record).map(({ content }) => content)])
       .flatMap((fields) => Object.values(fields));
-    const gone = [...this.written].filter((text) => !this.givenUp.has(text) && !texts.includes(text));
+    const gone = [...this.written].filter(
+      (text) => !this.givenUp.has(text) && !texts.includes(text),
+    );
     return [...undone.map(([key]) => key), ...gone];
   }
 

@@ -8,6 +8,7 @@ import { inFormat2 } from './format1';
 import { changeOf, LIST_KINDS, RECORD_KINDS } from './kinds';
 import type { Change, SyncKind, SyncRecord } from './kinds';
 import { jsonBytes, nestsDeeperThan } from './values';
+import { withVersions } from './versions';
 
 const DEEPEST_NESTING = 16;
 
@@ -55,7 +56,23 @@ export function admitPush(
     valid.map(({ kind, record }) => changeOf(kind, inFormat2(record))),
     now,
   );
-  return { admitted: valid.map((sent, at) => ({ sent, corrected: corrected[at] })), rejected };
+  return {
+    admitted: valid.map((sent, at) => ({ sent, corrected: remembering(sent, corrected[at]) })),
+    rejected,
+  };
+}
+
+/** A copy that was dated ahead counts as replaced by its correction, so that a repeat is known. */
+function remembering({ record: sent }: Change, corrected: Change): Change {
+  if (sent.updatedAt === corrected.record.updatedAt) return corrected;
+  const giveUp = [String(sent.updatedAt)];
+  return changeOf(corrected.kind, withVersions<SyncRecord>(corrected.record, { giveUp }));
+}
+
+export function isCorrectedAlready({ sent, corrected }: Admitted, stored: Change): boolean {
+  const { updatedAt } = sent.record;
+  const replaced = stored.record.stamps?.replaced ?? [];
+  return updatedAt !== corrected.record.updatedAt && replaced.includes(String(updatedAt));
 }
 
 /** The record, or the reason why it is refused. */

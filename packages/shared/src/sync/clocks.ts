@@ -33,8 +33,13 @@ function withTimes({ kind, record }: Change, move: Move): Change {
 }
 
 export function isAhead({ kind, record }: Change, now: number): boolean {
-  const events = kind === 'reviewLogs' ? [record.at] : [record.createdAt, kind === 'questions' && record.srs.lastViewedAt];
-  return record.updatedAt > now + EDIT_LEEWAY || events.some((time) => Number(time) > now + EVENT_LEEWAY);
+  const events =
+    kind === 'reviewLogs'
+      ? [record.at]
+      : [record.createdAt, kind === 'questions' && record.srs.lastViewedAt];
+  return (
+    record.updatedAt > now + EDIT_LEEWAY || events.some((time) => Number(time) > now + EVENT_LEEWAY)
+  );
 }
 
 function futureTimes(change: Change, now: number): number[] {

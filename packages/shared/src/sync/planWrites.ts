@@ -2,7 +2,7 @@
 import type { Question } from '../records/question';
 import type { ReviewLog } from '../records/reviewLog';
 import { replayLogs } from '../rules/schedule';
-import type { Admitted } from './admit';
+import { isCorrectedAlready, type Admitted } from './admit';
 import { groupChanges, listChanges } from './contract';
 import { changeKey, mergeChanges, sayTheSame, type Change } from './kinds';
 import { isWiped, wipe } from './tombstones';
@@ -32,10 +32,12 @@ export interface Write {
 export async function planWrites(admitted: Admitted[], store: StoredRecords): Promise<Write[]> {
   const stored = byKey(await store.find(admitted.map(({ sent }) => keyOf(sent))));
   const writes = new Map<string, Change>();
-  for (const { sent, corrected } of admitted) {
+  for (const one of admitted) {
+    const { sent, corrected } = one;
     const key = keyOf(sent);
     const current = writes.get(key) ?? stored.get(key);
-    const merged = current ? mergeChanges(current, corrected) : corrected;
+    const isRepeat = current && isCorrectedAlready(one, current);
+    const merged = current ? mergeChanges(current, isRepeat ? current : corrected) : corrected;
     if (!current || !sayTheSame(merged, current) || !sayTheSame(merged, sent)) {
       writes.set(key, merged);
     }
@@ -72,7 +74,9 @@ function reschedule(
   newestLast: ReviewLog[],
 ): { questions: Question[]; wipedLogs: Change[] } {
   const logs = new Map(newestLast.map((log) => [log.id, log]));
-  const logsByQuestion = new Map([...changed, ...unchanged].map(({ id }) => [id, [] as ReviewLog[]]));
+  const logsByQuestion = new Map(
+    [...changed, ...unchanged].map(({ id }) => [id, [] as ReviewLog[]]),
+  );
   for (const log of logs.values()) logsByQuestion.get(log.questionId)?.push(log);
 
   const wipedLogs = [...changed, ...unchanged].filter(isWiped).flatMap(({ id }) => {

@@ -19,10 +19,17 @@ export async function migrateAccounts(): Promise<void> {
 }
 
 /** Records keep their stamps: devices migrate their own copies. Resolves with the last, if any. */
-async function migratePage(after: number, { account, session }: OwnerWrite): Promise<number | undefined> {
+async function migratePage(
+  after: number,
+  { account, session }: OwnerWrite,
+): Promise<number | undefined> {
   const stored = await findStamped(account._id, { after, limit: RECORDS_PER_WRITE }, session);
-  const changes = stored.map(({ kind, json }) => changeOf(kind, inFormat2<SyncRecord>(JSON.parse(json))));
-  const questionIds = changes.flatMap(({ kind, record }) => (kind === 'questions' ? record.id : []));
+  const changes = stored.map(({ kind, json }) =>
+    changeOf(kind, inFormat2<SyncRecord>(JSON.parse(json))),
+  );
+  const questionIds = changes.flatMap(({ kind, record }) =>
+    kind === 'questions' ? record.id : [],
+  );
   const logs = await findLogs(account._id, questionIds, session);
   const replayed = (change: Change): Change => {
     if (change.kind !== 'questions') return change;
@@ -40,8 +47,14 @@ async function migratePage(after: number, { account, session }: OwnerWrite): Pro
 async function finish({ account, session }: OwnerWrite): Promise<void> {
   const totals = { _id: null, records: { $sum: 1 }, characters: { $sum: { $strLenCP: '$json' } } };
   const usage = await records()
-    .aggregate([{ $match: { ownerId: account._id } }, { $group: totals }, { $unset: '_id' }], { session })
+    .aggregate([{ $match: { ownerId: account._id } }, { $group: totals }, { $unset: '_id' }], {
+      session,
+    })
     .next();
-  const migrated = { format: STORED_FORMAT, profile: inFormat2(account.profile), ...(usage && { usage }) };
+  const migrated = {
+    format: STORED_FORMAT,
+    profile: inFormat2(account.profile),
+    ...(usage && { usage }),
+  };
   await UserModel.updateOne({ _id: account._id }, migrated, { session });
 }

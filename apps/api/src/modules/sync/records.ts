@@ -83,7 +83,10 @@ export interface DocumentWrite {
   isNew: boolean;
 }
 
-export async function writeDocuments(writes: DocumentWrite[], session: ClientSession): Promise<void> {
+export async function writeDocuments(
+  writes: DocumentWrite[],
+  session: ClientSession,
+): Promise<void> {
   if (!writes.length) return;
   const operations = writes.map(({ document, isNew }) => {
     const { _id, ownerId } = document;

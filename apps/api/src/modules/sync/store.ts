@@ -11,7 +11,8 @@ type Usage = NonNullable<UserDocument['usage']>;
 const FULL = `This account is full: it can hold ${LIMITS.recordsPerAccount.toLocaleString('en-GB')} questions and reviews, with ${LIMITS.recordCharactersPerAccount / 1e9} GB of text.`;
 
 // A new account's only record is its profile, which dates from its creation.
-export const lastStampOf = (account: UserDocument): number => account.stamp ?? account.profile.createdAt;
+export const lastStampOf = (account: UserDocument): number =>
+  account.stamp ?? account.profile.createdAt;
 
 function recordsOf({ account, session }: OwnerWrite): StoredRecords {
   const profile: Change = { kind: 'users', record: account.profile };
@@ -28,7 +29,8 @@ const lengthOf = (change?: Change): number => (change ? JSON.stringify(change.re
 
 /** What a full account cannot take. Settings and deletes always go in. */
 function isTurnedAway({ change, before }: Write, { records, characters }: Usage): boolean {
-  const isDelete = before && change.record.deleted && (!before.record.deleted || isWiped(change.record));
+  const isDelete =
+    before && change.record.deleted && (!before.record.deleted || isWiped(change.record));
   if (change.kind === 'users' || isDelete) return false;
   if (!before && records >= LIMITS.recordsPerAccount) return true;
   return characters >= LIMITS.recordCharactersPerAccount && lengthOf(change) > lengthOf(before);
@@ -39,7 +41,9 @@ export async function storeChanges(admitted: Admitted[], write: OwnerWrite): Pro
   const { account, session } = write;
   const usage = { records: 0, characters: 0, ...account.usage };
   const planned = await planWrites(admitted, recordsOf(write));
-  const refused = new Set(planned.filter((one) => isTurnedAway(one, usage)).map(({ change }) => change.record.id));
+  const refused = new Set(
+    planned.filter((one) => isTurnedAway(one, usage)).map(({ change }) => change.record.id),
+  );
   const allowed = admitted.filter(({ sent }) => !refused.has(sent.record.id));
   // Planned again, as a question's schedule must not count a log that was turned away.
   const writes = refused.size ? await planWrites(allowed, recordsOf(write)) : planned;
@@ -60,7 +64,10 @@ export async function storeChanges(admitted: Admitted[], write: OwnerWrite): Pro
       return { document, isNew: !before };
     });
   await writeDocuments(documents, session);
-  await bringBackImages(documents.flatMap(({ document }) => document.images ?? []), write);
+  await bringBackImages(
+    documents.flatMap(({ document }) => document.images ?? []),
+    write,
+  );
   await UserModel.updateOne(
     { _id: account._id },
     { stamp, usage, ...(profile && { profile, profileStamp: stamp }) },

@@ -25,11 +25,18 @@ test('after 30 days a deleted question, its reflections and their images are wip
   const device = await server.signIn();
   const now = Date.now();
   const question = aQuestion({ text: 'secret', deleted: true, updatedAt: now });
-  const log = (id) => aLog({ id, questionId: question.id, concept: 'secret', workingPath: 'secret.jpg' });
+  const log = (id) =>
+    aLog({ id, questionId: question.id, concept: 'secret', workingPath: 'secret.jpg' });
   const notebooks = [aNotebook({ name: 'secret', deleted: true, updatedAt: now })];
-  const jpeg = await sharp({ create: { width: 8, height: 8, channels: 3, background: '#fff' } }).jpeg().toBuffer();
+  const jpeg = await sharp({ create: { width: 8, height: 8, channels: 3, background: '#fff' } })
+    .jpeg()
+    .toBuffer();
   await storeImage(device.user.id, jpeg, 'secret.jpg');
-  await device.post('/sync/push', { questions: [question, aQuestion({ text: 'Stays' })], reviewLogs: [log('a')], notebooks });
+  await device.post('/sync/push', {
+    questions: [question, aQuestion({ text: 'Stays' })],
+    reviewLogs: [log('a')],
+    notebooks,
+  });
   const { cursor } = (await device.get('/sync/pull')).body;
 
   await wipeOldTombstones(now + 29 * DAY);
@@ -50,7 +57,8 @@ test('a full account takes edits and deletes, and names the cap for new records'
   const device = await server.signIn();
   const [kept, refused] = [aQuestion(), aQuestion()];
   await device.post('/sync/push', { questions: [kept] });
-  const push = async (...questions) => (await device.post('/sync/push', { questions })).body.rejected;
+  const push = async (...questions) =>
+    (await device.post('/sync/push', { questions })).body.rejected;
   const fill = (usage) => UserModel.updateOne({ _id: device.user.id }, { usage });
   const edit = (step, fields) => ({ ...kept, ...fields, updatedAt: kept.updatedAt + step });
   expect((await UserModel.findById(device.user.id)).usage.records).toBe(1);
@@ -72,17 +80,27 @@ test('a format-1 account is migrated whole, and a format-1 app’s edits still m
   const device = await server.signIn(identity.replace('pairing:', ''));
   const { questions, reviewLogs } = (await device.get('/sync/pull')).body;
 
-  const before = documents.records.filter(({ kind }) => kind === 'questions').map(({ json }) => JSON.parse(json));
+  const before = documents.records
+    .filter(({ kind }) => kind === 'questions')
+    .map(({ json }) => JSON.parse(json));
   for (const { revision, otherVersions, srs, ...content } of before) {
     const question = questions.find(({ id }) => id === content.id);
     const logs = reviewLogs.filter(({ questionId }) => questionId === content.id);
     expect(question).toMatchObject({ ...content, srs: replayLogs({ ...content, srs }, logs) });
   }
   expect(await storedText(ownerId)).not.toContain('revision');
-  expect(await UserModel.findById(ownerId).lean()).toMatchObject({ format: 2, usage: { records: documents.records.length } });
+  expect(await UserModel.findById(ownerId).lean()).toMatchObject({
+    format: 2,
+    usage: { records: documents.records.length },
+  });
 
   const seen = questions.find(({ tags }) => tags.length);
   const revision = { id: 'e1', at: Date.now(), seen: [String(seen.updatedAt)] };
-  await device.post('/sync/push', { questions: [{ ...seen, tags: [], updatedAt: revision.at, revision }] });
-  expect((await device.get('/sync/pull')).body.questions.at(-1)).toMatchObject({ id: seen.id, tags: [] });
+  await device.post('/sync/push', {
+    questions: [{ ...seen, tags: [], updatedAt: revision.at, revision }],
+  });
+  expect((await device.get('/sync/pull')).body.questions.at(-1)).toMatchObject({
+    id: seen.id,
+    tags: [],
+  });
 });

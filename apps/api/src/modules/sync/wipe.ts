@@ -18,13 +18,25 @@ export async function wipeOldTombstones(now = Date.now()): Promise<void> {
   }
 }
 
-async function wipeSome(now: number, write: OwnerWrite): Promise<{ count: number; images: string[] }> {
+async function wipeSome(
+  now: number,
+  write: OwnerWrite,
+): Promise<{ count: number; images: string[] }> {
   const { account, session } = write;
   const options = { session, limit: RECORDS_PER_WRITE, hint: { wipeAt: 1 } };
-  const due = await records().find({ ownerId: account._id, wipeAt: { $lte: now } }, options).toArray();
+  const due = await records()
+    .find({ ownerId: account._id, wipeAt: { $lte: now } }, options)
+    .toArray();
   const changes = due.map(({ kind, json }) => changeOf(kind, JSON.parse(json)));
-  const logs = await findLogs(account._id, changes.map(({ record }) => record.id), session);
-  await storeChanges(changes.map(wipe).map((sent) => ({ sent, corrected: sent })), write);
+  const logs = await findLogs(
+    account._id,
+    changes.map(({ record }) => record.id),
+    session,
+  );
+  await storeChanges(
+    changes.map(wipe).map((sent) => ({ sent, corrected: sent })),
+    write,
+  );
   const images = [...changes.map(({ record }) => record), ...logs].flatMap(imagesNamedBy);
   return { count: due.length, images };
 }

@@ -39,7 +39,9 @@ export function RecentlyDeletedScreen(): ReactNode {
   const renderRow = useCallback(
     (question: Question): ReactElement => {
       const label = `Restore ${questionTitle(question)}`;
-      const button = <IconButton icon={ArchiveRestore} label={label} onPress={() => restore(question)} />;
+      const button = (
+        <IconButton icon={ArchiveRestore} label={label} onPress={() => restore(question)} />
+      );
       return (
         <QuestionCard question={question} onPress={() => setShown(question)} end={button}>
           <Badge label={`${counted(daysLeft(question, now), 'day')} left`} tone="plain" />
@@ -50,7 +52,11 @@ export function RecentlyDeletedScreen(): ReactNode {
   );
   return (
     <Screen title="Recently deleted" leave="back" layout="fixed">
-      {questions.length > 0 && <Text look="small" tone="soft">{PROMISE}</Text>}
+      {questions.length > 0 && (
+        <Text look="small" tone="soft">
+          {PROMISE}
+        </Text>
+      )}
       <QuestionList
         questions={questions}
         renderRow={renderRow}

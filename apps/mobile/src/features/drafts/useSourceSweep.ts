@@ -10,7 +10,10 @@ const DELAY_MS = 30_000;
 export function useSourceSweep(): void {
   const { journal } = useAccount();
   useEffect(() => {
-    const sweep = (): unknown => wipeOldTombstones(journal).then(() => sweepSources(journal, Date.now())).catch(logged('Sweeping failed'));
+    const sweep = (): unknown =>
+      wipeOldTombstones(journal)
+        .then(() => sweepSources(journal, Date.now()))
+        .catch(logged('Sweeping failed'));
     const timer = setTimeout(sweep, DELAY_MS);
     return () => clearTimeout(timer);
   }, [journal]);

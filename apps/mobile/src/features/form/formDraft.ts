@@ -79,20 +79,30 @@ export const ADD_FORM: DraftKind<FormDraft> = {
 function carriedOnto(now: FormDraft['start'], draft: FormDraft): FormDraft {
   const { start } = draft;
   const edit = { fields: draft.values, opened: start.values, now: 0 };
-  const values = valuesSchema.parse(editRecord({ ...now.values, id: '', updatedAt: 0 }, edit, RECORD_KINDS.questions));
+  const values = valuesSchema.parse(
+    editRecord({ ...now.values, id: '', updatedAt: 0 }, edit, RECORD_KINDS.questions),
+  );
   // A text that both sides changed is still a conflict, whose loser the save keeps.
-  const retyped = (['text', 'answer'] as const).filter((key) => draft.values[key] !== start.values[key]);
+  const retyped = (['text', 'answer'] as const).filter(
+    (key) => draft.values[key] !== start.values[key],
+  );
   const unseen = Object.fromEntries(retyped.map((key) => [key, start.values[key]]));
 
-  const at = (images: QuestionImage[], path?: string): QuestionImage | undefined => images.find((image) => image.path === path);
-  const isUntouched = ({ image }: DraftPhoto): boolean => image !== undefined && !differs(image, at(start.images, image.path));
+  const at = (images: QuestionImage[], path?: string): QuestionImage | undefined =>
+    images.find((image) => image.path === path);
+  const isUntouched = ({ image }: DraftPhoto): boolean =>
+    image !== undefined && !differs(image, at(start.images, image.path));
   const kept = draft.photos.flatMap((photo) => {
     const image = at(now.images, photo.image?.path);
     return isUntouched(photo) ? (image ? { ...photo, image } : []) : photo;
   });
   const added = now.images.filter(({ path }) => !at(start.images, path));
-  const touched = draft.photos.filter((photo) => !isUntouched(photo)).map(({ image }) => image?.path);
-  const images = now.images.map((image) => (touched.includes(image.path) && at(start.images, image.path)) || image);
+  const touched = draft.photos
+    .filter((photo) => !isUntouched(photo))
+    .map(({ image }) => image?.path);
+  const images = now.images.map(
+    (image) => (touched.includes(image.path) && at(start.images, image.path)) || image,
+  );
   return {
     ...draft,
     values,
@@ -138,7 +148,11 @@ export function changesOf(draft: FormDraft, content: QuestionContent): Partial<Q
 /** The same fields as the form opened with them. */
 export function openedWith({ start }: FormDraft): Partial<QuestionContent> {
   const { values, images } = start;
-  return { ...values, imagePaths: images.map(({ path }) => path), imageInfo: images.filter(isMeasured) };
+  return {
+    ...values,
+    imagePaths: images.map(({ path }) => path),
+    imageInfo: images.filter(isMeasured),
+  };
 }
 
 export function problemsOf({ values }: FormDraft, content: QuestionContent): Problems {

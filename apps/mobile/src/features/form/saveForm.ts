@@ -23,7 +23,8 @@ export const saveForm =
     const problems = problemsOf(state, content);
     if (Object.keys(problems).length > 0) return { problems };
 
-    if (edited) await editQuestions(draft.journal, [id], changesOf(state, content), openedWith(state));
+    if (edited)
+      await editQuestions(draft.journal, [id], changesOf(state, content), openedWith(state));
     else await createQuestions(draft.journal, [{ ...content, id }]);
     await draft.finish();
     return { id, problems };

@@ -11,7 +11,9 @@ import { readProgress } from '../sync/progress';
 export const selectRestorable = createSelector(
   [(state: State) => state.journal.questions.rows, (_state: State, now: number) => now],
   (rows, now): Question[] =>
-    rows.filter((question) => daysLeft(question, now) > 0).sort((a, b) => b.updatedAt - a.updatedAt),
+    rows
+      .filter((question) => daysLeft(question, now) > 0)
+      .sort((a, b) => b.updatedAt - a.updatedAt),
 );
 
 export function daysLeft(question: Question, now: number): number {
@@ -30,8 +32,12 @@ export async function wipeOldTombstones(journal: Journal): Promise<void> {
     );
     const logs = due.flatMap(({ record }) => transaction.logsOf(record.id));
     const changes = [...due, ...logs.map((record): Change => ({ kind: 'reviewLogs', record }))];
-    for (const change of changes) transaction.amend(change.kind, change.record.id, () => wipe(change).record);
+    for (const change of changes)
+      transaction.amend(change.kind, change.record.id, () => wipe(change).record);
     return changes;
   });
-  await removeUnused(journal, wiped.flatMap(({ record }) => imagesNamedBy(record)));
+  await removeUnused(
+    journal,
+    wiped.flatMap(({ record }) => imagesNamedBy(record)),
+  );
 }

@@ -1,6 +1,12 @@
 // Takes in the server's changes, a page at a time, and notices when the server has lost some.
 import { listChanges, mergeChanges, RECEIPTS_PER_PULL, sayTheSame } from '@mistake-journal/shared';
-import { changeOf, inFormat2, SYNC_KINDS, type Change, type PullAnswer } from '@mistake-journal/shared';
+import {
+  changeOf,
+  inFormat2,
+  SYNC_KINDS,
+  type Change,
+  type PullAnswer,
+} from '@mistake-journal/shared';
 import type { Journal } from '../../storage/Journal';
 import type { Transaction } from '../../storage/Transaction';
 import { joinTwins } from '../journal/twins';
