@@ -4,3 +4,4 @@ export type { ReaderJobs } from './jobs';
 export { plainBoxAt, questionAt } from './questions/questionAt';
 export type { FoundWriting } from './writing/findWriting';
 export type { WritingMask } from './writing/strokes';
+export type { HidingPlan, PageWriting } from './browser/writingJobs';

@@ -6,6 +6,7 @@ export const LIMITS = {
   imagesPerQuestion: 10,
   imageLongEdge: 2000,
   jpegQuality: 0.8,
+  correctionsPerImage: 100,
   coversPerImage: 200,
   pointsPerCover: 500,
   tagsPerQuestion: 20,

@@ -1,5 +1,6 @@
 // Finds the handwriting on a colour page, or on a question cut from one.
 import type { Pixels } from '@mistake-journal/scanner';
+import type { OptionMark } from '@mistake-journal/shared';
 import type { RunModel } from '../models';
 import { predict } from './predict';
 import { prepare } from './prepare';
@@ -10,6 +11,8 @@ export interface FoundWriting {
   mask: WritingMask;
   /** The picture has next to no print, so hiding its writing would leave nothing. */
   isHandwritten: boolean;
+  /** The marks of each set of options that the writing touches, in fractions of the picture. */
+  optionMarks?: OptionMark[];
 }
 
 export async function findWriting(run: RunModel, picture: Pixels): Promise<FoundWriting> {

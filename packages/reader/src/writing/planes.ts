@@ -12,11 +12,16 @@ export interface Patch {
   height: number;
 }
 
-/** The groups of pixels that are on and touch, at a corner too. */
-export function patchesOf({ width, height }: Size, isOn: (at: number) => boolean): Patch[] {
+/** The groups of pixels that are on and touch, at a corner too. `seeds` limits them to those there. */
+export function patchesOf(
+  { width, height }: Size,
+  isOn: (at: number) => boolean,
+  seeds?: number[],
+): Patch[] {
   const seen = new Uint8Array(width * height);
   const patches: Patch[] = [];
-  for (let first = 0; first < seen.length; first++) {
+  for (let index = 0; index < (seeds ?? seen).length; index++) {
+    const first = seeds ? seeds[index] : index;
     if (seen[first] || !isOn(first)) continue;
     seen[first] = 1;
     const pixels = [first];

@@ -29,3 +29,7 @@ export const syncedFields = {
   stamps: stampsSchema.optional(),
   keptVersions: keptVersionsSchema.optional(),
 };
+
+export const imagePathSchema = z
+  .string()
+  .regex(/^[\w-][\w.-]{0,99}$/, 'An image path is a plain file name.');

@@ -1,11 +1,9 @@
 // What a question knows about each of its images.
 import { z } from 'zod';
 import { LIMITS } from '../limits';
+import { imagePathSchema } from './fields';
+import { hiddenSchema, hidingSchema } from './hiding';
 import { pointSchema, recipeSchema } from './recipe';
-
-export const imagePathSchema = z
-  .string()
-  .regex(/^[\w-][\w.-]{0,99}$/, 'An image path is a plain file name.');
 
 const coverPoints = z.array(pointSchema).min(1).max(LIMITS.pointsPerCover);
 
@@ -33,6 +31,9 @@ export const imageInfoSchema = z.looseObject({
     .default([]),
   /** Covers that the crop leaves out, kept for when it is widened again. */
   coversOutside: z.array(coverSchema).max(LIMITS.coversPerImage).optional(),
+  /** Absent on images from before handwriting was hidden, which stay as they are. */
+  hiding: hidingSchema.optional(),
+  hidden: hiddenSchema.optional(),
 });
 export type ImageInfo = z.infer<typeof imageInfoSchema>;
 export type ImageRole = ImageInfo['role'];

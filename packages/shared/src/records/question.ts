@@ -1,8 +1,8 @@
 // A question and its embedded schedule.
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { idSchema, limitedText, syncedFields, timestampSchema } from './fields';
-import { imageInfoSchema, imagePathSchema } from './image';
+import { idSchema, imagePathSchema, limitedText, syncedFields, timestampSchema } from './fields';
+import { imageInfoSchema } from './image';
 import { isStamped } from './stamps';
 
 export const MISTAKE_TYPES = [

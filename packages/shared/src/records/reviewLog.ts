@@ -1,8 +1,14 @@
 // One review of one question, with its three-part reflection.
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { idSchema, limitedText, syncedFields, timestampSchema, timeZoneSchema } from './fields';
-import { imagePathSchema } from './image';
+import {
+  idSchema,
+  imagePathSchema,
+  limitedText,
+  syncedFields,
+  timestampSchema,
+  timeZoneSchema,
+} from './fields';
 import { MISTAKE_TYPES } from './question';
 
 export const GRADES = ['again', 'hard', 'good', 'easy'] as const;

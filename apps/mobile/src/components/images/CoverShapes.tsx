@@ -4,11 +4,15 @@ import type { Cover, Size } from '@mistake-journal/shared';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { useTheme } from '../../theme/useTheme';
 import { untouchable } from '../layout';
 
-export function CoverShapes({ covers, size }: { covers: readonly Cover[]; size: Size }): ReactNode {
-  const { cover: colour } = useTheme().colours;
+interface Props {
+  covers: readonly Cover[];
+  size: Size;
+  colour: string;
+}
+
+export function CoverShapes({ covers, size, colour }: Props): ReactNode {
   const { width, height } = size;
   return (
     <View testID="covers" aria-hidden style={[StyleSheet.absoluteFill, untouchable]}>

@@ -1,5 +1,6 @@
-// A question's image at its own proportions. Its covers are drawn before the pixels arrive, so
-// what they hide never flashes.
+// A question's image at its own proportions. Before the answer it is the copy without handwriting,
+// and its covers are drawn before the pixels arrive, so nothing hidden ever flashes.
+import { paperOf, pathAfterAnswer, pathBeforeAnswer } from '@mistake-journal/shared';
 import type { QuestionImage, Size } from '@mistake-journal/shared';
 import { Image } from 'expo-image';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
@@ -7,6 +8,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useImageUri } from '../../features/images/useImageUri';
 import { themedStyles, useTheme } from '../../theme/useTheme';
+import { BeingPrepared } from './BeingPrepared';
 import { CoverShapes } from './CoverShapes';
 
 const UNKNOWN_SIZE: Size = { width: 4, height: 3 };
@@ -18,6 +20,8 @@ export function sizeOf({ width, height }: QuestionImage): Size | undefined {
 interface Props {
   image: QuestionImage;
   isCovered: boolean;
+  /** For an image that is being worked on: its covers stand out, and it never waits. */
+  isEditing?: boolean;
   /** What a screen reader calls it; leave it out inside a control that has its own name. */
   label?: string;
   /** Decodes every pixel, for an image that can be zoomed. */
@@ -29,6 +33,7 @@ interface Props {
 export function CoveredImage({
   image,
   isCovered,
+  isEditing,
   label,
   sharp,
   style,
@@ -36,7 +41,9 @@ export function CoveredImage({
 }: Props): ReactNode {
   const { colours } = useTheme();
   const styles = useStyles();
-  const uri = useImageUri(image.path);
+  const wanted = isCovered ? pathBeforeAnswer(image) : pathAfterAnswer(image);
+  const path = wanted ?? (isEditing ? image.path : undefined);
+  const uri = useImageUri(path);
   const [loadedSize, setLoadedSize] = useState(UNKNOWN_SIZE);
   const size = sizeOf(image) ?? loadedSize;
   // In a browser, a new source makes the image measure itself again, which forces a layout.
@@ -50,7 +57,8 @@ export function CoveredImage({
           alt={label ?? ''}
           accessibilityLabel={label ?? ''}
           accessible={Boolean(label)}
-          contentFit="fill"
+          // Only these modes let a phone decode it at the size shown; the box has its proportions.
+          contentFit="cover"
           allowDownscaling={!sharp}
           cachePolicy="memory"
           draggable={false}
@@ -58,7 +66,14 @@ export function CoveredImage({
           style={StyleSheet.absoluteFill}
         />
       ) : null}
-      {isCovered && image.covers.length > 0 && <CoverShapes covers={image.covers} size={size} />}
+      {isCovered && path && image.covers.length > 0 && (
+        <CoverShapes
+          covers={image.covers}
+          size={size}
+          colour={isEditing ? colours.cover : paperOf(image)}
+        />
+      )}
+      {!path && <BeingPrepared path={image.path} />}
       {uri === null && (
         <View accessible role="img" aria-label="This image has not reached this device yet">
           <CloudDownload size={24} color={colours.accent} />

@@ -11,9 +11,11 @@ const WIDEST = 3;
 export function Thumbnail({
   image,
   side = 72,
+  isEditing,
 }: {
   image: QuestionImage;
   side?: number;
+  isEditing?: boolean;
 }): ReactNode {
   const styles = useStyles();
   const size = sizeOf(image);
@@ -21,7 +23,7 @@ export function Thumbnail({
   const width = side * Math.min(WIDEST, Math.max(1, aspect));
   return (
     <View style={[styles.frame, aspect > WIDEST && styles.centred, { width: side, height: side }]}>
-      <CoveredImage image={image} isCovered style={{ width }} />
+      <CoveredImage image={image} isCovered isEditing={isEditing} style={{ width }} />
     </View>
   );
 }

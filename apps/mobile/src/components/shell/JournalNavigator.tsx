@@ -4,12 +4,16 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { AccountContext } from '../../features/account/useAccount';
 import { useSourceSweep } from '../../features/drafts/useSourceSweep';
 import { loadLogs, openedAccount } from '../../features/account/accountActions';
+import { hideWriting } from '../../features/hiding/hideWriting';
+import { useImageChores } from '../../features/images/useImageChores';
 import { useReminders } from '../../features/reminders/useReminders';
 import { restoreSitting } from '../../features/review/sittingActions';
 import { useSync } from '../../features/sync/useSync';
 import { hideToast, shownToast } from '../../lib/toast';
 import { useAppDispatch } from '../../store/hooks';
 import { useStackOptions } from './useStackOptions';
+
+const IMAGE_CHORES = [hideWriting];
 
 /** Apart from the navigator, so that what these hooks watch never redraws the screens. */
 function BackgroundWork(): ReactNode {
@@ -21,6 +25,7 @@ function BackgroundWork(): ReactNode {
   useSync();
   useReminders();
   useSourceSweep();
+  useImageChores(IMAGE_CHORES);
   return null;
 }
 

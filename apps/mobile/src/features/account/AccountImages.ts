@@ -39,6 +39,17 @@ export class AccountImages {
     };
   }
 
+  /** An address on this device, where it is kept once fetched. */
+  async uriOf(path: string): Promise<string> {
+    const stored = await this.files.uri('images', path);
+    if (stored) return stored;
+    await this.files.write('images', path, await this.read(path));
+    const uri = await this.files.uri('images', path);
+    if (!uri)
+      throw new Error('An image could not be kept on this device. Free some storage space.');
+    return uri;
+  }
+
   /** For work that cannot go on without the bytes. The error says what to do. */
   async read(path: string): Promise<Uint8Array> {
     const stored = await this.files.read('images', path);
