@@ -1,13 +1,7 @@
 // Records a scan as one Skia picture: warp, resize and filter in a single pass over the pixels.
-import {
-  fixedColours,
-  type Cover,
-  type Point,
-  type ScanFilter,
-  type Size,
-} from '@mistake-journal/shared';
+import { fixedColours, type Point, type ScanFilter, type Size } from '@mistake-journal/shared';
 import type { SkImage, SkPicture, SkRuntimeEffect } from '@shopify/react-native-skia';
-import { pathThrough } from '../geometry/covers';
+import { pathThrough, type PaintedCover } from '../geometry/covers';
 import { chain, invert, squareToRect, type Matrix } from '../geometry/matrix';
 import type { Mapping } from '../geometry/mesh';
 import type { Lighting } from '../light/lighting';
@@ -43,7 +37,7 @@ export interface Scene {
   };
   /** In fractions of the result, which is white beyond it. Otherwise the image's edge continues. */
   outline?: Point[];
-  covers?: Cover[];
+  covers?: PaintedCover[];
 }
 
 const SHRINK_PER_SAMPLE = 2.3;

@@ -1,7 +1,8 @@
 // The scanner's jobs. They take and return plain data, so that they can cross to a worker, and must
 // be called one at a time. The last photo stays decoded until another is needed.
-import { LIMITS, type Cover, type Recipe, type Rect, type Size } from '@mistake-journal/shared';
+import { LIMITS, type Recipe, type Rect, type Size } from '@mistake-journal/shared';
 import { DETECTION_LONG_EDGE, findPage } from '../detect/findPage';
+import type { PaintedCover } from '../geometry/covers';
 import type { Finding } from '../geometry/finding';
 import {
   IDENTITY,
@@ -52,7 +53,7 @@ export interface Jpeg extends Size {
 export interface RenderOptions {
   longEdge?: number;
   /** Painted into the pixels. */
-  covers?: Cover[];
+  covers?: PaintedCover[];
 }
 
 export interface Scanner {

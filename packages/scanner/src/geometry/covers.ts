@@ -19,6 +19,8 @@ const AREA_ROUNDING = 0.008;
 /** Round a cover as wide as its image. */
 const POINTS_ACROSS_IMAGE = 48;
 
+export type PaintedCover = Cover & { colour: string };
+
 /** What every surface draws for a cover, in pixels: a line with round ends and joins. */
 export interface CoverShape {
   path: string;

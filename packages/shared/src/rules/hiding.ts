@@ -34,3 +34,6 @@ export const pathAfterAnswer = ({ path, hidden }: QuestionImage): string =>
 
 /** What its covers are painted with before the answer. */
 export const paperOf = ({ hidden }: QuestionImage): string => hidden?.paper ?? fixedColours.paper;
+
+export const hidesSomething = (image: QuestionImage): boolean =>
+  image.covers.length > 0 || pathBeforeAnswer(image) !== image.path;

@@ -7,6 +7,7 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useImageUri } from '../../features/images/useImageUri';
+import { sourceOf } from '../../lib/imageAhead';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import { BeingPrepared } from './BeingPrepared';
 import { CoverShapes } from './CoverShapes';
@@ -47,7 +48,7 @@ export function CoveredImage({
   const [loadedSize, setLoadedSize] = useState(UNKNOWN_SIZE);
   const size = sizeOf(image) ?? loadedSize;
   // In a browser, a new source makes the image measure itself again, which forces a layout.
-  const source = useMemo(() => ({ uri: uri ?? undefined }), [uri]);
+  const source = useMemo(() => (uri ? sourceOf(uri) : undefined), [uri]);
   return (
     <View style={[styles.paper, { aspectRatio: size.width / size.height }, style]}>
       {uri ? (

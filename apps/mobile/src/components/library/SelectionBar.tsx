@@ -18,6 +18,7 @@ import { showProblem } from '../../lib/toast';
 import { themedStyles } from '../../theme/useTheme';
 import { Card } from '../Card';
 import { ConfirmSheet } from '../ConfirmSheet';
+import { HidingRows } from '../hiding/HidingRows';
 import { IconButtons, type ButtonList } from '../IconButton';
 import { ListRow } from '../ListRow';
 import { AddToNotebookSheet } from '../notebooks/AddToNotebookSheet';
@@ -82,6 +83,7 @@ export function SelectionBar({ questions, shown, onDone }: Props): ReactNode {
             detail="Subject, exam range, chapter and tags"
             onPress={() => setSheet('details')}
           />
+          <HidingRows questions={questions} onDone={onDone} />
           {questions.some(({ retired }) => !retired) && (
             <ListRow
               icon={Archive}

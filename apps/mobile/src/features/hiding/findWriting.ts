@@ -6,7 +6,8 @@ import { runReader } from '../../lib/reader';
 import { previewScan } from '../../lib/scanner';
 import type { JobOptions } from '../../lib/scanner/queue';
 import type { AccountImages } from '../account/AccountImages';
-import { centreOf, holds, WHOLE_IMAGE } from '../covers/shapes';
+import { centreOf, holds } from '../covers/rects';
+import { WHOLE_IMAGE } from '../covers/shapes';
 
 /** A whole batch, so that saving it reuses what its pages showed. */
 const PAGES_REMEMBERED = 32;

@@ -1,7 +1,14 @@
 // The pixels of a PDF's figures. They are kept across changes of its options, so that those are quick.
-import { LIMITS, type Size } from '@mistake-journal/shared';
+import {
+  LIMITS,
+  paperOf,
+  pathAfterAnswer,
+  pathBeforeAnswer,
+  type Size,
+} from '@mistake-journal/shared';
 import { shrinkImage } from '../../lib/scanner';
-import type { AccountImages } from '../account/AccountImages';
+import type { OpenAccount } from '../account/OpenAccount';
+import { whenPrepared } from '../hiding/whenPrepared';
 import { readableSize } from './pictureSize';
 import type { Figure, Picture } from './worksheet';
 import { columnOf } from './worksheetStyle';
@@ -20,33 +27,30 @@ export function sharpnessFor(figures: readonly Figure[]): number {
   return Math.max(SHARPNESS.least, Math.min(SHARPNESS.most, Math.sqrt(PIXELS_IN_ALL / area)));
 }
 
-const coversOf = ({ image, isCovered }: Figure) => (isCovered ? image.covers : []);
-const keyOf = (figure: Figure): string => figure.image.path + JSON.stringify(coversOf(figure));
+const keyOf = ({ image, isCovered }: Figure): string =>
+  JSON.stringify(isCovered ? [image.path, image.covers, image.hiding] : image.path);
 
 export class PictureStock {
   private readonly pictures = new Map<string, Picture>();
 
-  constructor(private readonly images: AccountImages) {}
+  constructor(private readonly account: OpenAccount) {}
 
   readonly pictureOf = (figure: Figure): Picture | undefined => this.pictures.get(keyOf(figure));
 
   async prepare(figure: Figure, sharpness: number, signal: AbortSignal): Promise<void> {
-    const uri = await this.addressOf(figure.image.path);
+    const { isCovered } = figure;
+    const image = isCovered
+      ? await whenPrepared(this.account.journal, figure.image, signal)
+      : figure.image;
+    const path = isCovered ? pathBeforeAnswer(image) : pathAfterAnswer(image);
+    if (!path) throw new Error('The handwriting on an image is not hidden yet.');
+    const uri = await this.account.images.uriOf(path);
+    const covers = isCovered
+      ? image.covers.map((cover) => ({ ...cover, colour: paperOf(image) }))
+      : [];
     const { width, height } = sizeOnPaper(figure);
     const longEdge = Math.min(LIMITS.imageLongEdge, Math.ceil(Math.max(width, height) * sharpness));
-    const job = { longEdge, covers: coversOf(figure), signal, isUrgent: true };
+    const job = { longEdge, covers, signal, isUrgent: true };
     this.pictures.set(keyOf(figure), await shrinkImage(uri, job));
-  }
-
-  /** Downloads an image that is not on this device. */
-  private async addressOf(path: string): Promise<string> {
-    const { files } = this.images;
-    const stored = await files.uri('images', path);
-    if (stored) return stored;
-    await files.write('images', path, await this.images.read(path));
-    const uri = await files.uri('images', path);
-    if (!uri)
-      throw new Error('An image could not be kept on this device. Free some storage space.');
-    return uri;
   }
 }

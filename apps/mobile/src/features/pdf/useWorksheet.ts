@@ -66,10 +66,10 @@ async function prepare(
 }
 
 export function useWorksheet(questions: readonly Question[], options: PdfOptions): Worksheet {
-  const { images } = useAccount();
+  const account = useAccount();
   const store = useAppStore();
   const canStart = useAppSelector(selectAreLogsLoaded) || !options.withReflections;
-  const [stock] = useState(() => new PictureStock(images));
+  const [stock] = useState(() => new PictureStock(account));
   const [state, setState] = useState<Progress & { options: PdfOptions }>();
   const [attempt, setAttempt] = useState(0);
 

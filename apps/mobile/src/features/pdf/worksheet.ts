@@ -1,5 +1,10 @@
 // What a PDF holds: only what the chosen options let onto the paper.
-import { imagesOf, MISTAKE_TYPE_LABELS, questionTopic } from '@mistake-journal/shared';
+import {
+  hidesSomething,
+  imagesOf,
+  MISTAKE_TYPE_LABELS,
+  questionTopic,
+} from '@mistake-journal/shared';
 import type { Question, QuestionImage, ReviewLog, Size, Working } from '@mistake-journal/shared';
 import type { PaperName } from '../../lib/pdf/paper';
 import { PART_LABELS, PARTS } from '../reflection/reflection';
@@ -81,8 +86,6 @@ function reflectionsOf(logs: readonly ReviewLog[]): PrintedReflection[] {
     })
     .filter(({ parts, figures, working }) => parts.length || figures.length || working);
 }
-
-const hidesSomething = ({ covers }: QuestionImage): boolean => covers.length > 0;
 
 export function exerciseOf(
   question: Question,

@@ -1,6 +1,6 @@
 // Makes a smaller copy of a saved image on a phone. Only one with covers to paint needs Skia.
-import { fitWithin } from '@mistake-journal/scanner';
-import { LIMITS, type Cover } from '@mistake-journal/shared';
+import { fitWithin, type PaintedCover } from '@mistake-journal/scanner';
+import { LIMITS } from '@mistake-journal/shared';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { inImageQueue, withScanner } from './jobs';
@@ -11,7 +11,7 @@ import { PLAIN_PHOTO } from './scans';
 export interface ShrinkOptions extends JobOptions {
   longEdge: number;
   /** Painted into the pixels. */
-  covers: Cover[];
+  covers: PaintedCover[];
 }
 
 async function resized(uri: string, longEdge: number): Promise<Preview> {
