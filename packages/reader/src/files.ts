@@ -14,7 +14,9 @@ export const READER_FILES = {
   'characters.bin': `${OCR_MODELS}/ppocr_keys_v1.txt`,
   'tesseract.wasm': 'node_modules/tesseract.js-core/tesseract-core-simd-lstm.wasm',
   'korean.bin': tesseractData('kor'),
-  'latin.bin': tesseractData('fra'),
+  'french.bin': tesseractData('fra'),
+  'german.bin': tesseractData('deu'),
+  'portuguese.bin': tesseractData('por'),
   'handwriting.onnx': 'models/handwriting.onnx',
 } as const;
 

@@ -3,20 +3,17 @@
 import type { Pixels } from '@mistake-journal/scanner';
 import { createModels } from './models';
 import { detectLines } from './ocr/detect';
-import { createRecogniser, textOf } from './ocr/recognise';
-import { turned } from './ocr/sampling';
+import { createRecogniser } from './ocr/recognise';
+import { createWordReader } from './ocr/tesseract';
 import { readPage } from './questions/readPage';
 import type { LineShape, PageReading, TextLine } from './reading';
 import type { Runtime } from './runtime';
+import { createTextJobs, type TextJobs } from './text/jobs';
 import { findWriting, type FoundWriting } from './writing/findWriting';
 
-export interface ReaderJobs {
+export interface ReaderJobs extends TextJobs {
   /** The questions of a page, which may lie sideways or upside down. Reads only what that takes. */
   findQuestions(page: Pixels): Promise<PageReading>;
-  /** The first words of each question, after its number, from the page as it was given there. */
-  readOpenings(page: Pixels, reading: PageReading): Promise<string[]>;
-  /** All the print on an upright image, a row to a line. */
-  readText(page: Pixels): Promise<string>;
   /** Where the lines of text lie, unread. */
   findLines(page: Pixels): Promise<LineShape[]>;
   /** Every line with its letters, handwriting too. */
@@ -43,16 +40,6 @@ export function createJobs(runtime: Runtime): ReaderJobs {
     findWriting: (page) => findWriting(run, page),
 
     findQuestions: (page) => readPage(page, { run, recognise }),
-
-    async readOpenings(page, { rotation, questions }) {
-      const upright = turned(page, rotation);
-      const openings: string[] = [];
-      for (const { opening } of questions)
-        openings.push((await read(upright, opening)).map((line) => textOf(line.letters)).join(' '));
-      return openings;
-    },
-
-    readText: async (page) =>
-      (await readLines(page)).map((line) => textOf(line.letters)).join('\n'),
+    ...createTextJobs({ run, recognise, readWords: createWordReader(runtime) }),
   };
 }

@@ -46,3 +46,14 @@ export interface PageReading {
   /** What stands before the first number and ends the last question of the page before. */
   continuation: Rect[];
 }
+
+/** A stretch of a PDF's own text, in pixels; `y` is its top. */
+export interface TextRun extends Rect {
+  text: string;
+}
+
+export interface Print {
+  text: string;
+  /** The usual height of its letters, as a fraction of the image's; absent where there are none. */
+  lineHeight?: number;
+}

@@ -76,7 +76,8 @@ function columnsAmong(sequences: Sequence[], sheet: Sheet): Sequence[] {
     const isColumn =
       columns.length === 0
         ? sequence.score >= CONVINCING &&
-          sequence.starts.some(({ row }) => widthOf(row) > 2.5 * sheet.size)
+          (sequence.starts.length > 4 ||
+            sequence.starts.some(({ row }) => widthOf(row) > 2.5 * sheet.size))
         : isAnotherColumn(sequence, columns, sheet);
     if (isColumn) columns.push(sequence);
   }

@@ -62,6 +62,18 @@ function isFurniture(mark: Box, { from, to }: Stretch, { width, height, size }: 
 const isFigure = (mark: Box, size: number): boolean =>
   Math.min(widthOf(mark), heightOf(mark)) > 2.5 * size;
 
+/** Where a row ends, past the blanks and the answers that break it up. */
+function endOfRow(row: Row, course: (x: number) => number, { pieces, size }: Sheet): number {
+  let end = row.right;
+  for (const piece of pieces)
+    if (
+      piece.left < end + 4 * size &&
+      Math.abs(heightAt(piece.shape, end) - course(end)) < 1.2 * size
+    )
+      end = Math.max(end, piece.right);
+  return end;
+}
+
 const lowestOf = ({ spine }: LineShape): number => Math.max(...spine.map(([, y]) => y));
 
 export function boxOf(stretch: Stretch, sheet: Sheet): Box {
@@ -104,15 +116,21 @@ export function boxOf(stretch: Stretch, sheet: Sheet): Box {
   }
 
   const padding = PADDING * size;
+  const onFirstRow = Math.min(printRight, endOfRow(from, upper, sheet));
   // The working of the question above often hangs down beside the first row, and must not raise it.
   const printTop = Math.min(
     from.top,
     ...pieces.filter((piece) => isText(piece, size, 0)).map(({ top }) => top),
   );
   const figures = marks.filter((mark) => isFigure(mark, size) && mark.left > from.right);
+  const captions = sheet.pieces.filter(
+    (piece) =>
+      widthOf(piece) < 4 * size &&
+      figures.some((figure) => gapX(piece, figure) < 0 && gapY(piece, figure) < size),
+  );
   const figureTop = Math.max(
     from.top - 3 * size,
-    Math.min(from.top - 0.3 * size, ...figures.map(({ top }) => top)),
+    Math.min(from.top - 0.3 * size, ...[...figures, ...captions].map(({ top }) => top)),
   );
   // Only print may reach into the next question, and it leaves the middle of that one's row free.
   const print = pieces
@@ -122,8 +140,8 @@ export function boxOf(stretch: Stretch, sheet: Sheet): Box {
   const limit = to ? Math.min(Math.max(ownEnd, to.top - 1), to.top + 0.3 * size) : Infinity;
   return {
     left: Math.max(Math.min(text.left, Math.max(all.left, x - 2 * size)) - padding, 0),
-    right: Math.min(all.right + padding, right, sheet.width),
-    top: Math.max(Math.min(printTop, Math.max(all.top, figureTop)) - padding, 0),
+    right: Math.min(Math.max(all.right, onFirstRow) + padding, right, sheet.width),
+    top: Math.max(Math.min(printTop, figureTop) - padding, 0),
     bottom: Math.min(all.bottom + padding, Math.max(limit, ownEnd - 0.45 * size), sheet.height),
   };
 }

@@ -1,8 +1,8 @@
 // Reads the first few letters of each row that could begin something, which is most of the saving
 // over reading the whole page.
-import { widthOf } from '@mistake-journal/scanner/ink';
+import { gapX, widthOf } from '@mistake-journal/scanner/ink';
 import { isUnfinished, labelOf } from './labels';
-import type { Row, Sheet } from './sheet';
+import { isText, type Row, type Sheet } from './sheet';
 
 /** In heights of the print. */
 const HEAD = 2.7;
@@ -37,16 +37,22 @@ function isInTheMidst(row: Row, { rows, size }: Sheet): boolean {
     (other) =>
       other.left < row.left - 5.5 * size &&
       other.right > row.left + 2 * size &&
+      // A title runs across both columns.
+      other.shape.height < 1.3 * size &&
       Math.abs(other.y - row.y) < 8 * size,
   );
 }
+
+const isOverhead = (other: Row, row: Row, size: number): boolean =>
+  other.y < row.y && other.y > row.y - 2.5 * size && gapX(other, row) < 0;
 
 /** Reads the unread rows at the margins of columns, or else `everywhere`. */
 export async function readHeads(sheet: Sheet, everywhere = false): Promise<void> {
   const { rows, size } = sheet;
   for (const row of rows) {
+    const isProse = isText(row, size, 16) && !rows.some((other) => isOverhead(other, row, size));
     const isScrawl = row.shape.height > 1.7 * size && widthOf(row) < 12 * size;
-    if (row.head === null && !isScrawl && (everywhere || !isInTheMidst(row, sheet)))
+    if (row.head === null && !isScrawl && (everywhere || isProse || !isInTheMidst(row, sheet)))
       await readHead(row, sheet);
   }
 }

@@ -37,10 +37,10 @@ const NUMBERS: [NumberStyle, RegExp][] = [
   ['word', /^Q ?\.? ?(\d{1,3})(?!\d| ?[=+])/u],
   ['word', /^第 ?(\d{1,3}) ?[题題問](?![图圖)])/u],
   ['bracket', /^[[【] ?(\d{1,3}) ?[\]】]/u],
-  ['dot', /^(\d{1,3}) ?(?:[.,:·。](?!\d)|、)/u],
+  ['dot', /^(\d{1,3}) ?(?:[.,:·。](?!\d)|、|(?=\(a\)(?! ?\(i[iv])))/u],
   ['paren', /^(\d{1,3}) ?\)/u],
   ['decimal', /^(\d{1,2})\.(?=\d)/u],
-  ['bare', /^(\d{1,3})(?!\d| ?[-+×÷=*/%:<>~°.])/u],
+  ['bare', /^(\d{1,3})(?!\d| ?[-+×÷=*/%:<>~°.]| ?\([a-z]\))/u],
 ];
 const CIRCLED = /^[①-⑳]/u;
 /** Brackets that hold the answer, of which the reader may have seen only the end. */
@@ -58,7 +58,7 @@ const HEADINGS = [
   /^[[【] ?\d{1,2} ?[~～-] ?\d{1,2}/u,
 ];
 const PART =
-  /^(?:\( ?(\d{1,2}|[a-z]|[ivx]{1,4}) ?\)|([a-h]|[ivx]{1,4})[.)]|\(?([A-E])(?:[.、)]| (?![a-z])|$))/;
+  /^(?:\d{0,2} ?\( ?(\d{1,2}|[a-z]|[ivx]{1,4}) ?\)|([a-h]|[ivx]{1,4})[.)]|\(?([A-E])(?:[.、)]| (?![a-z])|$))/;
 
 /** Whether these letters may be the beginning of a label that needs more of the row. */
 export function isUnfinished(letters: Letter[]): boolean {

@@ -79,9 +79,8 @@ async function search(
   // Where none need be missing, only something in the number's own place will do.
   const isMarked = ({ lead, label, head }: Row) =>
     needed === IN_A_GAP ||
-    lead !== null ||
-    label?.kind === 'number' ||
-    (head?.[0]?.confidence ?? 0) < 0.9;
+    (label?.kind !== 'part' &&
+      (lead !== null || label !== null || (head?.[0]?.confidence ?? 0) < 0.9));
   const likeliest = sheet.rows
     .filter((row) => row.y > top + margin && row.y < bottom - margin)
     .filter((row) => isMarked(row) && evidence(row) > needed - 1.2)
@@ -129,7 +128,7 @@ export async function withMissing(
     const step = above ? near.label.value - above.label.value : 0;
     const lowest = step > 0 ? above.label.value + 1 : 1;
     const top = (step > 0 ? above.row : (heading ?? above?.row))?.y ?? -sheet.size;
-    const isGap = step > 0 ? step <= 4 : heading !== undefined && near.label.value === 2;
+    const isGap = step > 0 ? step <= 4 : (heading ?? above) !== undefined && near.label.value === 2;
     let bottom = near.row.y;
     for (let value = near.label.value - 1; value >= lowest && isFree(value); value--) {
       const found =
@@ -144,7 +143,7 @@ export async function withMissing(
   // The ends of the column, and of each run before the numbers start again.
   for (const [index, near] of column.entries()) {
     const below: Numbered | undefined = column[index + 1];
-    if (below && below.label.value > near.label.value) continue;
+    if (below && (below.label.value > near.label.value || below.label.value === 2)) continue;
     const end = below?.row.y ?? sheet.height;
     const bottom = headingsBetween(sheet, near.x, near.row.y, end)[0]?.y ?? end;
     let top = near.row.y;

@@ -87,7 +87,8 @@ function linkScore(above: Numbered, below: Numbered, sheet: Sheet): number {
   const restyled = styles[0] === styles[1] ? 0 : isDotted ? 0.4 : 1.8;
   const restart = isNewSection ? 0.6 : offLine > 0 ? OUT_OF_SEQUENCE : -0.8;
   const sequence = STEP_SCORES[step] ?? (below.label.value === 1 ? restart : OUT_OF_SEQUENCE);
-  const renumbered = isNewSection && below.label.value === 2 && step < 1 ? 1.2 : 0;
+  // A 2 after a higher number follows a 1 that could not be read.
+  const renumbered = below.label.value === 2 && step < 0 ? (isNewSection ? 1.2 : 0.5) : 0;
   return sequence + renumbered - restyled - 0.7 * offLine;
 }
 
