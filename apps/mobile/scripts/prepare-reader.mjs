@@ -1,6 +1,7 @@
 // Gathers the page reader's worker and models in generated/reader, with a module that lists them.
 import { existsSync } from 'node:fs';
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
@@ -18,6 +19,15 @@ async function put(name, contents) {
   return `  '${name}': require('./${name}'),\n`;
 }
 
+/** With a fixed date, so that the same files make the same archive. */
+async function zipped(folder) {
+  const { zipSync } = createRequire(join(reader, 'package.json'))('fflate');
+  const names = (await readdir(folder)).filter((name) => !name.endsWith('.js'));
+  const files = await Promise.all(names.map((name) => readFile(join(folder, name))));
+  const entries = Object.fromEntries(names.map((name, index) => [name, files[index]]));
+  return zipSync(entries, { mtime: '2000-01-02', level: 1 });
+}
+
 const { outputFiles } = await build({
   entryPoints: [join(reader, 'src/browser/worker.ts')],
   bundle: true,
@@ -33,6 +43,6 @@ const { outputFiles } = await build({
 await mkdir(target, { recursive: true });
 const rows = [await put('reader-worker.bin', outputFiles[0].contents)];
 for (const [name, path] of Object.entries(READER_FILES)) {
-  rows.push(await put(name, await readFile(join(reader, path))));
+  rows.push(await put(name, await (path.endsWith('/') ? zipped : readFile)(join(reader, path))));
 }
 await put('assets.js', `module.exports = {\n${rows.join('')}};\n`);

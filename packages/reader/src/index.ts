@@ -5,3 +5,6 @@ export { plainBoxAt, questionAt } from './questions/questionAt';
 export type { FoundWriting } from './writing/findWriting';
 export type { WritingMask } from './writing/strokes';
 export type { HidingPlan, PageWriting } from './browser/writingJobs';
+export type { PdfDrawing, PdfProblem } from './browser/pdfJobs';
+export { answersInScheme } from './pdf/markScheme';
+export type { PageText } from './pdf/pageText';

@@ -1,4 +1,5 @@
 // The in-app camera: viewfinder, torch, shutter and the way to the library.
+import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
 import Zap from 'lucide-react-native/icons/zap';
 import pLimit from 'p-limit';
@@ -10,7 +11,7 @@ import { Viewfinder } from '../../lib/photos/Viewfinder';
 import { prepareScanner } from '../../lib/scanner';
 import { showProblem } from '../../lib/toast';
 import { themedStyles } from '../../theme/useTheme';
-import { IconButton } from '../IconButton';
+import { IconButton, IconButtons } from '../IconButton';
 import { fill, Row } from '../layout';
 import { PhotoScreen } from '../PhotoScreen';
 import { RaisedButton } from '../RaisedButton';
@@ -22,6 +23,8 @@ interface Props {
   onLeave: () => void;
   onShot: (uri: string) => void;
   onLibrary: () => void;
+  /** Where PDFs can be taken in. */
+  onFiles?: () => void;
   /** Asked before each shot. */
   mayShoot?: () => boolean;
   /** Waits for the shots that the camera has not handed over yet. */
@@ -36,7 +39,7 @@ interface Props {
 }
 
 export function CameraStage(props: Props): ReactNode {
-  const { onLibrary, done } = props;
+  const { onLibrary, onFiles, done } = props;
   const styles = useStyles();
   const shutter = useRef<Shutter>(null);
   const [shots] = useState(() => pLimit(1));
@@ -72,9 +75,15 @@ export function CameraStage(props: Props): ReactNode {
     <View style={styles.footer}>
       {props.controls}
       <Row gap="sm">
-        <View style={fill}>
-          <IconButton icon={Images} label="Library" caption onPress={onLibrary} />
-        </View>
+        <Row style={fill}>
+          <IconButtons
+            buttons={[
+              { icon: Images, label: 'Library', onPress: onLibrary },
+              onFiles && { icon: FileText, label: 'Files', onPress: onFiles },
+            ]}
+            style={fill}
+          />
+        </Row>
         <ShutterButton disabled={!camera} onPress={shoot} />
         <View style={fill}>
           {done && <RaisedButton {...done} onPress={afterShots(done.onPress)} />}

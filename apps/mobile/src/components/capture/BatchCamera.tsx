@@ -24,9 +24,10 @@ const MODES = [
 interface Props {
   draft: OpenDraft<Batch>;
   onPicked: (keys: string[]) => void;
+  onFiles: () => void;
 }
 
-export function BatchCamera({ draft, onPicked }: Props): ReactNode {
+export function BatchCamera({ draft, onPicked, onFiles }: Props): ReactNode {
   const { photos, isScan } = useDraftState(draft);
   const last = photos.at(-1);
 
@@ -48,6 +49,7 @@ export function BatchCamera({ draft, onPicked }: Props): ReactNode {
       mayShoot={() => requireRoom(draft)}
       onShot={keep}
       onLibrary={() => void pickInto(draft, 'library', isScan).then(onPicked, showProblem)}
+      onFiles={onFiles}
       done={
         last && { label: `Done (${photos.length})`, onPress: () => draft.update({ step: 'pick' }) }
       }

@@ -5,6 +5,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Camera from 'lucide-react-native/icons/camera';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import FileCheck from 'lucide-react-native/icons/file-check';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import SquareDashed from 'lucide-react-native/icons/square-dashed';
 import Trash from 'lucide-react-native/icons/trash';
@@ -25,9 +26,10 @@ interface Props {
   picking: Picking;
   opened?: 'menu' | 'crop';
   onOpen: (opened: undefined) => void;
+  onScheme: () => Promise<void>;
 }
 
-export function PageMenu({ draft, picking, opened, onOpen }: Props): ReactNode {
+export function PageMenu({ draft, picking, opened, onOpen, onScheme }: Props): ReactNode {
   const { index, page, markup, selected } = picking;
   const { photos } = draft.state;
   const photo = photos[index];
@@ -56,6 +58,7 @@ export function PageMenu({ draft, picking, opened, onOpen }: Props): ReactNode {
       icon: Camera,
       run: () => draft.update({ step: 'camera', shownPage: undefined }),
     },
+    { label: 'Add mark scheme', icon: FileCheck, run: onScheme },
     {
       label: 'Box the whole page',
       icon: SquareDashed,

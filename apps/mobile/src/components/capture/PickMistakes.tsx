@@ -3,7 +3,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { Batch } from '../../features/capture/batch';
-import { describeBox, type PlacedBox } from '../../features/capture/boxes';
+import { describeBox, isQuestion, type PlacedBox } from '../../features/capture/boxes';
 import { tapToPick } from '../../features/capture/tapToPick';
 import { usePicking, type Picking } from '../../features/capture/usePicking';
 import type { Tool } from '../../features/covers/touches';
@@ -26,6 +26,7 @@ import { PageBar } from './PageBar';
 import { PageMenu } from './PageMenu';
 import { PickTools } from './PickTools';
 import { SaveBatch } from './SaveBatch';
+import { useBatchScheme } from './useBatchScheme';
 
 /** Below this the details give up their line to the page. */
 const SHORT_SCREEN = 760;
@@ -40,10 +41,13 @@ function hintFor(tool: Tool, { selected, findings }: Picking): string {
     : 'Tap a question or drag a box around it.';
 }
 
-function lookOf(box?: PlacedBox): ShapeLook {
+function lookOf({ schemeAnswers }: Batch, box?: PlacedBox): ShapeLook {
   // A box that is still being drawn has no number yet.
   if (!box) return { label: 'New box', badge: '+' };
-  return { ...describeBox(box), tone: box.role === 'answer' ? 'emerald' : 'violet' };
+  const { label, badge } = describeBox(box);
+  if (schemeAnswers[box.id] && isQuestion(box))
+    return { label: `${label}, with its answer`, badge: `${badge} ✓` };
+  return { label, badge, tone: box.role === 'answer' ? 'emerald' : 'violet' };
 }
 
 export function PickMistakes({ draft }: { draft: OpenDraft<Batch> }): ReactNode {
@@ -55,6 +59,7 @@ export function PickMistakes({ draft }: { draft: OpenDraft<Batch> }): ReactNode 
   const { page, index, placed } = picking;
   const isShort = useWindowDimensions().height < SHORT_SCREEN;
   const saving = useTask();
+  const [addScheme, scheme] = useBatchScheme(draft, placed);
   // A change made while the batch is being saved would be left out of it.
   const lock = saving.busy && untouchable;
 
@@ -71,7 +76,7 @@ export function PickMistakes({ draft }: { draft: OpenDraft<Batch> }): ReactNode 
         <PickTools photos={batch.photos} picking={picking} tool={tool} onTool={setTool} />
         {!isShort && <BatchDetails draft={draft} />}
       </View>
-      <Row gap="sm">
+      <Row gap="sm" style={isShort && styles.apart}>
         {isShort && !saving.busy && <BatchDetails draft={draft} isCompact />}
         <View style={fill}>
           <SaveBatch
@@ -109,7 +114,12 @@ export function PickMistakes({ draft }: { draft: OpenDraft<Batch> }): ReactNode 
             markup={picking.markup}
             selected={picking.selected}
             tool={tool}
-            lookOf={(id) => lookOf(placed.find((box) => box.id === id))}
+            lookOf={(id) =>
+              lookOf(
+                batch,
+                placed.find((box) => box.id === id),
+              )
+            }
             onChange={picking.change}
             onSelect={picking.select}
             onTap={(at, scene) => tool === 'box' && tapToPick(picking, at, scene)}
@@ -128,13 +138,21 @@ export function PickMistakes({ draft }: { draft: OpenDraft<Batch> }): ReactNode 
           </>
         )}
       </View>
-      <PageMenu draft={draft} picking={picking} opened={opened} onOpen={open} />
+      <PageMenu
+        draft={draft}
+        picking={picking}
+        opened={opened}
+        onOpen={open}
+        onScheme={addScheme}
+      />
+      {scheme}
     </Screen>
   );
 }
 
 const useStyles = themedStyles(({ column, spacing }) => ({
   narrow: column(720),
+  apart: { marginTop: spacing.xs },
   top: { gap: spacing.xs, paddingBottom: spacing.xs, paddingHorizontal: spacing.gutter },
   bar: { flexDirection: 'row', paddingHorizontal: spacing.sm },
 }));

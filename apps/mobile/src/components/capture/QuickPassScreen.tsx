@@ -1,26 +1,44 @@
 // After a batch is saved: offers a pass through its questions while the exam is still fresh.
-import { counted } from '@mistake-journal/shared';
+import { counted, imagesOf, LIMITS, questionTitle } from '@mistake-journal/shared';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import FileCheck from 'lucide-react-native/icons/file-check';
 import { useMemo, type ReactNode } from 'react';
-import { quickPassOf, type QuickPass } from '../../features/capture/quickPass';
+import { shallowEqual } from 'react-redux';
+import { attachAnswers, quickPassOf, type QuickPass } from '../../features/capture/quickPass';
 import type { OpenDraft } from '../../features/drafts/OpenDraft';
 import { useDraftState } from '../../features/drafts/useDraft';
 import { selectQuestion } from '../../features/journal/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { Banner } from '../Banner';
+import { Badge } from '../Chip';
 import { WithDraft } from '../drafts/WithDraft';
 import { QuestionCard } from '../question/QuestionCard';
 import { RaisedButton } from '../RaisedButton';
 import { goBack, Screen } from '../Screen';
+import { TextButton } from '../TextButton';
+import { useMarkScheme } from './MarkScheme';
 import { QuickPassStep } from './QuickPassStep';
-
-function SavedCard({ id }: { id: string }): ReactNode {
-  const question = useAppSelector((state) => selectQuestion(state, id));
-  return question ? <QuestionCard question={question} /> : null;
-}
 
 function Pass({ draft, ids }: { draft: OpenDraft<QuickPass>; ids: string[] }): ReactNode {
   const { index } = useDraftState(draft);
+  const questions = useAppSelector(
+    (state) => ids.flatMap((id) => selectQuestion(state, id) ?? []),
+    shallowEqual,
+  );
+  const [addScheme, scheme] = useMarkScheme({
+    draft,
+    asked: questions.map((question) => ({
+      id: question.id,
+      number: question.origin?.printedNumber,
+      title: questionTitle(question),
+      room: LIMITS.imagesPerQuestion - question.imagePaths.length,
+    })),
+    onAttach: (matches) =>
+      attachAnswers(draft.journal, Object.fromEntries(matches.map((one) => [one.id, one.images]))),
+  });
+  const lacksAnswers = questions.some(
+    (question) => question.origin?.printedNumber && imagesOf(question, 'answer').length === 0,
+  );
   if (index !== undefined)
     return <QuickPassStep key={index} draft={draft} ids={ids} index={index} />;
   const footer = (
@@ -29,7 +47,7 @@ function Pass({ draft, ids }: { draft: OpenDraft<QuickPass>; ids: string[] }): R
         label={ids.length === 1 ? 'Add the answer now' : 'Add the answers now'}
         onPress={() => draft.update({ index: 0 })}
       />
-      <RaisedButton label="Done" tone="plain" onPress={goBack} />
+      <RaisedButton label="Done" tone="plain" onPress={() => draft.finish().then(goBack)} />
     </>
   );
   return (
@@ -39,9 +57,15 @@ function Pass({ draft, ids }: { draft: OpenDraft<QuickPass>; ids: string[] }): R
         icon={CircleCheck}
         message="While you still remember, you can add the right answer and why you missed it."
       />
-      {ids.map((id) => (
-        <SavedCard key={id} id={id} />
+      {lacksAnswers && (
+        <TextButton label="Add mark scheme" icon={FileCheck} onPress={() => void addScheme()} />
+      )}
+      {questions.map((question) => (
+        <QuestionCard key={question.id} question={question}>
+          {imagesOf(question, 'answer').length > 0 && <Badge label="With answer" tone="emerald" />}
+        </QuestionCard>
       ))}
+      {scheme}
     </Screen>
   );
 }

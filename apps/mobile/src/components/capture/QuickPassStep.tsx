@@ -22,6 +22,7 @@ import { ReflectionFields } from '../reflection/ReflectionFields';
 import { goBack, Screen } from '../Screen';
 import { Text } from '../Text';
 import { useTask } from '../useTask';
+import { AnswerPhotos } from './AnswerPhotos';
 
 interface Props {
   draft: OpenDraft<QuickPass>;
@@ -90,6 +91,7 @@ export function QuickPassStep({ draft, ids, index }: Props): ReactNode {
             value={entry.answer ?? question.answer}
             onChangeText={(answer) => change({ answer })}
           />
+          <AnswerPhotos draft={draft} question={question} />
           <ReflectionFields
             value={entry.reflection}
             subject={question.subject}

@@ -4,6 +4,7 @@ import type { Point, Rect, Tone } from '@mistake-journal/shared';
 import type { ReactNode } from 'react';
 import { Pressable, View, type ViewStyle } from 'react-native';
 import type { Pull } from '../../features/covers/shapes';
+import { NUMBER_DROP } from '../../features/covers/touches';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import { Text } from '../Text';
 
@@ -67,25 +68,27 @@ export function OutlineLine({ zoom, tone = 'violet', isFaint }: PartProps): Reac
   return <View style={[useStyles().fill, line, isFaint && { opacity: 0.45 }]} />;
 }
 
-/** Centred on the top right corner, or ending there if it holds more than a number. */
+/** Centred on the right side near its top, or ending there if it holds more than a number. */
 export function NumberBadge(props: PartProps & { text: string }): ReactNode {
   const { text, zoom, tone = 'violet', isFaint } = props;
   const { paper, onAccent, tones } = useTheme().colours;
   const { face } = tones[tone];
   const styles = useStyles();
   return (
-    <View style={[styles.corner, unzoomed(zoom)]}>
-      <View style={styles.badgeRoom}>
-        <View
-          style={[styles.badge, { borderColor: face, backgroundColor: isFaint ? paper : face }]}
-        >
-          <Text
-            look="caption"
-            allowFontScaling={false}
-            style={{ color: isFaint ? face : onAccent }}
+    <View style={[styles.side, { height: (2 * NUMBER_DROP) / zoom }]}>
+      <View style={unzoomed(zoom)}>
+        <View style={styles.badgeRoom}>
+          <View
+            style={[styles.badge, { borderColor: face, backgroundColor: isFaint ? paper : face }]}
           >
-            {text}
-          </Text>
+            <Text
+              look="caption"
+              allowFontScaling={false}
+              style={{ color: isFaint ? face : onAccent }}
+            >
+              {text}
+            </Text>
+          </View>
         </View>
       </View>
     </View>
@@ -143,7 +146,7 @@ export function ShapeOutline(props: Props): ReactNode {
 const useStyles = themedStyles(({ centred, colours, radii }) => ({
   fill: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
   tint: { opacity: 0.09 },
-  corner: { position: 'absolute', top: 0, right: 0 },
+  side: { position: 'absolute', top: 0, right: 0, maxHeight: '100%', justifyContent: 'center' },
   badgeRoom: {
     position: 'absolute',
     top: -BADGE / 2,

@@ -5,18 +5,12 @@ import Images from 'lucide-react-native/icons/images';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { addPhotos, pickInto, requireRoom } from '../../features/drafts/intake';
+import { requireRoom } from '../../features/drafts/intake';
 import type { OpenDraft } from '../../features/drafts/OpenDraft';
 import { useDraftPhotos } from '../../features/drafts/useDraft';
-import { useHandedOver } from '../../features/drafts/useHandedOver';
-import { CameraError, type CameraTrouble } from '../../lib/photos/types';
-import { showProblem } from '../../lib/toast';
 import { themedStyles } from '../../theme/useTheme';
-import { CameraBanner } from '../camera/CameraBanner';
-import { DashedFrame } from '../Card';
-import { Tools } from '../covers/ToolRow';
+import { PhotoSources } from '../drafts/PhotoSources';
 import { PhotoTile } from '../drafts/PhotoTile';
-import { PhotoTrouble } from '../drafts/PhotoTrouble';
 import { Hint } from '../Text';
 import { FormScanner } from './FormScanner';
 import { SelectedPhoto } from './SelectedPhoto';
@@ -25,32 +19,21 @@ export const FormPhotos = memo(function FormPhotos({ draft }: { draft: OpenDraft
   const styles = useStyles();
   const photos = useDraftPhotos(draft);
   const [selectedKey, select] = useState<string>();
-  const [trouble, setTrouble] = useState<CameraTrouble>();
   const [isScanning, setScanning] = useState(false);
   const selected = photos.find(({ key }) => key === selectedKey) ?? photos[0];
 
   const showFirst = ([first]: string[]): void => select((last) => first ?? last);
-  useHandedOver((handed) => showFirst(addPhotos(draft, handed, false)));
 
-  function pick(from: 'library' | 'camera'): void {
-    setTrouble(undefined);
-    pickInto(draft, from, false).then(showFirst, (error: unknown) =>
-      error instanceof CameraError ? setTrouble(error.trouble) : showProblem(error),
-    );
-  }
-
-  const sources = [
-    { icon: Camera, label: 'Camera', onPress: () => pick('camera') },
-    { icon: Images, label: 'Choose photos', onPress: () => pick('library') },
-    { icon: ScanLine, label: 'Scan', onPress: () => setScanning(requireRoom(draft)) },
-  ];
   return (
     <View style={styles.section}>
-      <DashedFrame style={styles.sources}>
-        <Tools buttons={sources.map((source) => ({ ...source, tone: 'violet' }))} />
-      </DashedFrame>
-      {trouble && <CameraBanner trouble={trouble} onRetry={() => pick('camera')} />}
-      <PhotoTrouble draft={draft} />
+      <PhotoSources
+        draft={draft}
+        isScan={false}
+        camera={{ icon: Camera, label: 'Camera' }}
+        library={{ icon: Images, label: 'Choose photos' }}
+        more={[{ icon: ScanLine, label: 'Scan', onPress: () => setScanning(requireRoom(draft)) }]}
+        onAdded={showFirst}
+      />
       {selected && (
         <>
           <Hint>
@@ -78,8 +61,7 @@ export const FormPhotos = memo(function FormPhotos({ draft }: { draft: OpenDraft
   );
 });
 
-const useStyles = themedStyles(({ radii, spacing }) => ({
+const useStyles = themedStyles(({ spacing }) => ({
   section: { gap: spacing.sm },
-  sources: { paddingVertical: spacing.xs, borderRadius: radii.md },
   tiles: { flexDirection: 'row', flexWrap: 'wrap' },
 }));

@@ -24,6 +24,8 @@ export type Grip =
 // In points on the screen, so that zooming in gives a finer brush and a closer aim.
 const REACH = 22;
 const NUMBER_REACH = 16;
+/** How far below a box's top its number lies, clear of the handle of the box above. */
+export const NUMBER_DROP = 20;
 const BRUSH = 14;
 const SMALLEST_FRAME = 12;
 const THINNEST_AREA = 6;
@@ -35,8 +37,9 @@ const apart = ({ shown }: Scene, a: Point, b: Point): number =>
  * Only two corners resize. The bottom left stays free, because that is where the drag for the
  * next question's box begins. The top right carries a box's number.
  */
-export function handlesOf({ x, y, width, height }: Rect): Record<Pull, Point> {
-  return { start: [x, y], end: [x + width, y + height], whole: [x + width, y] };
+function handlesOf({ shown }: Scene, { x, y, width, height }: Rect): Record<Pull, Point> {
+  const drop = Math.min(NUMBER_DROP / shown[1], height / 2);
+  return { start: [x, y], end: [x + width, y + height], whole: [x + width, y + drop] };
 }
 
 function touchesStroke(scene: Scene, { points }: Cover, reach: number, at: Point): boolean {
@@ -66,7 +69,7 @@ export function numberAt<Box extends { rect: Rect }>(
   boxes: readonly Box[],
   at: Point,
 ): Box | undefined {
-  const gapTo = ({ rect }: Box): number => apart(scene, handlesOf(rect).whole, at);
+  const gapTo = ({ rect }: Box): number => apart(scene, handlesOf(scene, rect).whole, at);
   return boxes.filter((box) => gapTo(box) <= NUMBER_REACH).sort((a, b) => gapTo(a) - gapTo(b))[0];
 }
 
@@ -86,7 +89,7 @@ function handleAt(scene: Scene, target: Target, at: Point): Pull | undefined {
   const rect = rectOf(scene.markup, target);
   if (!rect) return undefined;
   const pulls: Pull[] = target.kind === 'frame' ? ['start', 'end', 'whole'] : ['start', 'end'];
-  const gapTo = (pull: Pull): number => apart(scene, handlesOf(rect)[pull], at);
+  const gapTo = (pull: Pull): number => apart(scene, handlesOf(scene, rect)[pull], at);
   const [nearest] = pulls.sort((a, b) => gapTo(a) - gapTo(b));
   if (gapTo(nearest) <= REACH) return nearest;
   const cover = target.kind === 'cover' ? scene.markup.covers[target.index] : undefined;

@@ -3,11 +3,14 @@ import { PhotoError, type PhotoInput } from '@mistake-journal/scanner';
 import { counted } from '@mistake-journal/shared';
 import { newId } from '../../lib/ids';
 import { picker } from '../../lib/photos/picker';
+import { isPdf } from '../../lib/photos/types';
+import type { PdfFile } from '../../lib/reader/pdfFile';
 import { describeProblem } from '../../lib/problems';
 import { importPhoto, lastFilter, storePhoto, type ImportedPage } from '../../lib/scanner';
 import { showProblem, showToast } from '../../lib/toast';
 import { inColour, type DraftPhoto } from './draft';
 import type { OpenDraft } from './OpenDraft';
+import { storePdfPage } from './pdfPages';
 import { changePhoto, photoOf, replacePhoto, roomIn } from './photoEdits';
 
 function addNotice(draft: OpenDraft, notice: string): void {
@@ -22,19 +25,22 @@ function fail(draft: OpenDraft, key: string, error: unknown): boolean {
     return true;
   }
   replacePhoto(draft, key, []);
-  addNotice(draft, error.message);
+  const name = error.fileName;
+  const forPdf = `“${name}” is a PDF. To pick questions from it, open the camera and tap Files.`;
+  addNotice(draft, isPdf({ name }) ? forPdf : error.message);
   return false;
 }
 
 /** A long screenshot comes back as several pages, which may not all fit. */
 function arrive(draft: OpenDraft, photo: DraftPhoto, pages: ImportedPage[]): void {
-  const { key, name, filter, pdf } = photo;
+  const { key, name, isScan, filter, pdf } = photo;
   if (!photoOf(draft, key)) return;
   const kept = pages.slice(0, roomIn(draft) + 1).map(({ source, image }, index) => ({
     ...(index === 0 ? { key } : { key: newId(), cutFrom: key }),
     name: source.name,
     image,
     sourceSize: { width: source.width, height: source.height },
+    isScan,
     filter,
     pdf,
   }));
@@ -44,9 +50,12 @@ function arrive(draft: OpenDraft, photo: DraftPhoto, pages: ImportedPage[]): voi
   addNotice(draft, `${cut} ${draft.kind.limit.message}`);
 }
 
-async function store(draft: OpenDraft, { key, name, uri, stored }: DraftPhoto): Promise<string> {
+async function store(draft: OpenDraft, photo: DraftPhoto): Promise<string> {
+  const { key, name, uri = '', stored, pdf } = photo;
   if (stored) return stored;
-  const { path } = await storePhoto(draft.files, { uri: uri ?? '', name });
+  const path = pdf
+    ? await storePdfPage(draft, pdf)
+    : (await storePhoto(draft.files, { uri, name })).path;
   changePhoto(draft, key, { stored: path, uri: undefined });
   return path;
 }
@@ -76,7 +85,7 @@ async function takeIn(draft: OpenDraft, photos: readonly DraftPhoto[]): Promise<
 }
 
 /** Shows the photos at once, and prepares them in their turn. */
-export function admit(draft: OpenDraft, photos: DraftPhoto[]): Promise<number> {
+function admit(draft: OpenDraft, photos: DraftPhoto[]): Promise<number> {
   draft.update({ photos: [...draft.state.photos, ...photos], picking: undefined });
   return draft.track(takeIn(draft, photos));
 }
@@ -98,6 +107,20 @@ export function addPhotos(draft: OpenDraft, inputs: PhotoInput[], isScan: boolea
   if (keys.length < inputs.length) showToast(message);
   void draft.track(fill());
   return keys;
+}
+
+/** A PDF's pages stay as they are: uncropped, and without a filter. Gives their keys. */
+export async function addPdfPages(
+  draft: OpenDraft,
+  { uri, path, name }: PdfFile,
+  pages: readonly number[],
+): Promise<string[]> {
+  await draft.files.adopt('sources', path, uri);
+  const photos = pages
+    .slice(0, roomIn(draft))
+    .map((page) => ({ key: newId(), name: `${name}, page ${page}`, pdf: { path, name, page } }));
+  void admit(draft, photos);
+  return photos.map(({ key }) => key);
 }
 
 /** False, with a message that names the limit, when the draft can take no more. */

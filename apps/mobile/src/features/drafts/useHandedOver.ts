@@ -1,10 +1,10 @@
 // Hears of photos that are pasted into, or dropped on, the screen that is on show.
-import type { PhotoInput } from '@mistake-journal/scanner';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { picker } from '../../lib/photos/picker';
+import type { PickedFile } from '../../lib/photos/types';
 
-export function useHandedOver(onPhotos: (photos: PhotoInput[]) => void): void {
+export function useHandedOver(onPhotos: (photos: PickedFile[]) => void): void {
   const isFocused = useIsFocused();
   const receive = useEffectEvent(onPhotos);
   useEffect(

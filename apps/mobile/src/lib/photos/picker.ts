@@ -5,7 +5,7 @@ import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
 import { log } from '../log';
 import { requireCamera } from './permission';
-import { CameraError, type PhotoPicker } from './types';
+import { CameraError, PDF_TYPE, type PhotoPicker } from './types';
 
 // Android's words where no app can take a photo. Every iPhone and iPad has a camera.
 const NO_CAMERA = /failed to resolve activity/i;
@@ -39,6 +39,14 @@ export const picker: PhotoPicker = {
         selectionLimit: most,
       }),
     ),
+
+  async chooseFiles(wanted) {
+    const { result } =
+      wanted === 'one PDF'
+        ? await File.pickFileAsync({ mimeTypes: [PDF_TYPE] })
+        : await File.pickFileAsync({ mimeTypes: [PDF_TYPE, 'image/*'], multipleFiles: true });
+    return [result ?? []].flat().map(({ uri, name, type }) => ({ uri, name, type }));
+  },
 
   async take() {
     await requireCamera(ImagePicker);

@@ -1,19 +1,22 @@
 // Photos in a browser: chosen, pasted or dropped. expo-image-picker's web side loads every file
 // before it answers, and fails the whole pick over one that is no image.
-import type { PhotoInput } from '@mistake-journal/scanner';
-import type { PhotoPicker } from './types';
+import { PDF_TYPE, type PhotoPicker, type PickedFile } from './types';
 
-function photosOf(files: FileList | null | undefined): PhotoInput[] {
-  return Array.from(files ?? [], (file) => ({ uri: URL.createObjectURL(file), name: file.name }));
+function photosOf(files: FileList | null | undefined): PickedFile[] {
+  return Array.from(files ?? [], (file) => ({
+    uri: URL.createObjectURL(file),
+    name: file.name,
+    type: file.type,
+  }));
 }
 
-function askForFiles(attribute: string, value: string): Promise<PhotoInput[]> {
+function askForFiles(accept: string, attributes: Record<string, string>): Promise<PickedFile[]> {
   const input = Object.assign(document.createElement('input'), {
     type: 'file',
-    accept: 'image/*',
+    accept,
     hidden: true,
   });
-  input.setAttribute(attribute, value);
+  for (const [name, value] of Object.entries(attributes)) input.setAttribute(name, value);
   // Safari reports no change for an input that is not in the page.
   document.body.append(input);
   return new Promise((resolve) => {
@@ -31,8 +34,12 @@ const isTyping = ({ target }: Event): boolean =>
   target instanceof HTMLTextAreaElement || target instanceof HTMLInputElement;
 
 export const picker: PhotoPicker = {
-  choose: () => askForFiles('multiple', ''),
-  take: () => askForFiles('capture', 'environment'),
+  choose: () => askForFiles('image/*', { multiple: '' }),
+  chooseFiles: (wanted) =>
+    wanted === 'one PDF'
+      ? askForFiles(PDF_TYPE, {})
+      : askForFiles(`${PDF_TYPE},image/*`, { multiple: '' }),
+  take: () => askForFiles('image/*', { capture: 'environment' }),
   hasInterrupted: async () => false,
   takeInterrupted: async () => [],
   release: (uri) => URL.revokeObjectURL(uri),

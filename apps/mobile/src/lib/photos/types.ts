@@ -11,9 +11,19 @@ export class CameraError extends Error {
   }
 }
 
+/** `type` is its media type, where the system knows that. */
+export type PickedFile = PhotoInput & { type?: string };
+
+export const PDF_TYPE = 'application/pdf';
+
+export const isPdf = ({ name, type }: Omit<PickedFile, 'uri'>): boolean =>
+  type === PDF_TYPE || /\.pdf$/i.test(name);
+
 export interface PhotoPicker {
   /** In the order in which they were picked. More than `most` may come back. */
   choose(most: number): Promise<PhotoInput[]>;
+  /** Opens the system's files. */
+  chooseFiles(wanted: 'one PDF' | 'PDFs and photos'): Promise<PickedFile[]>;
   /** Opens the system's camera. Rejects with a CameraError where it cannot. */
   take(): Promise<PhotoInput[]>;
   /** What was picked while Android had ended the app. It is handed over once. */
@@ -22,7 +32,7 @@ export interface PhotoPicker {
   /** Frees the picker's or the camera's copy of a photo that has been stored. */
   release(uri: string): void;
   /** Hears of files that are pasted or dropped, until the returned function is called. */
-  onHandedOver(listener: (photos: PhotoInput[]) => void): () => void;
+  onHandedOver(listener: (files: PickedFile[]) => void): () => void;
   /** Absent where the app cannot open the place in which permissions are changed. */
   openSettings?(): void;
 }
