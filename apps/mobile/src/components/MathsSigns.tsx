@@ -24,6 +24,9 @@ const SIGNS = {
   θ: 'Theta',
 };
 
+/** The row outstays the focus, or the page would shift under the tap that took the focus away. */
+const LINGER_MS = 300;
+
 /** Types a sign into the field that has the focus. */
 type Typist = Watched<(sign: string) => void>;
 
@@ -102,7 +105,7 @@ export function useMathsSigns(
     if (!isOn || !typist) return undefined;
     const mine = (sign: string): void => type(sign);
     typist.set(mine);
-    return () => void (typist.get() === mine && typist.set(undefined));
+    return () => void setTimeout(() => typist.get() === mine && typist.set(undefined), LINGER_MS);
   }, [isOn, typist]);
 
   return ({ nativeEvent }) => void (reported.current = nativeEvent.selection);

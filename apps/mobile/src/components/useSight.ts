@@ -8,6 +8,16 @@ export interface Sight {
   show(view: View | null): void;
   /** Shows the view now and after every change of size, until it is given another or null. */
   follow(view: View | null): void;
+  scrollBy(distance: number): void;
+  /** Glides by a share of the column's height. */
+  turn(share: number): void;
+}
+
+export interface Frame {
+  top: number;
+  height: number;
+  /** The height of all of the content. */
+  whole: number;
 }
 
 interface Wiring {
@@ -18,12 +28,12 @@ interface Wiring {
 }
 
 /** It scrolls as little as it can. Of a view that is too tall to fit, it shows the given end. */
-export function useSight(end: 'top' | 'bottom'): Wiring {
+export function useSight(end: 'top' | 'bottom', onFrame?: (frame: Frame) => void): Wiring {
   const margin = useTheme().spacing.sm;
   const animated = !useReducedMotion();
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
-  const frame = useRef({ top: 0, height: 0 });
+  const frame = useRef<Frame>({ top: 0, height: 0, whole: 0 });
   const followed = useRef<View | null>(null);
 
   return useMemo(() => {
@@ -39,20 +49,39 @@ export function useSight(end: 'top' | 'bottom'): Wiring {
         if (y !== frame.current.top) scroller.current?.scrollTo({ y, animated });
       });
     }
+    function note(change: Partial<Frame>): void {
+      Object.assign(frame.current, change);
+      onFrame?.(frame.current);
+    }
+    function move(distance: number, glides: boolean): void {
+      const { top, height, whole } = frame.current;
+      const y = Math.max(0, Math.min(whole - height, top + distance));
+      // The scroll event may come later than the next move.
+      if (!glides) note({ top: y });
+      scroller.current?.scrollTo({ y, animated: glides });
+    }
     return {
       content,
-      sight: { show, follow: (view) => show((followed.current = view)) },
+      sight: {
+        show,
+        follow: (view) => show((followed.current = view)),
+        scrollBy: (distance) => move(distance, false),
+        turn: (share) => move(share * frame.current.height, animated),
+      },
       scrolling: {
         ref: scroller,
         scrollEventThrottle: 16,
-        onScroll: ({ nativeEvent }) => void (frame.current.top = nativeEvent.contentOffset.y),
+        onScroll: ({ nativeEvent }) => note({ top: nativeEvent.contentOffset.y }),
         onLayout: ({ nativeEvent }) => {
-          frame.current.height = nativeEvent.layout.height;
+          note({ height: nativeEvent.layout.height });
           show(followed.current);
         },
         // In a text that has outgrown the column, the system keeps the caret in sight.
-        onContentSizeChange: () => show(followed.current, true),
+        onContentSizeChange: (_width, whole) => {
+note({ whole });
+show(followed.current, true);
+},
       },
     };
-  }, [margin, animated, end]);
+  }, [margin, animated, end, onFrame]);
 }

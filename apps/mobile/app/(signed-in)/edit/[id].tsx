@@ -3,5 +3,6 @@ import type { ReactNode } from 'react';
 import { EditScreen } from '../../../src/components/form/FormScreens';
 
 export default function EditRoute(): ReactNode {
-  return <EditScreen id={useLocalSearchParams<{ id: string }>().id} />;
+  const { id, answer } = useLocalSearchParams<{ id: string; answer?: string }>();
+  return <EditScreen id={id} isRevealed={answer === 'shown'} />;
 }

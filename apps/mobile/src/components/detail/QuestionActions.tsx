@@ -13,12 +13,19 @@ import { showToast } from '../../lib/toast';
 import { themedStyles } from '../../theme/useTheme';
 import { Card } from '../Card';
 import { ProblemLine } from '../Field';
+import { openEdit } from '../form/openEdit';
 import { IconButtons, type ButtonList } from '../IconButton';
 import { AddToNotebookSheet } from '../notebooks/AddToNotebookSheet';
 import { goBack } from '../Screen';
 import { useTask } from '../useTask';
 
-export function QuestionActions({ question }: { question: Question }): ReactNode {
+export function QuestionActions({
+  question,
+  isRevealed,
+}: {
+  question: Question;
+  isRevealed: boolean;
+}): ReactNode {
   const { id } = question;
   const { journal } = useAccount();
   const styles = useStyles();
@@ -37,7 +44,7 @@ export function QuestionActions({ question }: { question: Question }): ReactNode
   }
 
   const actions: ButtonList = [
-    { icon: Pencil, label: 'Edit', onPress: () => router.push(`/edit/${id}`) },
+    { icon: Pencil, label: 'Edit', onPress: () => openEdit(id, isRevealed) },
     { icon: Copy, label: 'Duplicate', onPress: () => task.run(duplicate) },
     { icon: NotebookPen, label: 'Add to notebook', onPress: () => setFiling(true) },
     { icon: Trash, label: 'Delete', tone: 'rose', onPress: () => task.run(remove) },

@@ -15,7 +15,7 @@ import { useFocusedSelector } from '../../store/hooks';
 import { Card } from '../Card';
 import { EmptyState } from '../EmptyState';
 import { ImageStack } from '../images/ImageStack';
-import { AnswerCard, hasAnswer } from '../question/AnswerCard';
+import { AnswerCard } from '../question/AnswerCard';
 import { ImportantButton } from '../question/ImportantButton';
 import { RaisedButton } from '../RaisedButton';
 import { ReflectionHistory } from '../reflection/ReflectionHistory';
@@ -67,15 +67,9 @@ function Detail({ question }: { question: Question }): ReactNode {
         tone="plain"
         onPress={() => setRevealed(!isRevealed)}
       />
-      {isRevealed && (
-        <AnswerCard question={question}>
-          {!hasAnswer(question) && (
-            <Text tone="soft">None written yet. Edit the question to add one.</Text>
-          )}
-        </AnswerCard>
-      )}
+      {isRevealed && <AnswerCard question={question} />}
       <QuestionFacts question={question} />
-      <QuestionActions question={question} />
+      <QuestionActions question={question} isRevealed={isRevealed} />
       <ReflectionHistory question={question} isRevealed={isRevealed} />
     </Screen>
   );

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { requireRoom } from '../../features/drafts/intake';
 import type { OpenDraft } from '../../features/drafts/OpenDraft';
 import { useDraftPhotos } from '../../features/drafts/useDraft';
+import { isAnswerPhoto } from '../../features/form/formPhotos';
 import { themedStyles } from '../../theme/useTheme';
 import { PhotoSources } from '../drafts/PhotoSources';
 import { PhotoTile } from '../drafts/PhotoTile';
@@ -15,12 +16,20 @@ import { Hint } from '../Text';
 import { FormScanner } from './FormScanner';
 import { SelectedPhoto } from './SelectedPhoto';
 
-export const FormPhotos = memo(function FormPhotos({ draft }: { draft: OpenDraft }): ReactNode {
+interface Props {
+  draft: OpenDraft;
+  /** Leaves out the answer photos that the form opened with. */
+  hidesAnswers?: boolean;
+}
+
+export const FormPhotos = memo(function FormPhotos({ draft, hidesAnswers }: Props): ReactNode {
   const styles = useStyles();
   const photos = useDraftPhotos(draft);
   const [selectedKey, select] = useState<string>();
   const [isScanning, setScanning] = useState(false);
-  const selected = photos.find(({ key }) => key === selectedKey) ?? photos[0];
+  const [answerKeys] = useState(() => photos.filter(isAnswerPhoto).map(({ key }) => key));
+  const shown = photos.filter(({ key }) => !(hidesAnswers && answerKeys.includes(key)));
+  const selected = shown.find(({ key }) => key === selectedKey) ?? shown[0];
 
   const showFirst = ([first]: string[]): void => select((last) => first ?? last);
 
@@ -40,18 +49,21 @@ export const FormPhotos = memo(function FormPhotos({ draft }: { draft: OpenDraft
             {photos.length} of {LIMITS.imagesPerQuestion} images
           </Hint>
           <View role="radiogroup" aria-label="Images" style={styles.tiles}>
-            {photos.map((photo, index) => (
-              <PhotoTile
-                key={photo.key}
-                photo={photo}
-                label={`Image ${index + 1}`}
-                badge={photo.image?.role === 'answer' ? 'A' : String(index + 1)}
-                isSelected={photo === selected}
-                onSelect={select}
-              />
-            ))}
+            {photos.map(
+              (photo, index) =>
+                shown.includes(photo) && (
+                  <PhotoTile
+                    key={photo.key}
+                    photo={photo}
+                    label={`Image ${index + 1}`}
+                    badge={photo.image?.role === 'answer' ? 'A' : String(index + 1)}
+                    isSelected={photo === selected}
+                    onSelect={select}
+                  />
+                ),
+            )}
           </View>
-          <SelectedPhoto draft={draft} photo={selected} onSelect={select} />
+          <SelectedPhoto draft={draft} photo={selected} shown={shown} onSelect={select} />
         </>
       )}
       {isScanning && (

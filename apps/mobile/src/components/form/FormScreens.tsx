@@ -17,7 +17,7 @@ export function AddScreen(): ReactNode {
   );
 }
 
-export function EditScreen({ id }: { id: string }): ReactNode {
+export function EditScreen({ id, isRevealed }: { id: string; isRevealed: boolean }): ReactNode {
   const { journal } = useAccount();
   const title = 'Edit question';
   // Read once, so that a change or a delete from another device cannot disturb the typing.
@@ -27,7 +27,7 @@ export function EditScreen({ id }: { id: string }): ReactNode {
   }, [journal, id]);
   return kind ? (
     <WithDraft kind={kind} title={title}>
-      {(held) => <QuestionForm {...held} title={title} />}
+      {(held) => <QuestionForm {...held} title={title} hidesAnswer={!isRevealed} />}
     </WithDraft>
   ) : (
     <Screen title={title} leave="close">

@@ -1,10 +1,12 @@
 // The Add and Edit form.
 import { titleParts } from '@mistake-journal/shared';
 import { router } from 'expo-router';
+import Eye from 'lucide-react-native/icons/eye';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useDraftState, type HeldDraft } from '../../features/drafts/useDraft';
 import type { Problems } from '../../features/form/details';
 import { formStartingWith, type FormDraft, type FormValues } from '../../features/form/formDraft';
+import { isAnswerPhoto } from '../../features/form/formPhotos';
 import { saveForm } from '../../features/form/saveForm';
 import { selectQuestion } from '../../features/journal/selectors';
 import { showToast } from '../../lib/toast';
@@ -24,12 +26,17 @@ import { DetailInputs } from './DetailInputs';
 import { FormPhotos } from './FormPhotos';
 import { MistakeInputs } from './MistakeInputs';
 
-export function QuestionForm(props: HeldDraft<FormDraft> & { title: string }): ReactNode {
+export function QuestionForm(
+  props: HeldDraft<FormDraft> & { title: string; hidesAnswer?: boolean },
+): ReactNode {
   const { draft, isResumed, restart, title } = props;
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const { values, editedId, photos } = useDraftState(draft);
   const [problems, setProblems] = useState<Problems>({});
+  const [isAnswerHidden, setAnswerHidden] = useState(
+    () => props.hidesAnswer && (values.answer.trim() !== '' || photos.some(isAnswerPhoto)),
+  );
   const saving = useTask();
   const usualTitle = useAppSelector((state) => {
     const question = editedId && selectQuestion(state, editedId);
@@ -88,20 +95,26 @@ export function QuestionForm(props: HeldDraft<FormDraft> & { title: string }): R
           label="Question"
           placeholder="Type it, or add a photo below"
           multiline
+          maths
           value={values.text}
           aria-invalid={Boolean(problems.text)}
           onChangeText={(text) => change({ text })}
           style={styles.question}
         />
-        <FormPhotos draft={draft} />
-        <Field
-          label="Answer"
-          placeholder="Stays hidden until you ask for it"
-          multiline
-          value={values.answer}
-          problem={problems.answer}
-          onChangeText={(answer) => change({ answer })}
-        />
+        <FormPhotos draft={draft} hidesAnswers={isAnswerHidden} />
+        {isAnswerHidden ? (
+          <TextButton label="Show answer" icon={Eye} onPress={() => setAnswerHidden(false)} />
+        ) : (
+          <Field
+            label="Answer"
+            placeholder="Stays hidden until you ask for it"
+            multiline
+            maths
+            value={values.answer}
+            problem={problems.answer}
+            onChangeText={(answer) => change({ answer })}
+          />
+        )}
       </Card>
       <Card style={styles.section}>
         <Text look="subheading">Where it is from</Text>

@@ -33,16 +33,18 @@ const MOVES = {
 interface Props {
   draft: OpenDraft;
   photo: DraftPhoto;
+  /** The photos that the viewer may step through. */
+  shown: readonly DraftPhoto[];
   onSelect: (key: string) => void;
 }
 
-export function SelectedPhoto({ draft, photo, onSelect }: Props): ReactNode {
+export function SelectedPhoto({ draft, photo, shown, onSelect }: Props): ReactNode {
   const styles = useStyles();
   const [open, setOpen] = useState<'viewer' | 'crop' | 'covers'>();
   const { photos } = draft.state;
   const { key, image } = photo;
   const index = photos.indexOf(photo);
-  const images = readyImages(photos);
+  const images = readyImages(shown);
   const { width, height } = (image && sizeOf(image)) ?? { width: 1, height: 1 };
   const disabled = !image || photo.isBusy;
   const close = (): void => setOpen(undefined);

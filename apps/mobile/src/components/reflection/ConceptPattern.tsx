@@ -1,5 +1,5 @@
 // Says when a concept was forgotten on other questions too, and leads to them.
-import { counted } from '@mistake-journal/shared';
+import { counted, tidySpacing } from '@mistake-journal/shared';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Repeat from 'lucide-react-native/icons/repeat-2';
@@ -31,8 +31,8 @@ export function ConceptPattern(props: { concept: string; questionId: string }): 
     <>
       <Tappable onPress={() => setListed(PAGE)} style={styles.note}>
         <Repeat size={18} color={ink} />
-        <Text look="smallStrong" tone="amber" style={fill}>
-          {`You have missed this concept on ${counted(others.length, 'other question')}`}
+        <Text look="smallStrong" tone="amber" numberOfLines={3} style={fill}>
+          {`You have missed “${tidySpacing(concept)}” on ${counted(others.length, 'other question')}`}
         </Text>
         <ChevronRight size={18} color={ink} />
       </Tappable>

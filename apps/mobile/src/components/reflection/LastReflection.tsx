@@ -1,10 +1,11 @@
-// What was written last time, to reuse in one tap. The ones before it open on request.
-import { counted, type ReviewLog } from '@mistake-journal/shared';
+// The latest that was written for each part, to reuse in one tap. Earlier reflections open on request.
+import { counted, type Reflection, type ReviewLog } from '@mistake-journal/shared';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { agoWords } from '../../features/clock/dateWords';
+import { latestParts } from '../../features/reflection/reflection';
 import { tapFeedback } from '../../lib/haptics';
 import { themedStyles } from '../../theme/useTheme';
 import { Card } from '../Card';
@@ -17,7 +18,7 @@ import { Timeline } from './Timeline';
 interface Props {
   /** The logs that have a reflection, oldest first. */
   logs: readonly ReviewLog[];
-  onReuse: (log: ReviewLog) => void;
+  onReuse: (reflection: Reflection) => void;
 }
 
 export function LastReflection({ logs, onReuse }: Props): ReactNode {
@@ -26,6 +27,7 @@ export function LastReflection({ logs, onReuse }: Props): ReactNode {
   const [reusedId, setReusedId] = useState<string>();
   const last = logs.at(-1);
   if (!last) return null;
+  const latest = latestParts(logs);
   const earlier = logs.slice(0, -1);
   return (
     <Card style={styles.card}>
@@ -37,11 +39,11 @@ export function LastReflection({ logs, onReuse }: Props): ReactNode {
           onPress={() => {
             tapFeedback();
             setReusedId(last.id);
-            onReuse(last);
+            onReuse(latest);
           }}
         />
       </View>
-      <ReflectionTexts reflection={last} />
+      <ReflectionTexts reflection={latest} />
       {earlier.length > 0 && (
         <TextButton
           label={counted(earlier.length, 'earlier reflection')}

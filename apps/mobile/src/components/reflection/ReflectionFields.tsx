@@ -1,6 +1,6 @@
 // The three-part reflection as a form: why, concept and method, each optional.
 import { MISTAKE_TYPE_LABELS, MISTAKE_TYPES, type Reflection } from '@mistake-journal/shared';
-import { useRef, type ReactNode } from 'react';
+import { Fragment, useRef, type ReactNode } from 'react';
 import { View, type TextInput } from 'react-native';
 import { PART_LABELS, PARTS, problemWith, type Part } from '../../features/reflection/reflection';
 import { themedStyles } from '../../theme/useTheme';
@@ -24,12 +24,14 @@ interface Props {
   subject?: string;
   /** Shown under the concept. */
   conceptNote?: ReactNode;
+  /** Shown under the correct method. */
+  methodNote?: ReactNode;
   /** Given the view of the part that is being typed in, or null once none is. */
   onTyping?: (part: View | null) => void;
 }
 
 export function ReflectionFields(props: Props): ReactNode {
-  const { value, onChange, subject, conceptNote, onTyping } = props;
+  const { value, onChange, subject, conceptNote, methodNote, onTyping } = props;
   const styles = useStyles();
   const inputs = useRef<(TextInput | null)[]>([]);
   const views = useRef<(View | null)[]>([]);
@@ -61,35 +63,38 @@ export function ReflectionFields(props: Props): ReactNode {
   return PARTS.map((part, index) => {
     const isLast = index === PARTS.length - 1;
     return (
-      <View key={part} ref={(view) => void (views.current[index] = view)} collapsable={false}>
-        <View aria-hidden style={styles.label}>
-          <PartNumber part={part} />
-          <Text look="smallStrong">{PART_LABELS[part]}</Text>
+      <Fragment key={part}>
+        <View ref={(view) => void (views.current[index] = view)} collapsable={false}>
+          <View aria-hidden style={styles.label}>
+            <PartNumber part={part} />
+            <Text look="smallStrong">{PART_LABELS[part]}</Text>
+          </View>
+          <Field
+            ref={(input) => void (inputs.current[index] = input)}
+            label={PART_LABELS[part]}
+            hideLabel
+            multiline
+            maths
+            placeholder={PLACEHOLDERS[part]}
+            value={value[part]}
+            problem={problemWith(part, value[part])}
+            onChangeText={(text) => onChange({ ...value, [part]: text })}
+            onFocus={() => onTyping?.(views.current[index])}
+            onBlur={() => onTyping?.(null)}
+            style={isLast && styles.roomy}
+            // The method keeps Return for its steps. Phones read submitBehavior; the web, blurOnSubmit.
+            {...(!isLast && {
+              enterKeyHint: 'next',
+              submitBehavior: 'submit',
+              blurOnSubmit: true,
+              onSubmitEditing: () => inputs.current[index + 1]?.focus(),
+            })}
+          />
+          {shortcuts[part]}
+          {part === 'concept' && conceptNote}
         </View>
-        <Field
-          ref={(input) => void (inputs.current[index] = input)}
-          label={PART_LABELS[part]}
-          hideLabel
-          multiline
-          maths
-          placeholder={PLACEHOLDERS[part]}
-          value={value[part]}
-          problem={problemWith(part, value[part])}
-          onChangeText={(text) => onChange({ ...value, [part]: text })}
-          onFocus={() => onTyping?.(views.current[index])}
-          onBlur={() => onTyping?.(null)}
-          style={isLast && styles.roomy}
-          // The method keeps Return for its steps. Phones read submitBehavior; the web, blurOnSubmit.
-          {...(!isLast && {
-            enterKeyHint: 'next',
-            submitBehavior: 'submit',
-            blurOnSubmit: true,
-            onSubmitEditing: () => inputs.current[index + 1]?.focus(),
-          })}
-        />
-        {shortcuts[part]}
-        {part === 'concept' && conceptNote}
-      </View>
+        {isLast && methodNote}
+      </Fragment>
     );
   });
 }

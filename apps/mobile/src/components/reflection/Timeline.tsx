@@ -1,5 +1,5 @@
 // Reviews down a line, newest first, each with its grade and its reflection.
-import { isFirstReflection, type ReviewLog } from '@mistake-journal/shared';
+import { isFirstReflection, type Reflection, type ReviewLog } from '@mistake-journal/shared';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -19,12 +19,12 @@ const FIRST_REFLECTION = { label: 'First reflection', tone: 'violet' } as const;
 interface Props {
   /** Oldest first. */
   logs: readonly ReviewLog[];
-  /** Logs from before this time show their grade only. */
-  hideBefore?: number;
+  /** What to show of a log in place of its reflection, which then cannot be corrected. */
+  censored?: (log: ReviewLog) => Reflection | undefined;
   onCorrect?: (log: ReviewLog) => void;
 }
 
-export function Timeline({ logs, hideBefore = 0, onCorrect }: Props): ReactNode {
+export function Timeline({ logs, censored, onCorrect }: Props): ReactNode {
   const { colours } = useTheme();
   const styles = useStyles();
   const [count, setCount] = useState(PAGE);
@@ -36,7 +36,7 @@ export function Timeline({ logs, hideBefore = 0, onCorrect }: Props): ReactNode 
           const isFirst = isFirstReflection(log, logs);
           const { label, tone } = isFirst ? FIRST_REFLECTION : GRADE_LOOKS[log.grade];
           const date = dateWords(log.at, Date.now());
-          const isOpen = log.at >= hideBefore;
+          const inPart = censored?.(log);
           return (
             <Row key={log.id} role="listitem" gap="sm" stretch>
               <View style={styles.rail}>
@@ -51,7 +51,7 @@ export function Timeline({ logs, hideBefore = 0, onCorrect }: Props): ReactNode 
                     {log.practice && !isFirst && <Badge label="Practice" />}
                     <Hint>{date}</Hint>
                   </PillRow>
-                  {isOpen && onCorrect && (
+                  {!inPart && onCorrect && (
                     <IconButton
                       icon={Pencil}
                       tone="violet"
@@ -60,7 +60,7 @@ export function Timeline({ logs, hideBefore = 0, onCorrect }: Props): ReactNode 
                     />
                   )}
                 </View>
-                {isOpen && <ReflectionTexts reflection={log} />}
+                <ReflectionTexts reflection={inPart ?? log} />
               </View>
             </Row>
           );

@@ -1,17 +1,20 @@
-// The sitting's raised buttons, always in the same place: Show answer, then the grades, then Done.
+// The sitting's raised buttons, always in the same place: Show answer, then the grades, then what follows.
 import { GRADES, type Moment } from '@mistake-journal/shared';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { GRADE_LOOKS, intervalWords } from '../../features/review/gradeWords';
-import { selectProgress, selectTurnQuestion } from '../../features/review/selectors';
-import { isPractice } from '../../features/review/sitting';
+import {
+  selectIsPracticeGrade,
+  selectTurn,
+  selectTurnQuestion,
+} from '../../features/review/selectors';
 import type { SittingControls } from '../../features/review/useSittingControls';
 import { useAppSelector } from '../../store/hooks';
 import { themedStyles } from '../../theme/useTheme';
 import { fill } from '../layout';
 import { RaisedButton } from '../RaisedButton';
-import { goBack } from '../Screen';
+import { EndButtons } from './EndButtons';
 
 interface Props {
   moment: Moment;
@@ -20,12 +23,13 @@ interface Props {
 
 export function BottomBar({ moment, controls }: Props): ReactNode {
   const styles = useStyles();
-  const progress = useAppSelector(selectProgress);
   const question = useAppSelector(selectTurnQuestion);
-  const turn = progress?.turn;
+  const turn = useAppSelector(selectTurn);
+  const isMissPractice = useAppSelector((state) => selectIsPracticeGrade(state, 'again', moment));
+  const isPassPractice = useAppSelector((state) => selectIsPracticeGrade(state, 'good', moment));
   return (
     <View style={styles.bar}>
-      {!turn && <RaisedButton label="Done" onPress={goBack} style={fill} />}
+      {!turn && <EndButtons moment={moment} />}
       {turn && !turn.isRevealed && (
         <>
           <RaisedButton label="Show answer" onPress={controls.reveal} style={fill} />
@@ -38,14 +42,14 @@ export function BottomBar({ moment, controls }: Props): ReactNode {
           />
         </>
       )}
-      {progress?.turn?.isRevealed &&
+      {turn?.isRevealed &&
         question &&
         GRADES.map((grade) => (
           <RaisedButton
             key={grade}
             {...GRADE_LOOKS[grade]}
             detail={
-              isPractice(progress, question.srs, moment)
+              (grade === 'again' ? isMissPractice : isPassPractice)
                 ? 'no change'
                 : intervalWords(question.srs, grade, moment)
             }

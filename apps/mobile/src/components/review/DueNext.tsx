@@ -10,8 +10,8 @@ import { selectQuestions } from '../../features/journal/selectors';
 import { selectSteps } from '../../features/review/selectors';
 import { comingBack } from '../../features/review/sitting';
 import { moveOn } from '../../features/review/sittingActions';
-import { nextDueDay } from '../../features/review/summary';
-import { useToday } from '../../features/today/useToday';
+import { outlookOf } from '../../features/today/outlook';
+import { countOf, useToday } from '../../features/today/useToday';
 import { useAppDispatch, useAppSelector, useFocusedSelector } from '../../store/hooks';
 import { useTheme } from '../../theme/useTheme';
 import { Card } from '../Card';
@@ -33,16 +33,15 @@ function Line({ icon: Icon, words }: { icon: LucideIcon; words: string }): React
 
 export function DueNext({ moment }: { moment: Moment }): ReactNode {
   const dispatch = useAppDispatch();
-  const today = useToday(moment);
-  const nextDay = nextDueDay(useFocusedSelector(selectQuestions), moment);
-  const returning = comingBack(useAppSelector(selectSteps));
   // The moment can be a tick older than the grade that has just been given.
   const now = Math.max(moment.now, Date.now());
-  const waiting = returning.filter(({ backAt }) => backAt > now);
-  const back = returning.length - waiting.length;
-  const others = Math.max(0, today.due.length + today.fresh.length - back);
+  const today = useToday(moment);
+  const { backSoon: waiting, nextDay } = outlookOf(useFocusedSelector(selectQuestions), moment);
+  const steps = useAppSelector(selectSteps);
+  const back = comingBack(steps).filter(({ backAt }) => backAt <= now).length;
+  const others = Math.max(0, countOf(today) - back);
   const minutes =
-    waiting.length && counted(Math.ceil((waiting[0].backAt - now) / MINUTE), 'minute');
+    waiting.length && counted(Math.max(1, Math.round((waiting[0] - now) / MINUTE)), 'minute');
   return (
     <Card>
       <Text look="subheading">Due next</Text>
@@ -61,7 +60,9 @@ export function DueNext({ moment }: { moment: Moment }): ReactNode {
           words={`${areWords(nextDay.count)} due ${untilWords(nextDay.at, now)}.`}
         />
       )}
-      {!returning.length && !others && !nextDay && <Line icon={Sun} words="Nothing is due." />}
+      {!back && !waiting.length && !others && !nextDay && (
+        <Line icon={Sun} words="Nothing is due." />
+      )}
       {back > 0 && <RaisedButton label="Continue review" onPress={() => dispatch(moveOn())} />}
     </Card>
   );

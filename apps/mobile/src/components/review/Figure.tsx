@@ -1,19 +1,49 @@
-// One of the question's images, as wide as the screen, to zoom into and draw on where it lies.
+// One of the question's images without its blank margins, to zoom into and draw on where it lies.
 import type { QuestionImage, Size } from '@mistake-journal/shared';
-import { useCallback, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import Maximize from 'lucide-react-native/icons/maximize-2';
+import { use, useCallback, useMemo, useState, type ReactNode } from 'react';
+import { View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { INK_WIDTH } from '../../features/review/ink';
+import type { Trim } from '../../features/review/trim';
+import { useTrim } from '../../features/review/useTrim';
+import type { Touch } from '../../lib/turnedTouch';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import { CoveredImage, sizeOf } from '../images/CoveredImage';
-import { useZoom } from '../images/useZoom';
+import { useZoom, type Zoom } from '../images/useZoom';
+import { Ink, type InkView } from '../reflection/Ink';
 import { useLayoutSize } from '../useLayoutSize';
-import { Ink, usePen, useStrokes, type Touch } from './Ink';
+import { IsSideways } from './Sideways';
+import { usePen, useStrokes } from './usePen';
 
 const UNMEASURED: Size = { width: 1, height: 1 };
 /** A question of one line still gets room for two fingers. */
-const WIDEST = 3.6;
+const WIDEST = { upright: 3.6, sideways: 12 };
+/** From this shape on, a crop is much larger with the phone on its side. */
+const WIDE = 2.5;
+
+export function isWide(image: QuestionImage, trim: Trim): boolean {
+  const size = sizeOf(image);
+  return Boolean(size && (size.width * trim.width) / (size.height * trim.height) >= WIDE);
+}
+
+/** The part of the image that the frame shows, in thousandths of the image's width. */
+function viewOf(size: Size, trim: Trim, widest: number): InkView {
+  const whole = (INK_WIDTH * size.height) / size.width;
+  const width = INK_WIDTH * trim.width;
+  const height = Math.max(whole * trim.height, width / widest);
+  const top = whole * (trim.y + trim.height / 2) - height / 2;
+  return { left: INK_WIDTH * trim.x, top, width, height };
+}
+
+const placed = ({ left, top, width, height }: InkView): ViewStyle => ({
+  position: 'absolute',
+  left: `${(-100 * left) / width}%`,
+  top: `${(-100 * top) / height}%`,
+  width: `${(100 * INK_WIDTH) / width}%`,
+});
 
 interface Props {
   questionId: string;
@@ -21,16 +51,25 @@ interface Props {
   label: string;
   isCovered: boolean;
   isDrawing: boolean;
-  onOpen: () => void;
+  onOpen?: () => void;
+  /** Shown under the image. */
+  controls?: (zoom: Zoom) => ReactNode;
 }
 
 export function Figure(props: Props): ReactNode {
-  const { questionId, image, label, isCovered, isDrawing, onOpen } = props;
+  const { questionId, image, label, isCovered, isDrawing, onOpen, controls } = props;
   const { colours } = useTheme();
   const styles = useStyles();
+  const isSideways = use(IsSideways);
   const [viewport = UNMEASURED, onLayout] = useLayoutSize();
   const zoom = useZoom(viewport, viewport);
   const { scale, x, y } = zoom;
+  const trim = useTrim(image.path);
+  // An image of unknown size is shown whole, at the size that it loads with.
+  const view = useMemo(() => {
+    const size = sizeOf(image);
+    return size && viewOf(size, trim, isSideways ? WIDEST.sideways : WIDEST.upright);
+  }, [image, trim, isSideways]);
 
   const [isZoomed, setZoomed] = useState(false);
   useAnimatedReaction(
@@ -40,41 +79,59 @@ export function Figure(props: Props): ReactNode {
     },
   );
 
+  const { left = 0, top = 0, width: shown = INK_WIDTH } = view ?? {};
   const locate = useCallback(
     (touch: Touch): Touch => {
       const { width, height } = viewport;
-      return {
-        x: (width / 2 + (touch.x - width / 2 - x.get()) / scale.get()) / width,
-        y: (height / 2 + (touch.y - height / 2 - y.get()) / scale.get()) / width,
-      };
+      const across = (width / 2 + (touch.x - width / 2 - x.get()) / scale.get()) / width;
+      const down = (height / 2 + (touch.y - height / 2 - y.get()) / scale.get()) / width;
+      return { x: (left + across * shown) / INK_WIDTH, y: (top + down * shown) / INK_WIDTH };
     },
-    [viewport, scale, x, y],
+    [viewport, scale, x, y, left, top, shown],
   );
   const strokes = useStrokes(questionId, image.path);
-  const pen = usePen(questionId, image.path, locate);
+  const pen = usePen(questionId, image.path, viewport, locate);
 
   // One finger draws with the pen on, moves a zoomed image, and otherwise scrolls the page.
-  const tap = Gesture.Tap().runOnJS(true).maxDistance(10).onStart(onOpen);
+  // Sideways it does not zoom, as platforms disagree on which way a turned drag goes.
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .maxDistance(10)
+    .onStart(() => onOpen?.());
   const gesture = Gesture.Simultaneous(
-    zoom.pinch,
+    zoom.pinch.enabled(!isSideways),
     pen.gesture.enabled(isDrawing),
     zoom.pan.enabled(isZoomed).minPointers(isDrawing ? 2 : 1),
-    Gesture.Exclusive(zoom.doubleTap.enabled(!isDrawing), tap.enabled(!isDrawing)),
+    Gesture.Exclusive(zoom.doubleTap.enabled(!isDrawing && !isSideways), tap.enabled(!isDrawing)),
   );
 
-  const size = sizeOf(image);
-  const isThin = size && size.width / size.height > WIDEST;
   return (
-    <View testID="figure" style={[styles.frame, isDrawing && styles.drawing]}>
-      <GestureDetector gesture={gesture} touchAction={isDrawing || isZoomed ? 'none' : 'pan-y'}>
-        <View onLayout={onLayout} collapsable={false}>
-          <Animated.View style={[styles.sheet, isThin && { aspectRatio: WIDEST }, zoom.style]}>
-            <CoveredImage image={image} isCovered={isCovered} label={label} sharp />
-            <Ink strokes={strokes} wet={pen.wet} colour={colours.pen} />
-          </Animated.View>
-        </View>
-      </GestureDetector>
-    </View>
+    <>
+      <View testID="figure" style={[styles.frame, isDrawing && styles.drawing]}>
+        <GestureDetector gesture={gesture} touchAction={isDrawing || isZoomed ? 'none' : 'pan-y'}>
+          <View onLayout={onLayout} collapsable={false}>
+            <Animated.View style={zoom.style}>
+              <View style={[styles.sheet, view && { aspectRatio: view.width / view.height }]}>
+                <CoveredImage
+                  image={image}
+                  isCovered={isCovered}
+                  label={label}
+                  sharp
+                  style={view && placed(view)}
+                />
+                <Ink strokes={strokes} wet={pen.wet} view={view} colour={colours.pen} />
+              </View>
+            </Animated.View>
+          </View>
+        </GestureDetector>
+        {onOpen && view && view.height * WIDEST.upright <= view.width + 1 && !isDrawing && (
+          <View aria-hidden style={styles.hint}>
+            <Maximize size={14} color={colours.accent} />
+          </View>
+        )}
+      </View>
+      {controls?.(zoom)}
+    </>
   );
 }
 
@@ -88,5 +145,6 @@ const useStyles = themedStyles(({ colours, radii }) => ({
     overflow: 'hidden',
   },
   drawing: { borderStyle: 'dashed', borderColor: colours.accent },
-  sheet: { width: '100%', justifyContent: 'center' },
+  sheet: { width: '100%', overflow: 'hidden' },
+  hint: { position: 'absolute', right: 6, bottom: 6, pointerEvents: 'none' },
 }));

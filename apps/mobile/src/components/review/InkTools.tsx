@@ -1,50 +1,54 @@
 // The scratch pad's tools, within reach of a thumb.
 import Eraser from 'lucide-react-native/icons/eraser';
-import Maximize from 'lucide-react-native/icons/maximize-2';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { editAttempt } from '../../features/review/attemptActions';
+import { setInk } from '../../features/review/attemptActions';
 import type { Stroke } from '../../features/review/ink';
 import { selectAttempt } from '../../features/review/selectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { themedStyles } from '../../theme/useTheme';
-import { IconButtons } from '../IconButton';
+import { IconButtons, type ButtonList } from '../IconButton';
 
 interface Props {
   questionId: string;
   /** For a question that has images. */
-  images?: { isPenOn: boolean; setPenOn(isOn: boolean): void; open(): void };
+  pen?: { isOn: boolean; set(isOn: boolean): void };
+  /** Buttons that follow the drawing tools. */
+  more: ButtonList;
+  /** Down the side of a screen that is wider than it is tall. */
+  isColumn?: boolean;
 }
 
-export function InkTools({ questionId, images }: Props): ReactNode {
+export function InkTools({ questionId, pen, more, isColumn }: Props): ReactNode {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const ink = useAppSelector((state) => selectAttempt(state, questionId).ink);
   const [cleared, setCleared] = useState<readonly Stroke[]>([]);
 
-  function setInk(next: readonly Stroke[], nowCleared: readonly Stroke[]): void {
-    dispatch(editAttempt(questionId, { ink: next }));
+  function change(next: readonly Stroke[], nowCleared: readonly Stroke[]): void {
+    dispatch(setInk(questionId, next));
     setCleared(nowCleared);
   }
 
-  const undo = (): void => (ink.length ? setInk(ink.slice(0, -1), cleared) : setInk(cleared, []));
+  const undo = (): void => (ink.length ? change(ink.slice(0, -1), cleared) : change(cleared, []));
   const canUndo = ink.length > 0 || cleared.length > 0;
   const tools = [
-    images && {
+    pen && {
       icon: PenLine,
       label: 'Draw on image',
-      isOn: images.isPenOn,
-      onPress: () => images.setPenOn(!images.isPenOn),
-      style: [styles.tool, images.isPenOn && styles.lit],
+      caption: isColumn ? 'On image' : true,
+      isOn: pen.isOn,
+      onPress: () => pen.set(!pen.isOn),
+      style: [styles.tool, pen.isOn && styles.lit],
     },
     { icon: RotateCcw, label: 'Undo stroke', repeats: true, disabled: !canUndo, onPress: undo },
-    { icon: Eraser, label: 'Clear', disabled: !ink.length, onPress: () => setInk([], ink) },
-    images && { icon: Maximize, label: 'Full screen', onPress: images.open },
+    { icon: Eraser, label: 'Clear', disabled: !ink.length, onPress: () => change([], ink) },
+    ...more,
   ];
   return (
-    <View role="toolbar" aria-label="Drawing tools" style={styles.row}>
+    <View role="toolbar" aria-label="Drawing tools" style={isColumn ? styles.column : styles.row}>
       <IconButtons buttons={tools} style={styles.tool} />
     </View>
   );
@@ -57,6 +61,7 @@ const useStyles = themedStyles(({ colours, spacing }) => ({
     paddingTop: spacing.xs,
     paddingHorizontal: spacing.gutter,
   },
+  column: { paddingVertical: spacing.sm, paddingRight: spacing.sm },
   tool: { flexGrow: 1, flexShrink: 1, maxWidth: 128, paddingHorizontal: spacing.xs },
   lit: { backgroundColor: colours.tones.violet.wash },
 }));

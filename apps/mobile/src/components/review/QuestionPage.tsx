@@ -1,22 +1,25 @@
 // The question with its scratch pad, and after the reveal its answer and the reflection: in one
 // column on a phone, and side by side on a tablet.
-import { imagesOf, type Question } from '@mistake-journal/shared';
+import { imagesOf, isPassed, type Question } from '@mistake-journal/shared';
+import Archive from 'lucide-react-native/icons/archive';
+import Maximize from 'lucide-react-native/icons/maximize-2';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { memo, useDeferredValue, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { useAccount } from '../../features/account/useAccount';
+import { retireWithUndo } from '../../features/review/retire';
 import { useIsTablet } from '../../theme/useTheme';
-import { Card } from '../Card';
-import { ImageViewer } from '../images/ImageViewer';
 import { fill, Row } from '../layout';
 import { hasAnswer } from '../question/AnswerCard';
-import { Text } from '../Text';
 import { TextButton } from '../TextButton';
 import { Figure } from './Figure';
+import { FullScreen } from './FullScreen';
 import { InkTools } from './InkTools';
 import { Pane, type PaneHandle } from './Pane';
+import { QuestionText } from './QuestionText';
 import { ReflectionPanel } from './ReflectionPanel';
 import { RevealedAnswer } from './RevealedAnswer';
-import { ScratchPad, Working } from './ScratchPad';
+import { ScratchPad, YourWorking } from './ScratchPad';
 
 interface Props {
   question: Question;
@@ -28,6 +31,7 @@ interface Props {
 
 export const QuestionPage = memo(function QuestionPage(props: Props): ReactNode {
   const { question, isRevealed, onTyping, onSkip } = props;
+  const { journal } = useAccount();
   const isTablet = useIsTablet();
   const pane = useRef<PaneHandle>(null);
   const answer = useRef<View>(null);
@@ -44,9 +48,9 @@ export const QuestionPage = memo(function QuestionPage(props: Props): ReactNode 
   const isPadUnderQuestion = isTablet ? isRevealed : !isRevealed;
 
   function showAnswer(): void {
-    // With no answer of its own, what there is to see lies under the covers.
-    const isUnderCovers = !hasAnswer(question) && images.some((image) => image.covers.length > 0);
-    if (!wasAnswerShown.current && !isUnderCovers) pane.current?.show(answer.current);
+    // With no answer of its own, what there is to see is the writing on its images.
+    const isOnImages = !hasAnswer(question) && images.length > 0;
+    if (!wasAnswerShown.current && !isOnImages) pane.current?.show(answer.current);
     wasAnswerShown.current = true;
   }
 
@@ -55,15 +59,12 @@ export const QuestionPage = memo(function QuestionPage(props: Props): ReactNode 
     onTyping(part ? id : undefined);
   }
 
+  const openPad = (): void => setViewed(0);
+  const retire = (): Promise<void> => retireWithUndo(journal, [id]).then(onSkip);
+
   const face = (
     <>
-      {question.text ? (
-        <Card>
-          <Text selectable style={styles.text}>
-            {question.text}
-          </Text>
-        </Card>
-      ) : null}
+      <QuestionText question={question} />
       {images.map((image, index) => (
         <Figure
           key={image.path}
@@ -78,18 +79,28 @@ export const QuestionPage = memo(function QuestionPage(props: Props): ReactNode 
     </>
   );
   const pad = <ScratchPad questionId={id} />;
-  const imageTools = { isPenOn: isPenOnImages, setPenOn: setPenOnImages, open: () => setViewed(0) };
-  const tools = <InkTools questionId={id} images={images.length > 0 ? imageTools : undefined} />;
+  const tools = (
+    <InkTools
+      questionId={id}
+      pen={images.length > 0 ? { isOn: isPenOnImages, set: setPenOnImages } : undefined}
+      more={[{ icon: Maximize, label: 'Full screen', onPress: openPad }]}
+    />
+  );
   const afterReveal = (
     <>
       <View ref={answer} collapsable={false} onLayout={showAnswer}>
         <RevealedAnswer question={question} onTyping={follow} />
       </View>
-      {!isTablet && <Working questionId={id} />}
+      {!isTablet && <YourWorking questionId={id} onPress={openPad} />}
       {isReflecting && (
         <>
-          <ReflectionPanel question={question} onTyping={follow} />
-          <TextButton label="Skip" icon={SkipForward} tone="plain" onPress={onSkip} />
+          <ReflectionPanel question={question} onTyping={follow} onOpenPad={openPad} />
+          <Row gap="md" style={centred}>
+            <TextButton label="Skip" icon={SkipForward} tone="plain" onPress={onSkip} />
+            {isPassed(question.srs) && !question.retired && (
+              <TextButton label="Retire" icon={Archive} tone="plain" onPress={retire} />
+            )}
+          </Row>
         </>
       )}
     </>
@@ -99,7 +110,7 @@ export const QuestionPage = memo(function QuestionPage(props: Props): ReactNode 
     <>
       <Row stretch style={fill}>
         <View style={fill}>
-          <Pane label="Question" ref={isTablet ? undefined : pane}>
+          <Pane label="Question" hasArrows={isPadUnderQuestion} ref={isTablet ? undefined : pane}>
             {face}
             {isPadUnderQuestion && pad}
             {!isTablet && isRevealed && afterReveal}
@@ -108,7 +119,7 @@ export const QuestionPage = memo(function QuestionPage(props: Props): ReactNode 
         </View>
         {isTablet && (
           <View style={fill}>
-            <Pane label="Your work" ref={pane}>
+            <Pane label="Your work" hasArrows={!isRevealed} ref={pane}>
               {isRevealed ? afterReveal : pad}
             </Pane>
             {!isRevealed && tools}
@@ -116,8 +127,8 @@ export const QuestionPage = memo(function QuestionPage(props: Props): ReactNode 
         )}
       </Row>
       {viewed !== undefined && (
-        <ImageViewer
-          images={images}
+        <FullScreen
+          question={question}
           startAt={viewed}
           isCovered={!isRevealed}
           onClose={() => setViewed(undefined)}
@@ -127,4 +138,4 @@ export const QuestionPage = memo(function QuestionPage(props: Props): ReactNode 
   );
 });
 
-const styles = StyleSheet.create({ text: { fontSize: 18, lineHeight: 26 } });
+const centred = { justifyContent: 'center' } as const;

@@ -1,6 +1,5 @@
 // Marks, covers or edits the question without leaving the sitting.
 import { imagesOf, type ImageInfo, type Question } from '@mistake-journal/shared';
-import { router } from 'expo-router';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useState, type ReactNode } from 'react';
@@ -9,6 +8,7 @@ import { editQuestions } from '../../features/questions/questionActions';
 import { themedStyles } from '../../theme/useTheme';
 import { PillRow } from '../Chip';
 import { CoverEditor } from '../covers/CoverEditor';
+import { openEdit } from '../form/openEdit';
 import { IconButton } from '../IconButton';
 import { Thumbnail } from '../images/Thumbnail';
 import { ImportantButton } from '../question/ImportantButton';
@@ -17,7 +17,13 @@ import { Tappable } from '../Tappable';
 
 const CHOICE_SIDE = 96;
 
-export function QuestionTools({ question }: { question: Question }): ReactNode {
+export function QuestionTools({
+  question,
+  isRevealed,
+}: {
+  question: Question;
+  isRevealed: boolean;
+}): ReactNode {
   const [coveringId, setCoveringId] = useState<string>();
   const { id } = question;
   return (
@@ -26,7 +32,7 @@ export function QuestionTools({ question }: { question: Question }): ReactNode {
       {imagesOf(question, 'question').length > 0 && (
         <IconButton icon={EyeOff} label="Cover the answer" onPress={() => setCoveringId(id)} />
       )}
-      <IconButton icon={SquarePen} label="Edit" onPress={() => router.push(`/edit/${id}`)} />
+      <IconButton icon={SquarePen} label="Edit" onPress={() => openEdit(id, isRevealed)} />
       {coveringId === id && (
         <Covering question={question} onClose={() => setCoveringId(undefined)} />
       )}

@@ -1,5 +1,5 @@
 // The answer or, where there is none yet, the way to add it on the spot.
-import { imagesOf, type Question } from '@mistake-journal/shared';
+import type { Question } from '@mistake-journal/shared';
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +9,6 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { Field } from '../Field';
 import { AnswerCard, hasAnswer } from '../question/AnswerCard';
 import { keepsFocus } from '../keepsFocus';
-import { Hint } from '../Text';
 import { TextButton } from '../TextButton';
 import { useTask } from '../useTask';
 
@@ -25,9 +24,10 @@ export function RevealedAnswer({ question, onTyping }: Props): ReactNode {
   const { id } = question;
   const typed = useAppSelector((state) => selectAttempt(state, id).answer);
   const [wasAsked, setAsked] = useState(false);
-  const hadCovers = imagesOf(question, 'question').some((image) => image.covers.length > 0);
+  const [tried, setTried] = useState<string>();
 
   async function save(): Promise<void> {
+    setTried(typed);
     await dispatch(saveAnswer(id));
     setAsked(false);
     onTyping(null);
@@ -45,28 +45,23 @@ export function RevealedAnswer({ question, onTyping }: Props): ReactNode {
             autoFocus={wasAsked}
             placeholder="The correct answer"
             value={typed ?? ''}
-            problem={task.problem}
+            problem={typed === tried ? task.problem : undefined}
             onChangeText={(answer) => dispatch(editAttempt(id, { answer }))}
             onFocus={() => onTyping(form.current)}
             onBlur={() => onTyping(null)}
           />
           <View style={styles.end} {...keepsFocus}>
-            <TextButton label="Save" tone="emerald" onPress={() => task.run(save)} />
+            <TextButton label="Save" onPress={() => task.run(save)} />
           </View>
         </View>
       ) : (
         !hasAnswer(question) && (
-          <View style={styles.offer}>
-            <Hint style={styles.words}>
-              {hadCovers ? 'The covers are lifted.' : 'None saved yet.'}
-            </Hint>
-            <TextButton
-              label="Add answer"
-              icon={Plus}
-              tone="emerald"
-              onPress={() => setAsked(true)}
-            />
-          </View>
+          <TextButton
+            label="Add answer"
+            icon={Plus}
+            onPress={() => setAsked(true)}
+            style={styles.offer}
+          />
         )
       )}
     </AnswerCard>
@@ -75,6 +70,5 @@ export function RevealedAnswer({ question, onTyping }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   end: { alignItems: 'flex-end', marginBottom: -12 },
-  offer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginVertical: -12 },
-  words: { flexGrow: 1 },
+  offer: { alignSelf: 'flex-start', marginLeft: -8, marginTop: -8, marginBottom: -12 },
 });

@@ -10,7 +10,8 @@ import {
   selectTurn,
   selectTurnQuestion,
 } from '../../features/review/selectors';
-import { leaveSitting, moveOn } from '../../features/review/sittingActions';
+import { moveOn } from '../../features/review/sittingActions';
+import { leaveSitting, refreshSitting } from '../../features/review/sittings';
 import { useSittingControls } from '../../features/review/useSittingControls';
 import { showToast } from '../../lib/toast';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -58,6 +59,7 @@ function Sitting(): ReactNode {
 
   useEffect(() => {
     dispatch(reviewChanged({ isOpen: true }));
+    dispatch(refreshSitting({ isOpening: true }));
     return () => dispatch(leaveSitting());
   }, [dispatch]);
 
@@ -97,7 +99,8 @@ function Sitting(): ReactNode {
 
 function CurrentTools(): ReactNode {
   const question = useAppSelector(selectTurnQuestion);
-  return question && <QuestionTools question={question} />;
+  const isRevealed = useAppSelector((state) => Boolean(selectTurn(state)?.isRevealed));
+  return question && <QuestionTools question={question} isRevealed={isRevealed} />;
 }
 
 function CurrentTurn(props: { moment: Moment; onSkip: () => void }): ReactNode {

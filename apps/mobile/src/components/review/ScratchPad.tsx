@@ -1,16 +1,25 @@
 // Room to work the question out, and that working as it stands after the reveal.
 import PenLine from 'lucide-react-native/icons/pen-line';
-import { useCallback, type ReactNode } from 'react';
+import { use, useCallback, useMemo, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { INK_WIDTH, PAD, spanOf } from '../../features/review/ink';
+import type { Touch } from '../../lib/turnedTouch';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import { DashedFrame } from '../Card';
+import { Ink } from '../reflection/Ink';
+import { WorkingPicture } from '../reflection/MethodPictures';
+import { Tappable } from '../Tappable';
 import { Hint } from '../Text';
 import { useLayoutSize } from '../useLayoutSize';
-import { Ink, usePen, useStrokes, type Touch } from './Ink';
+import { ScrollPaneBy } from './Pane';
+import { IsSideways } from './Sideways';
+import { usePen, useStrokes } from './usePen';
 
-const MARGIN_AROUND_INK = 30;
+/** The blank paper that is always left under the lowest stroke. */
+const ROOM_BELOW = 180;
+/** Of the screen's height, however tall the question above it is. */
+const LEAST_SHARE = 0.4;
 
 function Heading({ label }: { label: string }): ReactNode {
   const { colours } = useTheme();
@@ -24,31 +33,51 @@ function Heading({ label }: { label: string }): ReactNode {
   );
 }
 
-export function ScratchPad({ questionId }: { questionId: string }): ReactNode {
+interface Props {
+  questionId: string;
+  /** For a pad that has a pane of its own, and starts as tall as that. */
+  fitsPane?: boolean;
+}
+
+export function ScratchPad({ questionId, fitsPane }: Props): ReactNode {
   const { colours } = useTheme();
   const styles = useStyles();
   const strokes = useStrokes(questionId, PAD);
-  const [size, onLayout] = useLayoutSize();
   const screen = useWindowDimensions();
-  const { width, height } = size ?? screen;
+  const [size = screen, onLayout] = useLayoutSize();
+  const { width, height } = size;
   const locate = useCallback(
     ({ x, y }: Touch): Touch => ({ x: x / width, y: Math.min(Math.max(0, y), height) / width }),
     [width, height],
   );
-  const pen = usePen(questionId, PAD, locate);
+  const pen = usePen(questionId, PAD, size, locate);
+
+  const scrollBy = use(ScrollPaneBy);
+  const isSideways = use(IsSideways);
+  const twoFingers = useMemo(
+    () =>
+      Gesture.Pan()
+        .runOnJS(true)
+        .enabled(!isSideways)
+        .minPointers(2)
+        .averageTouches(true)
+        .onChange(({ changeY }) => scrollBy(-changeY)),
+    [isSideways, scrollBy],
+  );
+
+  const filled = strokes.length && (spanOf(strokes).bottom * width) / INK_WIDTH + ROOM_BELOW;
+  const minHeight = Math.max(filled, fitsPane ? 0 : LEAST_SHARE * screen.height);
   return (
-    <DashedFrame style={[styles.frame, styles.roomy]}>
-      <GestureDetector gesture={pen.gesture}>
+    <DashedFrame style={[styles.frame, styles.grow]}>
+      <GestureDetector gesture={Gesture.Simultaneous(pen.gesture, twoFingers)}>
         <View
           accessible
           role="img"
           aria-label="Scratch pad"
           onLayout={onLayout}
-          style={styles.paper}
+          style={[styles.grow, { minHeight }]}
         >
           <Heading label="Scratch pad" />
-          {/* Holds the pad open down to the lowest stroke, at any width. */}
-          <View style={{ paddingTop: `${(100 * spanOf(strokes).bottom) / INK_WIDTH}%` }} />
           <Ink strokes={strokes} wet={pen.wet} colour={colours.tones.violet.ink} />
         </View>
       </GestureDetector>
@@ -56,30 +85,26 @@ export function ScratchPad({ questionId }: { questionId: string }): ReactNode {
   );
 }
 
-/** Without the blank paper above and below it, and smaller if it is long. */
-export function Working({ questionId }: { questionId: string }): ReactNode {
-  const { colours } = useTheme();
+/** A tap opens the pad again. */
+export function YourWorking(props: { questionId: string; onPress: () => void }): ReactNode {
+  const { questionId, onPress } = props;
   const styles = useStyles();
   const strokes = useStrokes(questionId, PAD);
-  const { width } = useWindowDimensions();
   if (!strokes.length) return null;
-  const { top, bottom } = spanOf(strokes);
-  const view = { top: top - MARGIN_AROUND_INK, height: bottom - top + 2 * MARGIN_AROUND_INK };
   return (
-    <DashedFrame accessible role="img" aria-label="Your working" style={styles.frame}>
-      <Heading label="Your working" />
-      <View style={[styles.working, { height: (view.height * width) / INK_WIDTH }]}>
-        <Ink strokes={strokes} view={view} colour={colours.tones.violet.ink} />
-      </View>
-    </DashedFrame>
+    <Tappable aria-label="Open your working" onPress={onPress}>
+      <DashedFrame style={[styles.frame, styles.underHeading]}>
+        <Heading label="Your working" />
+        <WorkingPicture strokes={strokes} label="Your working" />
+      </DashedFrame>
+    </Tappable>
   );
 }
 
 const useStyles = themedStyles(({ row, spacing }) => ({
   frame: { overflow: 'hidden' },
-  roomy: { flexGrow: 1, minHeight: 180 },
-  working: { maxHeight: 240, marginTop: spacing.xl },
-  paper: { flexGrow: 1 },
+  grow: { flexGrow: 1 },
+  underHeading: { paddingTop: spacing.xl },
   heading: {
     ...row,
     position: 'absolute',

@@ -4,7 +4,7 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { GRADE_LOOKS } from '../../features/review/gradeWords';
-import { beginSitting } from '../../features/review/sittingActions';
+import { beginSitting } from '../../features/review/sittings';
 import { selectSummary, type Summary } from '../../features/review/summary';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { themedStyles } from '../../theme/useTheme';

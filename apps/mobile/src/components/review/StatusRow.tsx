@@ -5,7 +5,7 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { selectPlan, selectProgress } from '../../features/review/selectors';
-import { isPractice, wasPassedToday } from '../../features/review/sitting';
+import { isPractice } from '../../features/review/sitting';
 import { setPractice } from '../../features/review/sittingActions';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { themedStyles } from '../../theme/useTheme';
@@ -27,8 +27,10 @@ export const StatusRow = memo(function StatusRow({ question, moment, place }: Pr
     const progress = selectProgress(state);
     return Boolean(progress && isPractice(progress, question.srs, moment));
   });
-  const wasPassed = wasPassedToday(question.srs, moment);
-  const topic = questionTopic(question);
+  const isChosen = useAppSelector((state) => selectProgress(state)?.isPractising !== undefined);
+  const topic = [question.retired && 'Retired', questionTopic(question)]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <View style={styles.row}>
       <View style={fill}>
@@ -39,11 +41,11 @@ export const StatusRow = memo(function StatusRow({ question, moment, place }: Pr
         ) : null}
         {isOn && (
           <Text look="caption" tone="violet" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-            {wasPassed ? 'Already passed today' : 'Schedule stays as it is'}
+            {isChosen ? 'Only a miss counts' : 'Not due yet'}
           </Text>
         )}
       </View>
-      {(!isToday || isOn || wasPassed) && (
+      {(!isToday || isOn || isChosen) && (
         <Chip
           label="Practice"
           role="switch"

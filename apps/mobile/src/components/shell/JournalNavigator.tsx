@@ -7,7 +7,7 @@ import { loadLogs, openedAccount } from '../../features/account/accountActions';
 import { hideWriting } from '../../features/hiding/hideWriting';
 import { useImageChores } from '../../features/images/useImageChores';
 import { useReminders } from '../../features/reminders/useReminders';
-import { restoreSitting } from '../../features/review/sittingActions';
+import { restoreSitting } from '../../features/review/sittings';
 import { useSync } from '../../features/sync/useSync';
 import { hideToast, shownToast } from '../../lib/toast';
 import { useAppDispatch } from '../../store/hooks';

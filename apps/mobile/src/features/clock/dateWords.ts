@@ -1,8 +1,9 @@
 // Dates in the words that a learner would use.
-import { counted, isNew, MINUTE, type SrsState } from '@mistake-journal/shared';
+import { counted, dueTime, isNew, MINUTE, type SrsState } from '@mistake-journal/shared';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
+import { deviceMoment } from '../../lib/deviceTime';
 
 export function dateWords(at: number, now: number): string {
   return format(at, isSameYear(at, now) ? 'EEE d MMM' : 'd MMM yyyy');
@@ -25,5 +26,7 @@ export function untilWords(at: number, now: number): string {
 }
 
 export function dueWords(srs: SrsState, now: number): string {
-  return isNew(srs) ? 'Not reviewed yet' : `Due ${untilWords(srs.dueAt, now)}`;
+  return isNew(srs)
+    ? 'Not reviewed yet'
+    : `Due ${untilWords(dueTime(srs, deviceMoment().timezone), now)}`;
 }

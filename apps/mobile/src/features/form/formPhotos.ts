@@ -23,3 +23,5 @@ export async function toggleAnswer(draft: OpenDraft, { key, image }: DraftPhoto)
   const role = image.role === 'answer' ? 'question' : 'answer';
   changePhoto(draft, key, { image: { ...(await measure(draft.files, image)), role } });
 }
+
+export const isAnswerPhoto = ({ image }: DraftPhoto): boolean => image?.role === 'answer';

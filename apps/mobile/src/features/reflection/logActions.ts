@@ -58,9 +58,10 @@ export function correctReflection(
   journal: Journal,
   logId: string,
   reflection: Reflection,
+  opened: Reflection,
 ): Promise<void> {
   return journal.transact((transaction) => {
-    transaction.save('reviewLogs', { id: logId, ...reflectionOf(reflection) });
+    transaction.save('reviewLogs', { id: logId, ...reflectionOf(reflection) }, opened);
   });
 }
 

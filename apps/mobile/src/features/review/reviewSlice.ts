@@ -1,10 +1,12 @@
 // The review sitting in the store. The thunks in sittingActions work out each change.
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
-import type { Attempt, Plan, Progress } from './sitting';
+import type { Attempt, Plan, Progress, Sitting } from './sitting';
 
 export interface StoredReview {
   plan?: Plan;
   progress?: Progress;
+  /** Unfinished sittings that others were started over, the latest first. */
+  waiting: readonly Sitting[];
   /** By question. */
   attempts: Readonly<Record<string, Attempt | undefined>>;
 }
@@ -17,7 +19,7 @@ export interface ReviewState extends StoredReview {
 
 export const reviewChanged = createAction<Partial<ReviewState>>('review/changed');
 
-const NO_REVIEW: ReviewState = { attempts: {}, isRestored: false, isOpen: false };
+const NO_REVIEW: ReviewState = { waiting: [], attempts: {}, isRestored: false, isOpen: false };
 
 // Not createSlice: Immer would walk a plan of thousands of ids and every point of ink.
 export function reviewReducer(state: ReviewState = NO_REVIEW, action: UnknownAction): ReviewState {

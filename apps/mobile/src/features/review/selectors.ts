@@ -1,12 +1,12 @@
 // Reads the review sitting. Questions that were deleted in the meantime are left out everywhere.
-import type { Question } from '@mistake-journal/shared';
+import { countsInPractice, type Grade, type Moment, type Question } from '@mistake-journal/shared';
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import type { State } from '../../store/hooks';
 import { shallowEqual } from 'react-redux';
-import { selectQuestion } from '../journal/selectors';
+import { selectLogs, selectQuestion } from '../journal/selectors';
 import { rowOf } from '../journal/table';
-import { countAfter, EMPTY_ATTEMPT, nextToDo } from './sitting';
-import type { Attempt, Plan, Progress, Step, Turn } from './sitting';
+import { countAfter, EMPTY_ATTEMPT, isPractice, nextToDo } from './sitting';
+import type { Attempt, Plan, Progress, Sitting, Step, Turn } from './sitting';
 
 export const selectPlan = (state: State): Plan | undefined => state.review.plan;
 
@@ -58,16 +58,20 @@ export const selectPlace = createSelector(
     const number = steps.length + 1;
     if (!plan || !turn) return { number, total: number };
     const nextId = nextToDo(plan, steps, now, (id) => id !== turn.questionId && isLive(id));
-    return { number, total: number + countAfter(turn, planned, steps, now), nextId };
+    return { number, total: number + countAfter(turn.questionId, planned, steps, now), nextId };
   },
   { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
-/** Whether a sitting was left part-way, with something in it to come back to. */
-export function selectIsUnfinished(state: State): boolean {
-  const turn = selectTurn(state);
-  if (!turn) return false;
-  return Boolean(
-    turn.isRevealed || state.review.attempts[turn.questionId] || selectSteps(state).length,
-  );
+export function selectSitting({ review: { plan, progress } }: State): Sitting | undefined {
+  return plan && progress && { plan, progress };
+}
+
+/** Whether the grade would leave the schedule alone. */
+export function selectIsPracticeGrade(state: State, grade: Grade, moment: Moment): boolean {
+  const progress = selectProgress(state);
+  const question = selectTurnQuestion(state);
+  if (!progress || !question || !isPractice(progress, question.srs, moment)) return false;
+  const shown = { ...moment, now: progress.turn?.shownAt ?? moment.now };
+  return !countsInPractice(grade, selectLogs(state, question.id), shown);
 }

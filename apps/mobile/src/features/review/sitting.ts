@@ -1,5 +1,5 @@
 // A sitting (one run of review) as plain values, and the rules for what comes next in one.
-import { RETRY_DELAY, startOfToday } from '@mistake-journal/shared';
+import { isPassed, isPracticeOn, RETRY_DELAY } from '@mistake-journal/shared';
 import type { Moment, ReviewLog, SrsState } from '@mistake-journal/shared';
 import { z } from 'zod';
 import { EMPTY_REFLECTION, typedReflectionSchema } from '../reflection/reflection';
@@ -11,6 +11,11 @@ export const planSchema = z.object({
   questionIds: z.array(z.string()).readonly(),
   /** Today's list is all due, so it does not offer Practice. */
   isToday: z.boolean().optional(),
+  /** What the sitting after it is drawn from: Today's list in one subject, or an exam. */
+  subject: z.string().optional(),
+  examId: z.string().optional(),
+  /** The questions that were asked for whether due or not, each with its `reps` at the time. */
+  asked: z.record(z.string(), z.number()).optional(),
 });
 export type Plan = z.infer<typeof planSchema>;
 
@@ -31,8 +36,8 @@ const turnSchema = z.object({
   /** Chosen beforehand, so that after a crash the log itself tells whether the grade was saved. */
   logId: z.string(),
   isRevealed: z.boolean().optional(),
-  /** The learner's own choice, which overrides the preselection. */
-  practice: z.boolean().optional(),
+  /** Practice is settled as of this time, so that the buttons and the grade always agree. */
+  shownAt: z.number().optional(),
 });
 export type Turn = z.infer<typeof turnSchema>;
 
@@ -41,15 +46,22 @@ export const progressSchema = z.object({
   steps: z.array(stepSchema).readonly(),
   /** Absent on the end screen. */
   turn: turnSchema.optional(),
-  /** Practice stays on from one question to the next. */
+  /** The Practice switch, once the learner has set it. It then holds for the sitting. */
   isPractising: z.boolean().optional(),
 });
 export type Progress = z.infer<typeof progressSchema>;
+
+export interface Sitting {
+  plan: Plan;
+  progress: Progress;
+}
 
 /** Work on a question that has no grade yet. It waits for that question, also in a later sitting. */
 export const attemptSchema = z.object({
   reflection: typedReflectionSchema,
   ink: inkSchema,
+  /** Whether the pad's working is the reflection's correct method. */
+  isInkMethod: z.boolean().optional(),
   /** An answer that is being added on the spot. */
   answer: z.string().optional(),
 });
@@ -90,23 +102,26 @@ export function nextToDo(
   );
 }
 
-/** How many questions follow this turn. It walks the steps only, as a plan can hold thousands. */
+/** How many questions follow this one. It walks the steps only, as a plan can hold thousands. */
 export function countAfter(
-  turn: Turn,
+  currentId: string,
   planned: ReadonlySet<string>,
   steps: readonly Step[],
   now: number,
 ): number {
-  const taken = new Set([turn, ...steps].map(({ questionId }) => questionId));
+  const taken = new Set([currentId, ...steps.map(({ questionId }) => questionId)]);
   const unseen = planned.size - [...taken].filter((id) => planned.has(id)).length;
-  return unseen + backBy(steps, now).filter((id) => id !== turn.questionId).length;
+  return unseen + backBy(steps, now).filter((id) => id !== currentId).length;
 }
 
-/** Again is the only grade that leaves the interval at 0. */
-export function wasPassedToday(srs: SrsState, { now, timezone }: Moment): boolean {
-  return srs.intervalDays > 0 && (srs.lastReviewedAt ?? 0) >= startOfToday(now, timezone);
-}
-
-export function isPractice(progress: Progress, srs: SrsState, moment: Moment): boolean {
-  return progress.turn?.practice ?? (progress.isPractising || wasPassedToday(srs, moment));
+/** Whether Practice is on for the current question. */
+export function isPractice(
+  { turn, steps, isPractising }: Progress,
+  srs: SrsState,
+  moment: Moment,
+): boolean {
+  const now = turn?.shownAt ?? moment.now;
+  // The sitting times its own ten minutes, which can end a moment before the log's.
+  const isBack = !isPassed(srs) && backBy(steps, now).includes(turn?.questionId ?? '');
+  return isPracticeOn(srs, { ...moment, now }, isPractising ?? (isBack ? false : undefined));
 }

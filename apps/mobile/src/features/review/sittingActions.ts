@@ -1,70 +1,19 @@
-// Starting, moving through and ending a review sitting.
+// Moving through a review sitting: reveal, grade, skip and undo.
 import { reflectionSchema, type Grade, type ReviewLog } from '@mistake-journal/shared';
 import { deviceMoment } from '../../lib/deviceTime';
 import { newId } from '../../lib/ids';
-import { showProblem } from '../../lib/toast';
 import type { State, Thunk } from '../../store/hooks';
 import { selectQuestion } from '../journal/selectors';
 import { addLog, withdrawLog } from '../reflection/logActions';
-import { hasReflection, reflectionOf } from '../reflection/reflection';
+import { filledFrom, reflectionOf } from '../reflection/reflection';
 import { addAnswer } from './attemptActions';
 import { reviewChanged, type StoredReview } from './reviewSlice';
-import { selectAttempt, selectIsLive, selectSteps } from './selectors';
-import { isPractice, nextToDo, stepOf, type Step, type Turn } from './sitting';
-import { changeReview, readReview } from './storedReview';
+import { selectAttempt, selectIsLive, selectIsPracticeGrade, selectSteps } from './selectors';
+import { nextToDo, stepOf, type Step, type Turn } from './sitting';
+import { changeReview } from './storedReview';
 
-export interface SittingOptions {
-  isToday?: boolean;
-  isPractising?: boolean;
-}
-
-const turnFor = (questionId?: string): Turn | undefined =>
-  questionId ? { questionId, logId: newId() } : undefined;
-
-/** Typed text outlives its sitting. Ink does not: next time it would give the working away. */
-function attemptsWithoutInk(state: State): StoredReview['attempts'] {
-  const attempts = Object.entries(state.review.attempts).flatMap(([id, attempt]) => {
-    if (!attempt) return [];
-    const isWanted =
-      (hasReflection(attempt.reflection) || attempt.answer) && selectQuestion(state, id);
-    return [[id, isWanted ? { ...attempt, ink: [] } : undefined]];
-  });
-  return Object.fromEntries(attempts);
-}
-
-export const beginSitting =
-  (questionIds: readonly string[], { isToday, isPractising }: SittingOptions = {}): Thunk =>
-  (dispatch, getState) => {
-    const plan = { id: newId(), questionIds: [...new Set(questionIds)], isToday };
-    const progress = { planId: plan.id, steps: [], turn: turnFor(questionIds[0]), isPractising };
-    dispatch(changeReview({ plan, progress, attempts: attemptsWithoutInk(getState()) }));
-  };
-
-/** Puts questions in front of the running sitting, which carries on after them. */
-export const interruptSitting =
-  (questionIds: readonly string[]): Thunk =>
-  (dispatch, getState) => {
-    const { plan, progress } = getState().review;
-    if (!plan || !progress) return dispatch(beginSitting(questionIds));
-    dispatch(
-      changeReview({
-        plan: { ...plan, questionIds: [...new Set([...questionIds, ...plan.questionIds])] },
-        progress: { ...progress, turn: turnFor(questionIds[0]) },
-      }),
-    );
-  };
-
-export const endSitting = (): Thunk => (dispatch, getState) => {
-  const attempts = attemptsWithoutInk(getState());
-  dispatch(changeReview({ plan: undefined, progress: undefined, attempts }));
-};
-
-/** A finished sitting is over once its screen closes; an unfinished one waits on Today. */
-export const leaveSitting = (): Thunk => (dispatch, getState) => {
-  const { progress } = getState().review;
-  dispatch(reviewChanged({ isOpen: false }));
-  if (progress && !progress.turn) dispatch(endSitting());
-};
+export const turnFor = (questionId?: string): Turn | undefined =>
+  questionId ? { questionId, logId: newId(), shownAt: Date.now() } : undefined;
 
 /** The sitting at its next question, or its end, after the step that was taken, if any. */
 function movedOn(state: State, step?: Step): Partial<StoredReview> {
@@ -91,12 +40,10 @@ export const reveal = (): Thunk => (dispatch, getState) => {
 };
 
 export const setPractice =
-  (practice: boolean): Thunk =>
+  (isPractising: boolean): Thunk =>
   (dispatch, getState) => {
     const { progress } = getState().review;
-    if (!progress?.turn) return;
-    const turn = { ...progress.turn, practice };
-    dispatch(changeReview({ progress: { ...progress, turn, isPractising: practice } }));
+    if (progress) dispatch(changeReview({ progress: { ...progress, isPractising } }));
   };
 
 export const skip = (): Thunk => (dispatch, getState) => {
@@ -119,8 +66,14 @@ export const gradeTurn =
     // Text that is too long is refused here, before the question leaves the screen.
     reflectionSchema.parse(reflection);
     const moment = deviceMoment();
-    const practice = isPractice(progress, question.srs, moment) || undefined;
-    const log = { id: turn.logId, questionId: question.id, grade, practice };
+    const practice = selectIsPracticeGrade(getState(), grade, moment) || undefined;
+    const log = {
+      id: turn.logId,
+      questionId: question.id,
+      grade,
+      practice,
+      seenReps: question.srs.reps,
+    };
 
     const next = movedOn(getState(), stepOf({ ...log, at: moment.now }));
     // The end screen says that all is saved, so it waits for `followLogs`.
@@ -149,12 +102,14 @@ const reopen =
   (dispatch, getState) => {
     const { progress } = getState().review;
     if (!progress?.steps.includes(step)) return;
-    const turn = {
-      questionId: step.questionId,
-      logId: newId(),
-      ...(log && { isRevealed: true, practice: Boolean(log.practice) }),
+    const turn = { ...turnFor(step.questionId)!, ...(log && { isRevealed: true }) };
+    // A question that has come back in the meantime may have newer words waiting.
+    const typed = selectAttempt(getState(), step.questionId);
+    const attempt = log && {
+      ...typed,
+      reflection: filledFrom(reflectionOf(log), typed.reflection),
+      ink: step.ink ?? [],
     };
-    const attempt = log && { reflection: reflectionOf(log), ink: step.ink ?? [] };
     dispatch(
       changeReview({
         progress: { ...progress, steps: progress.steps.filter((other) => other !== step), turn },
@@ -175,7 +130,7 @@ export const undo =
  * The logs are the truth, so the sitting follows them: as soon as one is stored, and at the next
  * start if the app was killed in between.
  */
-const followLogs =
+export const followLogs =
   (): Thunk =>
   (dispatch, getState, { account }) => {
     const logOf = (id?: string): ReviewLog | undefined =>
@@ -186,21 +141,3 @@ const followLogs =
     if (graded) dispatch(moveOn(stepOf(graded)));
     else if (lastStep && undone?.deleted) dispatch(reopen(lastStep, undone));
   };
-
-export const restoreSitting = (): Thunk<Promise<void>> => async (dispatch, getState, slot) => {
-  const { journal, drafts } = slot.account;
-  journal.subscribe(({ reviewLogs }) => reviewLogs && dispatch(followLogs()));
-  try {
-    const [stored] = await Promise.all([readReview(drafts), journal.loadLogs()]);
-    if (journal !== slot.opened?.journal) return;
-    // A sitting that was begun in the meantime is the newer one.
-    const { plan, attempts } = getState().review;
-    dispatch(
-      reviewChanged({ ...(!plan && stored), attempts: { ...stored.attempts, ...attempts } }),
-    );
-    dispatch(followLogs());
-  } catch (error) {
-    showProblem(error);
-  }
-  dispatch(reviewChanged({ isRestored: true }));
-};

@@ -6,6 +6,7 @@ import type { Journal } from '../../storage/Journal';
 import type { Thunk } from '../../store/hooks';
 import type { DraftStore } from '../drafts/DraftStore';
 import { DRAFT_NOTES } from '../drafts/keptDrafts';
+import { filesOf } from '../reflection/reflection';
 import { reviewChanged, type StoredReview } from './reviewSlice';
 import { attemptSchema, planSchema, progressSchema } from './sitting';
 
@@ -26,8 +27,10 @@ async function moveFormat1Note(journal: Journal, old: string): Promise<void> {
   await journal.writeNote(old, undefined);
 }
 
-/** Every attempt, and the sitting that was worked on last. */
-export async function readReview(drafts: DraftStore): Promise<StoredReview> {
+/** Every attempt and every sitting, the one that was worked on last first. */
+export async function readReview(
+  drafts: DraftStore,
+): Promise<Pick<StoredReview, 'waiting' | 'attempts'>> {
   for (const old of await drafts.journal.noteNames('review/'))
     await moveFormat1Note(drafts.journal, old).catch(logged('An older review could not be moved'));
   const [plans, progresses, attempts] = await Promise.all([
@@ -40,22 +43,27 @@ export async function readReview(drafts: DraftStore): Promise<StoredReview> {
     return plan ? { plan, progress } : [];
   });
   const byQuestion = Object.fromEntries(attempts.map(({ id, draft }) => [id, draft]));
-  return { ...sittings.at(0), attempts: byQuestion };
+  return { waiting: sittings, attempts: byQuestion };
 }
+
+const sittingIds = ({ plan, waiting }: StoredReview): string[] =>
+  [plan, ...waiting.map((sitting) => sitting.plan)].flatMap((each) => each?.id ?? []);
 
 /** Shows a change at once and stores it. `attempts` holds only the ones that change. */
 export const changeReview =
   (change: Partial<StoredReview>): Thunk =>
   (dispatch, getState, { account }) => {
-    const keep = (name: string, draft?: object): void =>
-      void account.drafts.keep(name, draft && { draft });
-    const { plan: before, attempts } = getState().review;
-    dispatch(reviewChanged({ ...change, attempts: { ...attempts, ...change.attempts } }));
+    const keep = (name: string, draft?: object, files: string[] = []): void =>
+      void account.drafts.keep(name, draft && { draft, files });
+    const before = getState().review;
+    dispatch(reviewChanged({ ...change, attempts: { ...before.attempts, ...change.attempts } }));
 
-    for (const [id, attempt] of Object.entries(change.attempts ?? {})) keep(ATTEMPTS + id, attempt);
+    for (const [id, attempt] of Object.entries(change.attempts ?? {}))
+      keep(ATTEMPTS + id, attempt, attempt && filesOf(attempt.reflection));
     if (change.plan) keep(PLANS + change.plan.id, change.plan);
     if (change.progress) keep(PROGRESS + change.progress.planId, change.progress);
     // A sitting that has ended or been replaced.
-    if (before && before.id !== getState().review.plan?.id)
-      for (const folder of [PLANS, PROGRESS]) keep(folder + before.id, undefined);
+    const kept = sittingIds(getState().review);
+    for (const id of sittingIds(before).filter((other) => !kept.includes(other)))
+      for (const folder of [PLANS, PROGRESS]) keep(folder + id, undefined);
   };

@@ -1,7 +1,6 @@
-// What the end screen says about a sitting, and about what comes next.
-import { distinctNames, GRADES, isNew, MISTAKE_TYPES } from '@mistake-journal/shared';
-import { startOfStudyDay, studyDay } from '@mistake-journal/shared';
-import type { Grade, MistakeType, Moment, Question } from '@mistake-journal/shared';
+// What the end screen says about a sitting.
+import { distinctNames, GRADES, MISTAKE_TYPES } from '@mistake-journal/shared';
+import type { Grade, MistakeType } from '@mistake-journal/shared';
 import { createSelector } from '@reduxjs/toolkit';
 import type { State } from '../../store/hooks';
 import { rowOf } from '../journal/table';
@@ -51,19 +50,3 @@ export const selectSummary = createSelector(
     };
   },
 );
-
-/** The first day after today on which anything falls due, and how much does. */
-export function nextDueDay(
-  questions: readonly Question[],
-  { now, timezone }: Moment,
-): { at: number; count: number } | undefined {
-  const endOfDay = (at: number): number => startOfStudyDay(studyDay(at, timezone) + 1, timezone);
-  const tomorrow = endOfDay(now);
-  const dates = questions.flatMap(({ srs }) =>
-    isNew(srs) || srs.dueAt < tomorrow ? [] : srs.dueAt,
-  );
-  if (!dates.length) return undefined;
-  const at = dates.reduce((a, b) => Math.min(a, b));
-  const end = endOfDay(at);
-  return { at, count: dates.filter((dueAt) => dueAt < end).length };
-}

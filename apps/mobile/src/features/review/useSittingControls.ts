@@ -3,10 +3,18 @@ import { GRADES, type Grade } from '@mistake-journal/shared';
 import { useFocusEffect } from 'expo-router';
 import pLimit from 'p-limit';
 import { useCallback, useMemo, useState } from 'react';
+import { shallowEqual } from 'react-redux';
 import { tapFeedback } from '../../lib/haptics';
 import { listenToKeys } from '../../lib/keys';
 import { describeProblem } from '../../lib/problems';
-import { useAppDispatch, type Thunk } from '../../store/hooks';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useAppStore,
+  type State,
+  type Thunk,
+} from '../../store/hooks';
+import { selectAttempt, selectTurn } from './selectors';
 import { gradeTurn, reveal, skip, undo } from './sittingActions';
 
 export interface SittingControls {
@@ -16,10 +24,25 @@ export interface SittingControls {
   undo(): void;
 }
 
-/** The controls, and why the last one failed if it did. */
+interface Problem {
+  message: string;
+  /** The turn and the work that it was about. */
+  about: unknown[];
+}
+
+function workInHand(state: State): unknown[] {
+  const turn = selectTurn(state);
+  return [turn?.logId, turn && selectAttempt(state, turn.questionId)];
+}
+
+/** The controls, and why the last one failed, until the question or the work on it changes. */
 export function useSittingControls(): [SittingControls, string | undefined] {
   const dispatch = useAppDispatch();
-  const [problem, setProblem] = useState<string>();
+  const store = useAppStore();
+  const [problem, setProblem] = useState<Problem>();
+  const message = useAppSelector((state) =>
+    problem && shallowEqual(problem.about, workInHand(state)) ? problem.message : undefined,
+  );
 
   const controls = useMemo((): SittingControls => {
     // In turn, so that quick keys all count and a repeated grade finds its question gone.
@@ -28,7 +51,11 @@ export function useSittingControls(): [SittingControls, string | undefined] {
       tapFeedback();
       inTurn(() => dispatch(action)).then(
         () => setProblem(undefined),
-        (error: unknown) => setProblem(`That was not saved. ${describeProblem(error)}`),
+        (error: unknown) =>
+          setProblem({
+            message: `That was not saved. ${describeProblem(error)}`,
+            about: workInHand(store.getState()),
+          }),
       );
     };
     return {
@@ -37,7 +64,7 @@ export function useSittingControls(): [SittingControls, string | undefined] {
       skip: () => run(skip()),
       undo: () => run(undo()),
     };
-  }, [dispatch]);
+  }, [dispatch, store]);
 
   useFocusEffect(
     useCallback(
@@ -54,5 +81,5 @@ export function useSittingControls(): [SittingControls, string | undefined] {
     ),
   );
 
-  return [controls, problem];
+  return [controls, message];
 }

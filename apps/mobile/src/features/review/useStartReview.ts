@@ -2,7 +2,7 @@
 import { router } from 'expo-router';
 import { useCallback } from 'react';
 import { useAppStore } from '../../store/hooks';
-import { beginSitting, interruptSitting, type SittingOptions } from './sittingActions';
+import { beginSitting, interruptSitting, type SittingOptions } from './sittings';
 
 /** Reviews the questions in the order given, due or not. */
 export function useStartReview(): (
@@ -14,14 +14,11 @@ export function useStartReview(): (
     (questions, options) => {
       const ids = questions.map((question) => question.id);
       if (!ids.length) return;
+      const { isOpen, progress } = store.getState().review;
       // A question reached from inside a sitting joins it.
-      if (store.getState().review.isOpen) {
-        store.dispatch(interruptSitting(ids));
-        router.dismissTo('/review');
-      } else {
-        store.dispatch(beginSitting(ids, options));
-        router.navigate('/review');
-      }
+      store.dispatch(isOpen && progress?.turn ? interruptSitting(ids) : beginSitting(ids, options));
+      if (isOpen) router.dismissTo('/review');
+      else router.navigate('/review');
     },
     [store],
   );

@@ -1,27 +1,44 @@
-// Today's list, for the screen that shows it.
-import { isNew, todayList, type Moment, type TodayList } from '@mistake-journal/shared';
+// Today's list, for the screens that show it, and the sitting that it offers.
+import { distinctNames, inSubject, sittingFrom, todayList } from '@mistake-journal/shared';
+import { USUAL_SITTING_SIZE } from '@mistake-journal/shared';
+import type { Moment, Question, SittingSize, TodayList } from '@mistake-journal/shared';
 import { useMemo } from 'react';
-import { useAppSelector, useFocusedSelector } from '../../store/hooks';
-import { selectQuestions, selectSettings } from '../journal/selectors';
+import { useAppSelector, useFocusedSelector, type State } from '../../store/hooks';
+import { selectSettings, selectUser } from '../journal/selectors';
+
+/** Deleted ones too, as one that was first reviewed today still counts against the daily limit. */
+export const selectEveryQuestion = (state: State): readonly Question[] =>
+  state.journal.questions.rows;
+
+export const selectSittingSize = (state: State): SittingSize =>
+  selectUser(state)?.sittingSize ?? USUAL_SITTING_SIZE;
+
+export const countOf = ({ due, fresh }: TodayList): number => due.length + fresh.length;
 
 export interface Today extends TodayList {
-  /** When the next reviewed question comes back. */
-  nextDueAt?: number;
-  /** New questions that the daily limit holds back. */
-  waiting: number;
+  /** The subjects on the list, the one with the most first. */
+  subjects: string[];
+  /** The wanted subject, while it has anything on the list. */
+  subject?: string;
+  /** The list in that subject, or else all of it. */
+  chosen: TodayList;
+  sitting: Question[];
 }
 
-export function useToday(moment: Moment): Today {
-  const questions = useFocusedSelector(selectQuestions);
+export function useToday(moment: Moment, wantedSubject?: string): Today {
+  const questions = useFocusedSelector(selectEveryQuestion);
   const dailyLimit = useAppSelector((state) => selectSettings(state).dailyLimit);
-  return useMemo(() => {
+  const size = useAppSelector(selectSittingSize);
+  const whole = useMemo(() => {
     const list = todayList(questions, moment, dailyLimit);
-    let nextDueAt: number | undefined;
-    let waiting = -list.fresh.length;
-    for (const { srs } of questions) {
-      if (isNew(srs)) waiting += 1;
-      else if (srs.dueAt > moment.now) nextDueAt = Math.min(srs.dueAt, nextDueAt ?? Infinity);
-    }
-    return { ...list, nextDueAt, waiting };
+    const subjects = distinctNames([...list.due, ...list.fresh].map(({ subject }) => subject));
+    return { ...list, subjects };
   }, [questions, moment, dailyLimit]);
+  return useMemo(() => {
+    const narrowed =
+      wantedSubject && todayList(questions, moment, dailyLimit, inSubject(wantedSubject));
+    const chosen = narrowed && countOf(narrowed) > 0 ? narrowed : whole;
+    const subject = chosen === whole ? undefined : wantedSubject;
+    return { ...whole, subject, chosen, sitting: sittingFrom(chosen, size) };
+  }, [whole, questions, moment, dailyLimit, wantedSubject, size]);
 }
