@@ -11,7 +11,7 @@ import { CameraError, type CameraTrouble } from '../../lib/photos/types';
 import { showProblem, showUndoToast } from '../../lib/toast';
 import { CameraBanner } from '../camera/CameraBanner';
 import { Chip, PillRow } from '../Chip';
-import { Preparing } from '../drafts/Preparing';
+import { Hint } from '../Text';
 import { MethodPictures } from './MethodPictures';
 
 interface Props {
@@ -80,7 +80,7 @@ export function MethodAttachments({ value, onChange, working }: Props): ReactNod
             />
           </>
         )}
-        {isPicking && <Preparing message="Preparing the photo…" />}
+        {isPicking && <Hint role="status">Adding the photo…</Hint>}
       </PillRow>
       {trouble && <CameraBanner trouble={trouble} onRetry={() => void pick('camera')} />}
     </View>

@@ -10,11 +10,11 @@ import { saveSettings } from '../../features/settings/saveSettings';
 import { showProblem } from '../../lib/toast';
 import { useAppSelector } from '../../store/hooks';
 import { Banner } from '../Banner';
+import { DateTimeInput } from '../DateTimeInput';
 import { Card } from '../Card';
 import { ListRow } from '../ListRow';
 import { TextButton } from '../TextButton';
 import { ToggleRow } from '../ToggleRow';
-import { TimeInput } from './TimeInput';
 
 export function ReminderSettings(): ReactNode {
   const { journal } = useAccount();
@@ -39,7 +39,8 @@ export function ReminderSettings(): ReactNode {
       <ListRow
         label="Reminder time"
         end={
-          <TimeInput
+          <DateTimeInput
+            mode="time"
             label="Reminder time"
             value={reminderTime}
             onChange={(time) =>

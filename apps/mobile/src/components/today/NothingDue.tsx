@@ -1,20 +1,24 @@
 // Today with an empty list: says what comes next.
-import { counted } from '@mistake-journal/shared';
+import { counted, type Moment } from '@mistake-journal/shared';
 import Plus from 'lucide-react-native/icons/plus';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
 import { untilWords } from '../../features/clock/dateWords';
-import type { Today } from '../../features/today/useToday';
+import { selectQuestions } from '../../features/journal/selectors';
+import { outlookOf, type Outlook } from '../../features/today/outlook';
+import { useFocusedSelector } from '../../store/hooks';
 import { EmptyState } from '../EmptyState';
 import { RaisedButton } from '../RaisedButton';
 
 interface Props {
-  today: Today;
-  now: number;
+  moment: Moment;
+  /** Whether Add is the screen's main button. */
+  isMain: boolean;
   onAdd: () => void;
 }
 
-function outlook({ nextDueAt, waiting }: Today, now: number): string {
+function outlookWords({ backSoon, nextDay, unseen: waiting }: Outlook, now: number): string {
+  const nextDueAt = backSoon.at(0) ?? nextDay?.at;
   const sentences = [
     nextDueAt !== undefined && `Your next review is ${untilWords(nextDueAt, now)}.`,
     waiting > 0 && `Your daily limit is holding back ${counted(waiting, 'new question')}.`,
@@ -25,10 +29,15 @@ function outlook({ nextDueAt, waiting }: Today, now: number): string {
   );
 }
 
-export function NothingDue({ today, now, onAdd }: Props): ReactNode {
+export function NothingDue({ moment, isMain, onAdd }: Props): ReactNode {
+  const outlook = outlookOf(useFocusedSelector(selectQuestions), moment);
   return (
-    <EmptyState icon={Sun} title="Nothing due — add a question" message={outlook(today, now)}>
-      <RaisedButton label="Add" icon={Plus} onPress={onAdd} />
+    <EmptyState
+      icon={Sun}
+      title="Nothing due — add a question"
+      message={outlookWords(outlook, moment.now)}
+    >
+      <RaisedButton label="Add" icon={Plus} tone={isMain ? 'violet' : 'plain'} onPress={onAdd} />
     </EmptyState>
   );
 }

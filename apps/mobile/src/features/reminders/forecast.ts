@@ -1,5 +1,6 @@
 // How many questions Today will hold at reminder time, day by day, if none is reviewed meanwhile.
-import { isNew, todayList, type Moment, type Question, type User } from '@mistake-journal/shared';
+import { dayOf, dueTime, isInPlay, isNew, placesForNew, studyDay } from '@mistake-journal/shared';
+import type { Moment, Question, User } from '@mistake-journal/shared';
 import { atTimeOfDay } from '../../lib/reminders/timeOfDay';
 
 /** iOS keeps 64 pending notifications at most. */
@@ -11,12 +12,15 @@ export function dueForecast(
   { reminderTime, dailyLimit }: Pick<User, 'reminderTime' | 'dailyLimit'>,
   moment: Moment,
 ): number[] {
-  const dueTimes = questions.filter(({ srs }) => !isNew(srs)).map(({ srs }) => srs.dueAt);
-  const freshToday = todayList(questions, moment, dailyLimit).fresh.length;
-  const freshLater = Math.min(dailyLimit, questions.length - dueTimes.length);
+  const { timezone } = moment;
+  const inPlay = questions.filter(isInPlay);
+  const dueTimes = inPlay.flatMap(({ srs }) => (isNew(srs) ? [] : dueTime(srs, timezone)));
+  const unseen = inPlay.length - dueTimes.length;
+  const freshToday = Math.min(unseen, placesForNew(questions, moment, dailyLimit));
+  const freshLater = Math.min(unseen, dailyLimit);
   return Array.from({ length: DAYS_PLANNED }, (_, daysAhead) => {
     const at = atTimeOfDay(reminderTime, moment.now, daysAhead).getTime();
-    let count = daysAhead ? freshLater : freshToday;
+    let count = studyDay(at, timezone) > dayOf(moment).day ? freshLater : freshToday;
     for (const dueAt of dueTimes) if (dueAt <= at) count += 1;
     return count;
   });

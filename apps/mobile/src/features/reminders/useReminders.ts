@@ -1,4 +1,5 @@
 // Keeps the planned reminders in step with the journal, and opens Today when one is tapped.
+import { todayList } from '@mistake-journal/shared';
 import { router } from 'expo-router';
 import pLimit from 'p-limit';
 import { useEffect } from 'react';
@@ -7,7 +8,8 @@ import { deviceMoment } from '../../lib/deviceTime';
 import { reminders } from '../../lib/reminders/reminders';
 import { showProblem } from '../../lib/toast';
 import { useAppStore, type Store } from '../../store/hooks';
-import { selectQuestions, selectSettings } from '../journal/selectors';
+import { selectSettings } from '../journal/selectors';
+import { countOf, selectEveryQuestion } from '../today/useToday';
 import { dueForecast } from './forecast';
 
 // A run of grades, or the pages of a sync, make one plan between them.
@@ -20,9 +22,11 @@ function replan(store: Store): void {
   inTurn(async () => {
     const state = store.getState();
     const settings = selectSettings(state);
+    const [questions, moment] = [selectEveryQuestion(state), deviceMoment()];
+    if (countOf(todayList(questions, moment, settings.dailyLimit)) === 0) await reminders.dismiss();
     const isWanted = state.auth.stage === 'signedIn' && settings.reminderEnabled;
     if (!isWanted || (await reminders.permissionState()) !== 'granted') return reminders.cancel();
-    const [dueCount, ...forecast] = dueForecast(selectQuestions(state), settings, deviceMoment());
+    const [dueCount, ...forecast] = dueForecast(questions, settings, moment);
     await reminders.schedule(settings.reminderTime, dueCount, forecast);
   }).catch(showProblem);
 }

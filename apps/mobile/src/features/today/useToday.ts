@@ -3,8 +3,9 @@ import { distinctNames, inSubject, sittingFrom, todayList } from '@mistake-journ
 import { USUAL_SITTING_SIZE } from '@mistake-journal/shared';
 import type { Moment, Question, SittingSize, TodayList } from '@mistake-journal/shared';
 import { useMemo } from 'react';
-import { useAppSelector, useFocusedSelector, type State } from '../../store/hooks';
+import { useAppSelector, useAppStore, useFocusedSelector, type State } from '../../store/hooks';
 import { selectSettings, selectUser } from '../journal/selectors';
+import { selectUnfinished, type Unfinished } from '../review/remaining';
 
 /** Deleted ones too, as one that was first reviewed today still counts against the daily limit. */
 export const selectEveryQuestion = (state: State): readonly Question[] =>
@@ -41,4 +42,14 @@ export function useToday(moment: Moment, wantedSubject?: string): Today {
     const subject = chosen === whole ? undefined : wantedSubject;
     return { ...whole, subject, chosen, sitting: sittingFrom(chosen, size) };
   }, [whole, questions, moment, dailyLimit, wantedSubject, size]);
+}
+
+export function useUnfinishedReview(moment: Moment): Unfinished | undefined {
+  const store = useAppStore();
+  const review = useFocusedSelector((state) => state.review);
+  const journal = useFocusedSelector((state) => state.journal);
+  return useMemo(
+    () => selectUnfinished({ ...store.getState(), review, journal }, moment),
+    [store, review, journal, moment],
+  );
 }

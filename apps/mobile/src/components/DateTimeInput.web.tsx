@@ -1,15 +1,15 @@
-// The browser's time field; the phones' picker draws nothing on the web.
+// The browser's date or time field; the phones' picker draws nothing on the web.
 import { useState, type ReactNode } from 'react';
-import { useTheme } from '../../theme/useTheme';
-import type { TimeInputProps } from './TimeInput';
+import { useTheme } from '../theme/useTheme';
+import type { DateTimeInputProps } from './DateTimeInput';
 
-export function TimeInput({ label, value, onChange }: TimeInputProps): ReactNode {
+export function DateTimeInput({ mode, label, value, onChange }: DateTimeInputProps): ReactNode {
   const { colours, fontSizes, radii, spacing, touchTarget, typefaces } = useTheme();
   // Saving takes a moment, and a field that was set back meanwhile would lose the next digit.
   const [typed, setTyped] = useState<string>();
   return (
     <input
-      type="time"
+      type={mode}
       required
       aria-label={label}
       value={typed ?? value}
