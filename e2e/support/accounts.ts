@@ -2,6 +2,7 @@
 import type { TestAccount, TestServer } from '@mistake-journal/api/testing';
 import {
   LIMITS,
+  type Exam,
   type Mark,
   type Notebook,
   type Question,
@@ -13,6 +14,7 @@ export interface Seed {
   questions?: Question[];
   reviewLogs?: ReviewLog[];
   notebooks?: Notebook[];
+  exams?: Exam[];
   marks?: Mark[];
   /** JPEGs, by the path that questions know them by. */
   images?: Record<string, Uint8Array>;

@@ -76,6 +76,9 @@ test('checks 5, 6 and 7: Good is due tomorrow, Again in 10 minutes, and detail s
   await act(async () => jest.advanceTimersByTime(10.5 * MINUTE));
   expect(await screen.findByText('1 due')).toBeVisible();
   await act(async () => router.push(`/question/${first.id}`));
+  expect(await screen.findByText('Rushed')).toBeVisible();
+  expect(screen.queryByText('Name u and v')).toBeNull();
+  await press('Show answer');
   for (const text of Object.values(TEXTS)) expect(await screen.findByText(text)).toBeVisible();
 });
 

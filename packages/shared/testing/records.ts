@@ -1,6 +1,6 @@
 // Builds valid records, and whole journals of them, for tests and benchmarks.
 import { DAY, DEFAULT_SETTINGS, freshSrs, GRADES, MISTAKE_TYPES, replayLogs } from '../src';
-import type { Mark, Notebook, Question, ReviewLog, User } from '../src';
+import type { Exam, Mark, Notebook, Question, ReviewLog, User } from '../src';
 
 export const A_MORNING = Date.UTC(2025, 2, 10, 9);
 
@@ -44,6 +44,11 @@ export function aLog(fields: Partial<ReviewLog> & { questionId: string }): Revie
 
 export function aNotebook(fields: Partial<Notebook> = {}): Notebook {
   return { ...synced(A_MORNING), name: 'Finals', createdAt: A_MORNING, ...fields };
+}
+
+export function anExam(fields: Partial<Exam> = {}): Exam {
+  const scope = { subject: 'Maths' };
+  return { ...synced(A_MORNING), createdAt: A_MORNING, date: '2025-03-20', scope, ...fields };
 }
 
 export function aMark(fields: Partial<Mark> = {}): Mark {

@@ -78,9 +78,9 @@ export function useSight(end: 'top' | 'bottom', onFrame?: (frame: Frame) => void
         },
         // In a text that has outgrown the column, the system keeps the caret in sight.
         onContentSizeChange: (_width, whole) => {
-note({ whole });
-show(followed.current, true);
-},
+          note({ whole });
+          show(followed.current, true);
+        },
       },
     };
   }, [margin, animated, end, onFrame]);

@@ -41,7 +41,12 @@ export function Pane({ label, ref, hasArrows, style = fill, children }: Props): 
   const { sight, content, scrolling } = useSight('top', hasArrows ? onFrame : undefined);
   useImperativeHandle(ref, () => sight);
   const arrow = (share: number) =>
-    ({ repeats: true, tone: 'violet', style: styles.arrow, onPress: () => sight.turn(share) }) as const;
+    ({
+      repeats: true,
+      tone: 'violet',
+      style: styles.arrow,
+      onPress: () => sight.turn(share),
+    }) as const;
   return (
     <View style={[styles.pane, style]}>
       <ScrollView
@@ -59,7 +64,12 @@ export function Pane({ label, ref, hasArrows, style = fill, children }: Props): 
       {hasArrows && (hasAbove || hasBelow) && (
         <View style={styles.arrows}>
           {hasAbove && <IconButton icon={ChevronUp} label="Scroll up" {...arrow(-ARROW_STEP)} />}
-          <IconButton icon={ChevronDown} label="Scroll down" disabled={!hasBelow} {...arrow(ARROW_STEP)} />
+          <IconButton
+            icon={ChevronDown}
+            label="Scroll down"
+            disabled={!hasBelow}
+            {...arrow(ARROW_STEP)}
+          />
         </View>
       )}
     </View>

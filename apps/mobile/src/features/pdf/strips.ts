@@ -84,7 +84,7 @@ export function pictureStrips(
 }
 
 export function workingStrip(working: Working, { within }: Column, tallest: number): Strip {
-  const { top, bottom } = spanOf(working.map((points) => ({ surface: '', points })));
+  const { top, bottom } = spanOf(working);
   const span = bottom - top + 2 * WORKING.margin;
   const height = Math.min(tallest, Math.ceil((span * WORKING.width) / INK_WIDTH));
   const frame = `width="${WORKING.width}" height="${height}" viewBox="0 ${top - WORKING.margin} ${INK_WIDTH} ${span}"`;

@@ -6,21 +6,17 @@ import { deviceMoment } from '../../lib/deviceTime';
 import { createStore } from '../appStore';
 import { openAccount } from '../account/accountActions';
 import { selectLogs, selectQuestion, selectQuestions } from '../journal/selectors';
+import { deleteQuestions } from '../questions/questionActions';
+import { addReview } from '../reflection/logActions';
+import { saveSettings } from '../settings/saveSettings';
 import { EMPTY_REFLECTION } from '../reflection/reflection';
 import { addStroke, editAttempt } from './attemptActions';
 import { intervalWords } from './gradeWords';
 import { PAD } from './ink';
 import { selectAttempt, selectSteps, selectTurn } from './selectors';
-import {
-  beginSitting,
-  endSitting,
-  gradeTurn,
-  restoreSitting,
-  reveal,
-  setPractice,
-  skip,
-  undo,
-} from './sittingActions';
+import { selectUnfinished } from './remaining';
+import { gradeTurn, reveal, setPractice, skip, undo } from './sittingActions';
+import { beginSitting, endSitting, restoreSitting, resumeSitting } from './sittings';
 
 let now;
 beforeEach(() => {
@@ -137,14 +133,141 @@ test('a kill between storing a grade or an undo and noting it repeats and loses 
   expect(selectAttempt(store.getState(), questions[0].id).reflection).toEqual(reflection);
 });
 
-test('a new sitting keeps what was typed for a question, but not its working', async () => {
+test('an ended sitting keeps what was typed for a question, but not its working', async () => {
   const { id } = aQuestion();
   const reflection = { ...EMPTY_REFLECTION, whyMissed: 'Half a tho' };
   const store = await sittingOn({ questions: [aQuestion({ id })] });
   store.dispatch(editAttempt(id, { reflection }));
   store.dispatch(addStroke(id, { surface: PAD, points: [[1, 2]] }));
-  store.dispatch(beginSitting([id]));
+  // Deleted for a moment, as by a slip that is then undone.
+  const bringBack = await deleteQuestions(account.journal, [id]);
+  store.dispatch(endSitting());
+  await bringBack();
   expect(selectAttempt((await start()).getState(), id)).toEqual({ reflection, ink: [] });
+});
+
+/** Questions that are not due for three more days. */
+function notDue(count) {
+  const questions = Array.from({ length: count }, () => aQuestion());
+  const reviewLogs = questions.map(({ id }) =>
+    aLog({ questionId: id, at: now - HOUR, grade: 'easy' }),
+  );
+  return { questions, reviewLogs };
+}
+
+const lastLog = (store, { id }) => selectLogs(store.getState(), id).at(-1);
+const unfinished = (store) => selectUnfinished(store.getState(), deviceMoment());
+
+describe('Practice', () => {
+  test('is on for a question that is not due, where only the day’s first miss counts', async () => {
+    const records = notDue(1);
+    const [question] = records.questions;
+    const store = await sittingOn(records);
+    const kept = [];
+    for (const [wait, chosen] of [
+      [0, 'easy'],
+      [0, 'again'],
+      [0, 'again'],
+      [0, 'good'],
+      [11 * MINUTE, 'good'],
+      [0, 'again'],
+    ]) {
+      now += wait + 1000;
+      store.dispatch(beginSitting([question.id]));
+      await grade(store, chosen);
+      kept.push(Boolean(lastLog(store, question).practice));
+    }
+    expect(kept).toEqual([true, false, true, true, false, true]);
+  });
+
+  test.each([
+    [true, () => ({ questions: [aQuestion(), aQuestion(), aQuestion()] })],
+    [false, () => notDue(3)],
+  ])('set to %s holds through grades, undo and a restart', async (isOn, recordsFor) => {
+    const records = recordsFor();
+    let store = await sittingOn(records);
+    store.dispatch(setPractice(isOn));
+    await grade(store, 'good');
+    await store.dispatch(undo());
+    await grade(store, 'good');
+    await grade(store, 'good');
+    store = await start();
+    await grade(store, 'good');
+    expect(records.questions.map((each) => Boolean(lastLog(store, each).practice))).toEqual([
+      isOn,
+      isOn,
+      isOn,
+    ]);
+  });
+});
+
+describe('an unfinished sitting', () => {
+  const fresh = (count) =>
+    Array.from({ length: count }, (_, createdAt) => aQuestion({ createdAt }));
+  const reviewElsewhere = ({ id }) =>
+    account.journal.transact((transaction) =>
+      addReview(transaction, { id: `elsewhere-${id}`, questionId: id, grade: 'good' }),
+    );
+
+  test('waits, with its working, while others come and go', async () => {
+    const questions = fresh(4);
+    let store = await sittingOn({ questions });
+    await grade(store, 'good');
+    store.dispatch(addStroke(questions[1].id, { surface: PAD, points: [[1, 2]] }));
+    store.dispatch(beginSitting([questions[3].id]));
+    await grade(store, 'good');
+    store.dispatch(endSitting());
+    store.dispatch(beginSitting([questions[2].id]));
+    store.dispatch(reveal());
+
+    store = await start();
+    expect(unfinished(store)).toMatchObject({ number: 2, total: 3 });
+    store.dispatch(resumeSitting(unfinished(store).id));
+    expect(selectTurn(store.getState()).questionId).toBe(questions[1].id);
+    expect(selectAttempt(store.getState(), questions[1].id).ink).toHaveLength(1);
+  });
+
+  test.each([[{ isToday: true }], [{}]])(
+    '%j leaves out what was finished elsewhere',
+    async (options) => {
+      const questions = fresh(4);
+      const store = await sittingOn({ questions });
+      store.dispatch(
+        beginSitting(
+          questions.map(({ id }) => id),
+          options,
+        ),
+      );
+      await grade(store, 'again');
+      store.dispatch(reveal());
+      now += 11 * MINUTE;
+      for (const question of questions.slice(0, 3)) await reviewElsewhere(question);
+      expect(unfinished(store)).toMatchObject({ number: 2, total: 2 });
+      store.dispatch(resumeSitting(unfinished(store).id));
+      expect(selectTurn(store.getState()).questionId).toBe(questions[3].id);
+
+      await reviewElsewhere(questions[3]);
+      expect(unfinished(store)).toBeUndefined();
+    },
+  );
+
+  test('from Today keeps to a lowered daily limit, which a deletion does not raise', async () => {
+    const questions = fresh(6);
+    const store = await sittingOn({ questions });
+    store.dispatch(
+      beginSitting(
+        questions.map(({ id }) => id),
+        { isToday: true },
+      ),
+    );
+    await grade(store, 'good');
+    await grade(store, 'good');
+    await deleteQuestions(account.journal, [questions[0].id]);
+    await saveSettings(account.journal, { dailyLimit: 3 });
+    store.dispatch(resumeSitting(unfinished(store).id));
+    await grade(store, 'good');
+    expect(selectTurn(store.getState())).toBeUndefined();
+  });
 });
 
 test('a sitting that is replaced or ended leaves nothing behind', async () => {
