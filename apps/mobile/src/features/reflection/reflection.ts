@@ -59,6 +59,14 @@ export function filledFrom(earlier: Reflection, typed: Reflection): Reflection {
   return filled;
 }
 
+/** One reflection with the words of both. */
+export function followedBy(first: Reflection, second: Reflection): Reflection {
+  const both = { ...first, methodImage: first.methodImage ?? second.methodImage };
+  for (const part of PARTS)
+    both[part] = [...new Set([first[part], second[part]])].filter(Boolean).join('\n');
+  return both;
+}
+
 /** The latest that was said for each part, out of reflections that come oldest first. */
 export function latestParts(reflections: readonly Reflection[]): Reflection {
   // A method that has been rewritten since does not get its old working or photo back.

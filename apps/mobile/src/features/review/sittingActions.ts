@@ -5,7 +5,7 @@ import { newId } from '../../lib/ids';
 import type { State, Thunk } from '../../store/hooks';
 import { selectQuestion } from '../journal/selectors';
 import { addLog, withdrawLog } from '../reflection/logActions';
-import { filledFrom, reflectionOf } from '../reflection/reflection';
+import { followedBy, reflectionOf } from '../reflection/reflection';
 import { addAnswer } from './attemptActions';
 import { reviewChanged, type StoredReview } from './reviewSlice';
 import { selectAttempt, selectIsLive, selectIsPracticeGrade, selectSteps } from './selectors';
@@ -107,7 +107,7 @@ const reopen =
     const typed = selectAttempt(getState(), step.questionId);
     const attempt = log && {
       ...typed,
-      reflection: filledFrom(reflectionOf(log), typed.reflection),
+      reflection: followedBy(reflectionOf(log), typed.reflection),
       ink: step.ink ?? [],
     };
     dispatch(
