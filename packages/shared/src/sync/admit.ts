@@ -38,7 +38,7 @@ export function admitPush(
   const valid: Change[] = [];
   const rejected: Rejection[] = [];
   const judge = (kind: SyncKind, value: unknown, owned: object): void => {
-    const verdict = check(kind, value);
+    const verdict = checkRecord(kind, value);
     if (typeof verdict === 'string')
       return void rejected.push({ id: claimedId(value), reason: verdict });
     const change = changeOf(kind, Object.assign(verdict, owned));
@@ -76,7 +76,7 @@ export function isCorrectedAlready({ sent, corrected }: Admitted, stored: Change
 }
 
 /** The record, or the reason why it is refused. */
-function check(kind: SyncKind, value: unknown): SyncRecord | string {
+export function checkRecord(kind: SyncKind, value: unknown): SyncRecord | string {
   if (nestsDeeperThan(DEEPEST_NESTING, value)) {
     return `A record can nest at most ${DEEPEST_NESTING} levels deep.`;
   }

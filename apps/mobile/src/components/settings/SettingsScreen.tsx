@@ -9,6 +9,7 @@ import { selectSettings } from '../../features/journal/selectors';
 import { copyDiagnostics } from '../../features/settings/copyDiagnostics';
 import { useAppSelector } from '../../store/hooks';
 import { AccountSection } from '../account/AccountSection';
+import { BackupSettings } from '../backup/BackupSettings';
 import { Card } from '../Card';
 import { ListRow } from '../ListRow';
 import { Screen } from '../Screen';
@@ -51,6 +52,7 @@ export function SettingsScreen(): ReactNode {
           onPress={copyDiagnostics}
         />
       </Card>
+      <BackupSettings />
       <AccountSection />
       {isLimiting && <DailyLimitSheet limit={dailyLimit} onClose={() => setLimiting(false)} />}
     </Screen>

@@ -4,6 +4,7 @@ import type { ImageRole, Question, ReviewLog, Working } from '@mistake-journal/s
 import { format } from 'date-fns/format';
 import type { Journal } from '../../storage/Journal';
 import { escaped, workingStrip } from '../pdf/strips';
+import { NOTE_TYPE } from '../pdf/worksheetStyle';
 import { PART_LABELS, PARTS } from '../reflection/reflection';
 import { GRADE_LOOKS } from '../review/gradeWords';
 import { imageEntry } from './layout';
@@ -15,14 +16,14 @@ article { border-top: 1px solid #8888; padding-bottom: 1rem; content-visibility:
 h2 { font-size: 1.15rem; margin-bottom: 0 } h3 { font-size: 1rem; margin-bottom: 0 }
 p { white-space: pre-wrap; unicode-bidi: plaintext; margin: .4rem 0 }
 img, svg { display: block; max-width: 100%; height: auto; margin: .5rem 0; background: #fff }
-svg path { fill: none; stroke: #1f2937 }
+svg path { fill: none; stroke: #1f2937; stroke-width: 4; stroke-linecap: round }
 summary { cursor: pointer; padding: .6rem 0; font-weight: 600 }`;
 
 const dateOf = (at: number): string => format(at, 'd MMMM yyyy');
 const line = (text: string, label = ''): string => text && `<p>${label && `<b>${label}:</b> `}${escaped(text)}</p>`;
 const folded = (title: string, html: string): string => html && `<details><summary>${title}</summary>${html}</details>`;
 const picture = (path: string, name: string): string => `<img loading="lazy" alt="${name}" src="${escaped(imageEntry(path))}">`;
-const drawing = (working?: Working): string => (working?.length ? workingStrip(working, { width: 320, within: [] }).html : '');
+const drawing = (working?: Working): string => (working?.length ? workingStrip(working, { width: 320, within: [], type: NOTE_TYPE }, Infinity).html : '');
 
 function logHtml(log: ReviewLog): string {
   const { at, grade, practice, mistakeType, methodImage } = log;

@@ -14,7 +14,7 @@ export async function removeUnused(journal: Journal, names: readonly string[]): 
     // A deleted question's images stay until it is wiped.
     for (const path of [record, ...journal.logsOf(record.id)].flatMap(imagesNamedBy))
       used.add(path);
-    if (!record.deleted) record.imageInfo?.forEach(({ source }) => source && used.add(source));
+    record.imageInfo?.forEach(({ source }) => source && used.add(source));
   }
   for (const name of names.filter((candidate) => !used.has(candidate))) {
     for (const folder of ['images', 'sources'] as const) await journal.files.remove(folder, name);
@@ -22,7 +22,7 @@ export async function removeUnused(journal: Journal, names: readonly string[]): 
   await trimSources(journal.files, await filesOfDrafts(journal));
 }
 
-/** Source photos of deleted questions or left by a crash. Newer ones may be in use in another tab. */
+/** Source photos of wiped questions or left by a crash. Newer ones may be in use in another tab. */
 export async function sweepSources(journal: Journal, now: number): Promise<void> {
   const sources = await journal.files.list('sources');
   const old = sources.flatMap(({ name, modifiedAt }) => (modifiedAt < now - DAY ? name : []));

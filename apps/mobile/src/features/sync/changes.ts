@@ -1,5 +1,6 @@
 // Translates between a journal's entries and the changes that travel to and from the server.
-import { changeOf, mergeChanges, sayTheSame, type Change } from '@mistake-journal/shared';
+import { changeOf, mergeChanges, sayTheSame, type Change, type User } from '@mistake-journal/shared';
+import type { Journal } from '../../storage/Journal';
 import type { Transaction } from '../../storage/Transaction';
 
 /** This device's copy of the record that `change` is about. */
@@ -28,4 +29,15 @@ export function mergeIn(transaction: Transaction, change: Change): boolean {
   if (here && sayTheSame(here, merged)) return false;
   transaction.putEntry(merged.kind, { record: merged.record, unsynced: true });
   return true;
+}
+
+/** The same for another journal's settings. Who and where the learner is stays as it is here. */
+export function mergeSettings(journal: Journal, other: User): Promise<boolean> {
+  return journal.transact((transaction) => {
+    const own = transaction.get('users', journal.accountId);
+    if (!own) return false;
+    const { id, createdAt, displayName, timezone, pushId } = own;
+    const record = { ...other, id, createdAt, displayName, timezone, pushId };
+    return mergeIn(transaction, { kind: 'users', record });
+  });
 }

@@ -1,6 +1,7 @@
 // How another version of a question or a reflection differs from the current one, in a learner's words.
 import { counted, MISTAKE_TYPE_LABELS, sameJson } from '@mistake-journal/shared';
 import type { Mark, Notebook, QuestionContent, ReviewLog } from '@mistake-journal/shared';
+import { PART_LABELS, PARTS } from '../reflection/reflection';
 
 export interface Difference {
   label: string;
@@ -41,11 +42,8 @@ function changedRows(other: Record<string, string>, current: Record<string, stri
 }
 
 export function reflectionDifferences(other: ReviewLog, current: ReviewLog): Difference[] {
-  const parts = (log: ReviewLog): Record<string, string> => ({
-    'Why I missed it': log.whyMissed,
-    'Concept I forgot': log.concept,
-    'Correct method': log.correctMethod,
-  });
+  const parts = (log: ReviewLog): Record<string, string> =>
+    Object.fromEntries(PARTS.map((part) => [PART_LABELS[part], log[part]]));
   return changedRows(parts(other), parts(current));
 }
 

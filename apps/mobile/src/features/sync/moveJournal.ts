@@ -3,7 +3,7 @@ import { changeOf, LIST_KINDS } from '@mistake-journal/shared';
 import type { Journal } from '../../storage/Journal';
 import type { Transaction } from '../../storage/Transaction';
 import { joinTwins } from '../journal/twins';
-import { mergeIn } from './changes';
+import { mergeIn, mergeSettings } from './changes';
 import { PROGRESS_NOTE } from './progress';
 
 /** It only copies, so a failed move can be repeated. The old journal is the caller's to erase. */
@@ -16,10 +16,9 @@ export async function moveJournal(from: Journal, to: Journal): Promise<void> {
     const note = (await to.readNoteText(name)) ?? (await from.readNoteText(name));
     if (note !== undefined) await to.writeNoteText(name, note);
   }
-  await to.transact((transaction) => {
-    copyRecords(from, transaction, to.accountId);
-    copySettings(from, transaction, to.accountId);
-  });
+  await to.transact((transaction) => copyRecords(from, transaction, to.accountId));
+  const user = from.entry('users', from.accountId)?.record;
+  if (user) await mergeSettings(to, user);
   await joinTwins(to);
 }
 
@@ -39,12 +38,4 @@ function copyRecords(from: Journal, transaction: Transaction, ownerId: string): 
       mergeIn(transaction, changeOf(kind, { ...record, ownerId }));
     }
   }
-}
-
-function copySettings(from: Journal, transaction: Transaction, id: string): void {
-  const old = from.entry('users', from.accountId)?.record;
-  const current = transaction.get('users', id);
-  if (!old || !current || old.updatedAt <= current.updatedAt) return;
-  const { reminderEnabled, reminderTime, dailyLimit } = old;
-  transaction.save('users', { id, reminderEnabled, reminderTime, dailyLimit });
 }

@@ -20,7 +20,7 @@ export interface Archives {
   /** Takes the place of the account's last one. */
   create(accountId: string, name: string): Promise<OutgoingFile>;
   /** Whoever it was handed to may read it for a while, so it is removed only later. */
-  removeLast(accountId: string): Promise<void>;
+  removeLast(accountId: string, ifMadeBefore?: number): Promise<void>;
   /** Undefined if the learner chooses none. */
   choose(): Promise<IncomingFile | undefined>;
 }

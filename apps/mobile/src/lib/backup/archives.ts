@@ -9,8 +9,11 @@ const ZIP_TYPES = [ZIP, 'application/x-zip-compressed', 'application/octet-strea
 
 const folderOf = (accountId: string): Directory => new Directory(Paths.cache, 'backups', accountId);
 
-async function removeLast(accountId: string): Promise<void> {
-  if (folderOf(accountId).exists) folderOf(accountId).delete();
+async function removeLast(accountId: string, ifMadeBefore = Infinity): Promise<void> {
+  const files = folderOf(accountId).exists ? folderOf(accountId).list() : [];
+  for (const file of files) {
+    if (file instanceof File && (file.lastModified ?? 0) < ifMadeBefore) file.delete();
+  }
 }
 
 export const archives: Archives = {
@@ -18,7 +21,7 @@ export const archives: Archives = {
 
   async create(accountId, name) {
     await removeLast(accountId);
-    folderOf(accountId).create({ intermediates: true });
+    folderOf(accountId).create({ intermediates: true, idempotent: true });
     const file = new File(folderOf(accountId), name);
     file.create();
     const handle = file.open(FileMode.WriteOnly);

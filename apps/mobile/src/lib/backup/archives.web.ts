@@ -10,9 +10,10 @@ const PIECE_BYTES = 4 * 1024 * 1024;
 const prefixOf = (accountId: string): string => `${accountId}/backup/`;
 let lastAddress = '';
 
-async function removeLast(accountId: string): Promise<void> {
-  URL.revokeObjectURL(lastAddress);
-  await (await browserDatabase()).delete('files', keyRangeOf(prefixOf(accountId)));
+async function removeLast(accountId: string, ifMadeBefore = Infinity): Promise<void> {
+  const [database, pieces] = [await browserDatabase(), keyRangeOf(prefixOf(accountId))];
+  const first = await database.get('files', pieces);
+  if (first && first.modifiedAt < ifMadeBefore) await database.delete('files', pieces);
 }
 
 async function throughDisk(key: string, blob: Blob): Promise<Blob | undefined> {
@@ -40,6 +41,7 @@ export const archives: Archives = {
         pieces.push((await stored.catch(logged('A piece of a backup was not stored'))) ?? piece);
       },
       async handOver() {
+        URL.revokeObjectURL(lastAddress);
         lastAddress = URL.createObjectURL(new Blob([...pieces, ...waiting], { type: 'application/zip' }));
         Object.assign(document.createElement('a'), { href: lastAddress, download: name }).click();
       },
