@@ -73,6 +73,10 @@ test('the losing side of two concurrent edits can be restored', async ({
 
   await button(page, 'Compare').click();
   await button(page, 'Discard this version').click();
+  await button(page, 'Undo').click();
+  await button(page, 'Compare').click();
+  await expect(shown(page, 'Written on the tablet')).toBeVisible();
+  await button(page, 'Discard this version').click();
   await expect(button(other, 'Compare')).toBeHidden();
 });
 

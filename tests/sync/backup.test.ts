@@ -1,22 +1,35 @@
 // Export and Import on the app's real journal.
 import { DAY, LIMITS, LIST_KINDS } from '@mistake-journal/shared';
-import { A_MORNING, aJournal, aNotebook, aQuestion, aUser, testId } from '@mistake-journal/shared/testing';
+import {
+  A_MORNING,
+  aJournal,
+  aNotebook,
+  aQuestion,
+  aUser,
+  testId,
+} from '@mistake-journal/shared/testing';
 import { createRequire } from 'node:module';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { exportJournal } from '../../apps/mobile/src/features/backup/exportJournal';
 import { importJournal } from '../../apps/mobile/src/features/backup/importJournal';
 import { Journal } from '../../apps/mobile/src/storage/Journal';
 import { jpegOf } from './support/Device';
 import { Disk } from './support/Disk';
 
-const { strFromU8, strToU8, unzipSync, zipSync } = createRequire(new URL('../../apps/mobile/', import.meta.url))('fflate');
+vi.mock('../../apps/mobile/src/lib/pdf/paper', () => ({}));
+
+const { strFromU8, strToU8, unzipSync, zipSync } = createRequire(
+  new URL('../../apps/mobile/', import.meta.url),
+)('fflate');
 const watcher = { signal: new AbortController().signal, onProgress() {} };
 const ODD_TEXT = '</p><script>alert(1)</script> "题" مرحبا \ud800 😀';
 
 async function open() {
   const [disk, id] = [new Disk(), testId()];
   const journal = await Journal.open({ accountId: id, ...disk.mount(id) });
-  await journal.transact((change) => change.putEntry('users', { record: aUser({ id, updatedAt: 0 }) }));
+  await journal.transact((change) =>
+    change.putEntry('users', { record: aUser({ id, updatedAt: 0 }) }),
+  );
   return { disk, journal };
 }
 
@@ -31,11 +44,30 @@ async function livedIn(count = 3) {
     reviewLogs.forEach((record) => change.putEntry('reviewLogs', { record }));
   });
   // Bytes inside an image that look like the start of the next entry.
-  const tricky = Uint8Array.from([...jpegOf('a.jpg'), 0x50, 0x4b, 7, 8, 0x50, 0x4b, 3, 4, 0x50, 0x4b, 5, 6]);
+  const tricky = Uint8Array.from([
+    ...jpegOf('a.jpg'),
+    0x50,
+    0x4b,
+    7,
+    8,
+    0x50,
+    0x4b,
+    3,
+    4,
+    0x50,
+    0x4b,
+    5,
+    6,
+  ]);
   await journal.files.write('images', 'a.jpg', tricky);
   await journal.files.write('images', 'method.jpg', jpegOf('method.jpg'));
   const [{ id }, deleted] = questions;
-  await save(journal, 'questions', { id, text: ODD_TEXT, imagePaths: ['a.jpg'], notebookIds: [notebook.id] });
+  await save(journal, 'questions', {
+    id,
+    text: ODD_TEXT,
+    imagePaths: ['a.jpg'],
+    notebookIds: [notebook.id],
+  });
   await save(journal, 'questions', { id: deleted.id, deleted: true });
   const methodImage = { imagePath: 'method.jpg', width: 1, height: 1 };
   await save(journal, 'reviewLogs', { id: reviewLogs[0].id, concept: 'Chain rule', methodImage });
@@ -46,7 +78,11 @@ async function livedIn(count = 3) {
 async function zipOf(journal, options = {}) {
   const pieces: Uint8Array[] = [];
   const file = { append: async (bytes) => void pieces.push(bytes) };
-  const outcome = await exportJournal(journal, file, { ...watcher, now: A_MORNING + DAY, ...options });
+  const outcome = await exportJournal(journal, file, {
+    ...watcher,
+    now: A_MORNING + DAY,
+    ...options,
+  });
   return { ...outcome, pieces, zip: Buffer.concat(pieces) };
 }
 
@@ -57,48 +93,78 @@ const incoming = (zip: Uint8Array) => ({
   close() {},
 });
 const recordsOf = (journal) =>
-  LIST_KINDS.map((kind) => journal.entries(kind).map(({ record: { ownerId, ...record } }) => record));
+  LIST_KINDS.map((kind) =>
+    journal.entries(kind).map(({ record: { ownerId, ...record } }) => record),
+  );
 
 function rezipped(zip, change: (files) => unknown) {
   const files = unzipSync(zip);
   return zipSync(change(files) ?? files);
 }
 const withJson = (zip, name, change) =>
-  rezipped(zip, (files) => void (files[name] = strToU8(JSON.stringify(change(JSON.parse(strFromU8(files[name])))))));
+  rezipped(
+    zip,
+    (files) =>
+      void (files[name] = strToU8(JSON.stringify(change(JSON.parse(strFromU8(files[name])))))),
+  );
 
 test('a journal comes back whole, queued for sync, and twice is the same as once', async () => {
   const [{ journal: from }, { journal, disk }] = [await livedIn(), await open()];
   const { zip, questions, missingImages } = await zipOf(from);
   expect([questions, missingImages]).toEqual([2, 0]);
-  expect(await importJournal(journal, incoming(zip), watcher)).toMatchObject({ added: 2, hasChanged: true });
+  expect(await importJournal(journal, incoming(zip), watcher)).toMatchObject({
+    added: 2,
+    hasChanged: true,
+  });
   expect(recordsOf(journal)).toEqual(recordsOf(from));
-  expect(journal.entry('users', journal.accountId).record).toMatchObject({ id: journal.accountId, dailyLimit: 7 });
+  expect(journal.entry('users', journal.accountId).record).toMatchObject({
+    id: journal.accountId,
+    dailyLimit: 7,
+  });
   expect(journal.countUnsynced()).toBe(35);
   for (const name of ['a.jpg', 'method.jpg']) {
-    expect([...(await journal.files.read('images', name))]).toEqual([...(await from.files.read('images', name))]);
+    expect([...(await journal.files.read('images', name))]).toEqual([
+      ...(await from.files.read('images', name)),
+    ]);
   }
   disk.writesLeft = 0;
-  expect(await importJournal(journal, incoming(zip), watcher)).toMatchObject({ added: 0, hasChanged: false });
+  expect(await importJournal(journal, incoming(zip), watcher)).toMatchObject({
+    added: 0,
+    hasChanged: false,
+  });
 });
 
 test('an old backup undoes no later edit or delete', async () => {
   const { journal, id } = await livedIn();
   const { zip } = await zipOf(journal);
   await save(journal, 'questions', { id, answer: 'Later', deleted: true });
-  expect(await importJournal(journal, incoming(zip), watcher)).toMatchObject({ stayDeleted: 1, hasChanged: false });
+  expect(await importJournal(journal, incoming(zip), watcher)).toMatchObject({
+    stayDeleted: 1,
+    hasChanged: false,
+  });
 });
 
 test('its page shows questions and reflections as text, with their images', async () => {
   const page = strFromU8(unzipSync((await zipOf((await livedIn()).journal)).zip)['index.html']);
   expect(page).not.toContain('<script');
-  for (const words of ['2 questions', '"题"'.replaceAll('"', '&#34;'), 'Chain rule', 'Finals', 'src="images/method.jpg"']) {
+  for (const words of [
+    '2 questions',
+    '"题"'.replaceAll('"', '&#34;'),
+    'Chain rule',
+    'Finals',
+    'src="images/method.jpg"',
+  ]) {
     expect(page).toContain(words);
   }
 });
 
 test('images that are only on the server are fetched, and those on neither are counted', async () => {
   const { journal } = await open();
-  await save(journal, 'questions', aQuestion({ imagePaths: ['there.jpg', 'lost.jpg', 'cut.jpg', 'after.jpg'] }));
+  await save(
+    journal,
+    'questions',
+    aQuestion({ imagePaths: ['there.jpg', 'lost.jpg', 'cut.jpg', 'after.jpg'] }),
+  );
   const asked = [];
   const download = async (path) => {
     if (asked.push(path) === 3) throw new Error('Offline');
@@ -113,7 +179,11 @@ test('a large journal is written and read in small pieces', async () => {
   const file = incoming((await zipOf(from)).zip);
   const { journal } = await open();
   const lengths = [];
-  await importJournal(journal, { ...file, read: (offset, length) => (lengths.push(length), file.read(offset, length)) }, watcher);
+  await importJournal(
+    journal,
+    { ...file, read: (offset, length) => (lengths.push(length), file.read(offset, length)) },
+    watcher,
+  );
   expect(recordsOf(journal)).toEqual(recordsOf(from));
   expect(Math.max(...lengths)).toBeLessThan(200_000);
 });
@@ -121,9 +191,15 @@ test('a large journal is written and read in small pieces', async () => {
 test('a backup that was unpacked and zipped again opens, and stray entries are ignored', async () => {
   const { journal: from } = await livedIn();
   const zip = rezipped((await zipOf(from)).zip, (files) => {
-    files['journal.json'] = strToU8(`\ufeff${strFromU8(files['journal.json']).replaceAll('\n', '\r\n')}`);
+    files['journal.json'] = strToU8(
+      `\ufeff${strFromU8(files['journal.json']).replaceAll('\n', '\r\n')}`,
+    );
     const moved = Object.entries(files).map(([name, bytes]) => [`My journal\\${name}`, bytes]);
-    return { '../evil.jpg': jpegOf('evil'), '__MACOSX/My journal/._journal.json': jpegOf(''), ...Object.fromEntries(moved) };
+    return {
+      '../evil.jpg': jpegOf('evil'),
+      '__MACOSX/My journal/._journal.json': jpegOf(''),
+      ...Object.fromEntries(moved),
+    };
   });
   const { journal, disk } = await open();
   await importJournal(journal, incoming(zip), watcher);
@@ -136,27 +212,64 @@ function withClaimedSize(zip: Uint8Array, name: string, size: number) {
   return bytes;
 }
 const padded = (zip, bytes) =>
-  rezipped(zip, (files) => void (files['images/a.jpg'] = Buffer.concat([jpegOf('a'), Buffer.alloc(bytes)])));
+  rezipped(
+    zip,
+    (files) => void (files['images/a.jpg'] = Buffer.concat([jpegOf('a'), Buffer.alloc(bytes)])),
+  );
 
 test.each([
   ['an empty file', () => new Uint8Array(), 'is not a zip file'],
   ['a photo', () => jpegOf('photo'), 'is not a zip file'],
-  ['another zip', () => zipSync({ 'notes.txt': strToU8('Hello') }), 'is not a Mistake Journal backup'],
-  ['another app’s journal', () => zipSync({ 'journal.json': strToU8('{"entries":[]}') }), 'is not a Mistake Journal backup'],
-  ['a newer format', (zip) => withJson(zip, 'journal.json', ({ app }) => ({ app, format: 3 })), 'was made by a newer version'],
+  [
+    'another zip',
+    () => zipSync({ 'notes.txt': strToU8('Hello') }),
+    'is not a Mistake Journal backup',
+  ],
+  [
+    'another app’s journal',
+    () => zipSync({ 'journal.json': strToU8('{"entries":[]}') }),
+    'is not a Mistake Journal backup',
+  ],
+  [
+    'a newer format',
+    (zip) => withJson(zip, 'journal.json', ({ app }) => ({ app, format: 3 })),
+    'was made by a newer version',
+  ],
   ['a cut download', (zip) => zip.subarray(0, zip.length - 40), 'is damaged'],
   ['a flipped bit', (zip) => ((zip[zip.indexOf('method.jpg   ')] ^= 1), zip), 'is damaged'],
-  ['a missing image', (zip) => rezipped(zip, (files) => void delete files['images/a.jpg']), 'is damaged: images/a.jpg is missing'],
-  ['a page as an image', (zip) => rezipped(zip, (files) => void (files['images/a.jpg'] = strToU8('<html>'))), 'is damaged: images/a.jpg is not a JPEG'],
-  ['a path that climbs out', (zip) => withJson(zip, 'journal.json', (json) => ({ ...json, images: ['../a.jpg'] })), 'is damaged'],
-  ['a bad record', (zip) => withJson(zip, 'records/questions-1.json', (list) => [...list, { id: 1 }]), 'is damaged: a record in records/questions-1.json'],
+  [
+    'a missing image',
+    (zip) => rezipped(zip, (files) => void delete files['images/a.jpg']),
+    'is damaged: images/a.jpg is missing',
+  ],
+  [
+    'a page as an image',
+    (zip) => rezipped(zip, (files) => void (files['images/a.jpg'] = strToU8('<html>'))),
+    'is damaged: images/a.jpg is not a JPEG',
+  ],
+  [
+    'a path that climbs out',
+    (zip) => withJson(zip, 'journal.json', (json) => ({ ...json, images: ['../a.jpg'] })),
+    'is damaged',
+  ],
+  [
+    'a bad record',
+    (zip) => withJson(zip, 'records/questions-1.json', (list) => [...list, { id: 1 }]),
+    'is damaged: a record in records/questions-1.json',
+  ],
   ['an image that is too large', (zip) => padded(zip, LIMITS.uploadBytes), 'is damaged'],
-  ['a size that lies', (zip) => withClaimedSize(padded(zip, 1e6), 'images/a.jpg', 100), 'is damaged'],
+  [
+    'a size that lies',
+    (zip) => withClaimedSize(padded(zip, 1e6), 'images/a.jpg', 100),
+    'is damaged',
+  ],
 ])('%s is refused by name and changes nothing', async (_name, spoil, reason) => {
   const zip = spoil((await zipOf((await livedIn()).journal)).zip);
   const { journal, disk } = await open();
   disk.writesLeft = 0;
-  await expect(importJournal(journal, incoming(zip), watcher)).rejects.toThrow(`“my.zip” ${reason}`);
+  await expect(importJournal(journal, incoming(zip), watcher)).rejects.toThrow(
+    `“my.zip” ${reason}`,
+  );
 });
 
 test('an import that a full disk cuts short is finished by the next', async () => {

@@ -15,14 +15,18 @@ export function BackupMention({ now }: { now: number }): ReactNode {
   const { journal } = useAccount();
   const last = useLastBackup();
   const isOverdue = useAppSelector(
-    (state) => selectIsOnDeviceAlone(state) && !!last && isBackupOverdue(selectQuestions(state), last, now),
+    (state) =>
+      selectIsOnDeviceAlone(state) && !!last && isBackupOverdue(selectQuestions(state), last, now),
   );
   const { startExport, sheet } = useBackupWork();
   const putOff = (): Promise<void> => noteBackup(journal, { putOffAt: now }).catch(showProblem);
   return (
     <>
       {isOverdue && (
-        <Banner icon={Archive} message="Your journal lives on this device alone, and has had no backup for over 30 days.">
+        <Banner
+          icon={Archive}
+          message="Your journal lives on this device alone, and has had no backup for over 30 days."
+        >
           <TextButton label="Not now" tone="amber" onPress={putOff} />
           <TextButton label="Export journal" tone="amber" onPress={startExport} />
         </Banner>

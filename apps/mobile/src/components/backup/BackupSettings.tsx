@@ -15,18 +15,32 @@ export function BackupSettings(): ReactNode {
   const isAlone = useAppSelector(selectIsOnDeviceAlone);
   const last = useLastBackup();
   const { startExport, startImport, sheet } = useBackupWork();
-  const exported = last?.exportedAt ? `Last exported on ${format(last.exportedAt, 'd MMM yyyy')}` : 'Not exported yet';
+  const exported = last?.exportedAt
+    ? `Last exported on ${format(last.exportedAt, 'd MMM yyyy')}`
+    : 'Not exported yet';
   return (
     <>
       <Text look="subheading">Backup</Text>
       <Card>
         {isAlone && (
           <Text look="small" tone="soft">
-            This journal lives on this device alone. Export it now and then, and keep the file somewhere else.
+            This journal lives on this device alone. Export it now and then, and keep the file
+            somewhere else.
           </Text>
         )}
-        <ListRow icon={Upload} label="Export journal" detail={last ? exported : ' '} onPress={startExport} />
-        <ListRow icon={Download} tone="emerald" label="Import" detail="Add a backup to this journal" onPress={startImport} />
+        <ListRow
+          icon={Upload}
+          label="Export journal"
+          detail={last ? exported : ' '}
+          onPress={startExport}
+        />
+        <ListRow
+          icon={Download}
+          tone="emerald"
+          label="Import"
+          detail="Add a backup to this journal"
+          onPress={startImport}
+        />
       </Card>
       {sheet}
     </>

@@ -15,7 +15,8 @@ import { Text } from '../Text';
 
 const WORDS = {
   Export: 'Packing your questions, their history and their images.',
-  Import: 'Checking the backup, then adding what is in it. If you cancel, importing again brings the rest.',
+  Import:
+    'Checking the backup, then adding what is in it. If you cancel, importing again brings the rest.',
 };
 
 interface Work {
@@ -31,13 +32,19 @@ export function useBackupWork(): { startExport(): void; startImport(): void; she
   const stop = work?.stop;
   useEffect(() => () => stop?.abort(), [stop]);
 
-  async function run(name: Work['name'], job: (watcher: Watcher) => Promise<Report>): Promise<void> {
+  async function run(
+    name: Work['name'],
+    job: (watcher: Watcher) => Promise<Report>,
+  ): Promise<void> {
     const begun = { name, stop: new AbortController(), fraction: 0 };
     const { signal } = begun.stop;
     const show = (next?: Work): void => void (signal.aborted || setWork(next));
     show(begun);
     try {
-      const { message, isIncomplete } = await job({ signal, onProgress: (fraction) => show({ ...begun, fraction }) });
+      const { message, isIncomplete } = await job({
+        signal,
+        onProgress: (fraction) => show({ ...begun, fraction }),
+      });
       show(isIncomplete ? { ...begun, problem: message } : undefined);
       if (!isIncomplete) showToast(message);
     } catch (error) {

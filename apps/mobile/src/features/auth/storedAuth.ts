@@ -1,6 +1,7 @@
 // What the device remembers of sessions between starts. Browser tabs share it, and take turns.
 import { newId } from '../../lib/ids';
 import { journalWitness } from '../../lib/journalWitness';
+import { archives } from '../../lib/backup/archives';
 import { keyValue } from '../../lib/keyValue';
 import { readJson, writeJson } from '../../lib/storedJson';
 import { readToken, writeToken } from '../../lib/tokenStore';
@@ -55,8 +56,10 @@ async function change<Result>(work: () => Promise<Result>): Promise<Result> {
   }
 }
 
-export const eraseJournal = async (accountId: string): Promise<void> =>
-  (await journalOf(accountId)).erase();
+export async function eraseJournal(accountId: string): Promise<void> {
+  await (await journalOf(accountId)).erase();
+  await archives.removeLast(accountId);
+}
 
 /** Repeats each erasure once, in case a crash cut it short or a late write came after it. */
 export function finishErasures(): Promise<void> {

@@ -18,7 +18,8 @@ const FAULTS: Record<ZipFault['fault'], string> = {
 /** Unpacking and zipping again may put everything into one folder. */
 const MANIFEST_NAME = /^([^/]+\/)?journal\.json$/;
 
-const refusal = (file: IncomingFile, reason: string): Error => new Error(`“${file.name}” ${reason}`);
+const refusal = (file: IncomingFile, reason: string): Error =>
+  new Error(`“${file.name}” ${reason}`);
 
 function parsed(bytes: Uint8Array): unknown {
   try {
@@ -72,17 +73,22 @@ export class Backup {
 
   async image(path: string): Promise<Uint8Array> {
     const bytes = await this.read(imageEntry(path), LIMITS.uploadBytes);
-    if (bytes[0] !== 0xff || bytes[1] !== 0xd8) throw this.damaged(`${imageEntry(path)} is not a JPEG`);
+    if (bytes[0] !== 0xff || bytes[1] !== 0xd8)
+      throw this.damaged(`${imageEntry(path)} is not a JPEG`);
     return bytes;
   }
 
   /** By the sizes that the zip claims, to which reading then holds it. */
   private checkSizes(): void {
     const { records, images } = this.manifest;
-    const total = (names: string[]): number => names.reduce((bytes, name) => bytes + this.entry(name).size, 0);
+    const total = (names: string[]): number =>
+      names.reduce((bytes, name) => bytes + this.entry(name).size, 0);
     // A JPEG hardly shrinks, and real records by far less than this.
     const isBloated = total(images.map(imageEntry)) > 4 * this.file.size + LIMITS.uploadBytes;
-    const mostText = Math.min(LIMITS.recordCharactersPerAccount, 100 * this.file.size + LARGEST_JSON);
+    const mostText = Math.min(
+      LIMITS.recordCharactersPerAccount,
+      100 * this.file.size + LARGEST_JSON,
+    );
     if (isBloated || total(records.map(({ file }) => file)) > mostText) {
       throw this.damaged('it would unpack to more than a journal of its size can hold');
     }
@@ -100,7 +106,8 @@ export class Backup {
 
   private checked(kind: SyncKind, value: unknown, name: string): Change {
     const verdict = checkRecord(kind, value);
-    if (typeof verdict === 'string') throw this.damaged(`a record in ${name} is not valid (${verdict})`);
+    if (typeof verdict === 'string')
+      throw this.damaged(`a record in ${name} is not valid (${verdict})`);
     return changeOf(kind, inFormat2(verdict));
   }
 

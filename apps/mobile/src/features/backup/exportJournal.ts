@@ -1,5 +1,11 @@
 // Writes the whole journal into one zip: its records, its images and a page to read.
-import { imagesInUse, imagesNamedBy, LIST_KINDS, oldestFirst, STORED_FORMAT } from '@mistake-journal/shared';
+import {
+  imagesInUse,
+  imagesNamedBy,
+  LIST_KINDS,
+  oldestFirst,
+  STORED_FORMAT,
+} from '@mistake-journal/shared';
 import type { SyncRecord } from '@mistake-journal/shared';
 import type { OutgoingFile } from '../../lib/backup/archive.types';
 import { ZipWriter } from '../../lib/backup/ZipWriter';
@@ -52,12 +58,24 @@ export async function exportJournal(
 ): Promise<Exported> {
   await journal.catchUp();
   // Taken in one go, so that a sync meanwhile cannot make the parts disagree.
-  const lists = LIST_KINDS.map((kind) => ({ kind, records: journal.entries(kind).map(({ record }): SyncRecord => record) }));
+  const lists = LIST_KINDS.map((kind) => ({
+    kind,
+    records: journal.entries(kind).map(({ record }): SyncRecord => record),
+  }));
   const all = lists.flatMap(({ records }) => records);
-  const questions = journal.entries('questions').flatMap(({ record }) => (record.deleted ? [] : record));
+  const questions = journal
+    .entries('questions')
+    .flatMap(({ record }) => (record.deleted ? [] : record));
   const [named, used] = [new Set(all.flatMap(imagesNamedBy)), new Set(all.flatMap(imagesInUse))];
   const user = journal.entry('users', journal.accountId)?.record;
-  const manifest: Manifest = { app: APP_NAME, format: STORED_FORMAT, exportedAt: now, user, records: [], images: [] };
+  const manifest: Manifest = {
+    app: APP_NAME,
+    format: STORED_FORMAT,
+    exportedAt: now,
+    user,
+    records: [],
+    images: [],
+  };
   const step = paced(named.size + questions.length + LIST_KINDS.length, watcher);
   const zip = new ZipWriter(file);
 
@@ -74,7 +92,9 @@ export async function exportJournal(
 
   const fetchImage = untilItFails(download);
   for (const path of named) {
-    const bytes = (await journal.files.read('images', path)) ?? (used.has(path) ? await fetchImage(path) : null);
+    const bytes =
+      (await journal.files.read('images', path)) ??
+      (used.has(path) ? await fetchImage(path) : null);
     if (bytes) {
       await zip.addBytes(imageEntry(path), bytes);
       manifest.images.push(path);
@@ -83,7 +103,10 @@ export async function exportJournal(
     await step();
   }
 
-  await zip.addText(READABLE_PAGE, readablePage(journal, questions.sort(oldestFirst), { now, step }));
+  await zip.addText(
+    READABLE_PAGE,
+    readablePage(journal, questions.sort(oldestFirst), { now, step }),
+  );
   await zip.addText(MANIFEST, [JSON.stringify(manifest, null, 2)]);
   await zip.end();
   return { questions: questions.length, missingImages: used.size };

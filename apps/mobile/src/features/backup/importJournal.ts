@@ -21,7 +21,8 @@ async function check(backup: Backup, step: Step): Promise<string[]> {
   const named = new Set<string>();
   backup.user();
   for (const part of backup.manifest.records) {
-    for (const { record } of await backup.records(part)) imagesNamedBy(record).forEach((path) => named.add(path));
+    for (const { record } of await backup.records(part))
+      imagesNamedBy(record).forEach((path) => named.add(path));
     await step();
   }
   const images = backup.manifest.images.filter((path) => named.has(path));
@@ -30,7 +31,11 @@ async function check(backup: Backup, step: Step): Promise<string[]> {
 }
 
 /** If it is cut short, what has arrived is whole, and importing again brings the rest. */
-export async function importJournal(journal: Journal, file: IncomingFile, watcher: Watcher): Promise<Imported> {
+export async function importJournal(
+  journal: Journal,
+  file: IncomingFile,
+  watcher: Watcher,
+): Promise<Imported> {
   const backup = await Backup.open(file);
   const { records, images, exportedAt } = backup.manifest;
   const step = paced(2 * (records.length + images.length), watcher);
@@ -51,7 +56,8 @@ export async function importJournal(journal: Journal, file: IncomingFile, watche
       const isLive = (id: string): boolean => transaction.get('questions', id)?.deleted === false;
       for (const { kind, record } of changes) {
         const wasLive = isLive(record.id);
-        if (mergeIn(transaction, changeOf(kind, { ...record, ownerId: journal.accountId }))) outcome.hasChanged = true;
+        if (mergeIn(transaction, changeOf(kind, { ...record, ownerId: journal.accountId })))
+          outcome.hasChanged = true;
         if (kind !== 'questions' || record.deleted || wasLive) continue;
         outcome[isLive(record.id) ? 'added' : 'stayDeleted'] += 1;
       }
@@ -60,7 +66,8 @@ export async function importJournal(journal: Journal, file: IncomingFile, watche
   }
 
   const user = backup.user();
-  if (user?.kind === 'users' && (await mergeSettings(journal, user.record))) outcome.hasChanged = true;
+  if (user?.kind === 'users' && (await mergeSettings(journal, user.record)))
+    outcome.hasChanged = true;
   await joinTwins(journal);
   return outcome;
 }

@@ -32,7 +32,9 @@ export function useLastBackup(): LastBackup | undefined {
   useFocusEffect(
     useCallback(() => {
       const read = (): void =>
-        void journal.readNote(NOTE, schema).then((note = {}) => setLast(note), logged('The date of a backup was not read'));
+        void journal
+          .readNote(NOTE, schema)
+          .then((note = {}) => setLast(note), logged('The date of a backup was not read'));
       read();
       return latestNote.subscribe(read);
     }, [journal]),
@@ -41,9 +43,15 @@ export function useLastBackup(): LastBackup | undefined {
 }
 
 /** There is work that no export holds, and 30 days have passed without one. */
-export function isBackupOverdue(questions: readonly Question[], last: LastBackup, now: number): boolean {
+export function isBackupOverdue(
+  questions: readonly Question[],
+  last: LastBackup,
+  now: number,
+): boolean {
   const { exportedAt = 0, putOffAt = 0 } = last;
   const begunAt = questions.reduce((first, { createdAt }) => Math.min(first, createdAt), now);
   if (now - Math.max(begunAt, exportedAt, putOffAt) < MENTION_AFTER) return false;
-  return questions.some(({ updatedAt, srs }) => Math.max(updatedAt, srs.lastReviewedAt ?? 0) > exportedAt);
+  return questions.some(
+    ({ updatedAt, srs }) => Math.max(updatedAt, srs.lastReviewedAt ?? 0) > exportedAt,
+  );
 }

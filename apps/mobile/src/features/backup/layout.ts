@@ -1,5 +1,11 @@
 // What a backup's zip holds. docs/backup.md describes it for people.
-import { idSchema, imagePathSchema, LIMITS, LIST_KINDS, timestampSchema } from '@mistake-journal/shared';
+import {
+  idSchema,
+  imagePathSchema,
+  LIMITS,
+  LIST_KINDS,
+  timestampSchema,
+} from '@mistake-journal/shared';
 import { z } from 'zod';
 
 export const APP_NAME = 'mistake-journal';

@@ -20,10 +20,16 @@ svg path { fill: none; stroke: #1f2937; stroke-width: 4; stroke-linecap: round }
 summary { cursor: pointer; padding: .6rem 0; font-weight: 600 }`;
 
 const dateOf = (at: number): string => format(at, 'd MMMM yyyy');
-const line = (text: string, label = ''): string => text && `<p>${label && `<b>${label}:</b> `}${escaped(text)}</p>`;
-const folded = (title: string, html: string): string => html && `<details><summary>${title}</summary>${html}</details>`;
-const picture = (path: string, name: string): string => `<img loading="lazy" alt="${name}" src="${escaped(imageEntry(path))}">`;
-const drawing = (working?: Working): string => (working?.length ? workingStrip(working, { width: 320, within: [], type: NOTE_TYPE }, Infinity).html : '');
+const line = (text: string, label = ''): string =>
+  text && `<p>${label && `<b>${label}:</b> `}${escaped(text)}</p>`;
+const folded = (title: string, html: string): string =>
+  html && `<details><summary>${title}</summary>${html}</details>`;
+const picture = (path: string, name: string): string =>
+  `<img loading="lazy" alt="${name}" src="${escaped(imageEntry(path))}">`;
+const drawing = (working?: Working): string =>
+  working?.length
+    ? workingStrip(working, { width: 320, within: [], type: NOTE_TYPE }, Infinity).html
+    : '';
 
 function logHtml(log: ReviewLog): string {
   const { at, grade, practice, mistakeType, methodImage } = log;
@@ -56,11 +62,15 @@ function detailsOf(journal: Journal, question: Question): string[] {
 
 function questionHtml(journal: Journal, question: Question): string {
   const pictures = (role: ImageRole): string =>
-    imagesOf(question, role).map(({ path }) => picture(path, `Photo of the ${role}`)).join('');
+    imagesOf(question, role)
+      .map(({ path }) => picture(path, `Photo of the ${role}`))
+      .join('');
   const logs = journal.logsOf(question.id).filter((log) => !log.deleted);
   const title = questionTitle(question);
   return `<article><h2 dir="auto">${escaped(title)}</h2>
-<small>${detailsOf(journal, question).map((words) => `<bdi>${escaped(words)}</bdi>`).join(' · ')}</small>
+<small>${detailsOf(journal, question)
+    .map((words) => `<bdi>${escaped(words)}</bdi>`)
+    .join(' · ')}</small>
 ${question.text === title ? '' : line(question.text)}${pictures('question')}
 ${folded('Answer', line(question.answer) + pictures('answer'))}
 ${folded(`History (${logs.length})`, logs.map(logHtml).join(''))}</article>\n`;

@@ -1,5 +1,11 @@
 // Translates between a journal's entries and the changes that travel to and from the server.
-import { changeOf, mergeChanges, sayTheSame, type Change, type User } from '@mistake-journal/shared';
+import {
+  changeOf,
+  mergeChanges,
+  sayTheSame,
+  type Change,
+  type User,
+} from '@mistake-journal/shared';
 import type { Journal } from '../../storage/Journal';
 import type { Transaction } from '../../storage/Transaction';
 

@@ -42,7 +42,9 @@ export const archives: Archives = {
       },
       async handOver() {
         URL.revokeObjectURL(lastAddress);
-        lastAddress = URL.createObjectURL(new Blob([...pieces, ...waiting], { type: 'application/zip' }));
+        lastAddress = URL.createObjectURL(
+          new Blob([...pieces, ...waiting], { type: 'application/zip' }),
+        );
         Object.assign(document.createElement('a'), { href: lastAddress, download: name }).click();
       },
       discard: () => removeLast(accountId),

@@ -33,14 +33,19 @@ function expect(condition: boolean): asserts condition {
   if (!condition) throw new ZipFault('damaged');
 }
 
-async function readExactly(file: IncomingFile, offset: number, length: number): Promise<Uint8Array> {
+async function readExactly(
+  file: IncomingFile,
+  offset: number,
+  length: number,
+): Promise<Uint8Array> {
   expect(offset + length <= file.size);
   const bytes = await file.read(offset, length);
   expect(bytes.length === length);
   return bytes;
 }
 
-const viewOf = (bytes: Uint8Array): DataView => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+const viewOf = (bytes: Uint8Array): DataView =>
+  new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 
 async function readIndex(file: IncomingFile): Promise<Uint8Array> {
   const tailBytes = Math.min(file.size, HEADER_BYTES.end + LONGEST_COMMENT);
@@ -59,7 +64,7 @@ export async function listEntries(file: IncomingFile): Promise<ZipEntry[]> {
   const index = await readIndex(file);
   const view = viewOf(index);
   const entries: ZipEntry[] = [];
-  for (let at = 0; at < index.length; ) {
+  for (let at = 0; at < index.length;) {
     const short = (offset: number): number => view.getUint16(at + offset, true);
     const long = (offset: number): number => view.getUint32(at + offset, true);
     const nameAt = at + HEADER_BYTES.indexed;
@@ -97,13 +102,18 @@ function inflate(packed: Uint8Array, size: number): Uint8Array {
   return bytes.subarray(0, filled);
 }
 
-export async function readEntry(file: IncomingFile, entry: ZipEntry, mostBytes: number): Promise<Uint8Array> {
+export async function readEntry(
+  file: IncomingFile,
+  entry: ZipEntry,
+  mostBytes: number,
+): Promise<Uint8Array> {
   const { size, packedSize, offset, method } = entry;
   if (entry.isLocked) throw new ZipFault('locked');
   expect(size <= mostBytes && packedSize <= 2 * mostBytes && [STORED, DEFLATED].includes(method));
   const header = viewOf(await readExactly(file, offset, HEADER_BYTES.entry));
   expect(header.getUint32(0, true) === SIGNATURES.entry);
-  const start = offset + HEADER_BYTES.entry + header.getUint16(26, true) + header.getUint16(28, true);
+  const start =
+    offset + HEADER_BYTES.entry + header.getUint16(26, true) + header.getUint16(28, true);
   const packed = await readExactly(file, start, packedSize);
   const bytes = method === STORED ? packed : inflate(packed, size);
   expect(bytes.length === size && crc32(bytes) >>> 0 === entry.checksum);
