@@ -80,6 +80,22 @@ test('the losing side of two concurrent edits can be restored', async ({
   await expect(button(other, 'Compare')).toBeHidden();
 });
 
+test('a first sync shows its progress, and never "Nothing due"', async ({
+  page,
+  seed,
+  openApp,
+}) => {
+  await seed({ questions: [aQuestion()] });
+  const held = [];
+  await page.route('**/sync/pull*', (route) => void held.push(route));
+  await openApp();
+  await expect(shown(page, 'Fetching your journal…')).toBeVisible();
+  await expect(page.getByText(/Nothing due|Synced/)).toHaveCount(0);
+  await expect.poll(() => held.length).toBe(1);
+  await page.unrouteAll();
+  await expect(shown(page, '1 due')).toBeVisible();
+});
+
 test('a refused change is kept, shows a toast and can be retried from Today', async ({
   page,
   account,
@@ -98,7 +114,8 @@ test('a refused change is kept, shows a toast and can be retried from Today', as
   await expect(toast).toBeVisible();
 
   await page.goBack();
-  await expect(shown(page, /The server refused 1 change/)).toBeVisible();
+  await expect(shown(page, '1 change on this device only')).toBeVisible();
+  await expect(shown(page, 'Not today. Nothing is lost on this device.')).toBeVisible();
   await page.unroute('**/sync/push');
   await page.getByRole('main').getByRole('button', { name: 'Retry' }).click();
   await expect(shown(page, 'Synced')).toBeVisible();

@@ -1,7 +1,8 @@
 // One phone: the app's real journal and sync engine, with a disk, a clock and a link of its own.
 import { freshSrs, type Grade, type Question, type User } from '@mistake-journal/shared';
 import { testId } from '@mistake-journal/shared/testing';
-import { SyncEngine, type SyncStatus } from '../../../apps/mobile/src/features/sync/SyncEngine';
+import { SyncEngine } from '../../../apps/mobile/src/features/sync/SyncEngine';
+import type { SyncStatus } from '../../../apps/mobile/src/features/sync/syncStatus';
 import { Journal } from '../../../apps/mobile/src/storage/Journal';
 import { Disk } from './Disk';
 import { BytesFile, clientOver, type Link } from './link';

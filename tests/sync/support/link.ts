@@ -3,7 +3,7 @@ import type { StandInAnswer, StandInRequest } from '@mistake-journal/shared/test
 import { createApiClient } from '../../../apps/mobile/src/lib/api';
 
 /** Rejecting means that no answer came. */
-export type Link = (request: StandInRequest) => Promise<StandInAnswer>;
+export type Link = (request: StandInRequest & { signal?: unknown }) => Promise<StandInAnswer>;
 
 /** Reading a File takes real time, which a test on fake timers does not wait for. */
 export class BytesFile extends File {
@@ -29,11 +29,15 @@ export function clientOver(link: Link) {
     const params = Object.entries(config.params ?? {}).filter(([, value]) => value !== undefined);
     const { status, body } = await new Promise<StandInAnswer>((resolve, reject) => {
       config.signal?.addEventListener?.('abort', reject);
+      // As on a real device, the whole of a body counts as sent once it is in the system's buffer.
+      const loaded = config.data?.get?.('file').size ?? config.data?.length;
+      if (loaded) config.onUploadProgress?.({ loaded, bytes: loaded, lengthComputable: false });
       link({
         method: config.method!,
         path: config.url!,
         query: Object.fromEntries(params.map(([name, value]) => [name, String(value)])),
         body: bodyOf(config.data),
+        signal: config.signal,
       }).then(resolve, reject);
     }).catch(() => Promise.reject(failure()));
     const response = { status, data: body, statusText: '', headers: {}, config };

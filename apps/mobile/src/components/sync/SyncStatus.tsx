@@ -1,5 +1,4 @@
 // One quiet line on how sync stands. It speaks up only when the learner can do something.
-import { counted } from '@mistake-journal/shared';
 import type { LucideIcon } from 'lucide-react-native';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
@@ -9,7 +8,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAccount } from '../../features/account/useAccount';
-import type { SyncStatus as Status } from '../../features/sync/SyncEngine';
+import { describeSync, type SyncStatus as Status } from '../../features/sync/syncStatus';
 import { useFocusedSelector } from '../../store/hooks';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import { Banner } from '../Banner';
@@ -17,18 +16,10 @@ import { fill } from '../layout';
 import { Hint } from '../Text';
 import { TextButton } from '../TextButton';
 
-function describe({ stage, waiting, refused }: Status): [LucideIcon, string] {
-  const kept = waiting ? ` · ${counted(waiting, 'change')} saved on this device` : '';
-  switch (stage) {
-    case 'offline':
-      return [CloudOff, `Offline${kept}`];
-    case 'failing':
-      return [CloudAlert, `Trying to sync${kept}`];
-    case 'synced':
-      return [CloudCheck, refused ? 'Everything else is synced' : 'Synced'];
-    default:
-      return [RefreshCw, 'Syncing…'];
-  }
+function iconOf({ stage, refused, awaited }: Status): LucideIcon {
+  if (stage === 'offline') return CloudOff;
+  if (stage === 'failing' || refused) return CloudAlert;
+  return stage === 'synced' && !awaited ? CloudCheck : RefreshCw;
 }
 
 export function SyncStatus(): ReactNode {
@@ -36,19 +27,16 @@ export function SyncStatus(): ReactNode {
   const styles = useStyles();
   const account = useAccount();
   const status = useFocusedSelector((state) => state.sync);
-  const [Icon, words] = describe(status);
-  const { refused, problem, isClockWrong } = status;
-  const trouble = refused
-    ? `The server refused ${counted(refused, 'change')}. Nothing is lost on this device.`
-    : problem;
+  const Icon = iconOf(status);
+  const { problem, isClockWrong } = status;
   return (
     <>
       <View style={styles.line}>
         <Icon size={16} color={colours.textSoft} />
-        <Hint style={fill}>{words}</Hint>
+        <Hint style={fill}>{describeSync(status)}</Hint>
       </View>
-      {trouble !== undefined && (
-        <Banner icon={CloudAlert} message={trouble}>
+      {problem !== undefined && (
+        <Banner icon={CloudAlert} message={`${problem} Nothing is lost on this device.`}>
           <TextButton label="Retry" tone="amber" onPress={() => account.sync?.retry()} />
         </Banner>
       )}

@@ -9,6 +9,7 @@ import { outlookOf, type Outlook } from '../../features/today/outlook';
 import { useFocusedSelector } from '../../store/hooks';
 import { EmptyState } from '../EmptyState';
 import { RaisedButton } from '../RaisedButton';
+import { UnlessArriving } from '../sync/UnlessArriving';
 
 interface Props {
   moment: Moment;
@@ -32,12 +33,14 @@ function outlookWords({ backSoon, nextDay, unseen: waiting }: Outlook, now: numb
 export function NothingDue({ moment, isMain, onAdd }: Props): ReactNode {
   const outlook = outlookOf(useFocusedSelector(selectQuestions), moment);
   return (
-    <EmptyState
-      icon={Sun}
-      title="Nothing due — add a question"
-      message={outlookWords(outlook, moment.now)}
-    >
-      <RaisedButton label="Add" icon={Plus} tone={isMain ? 'violet' : 'plain'} onPress={onAdd} />
-    </EmptyState>
+    <UnlessArriving>
+      <EmptyState
+        icon={Sun}
+        title="Nothing due — add a question"
+        message={outlookWords(outlook, moment.now)}
+      >
+        <RaisedButton label="Add" icon={Plus} tone={isMain ? 'violet' : 'plain'} onPress={onAdd} />
+      </EmptyState>
+    </UnlessArriving>
   );
 }

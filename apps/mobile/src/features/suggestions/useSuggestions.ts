@@ -13,7 +13,7 @@ import { useHeldStill } from './useHeldStill';
 function useRankingRequests(candidates: Suggestion[], version: string): void {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
-  const isSynced = useFocusedSelector(({ sync }) => sync.stage === 'synced');
+  const isSynced = useFocusedSelector(({ sync }) => sync.areRecordsSynced);
   const answered = useRef('');
   const ask = useEffectEvent((signal: AbortSignal) => dispatch(requestRanking(candidates, signal)));
   useEffect(() => {

@@ -8,20 +8,12 @@ import type { FormFileReader } from './images/Uploads';
 import { Inbox } from './Inbox';
 import { RetryLoop } from './RetryLoop';
 import { Outbox } from './Outbox';
+import { readProgress } from './progress';
 import { Refusals } from './Refusals';
 import { isUnreachable, SyncServer } from './SyncServer';
+import type { SyncStatus } from './syncStatus';
 
 export const POLL_EVERY_MS = 5000;
-
-export interface SyncStatus {
-  stage: 'starting' | 'syncing' | 'synced' | 'offline' | 'failing';
-  /** Records and images that are queued. */
-  waiting: number;
-  refused: number;
-  /** Why it is failing. */
-  problem?: string;
-  isClockWrong: boolean;
-}
 
 export interface SyncSetup {
   journal: Journal;
@@ -47,6 +39,8 @@ export class SyncEngine {
   private lastPull?: { hasMore: boolean; receipt?: string };
   /** After a restore, pulling first shows which records the server really lacks. */
   private isComparing = false;
+  /** A guess until the stored cursor has been read. */
+  private mayBeFirstSync: boolean;
   private isTimeZoneChecked = false;
   private isStopped = false;
 
@@ -54,6 +48,7 @@ export class SyncEngine {
     const { journal, formFile, cacheBytes = LIMITS.imageCacheBytes } = setup;
     const clock = (): number => setup.device().now;
     this.journal = journal;
+    this.mayBeFirstSync = journal.entries('questions').length === 0;
     this.server = new SyncServer(setup.client);
     this.outbox = new Outbox(journal, this.server, this.refusals);
     this.inbox = new Inbox(journal, this.server, clock);
@@ -67,7 +62,7 @@ export class SyncEngine {
       formFile,
       cacheBytes,
       now: () => clock() + journal.clockOffset,
-      areRecordsInSync: () => this.lastPull?.hasMore === false && !this.outbox.hasWork(),
+      areRecordsInSync: () => this.areRecordsInSync(),
       onProgress: () => this.report(),
     });
     this.unsubscribe = journal.subscribe(({ questions = [], reviewLogs = [] }) => {
@@ -83,6 +78,7 @@ export class SyncEngine {
     this.poll = setInterval(() => this.records.wake(), POLL_EVERY_MS);
     this.isTimeZoneChecked = false;
     this.hurry();
+    this.report();
   }
 
   /** Stops polling. What is queued is still sent. */
@@ -115,6 +111,10 @@ export class SyncEngine {
     this.server.close();
   }
 
+  private areRecordsInSync(): boolean {
+    return this.lastPull?.hasMore === false && !this.outbox.hasWork();
+  }
+
   private hurry(): void {
     this.records.hurry();
     this.images.startOver();
@@ -122,7 +122,11 @@ export class SyncEngine {
 
   /** One batch out and one page in, so that neither a long push nor a long pull starves the other. */
   private async exchange(): Promise<boolean> {
-    if (!this.lastPull) await this.inbox.recallClock();
+    if (!this.lastPull) {
+      await this.inbox.recallClock();
+      this.mayBeFirstSync = (await readProgress(this.journal)).cursor === 0;
+      this.report();
+    }
     await this.journal.catchUp();
     try {
       if (!this.isComparing) await this.outbox.sendBatch();
@@ -159,16 +163,22 @@ export class SyncEngine {
     const reason = this.refusals.takeNews();
     if (reason !== undefined) this.setup.onRefused(reason);
 
-    const failure = this.records.failure ?? this.images.sending.failure;
-    const isBusy = this.outbox.hasWork() || this.images.countUploads() > 0;
-    let stage: SyncStatus['stage'] = isBusy || this.lastPull?.hasMore ? 'syncing' : 'synced';
+    const failure = this.records.failure ?? this.images.failure();
+    const areRecordsSynced = this.areRecordsInSync();
+    const photos = this.images.count();
+    const refusals = this.refusals.reasons();
+    let stage: SyncStatus['stage'] =
+      areRecordsSynced && this.images.isDone() ? 'synced' : 'syncing';
     if (!this.lastPull) stage = 'starting';
     if (failure) stage = isUnreachable(failure.error) ? 'offline' : 'failing';
     this.setup.onStatus({
       stage,
-      waiting: this.journal.countUnsynced() + this.images.countUploads(),
-      refused: this.refusals.count(),
-      problem: stage === 'failing' ? describeProblem(failure?.error) : undefined,
+      ...photos,
+      areRecordsSynced: areRecordsSynced && !this.records.failure,
+      isArriving: this.lastPull?.hasMore ?? this.mayBeFirstSync,
+      waiting: this.journal.countUnsynced() + photos.toSend,
+      refused: refusals.length,
+      problem: stage === 'failing' ? describeProblem(failure?.error) : refusals[0],
       isClockWrong: Math.abs(this.journal.clockOffset) > EVENT_LEEWAY,
     });
   }

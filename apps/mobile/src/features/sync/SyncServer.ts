@@ -4,9 +4,8 @@ import type { MissingImagesAnswer, PullAnswer, PushAnswer } from '@mistake-journ
 import type { PushRequest, UploadAnswer } from '@mistake-journal/shared';
 import type { AxiosInstance, AxiosRequestConfig, AxiosResponse } from 'axios';
 import { ApiProblem } from '../../lib/api';
+import { Patience } from './Patience';
 
-// Measured from the last byte moved, so that a large transfer on a slow link can still finish.
-const STALLED_AFTER_MS = 30_000;
 const RETRIED_STATUSES = [401, 408, 429];
 
 /** Whether the server said no to this very request, so that repeating it would not help. */
@@ -24,6 +23,7 @@ const notOurServer = (): ApiProblem => new ApiProblem('Something else answered f
 
 export class SyncServer {
   private readonly underWay = new Set<AbortController>();
+  private readonly patience = new Patience();
   private isClosed = false;
 
   constructor(private readonly client: AxiosInstance) {}
@@ -89,22 +89,33 @@ export class SyncServer {
     if (this.isClosed) throw new ApiProblem('Sync has stopped.');
     const controller = new AbortController();
     let watchdog: ReturnType<typeof setTimeout> | undefined;
+    const startedAt = Date.now();
+    let sent = 0;
+    const giveUp = (): void => {
+      this.patience.noticeStall(sent);
+      controller.abort();
+    };
     const stillMoving = (): void => {
       clearTimeout(watchdog);
       if (this.underWay.has(controller)) {
-        watchdog = setTimeout(() => controller.abort(), STALLED_AFTER_MS);
+        watchdog = setTimeout(giveUp, this.patience.quietMs(sent));
       }
     };
     this.underWay.add(controller);
     stillMoving();
     try {
-      return await this.client.request({
+      const response = await this.client.request({
         ...request,
         timeout: 0,
         signal: controller.signal,
-        onUploadProgress: stillMoving,
+        onUploadProgress({ loaded, total }) {
+          sent = total ?? loaded;
+          stillMoving();
+        },
         onDownloadProgress: stillMoving,
       });
+      this.patience.noticeAnswer(sent, Date.now() - startedAt);
+      return response;
     } finally {
       this.underWay.delete(controller);
       clearTimeout(watchdog);

@@ -1,12 +1,10 @@
 // How sync stands, as screens read it.
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { SyncStatus } from './SyncEngine';
-
-const initialState: SyncStatus = { stage: 'starting', waiting: 0, refused: 0, isClockWrong: false };
+import { NOT_STARTED, type SyncStatus } from './syncStatus';
 
 const slice = createSlice({
   name: 'sync',
-  initialState,
+  initialState: NOT_STARTED,
   reducers: { syncChanged: (_state, action: PayloadAction<SyncStatus>) => action.payload },
 });
 

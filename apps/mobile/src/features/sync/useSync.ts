@@ -1,5 +1,5 @@
 // Runs the sync engine for the signed-in account, and ties it to the device.
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import { AppState } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { deviceMoment } from '../../lib/deviceTime';
@@ -10,6 +10,7 @@ import { apiFor } from '../auth/accountApi';
 import type { Account } from '../auth/authSlice';
 import { SyncEngine } from './SyncEngine';
 import { syncChanged } from './syncSlice';
+import { NOT_STARTED } from './syncStatus';
 
 /** Gives back the way to stop it. */
 const startSync =
@@ -39,6 +40,7 @@ const startSync =
     return () => {
       appState.remove();
       opened.syncWith(undefined);
+      dispatch(syncChanged(NOT_STARTED));
     };
   };
 
@@ -47,5 +49,6 @@ export function useSync(): void {
   const account = useAppSelector(({ auth }) =>
     auth.stage === 'signedIn' && auth.hasToken ? auth.account : undefined,
   );
-  useEffect(() => account && dispatch(startSync(account)), [account, dispatch]);
+  // Before the first paint, so that a journal that has yet to arrive never shows as empty.
+  useLayoutEffect(() => account && dispatch(startSync(account)), [account, dispatch]);
 }

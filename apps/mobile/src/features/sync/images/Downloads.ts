@@ -1,6 +1,6 @@
 // Fetches the images that are on screen, then those needed soonest, until the cache is nearly full.
-import { PATHS_PER_CHECK } from '@mistake-journal/shared';
 import type { SyncServer } from '../SyncServer';
+import type { PhotoCounts } from '../syncStatus';
 import { USUAL_IMAGE_BYTES, type ImageStock } from './ImageStock';
 import { imagesByNeed } from './need';
 import { transferAll } from './Uploads';
@@ -15,12 +15,14 @@ export class Downloads {
   /** Not on the server when last asked; as a rule, another device has yet to upload them. */
   private readonly awaited = new Set<string>();
   private order = { version: -1, paths: [] as string[] };
+  private left = { version: -1, toFetch: 0, awaited: 0 };
 
   constructor(
     private readonly stock: ImageStock,
     private readonly server: SyncServer,
     private readonly cacheBytes: number,
     private readonly now: () => number,
+    private readonly onProgress: () => void,
   ) {}
 
   /** While an image is watched it is fetched first and never evicted. */
@@ -36,6 +38,15 @@ export class Downloads {
     return this.watchers.has(path);
   }
 
+  count(): Pick<PhotoCounts, 'toFetch' | 'awaited'> {
+    const { toFetch, awaited } = this.left;
+    return { toFetch, awaited };
+  }
+
+  isDone(): boolean {
+    return this.left.version === this.stock.version && this.left.toFetch === 0;
+  }
+
   /** For when the server has taken a write. Says whether any image was being waited for. */
   askAgain(): boolean {
     const wasWaiting = this.awaited.size > 0;
@@ -45,8 +56,13 @@ export class Downloads {
 
   /** Resolves with whether more may be wanted. */
   async fetchSome(): Promise<boolean> {
+    const { version, held } = this.stock;
     await this.stock.look();
     const wanted = this.wanted();
+    const used = this.stock.used();
+    const awaited = [...this.awaited].filter((path) => used.has(path) && !held.has(path));
+    this.left = { version, toFetch: wanted.length, awaited: awaited.length };
+    this.onProgress();
     const next = wanted.slice(0, AT_ONCE);
     if (next.some((path) => !this.available.has(path))) {
       const unasked = wanted.filter((path) => !this.available.has(path));
@@ -69,7 +85,7 @@ export class Downloads {
     );
     let room = this.cacheBytes * SHARE_FETCHED_AHEAD;
     for (const path of this.order.paths) {
-      if (room <= 0 || wanted.size >= PATHS_PER_CHECK) break;
+      if (room <= 0) break;
       if (this.awaited.has(path)) continue;
       room -= held.get(path) ?? USUAL_IMAGE_BYTES;
       if (!held.has(path)) wanted.add(path);

@@ -4,6 +4,7 @@ import type { Journal } from '../../../storage/Journal';
 import { RetryLoop } from '../RetryLoop';
 import type { Refusals } from '../Refusals';
 import type { SyncServer } from '../SyncServer';
+import type { PhotoCounts } from '../syncStatus';
 import { Downloads } from './Downloads';
 import { ImageStock, type Pictured } from './ImageStock';
 import { Removals } from './Removals';
@@ -25,7 +26,7 @@ export interface ImageSyncParts {
 }
 
 export class ImageSync {
-  readonly sending: RetryLoop;
+  private readonly sending: RetryLoop;
   private readonly fetching: RetryLoop;
   private readonly stock: ImageStock;
   private readonly uploads: Uploads;
@@ -38,13 +39,21 @@ export class ImageSync {
     this.stock = new ImageStock(journal, server);
     this.uploads = new Uploads(this.stock, server, refusals, formFile);
     this.removals = new Removals(this.stock, server, now);
-    this.downloads = new Downloads(this.stock, server, cacheBytes, now);
+    this.downloads = new Downloads(this.stock, server, cacheBytes, now, onProgress);
     this.sending = new RetryLoop(() => this.send(), onProgress);
     this.fetching = new RetryLoop(() => this.downloads.fetchSome(), onProgress);
   }
 
-  countUploads(): number {
-    return this.uploads.count();
+  count(): PhotoCounts {
+    return { toSend: this.uploads.count(), ...this.downloads.count() };
+  }
+
+  isDone(): boolean {
+    return this.uploads.isDone() && this.downloads.isDone();
+  }
+
+  failure(): RetryLoop['failure'] {
+    return this.sending.failure ?? this.fetching.failure;
   }
 
   noticeRecords(records: readonly Pictured[]): void {
@@ -74,6 +83,7 @@ export class ImageSync {
   /** Works out afresh what to send and fetch, without waiting for a back-off. */
   startOver(): void {
     this.stock.version += 1;
+    this.uploads.hopeForRoom();
     this.downloads.askAgain();
     this.sending.hurry();
     this.fetching.hurry();
@@ -87,7 +97,10 @@ export class ImageSync {
   private async send(): Promise<boolean> {
     if (await this.uploads.sendSome()) return true;
     if (!this.parts.areRecordsInSync()) return false;
-    if (await this.removals.removeOne()) return true;
+    if (await this.removals.removeOne()) {
+      this.uploads.hopeForRoom();
+      return true;
+    }
 
     const { cacheBytes, now } = this.parts;
     if (now() < this.tidyAt) return false;

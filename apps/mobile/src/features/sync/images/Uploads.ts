@@ -22,6 +22,9 @@ export class Uploads {
   private queue: string[] = [];
   private plannedVersion = -1;
   private checkedVersion = -1;
+  /** Refused because the account was full, which the learner need hear only once. */
+  private readonly unhoused = new Set<string>();
+  private wasFull = false;
 
   constructor(
     private readonly stock: ImageStock,
@@ -32,6 +35,18 @@ export class Uploads {
 
   count(): number {
     return this.queue.length;
+  }
+
+  isDone(): boolean {
+    return this.plannedVersion === this.stock.version && this.queue.length === 0;
+  }
+
+  /** Queues again what a full account refused. */
+  hopeForRoom(): void {
+    if (!this.unhoused.size) return;
+    this.unhoused.forEach((path) => this.refusals.forget(path));
+    this.unhoused.clear();
+    this.plannedVersion = -1;
   }
 
   /** Resolves with whether more are waiting. */
@@ -71,6 +86,7 @@ export class Uploads {
       if (file) {
         await keepReceipt(this.stock.journal, await this.server.upload(path, file));
         await this.stock.recordStored([path]);
+        this.refusals.forget(path);
       }
     } catch (error) {
       // To the back, so that one image that keeps failing holds up no other.
@@ -78,8 +94,22 @@ export class Uploads {
         this.queue = [...this.queue.filter((queued) => queued !== path), path];
         throw error;
       }
-      this.refusals.add(path, error.message, () => this.stock.used().has(path));
+      if (error.code === 'storage_full') this.refuseAll(error.message);
+      else this.refuse(path, error.message);
     }
     this.queue = this.queue.filter((queued) => queued !== path);
+  }
+
+  private refuse(path: string, reason: string, isNews = true): void {
+    this.refusals.add(path, reason, () => this.stock.used().has(path), { isNews });
+  }
+
+  /** The rest would be sent only to meet the same answer. */
+  private refuseAll(reason: string): void {
+    for (const path of this.queue.splice(0)) {
+      this.unhoused.add(path);
+      this.refuse(path, reason, !this.wasFull);
+    }
+    this.wasFull = true;
   }
 }
