@@ -6,6 +6,7 @@ import { createApp } from './app';
 import { openDatabase, type Database } from './config/db';
 import { env } from './config/env';
 import { logger } from './config/logger';
+import { watchForAbandonedWrites } from './database/abandonedWrites';
 import { sweepDeletedAccounts } from './modules/account/account.service';
 import { loadSigningKey } from './modules/auth/token.service';
 import { migrateAccounts } from './modules/sync/migration';
@@ -16,6 +17,9 @@ const GRACE_MS = 10_000;
 const SWEEP_EVERY_MS = 10 * 60_000;
 // Longer than the app's poll and a proxy's idle time, so neither meets a closing connection.
 const KEEP_ALIVE_MS = 65_000;
+// Node's own limit of five minutes would end an upload that is slow but still moving.
+const SLOWEST_UPLOAD_MS = 2 * 60 * 60_000;
+const STALLED_MS = 180_000;
 
 export interface RunningServer {
   port: number;
@@ -61,7 +65,8 @@ export async function startServer(webFolder?: string): Promise<RunningServer> {
   logger.level = env().LOG_LEVEL;
   await checkPort();
   const database = await openDatabase();
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, createApp(webFolder));
+  const patience = { keepAliveTimeout: KEEP_ALIVE_MS, requestTimeout: SLOWEST_UPLOAD_MS };
+  const server = createServer(patience, createApp(webFolder)).setTimeout(STALLED_MS);
   try {
     await loadSigningKey();
     await listen(server);
@@ -71,12 +76,14 @@ export async function startServer(webFolder?: string): Promise<RunningServer> {
   }
   void sweep();
   const sweeper = setInterval(sweep, SWEEP_EVERY_MS);
+  const stopWatching = watchForAbandonedWrites();
   return {
     port: (server.address() as AddressInfo).port,
     database,
     async stop() {
       clearInterval(sweeper);
       await close(server);
+      stopWatching();
       await database.close();
     },
   };

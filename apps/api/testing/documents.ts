@@ -1,5 +1,6 @@
 // Puts documents into a server's database, below the API.
 import mongoose from 'mongoose';
+import { APP_NAME } from '../src/database/abandonedWrites';
 
 const { BSON, MongoClient } = mongoose.mongo;
 
@@ -19,4 +20,17 @@ export async function insertDocuments(
   } finally {
     await client.close();
   }
+}
+
+/** Locks an account as an API process does, and then goes silent as if it had died. */
+export async function abandonWrite(
+  uri: string,
+  ownerId: string,
+): Promise<{ close(): Promise<void> }> {
+  const client = await MongoClient.connect(uri, { appName: APP_NAME });
+  const session = client.startSession();
+  session.startTransaction();
+  const users = client.db().collection<{ _id: string }>('users');
+  await users.updateOne({ _id: ownerId }, { $set: { receipt: 'abandoned' } }, { session });
+  return { close: () => client.close() };
 }

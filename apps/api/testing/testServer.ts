@@ -1,5 +1,5 @@
 // Runs the real API, on a real MongoDB, in a process of its own.
-import { fork, type ChildProcess } from 'node:child_process';
+import { fork, spawnSync, type ChildProcess } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { on, once } from 'node:events';
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
@@ -24,7 +24,20 @@ export interface TestServerOptions {
   env?: Record<string, string>;
   /** The built web app, to serve it too. */
   webFolder?: string;
+  /** Gives it a disk of this size, which lasts as long as its process. See `canMakeDisks`. */
+  diskMegabytes?: number;
 }
+
+/** A file system in memory, mounted where only the program that follows these arguments sees it. */
+const onOwnDisk = (folder: string, megabytes: number): string[] => [
+  ...['--map-root-user', '--mount', 'sh', '-c'],
+  `mount -t tmpfs -o size=${megabytes}m none "$0" && exec "$@"`,
+  folder,
+];
+
+/** It takes Linux, with user namespaces allowed. */
+export const canMakeDisks = (): boolean =>
+  spawnSync('unshare', [...onOwnDisk(tmpdir(), 1), 'true']).status === 0;
 
 export class TestServer {
   url = '';
@@ -44,13 +57,24 @@ export class TestServer {
     return clientFor(this.url);
   }
 
+  get pid(): number {
+    return this.child!.pid!;
+  }
+
+  /** The data folder as the server sees it, which differs when it has a disk of its own. */
+  get seenDataDir(): string {
+    return this.options.diskMegabytes ? `/proc/${this.pid}/root${this.dataDir}` : this.dataDir;
+  }
+
   /** Starts it, or starts it again on the same port and data after `stop` or `kill`. */
   async start(): Promise<void> {
-    const { env, webFolder } = this.options;
+    const { env, webFolder, diskMegabytes } = this.options;
     const own = { PORT: String(this.port), HOST: '', DATA_DIR: this.dataDir, MONGODB_URI: '' };
+    const disk = diskMegabytes && [...onOwnDisk(this.dataDir, diskMegabytes), process.execPath];
     const child = fork(ENTRY, webFolder ? [webFolder] : [], {
       cwd: this.dataDir,
-      execArgv: ['--import', TSX],
+      execPath: disk ? 'unshare' : process.execPath,
+      execArgv: [...(disk || []), '--import', TSX],
       env: { ...process.env, NODE_OPTIONS: '', ...own, ...env },
       stdio: ['ignore', 'ignore', 'pipe', 'ipc'],
     });
@@ -92,10 +116,10 @@ export class TestServer {
   }
 
   /** `kill -9` of the private database, which comes back by itself on the same port. */
-  async killDatabase(): Promise<void> {
-    const pid = await readFile(join(this.dataDir, 'database', 'mongod.lock'), 'utf8');
+  async killDatabase(signal: NodeJS.Signals = 'SIGKILL'): Promise<void> {
+    const pid = await readFile(join(this.seenDataDir, 'database', 'mongod.lock'), 'utf8');
     if (!Number(pid)) throw new Error('The database is not running.');
-    process.kill(Number(pid), 'SIGKILL');
+    process.kill(Number(pid), signal);
   }
 
   /** Stops it and removes its data. */

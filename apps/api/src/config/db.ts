@@ -1,5 +1,6 @@
 // Connects Mongoose to MONGODB_URI, or to the private database.
 import mongoose from 'mongoose';
+import { APP_NAME } from '../database/abandonedWrites';
 import { runningDatabaseUri, startPrivateDatabase } from '../database/privateDatabase';
 import { SetupError } from '../utils/SetupError';
 import { env } from './env';
@@ -12,7 +13,7 @@ export interface Database {
 }
 
 async function connect(uri: string): Promise<void> {
-  const options = { serverSelectionTimeoutMS: 10_000, w: 'majority' } as const;
+  const options = { serverSelectionTimeoutMS: 10_000, w: 'majority', appName: APP_NAME } as const;
   const { connection } = await mongoose.connect(uri, options).catch((error: Error) => {
     throw new SetupError(`MongoDB cannot be reached: ${error.message}`);
   });

@@ -42,6 +42,7 @@ const envSchema = z
     CORS_ORIGINS: commaList.pipe(z.array(address.transform((url) => new URL(url).origin))),
     TRUSTED_PROXIES: z.coerce.number('must be the number of proxies').int().min(0).default(0),
     REQUESTS_PER_MINUTE: z.coerce.number('must be a number').int().positive().default(30_000),
+    STORAGE_PER_ACCOUNT_MB: z.coerce.number('must be a number').positive().default(2000),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
     APPLE_CLIENT_ID: z.string().optional(),
     APPLE_TEAM_ID: z.string().optional(),

@@ -1,6 +1,9 @@
 // Structured logs on stderr. They never hold a token, a request body or a record.
 import pino from 'pino';
 
+// A line that a full disk refuses is lost, and must not end the server.
+const stderr = pino.destination({ fd: 2, sync: true, maxLength: 2 ** 20 }).on('error', () => {});
+
 export const logger = pino(
   {
     base: undefined,
@@ -13,5 +16,5 @@ export const logger = pino(
       }),
     },
   },
-  pino.destination({ fd: 2, sync: true }),
+  stderr,
 );

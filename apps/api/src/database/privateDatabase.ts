@@ -4,14 +4,22 @@ import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { chmod, mkdir, readFile, realpath, rename, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { logger } from '../config/logger';
 import { freePort, isListening } from '../utils/ports';
 import { SetupError } from '../utils/SetupError';
-import { mongodProgram } from './program';
-import { asAdmin, prepareReplicaSet, REPLICA_SET, uriOf, type Access } from './replicaSet';
+import { freeBytes, ROOM_TO_START, tendSpare, watchRoom } from './diskRoom';
+import { checkCachedProgram, mongodProgram } from './program';
+import {
+  asAdmin,
+  prepareReplicaSet,
+  REPLICA_SET,
+  shutDown,
+  uriOf,
+  type Access,
+} from './replicaSet';
 
 const KEEPER = fileURLToPath(new URL('./keeper.mjs', import.meta.url));
 const HANDOVER_MS = 8000;
@@ -63,28 +71,36 @@ async function mongodArguments(files: Files, port: number): Promise<string[]> {
     bind_ip: '127.0.0.1',
     replSet: REPLICA_SET,
     keyFile: files.key,
-    logpath: files.log,
-    oplogSize: 256,
+    // Each image is also written to the oplog and the journal, which only a checkpoint lets go of.
+    oplogSize: 32,
+    syncdelay: 2,
+    wiredTigerEngineConfigString: 'log=(file_max=16MB,prealloc=false)',
     wiredTigerCacheSizeGB: 1,
     // A slow query is logged with its text, which would put questions in the log.
     slowOpSampleRate: 0,
   };
   const parameters = [
-    // An API process killed inside a transaction holds its account for this long.
-    'transactionLifetimeLimitSeconds=5',
+    // Nothing reads further back, and an idle database should not touch a disk that may be full.
+    'minSnapshotHistoryWindowInSeconds=10',
+    'writePeriodicNoops=false',
     'shutdownTimeoutMillisForSignaledShutdown=0',
     'diagnosticDataCollectionEnabled=false',
   ];
   return [
     ...Object.entries(options).map(([name, value]) => `--${name}=${value}`),
     ...parameters.flatMap((parameter) => ['--setParameter', parameter]),
-    ...['--quiet', '--logappend'],
+    '--quiet',
     ...(process.platform === 'win32' ? [] : ['--nounixsocket']),
   ];
 }
 
 async function launch(files: Files, access: Access): Promise<PrivateDatabase | undefined> {
-  const args = [KEEPER, await mongodProgram(), ...(await mongodArguments(files, access.port))];
+  const args = [
+    KEEPER,
+    files.log,
+    await mongodProgram(),
+    ...(await mongodArguments(files, access.port)),
+  ];
   // Detached, so that Ctrl-C reaches only the server, which finishes its requests first.
   const keeper = spawn(process.execPath, args, {
     detached: true,
@@ -92,12 +108,16 @@ async function launch(files: Files, access: Access): Promise<PrivateDatabase | u
     windowsHide: true,
   });
   const ended = once(keeper, 'exit');
+  let hasEnded = false;
+  void ended.then(() => (hasEnded = true));
+  // It may end first.
+  keeper.stdin.on('error', () => {});
   const stop = async (): Promise<void> => {
     keeper.stdin.destroy();
     await ended;
   };
   while (!(await isListening(access.port))) {
-    if (keeper.exitCode !== null) return undefined;
+    if (hasEnded) return undefined;
     await sleep(POLL_MS);
   }
   try {
@@ -107,7 +127,18 @@ async function launch(files: Files, access: Access): Promise<PrivateDatabase | u
     await stop();
     throw error;
   }
-  return { uri: uriOf(access), ended, stop };
+  keeper.stdin.write('up');
+  const stopWatching = watchRoom(dirname(files.data));
+  return {
+    uri: uriOf(access),
+    ended,
+    async stop() {
+      stopWatching();
+      // Windows has no signal that lets a program finish its work, so it is asked first.
+      if (!hasEnded && (await isListening(access.port))) await shutDown(access);
+      await stop();
+    },
+  };
 }
 
 export async function startPrivateDatabase(dataDir: string): Promise<PrivateDatabase> {
@@ -125,6 +156,13 @@ export async function startPrivateDatabase(dataDir: string): Promise<PrivateData
     await sleep(POLL_MS * 4);
   }
 
+  await tendSpare(dataDir);
+  if ((await freeBytes(dataDir)) < ROOM_TO_START) {
+    throw new SetupError(
+      `The disk that holds ${dataDir} is full. Free some space, then start again.`,
+    );
+  }
+
   if (!existsSync(files.key)) await writeSecret(files.key, randomBytes(96).toString('base64'));
   // MongoDB refuses a key that others can read, as one restored from a backup may be.
   await chmod(files.key, 0o600);
@@ -135,6 +173,7 @@ export async function startPrivateDatabase(dataDir: string): Promise<PrivateData
   for (let attempt = 1; attempt <= START_ATTEMPTS; attempt += 1) {
     const database = await launch(files, { password, port: await freePort(last?.port) });
     if (database) return database;
+    await checkCachedProgram();
     await sleep(attempt * 500);
   }
   throw new SetupError(`MongoDB did not start. Its log is ${files.log}.`);

@@ -62,3 +62,9 @@ export async function prepareReplicaSet(access: Access): Promise<void> {
     });
   }
 }
+
+/** The connection ends with the database, so there is no answer to wait for. */
+export async function shutDown(access: Access): Promise<void> {
+  const ask = (admin: mongo.Db) => admin.command({ shutdown: 1, force: true, timeoutSecs: 0 });
+  await asAdmin(uriOf(access), ask).catch(() => {});
+}

@@ -2,7 +2,8 @@
 import type { ErrorRequestHandler, RequestHandler } from 'express';
 import { mongo } from 'mongoose';
 import { logger } from '../config/logger';
-import { ApiError } from '../utils/ApiError';
+import { hasRoom } from '../database/diskRoom';
+import { ApiError, databaseAway, diskFull } from '../utils/ApiError';
 
 /** What Express and its body parser add to the errors that they raise. */
 interface HttpError {
@@ -17,14 +18,17 @@ const DATABASE_AWAY = [
   mongo.MongoOperationTimeoutError,
 ];
 
+const OUT_OF_DISK = 14_031;
+
 const sizeOf = (bytes: number): string =>
   bytes >= 2 ** 20 ? `${bytes / 2 ** 20} MB` : `${bytes / 2 ** 10} KB`;
 
-function asApiError(error: unknown): ApiError {
+async function asApiError(error: unknown): Promise<ApiError> {
   if (error instanceof ApiError) return error;
   if (DATABASE_AWAY.some((kind) => error instanceof kind)) {
-    return new ApiError(503, 'unavailable', 'The database is not answering. Try again shortly.');
+    return (await hasRoom()) ? databaseAway() : diskFull();
   }
+  if (error instanceof mongo.MongoServerError && error.code === OUT_OF_DISK) return diskFull();
   const { status = 500, type, limit = 0 } = error as HttpError;
   if (type === 'entity.too.large') {
     return new ApiError(413, 'too_large', `This request can be at most ${sizeOf(limit)}.`);
@@ -41,9 +45,11 @@ export const unknownRoute: RequestHandler = () => {
   throw new ApiError(404, 'not_found', 'There is nothing at this address.');
 };
 
-export const answerWithError: ErrorRequestHandler = (error, request, response, _next) => {
-  const { status, code, message } = asApiError(error);
-  if (status >= 500) logger.error({ err: error, method: request.method, path: request.path }, code);
+export const answerWithError: ErrorRequestHandler = async (error, request, response, _next) => {
+  const { status, code, message } = await asApiError(error);
+  // A full disk is logged once, by its watch.
+  if (status >= 500 && code !== 'disk_full')
+    logger.error({ err: error, method: request.method, path: request.path }, code);
   if (response.headersSent) response.destroy();
   else response.status(status).json({ error: { code, message } });
 };

@@ -25,6 +25,8 @@ export interface UserDocument {
   format?: number;
   /** How many records it holds, and the length of their text. */
   usage?: { records: number; characters: number };
+  /** No less than the size of its images, removed ones included. Absent until it is counted. */
+  imageBytes?: number;
 }
 
 const schema = new Schema<UserDocument>(
@@ -41,6 +43,7 @@ const schema = new Schema<UserDocument>(
     receipt: String,
     format: { type: Number, default: STORED_FORMAT, index: true },
     usage: Schema.Types.Mixed,
+    imageBytes: Number,
   },
   { versionKey: false },
 );

@@ -21,3 +21,9 @@ export function parseRequest<T>(schema: z.ZodType<T>, input: unknown): T {
 
 export const accountDeleted = (): ApiError =>
   new ApiError(401, 'account_deleted', 'This account has been deleted.');
+
+export const databaseAway = (): ApiError =>
+  new ApiError(503, 'unavailable', 'The database is not answering. Try again shortly.');
+
+export const diskFull = (): ApiError =>
+  new ApiError(507, 'disk_full', 'The server’s disk is full. Changes will sync once it has room.');

@@ -1,9 +1,15 @@
 // Lets only whole JPEGs in.
 import { LIMITS } from '@mistake-journal/shared';
+import { Semaphore } from 'async-mutex';
 import sharp from 'sharp';
 import { ApiError } from '../../utils/ApiError';
 
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
+
+// A progressive JPEG is decoded whole, at up to 8 bytes a pixel, however small its file.
+const pixelsInMemory = new Semaphore(LIMITS.uploadPixels);
+// No upload is read twice, and the cache would hold on to its decoder.
+sharp.cache(false);
 
 function refuseAsDamaged(): never {
   throw new ApiError(400, 'bad_image', 'The JPEG is damaged or cut short.');
@@ -21,5 +27,6 @@ export async function checkJpeg(bytes: Buffer): Promise<void> {
     throw new ApiError(413, 'too_large', `An image can have at most ${limit} megapixels.`);
   }
   // Only decoding finds a missing end; decoding to a thumbnail reads every block for less.
-  await image.resize(32, 32, { fit: 'fill' }).raw().toBuffer().catch(refuseAsDamaged);
+  const decode = (): Promise<Buffer> => image.resize(32, 32, { fit: 'fill' }).raw().toBuffer();
+  await pixelsInMemory.runExclusive(decode, width * height).catch(refuseAsDamaged);
 }

@@ -13,7 +13,7 @@ const pathsSchema = z.object({ paths: z.array(imagePathSchema).max(PATHS_PER_CHE
 
 export async function upload(request: Request, response: Response): Promise<void> {
   const { path } = parseRequest(uploadSchema, request.body);
-  response.json(await storeImage(accountOf(response)._id, request.file!.buffer, path));
+  response.json(await storeImage(accountOf(response), request.file!.buffer, path));
 }
 
 export async function download(request: ImageRequest, response: Response): Promise<void> {

@@ -1,11 +1,13 @@
 // Stores, serves and removes an owner's images.
 import { randomUUID } from 'node:crypto';
 import type { MissingImagesAnswer, UploadAnswer } from '@mistake-journal/shared';
+import { requireRoom } from '../../database/diskRoom';
 import { ImageModel } from '../../models/image.model';
-import { UserModel } from '../../models/user.model';
+import { UserModel, type UserDocument } from '../../models/user.model';
 import { ApiError } from '../../utils/ApiError';
 import { writeAsOwner, type OwnerWrite } from '../sync/ownerWrite';
 import { isImageInUse } from '../sync/records';
+import { chargeForImage, measureOldImages } from './allowance';
 import { checkJpeg } from './jpeg';
 
 const IN_REACH = { removedAt: null };
@@ -15,14 +17,20 @@ const noSuchImage = (): ApiError => new ApiError(404, 'not_found', 'There is no 
 
 /** A path keeps its first bytes, so repeating an upload changes nothing. */
 export async function storeImage(
-  ownerId: string,
+  account: UserDocument,
   jpeg: Buffer,
   path = `${randomUUID()}.jpg`,
 ): Promise<UploadAnswer> {
+  const ownerId = account._id;
+  await requireRoom();
   await checkJpeg(jpeg);
-  const receipt = await writeAsOwner(ownerId, async ({ session }) => {
-    const update = { $setOnInsert: { jpeg }, ...BRING_BACK };
-    await ImageModel.updateOne({ ownerId, path }, update, { session, upsert: true });
+  await measureOldImages(account);
+  const receipt = await writeAsOwner(ownerId, async (write) => {
+    const { session } = write;
+    const { matchedCount } = await ImageModel.updateOne({ ownerId, path }, BRING_BACK, { session });
+    if (matchedCount) return;
+    await chargeForImage(jpeg.length, write);
+    await ImageModel.collection.insertOne({ ownerId, path, jpeg, bytes: jpeg.length }, { session });
   });
   return { path, receipt };
 }

@@ -1,24 +1,19 @@
 // Every write to an owner's data: one at a time, all or nothing, with a receipt.
 import { randomBytes } from 'node:crypto';
 import mongoose, { type ClientSession } from 'mongoose';
-import pLimit, { type LimitFunction } from 'p-limit';
+import { requireRoom } from '../../database/diskRoom';
 import { ReceiptModel } from '../../models/receipt.model';
 import { UserModel, type UserDocument } from '../../models/user.model';
 import { accountDeleted } from '../../utils/ApiError';
+import { lanes } from '../../utils/lanes';
 
 export interface OwnerWrite {
   account: UserDocument;
   session: ClientSession;
 }
 
-/** A queue for each owner with a write under way. Waiting here is cheaper than a conflict. */
-const queues = new Map<string, LimitFunction>();
-
-function inTurn<Result>(ownerId: string, work: () => Promise<Result>): Promise<Result> {
-  const queue = queues.get(ownerId) ?? pLimit(1);
-  queues.set(ownerId, queue);
-  return queue(() => work().finally(() => queue.pendingCount === 0 && queues.delete(ownerId)));
-}
+// Waiting here is cheaper than a conflict.
+const inTurn = lanes(1);
 
 /** Resolves with the receipt. `write` runs again if another process got there first. */
 export function writeAsOwner(
@@ -35,7 +30,10 @@ export function writeAsOwner(
     return receipt;
   };
   const options = { readConcern: 'snapshot', writeConcern: { w: 'majority' } } as const;
-  return inTurn(ownerId, () => mongoose.connection.transaction(transact, options));
+  return inTurn(ownerId, async () => {
+    await requireRoom();
+    return mongoose.connection.transaction(transact, options);
+  });
 }
 
 export async function knowsReceipts(account: UserDocument, receipts: string[]): Promise<boolean> {
