@@ -1,13 +1,13 @@
 // Lets only whole JPEGs in.
 import { LIMITS } from '@mistake-journal/shared';
-import { Semaphore } from 'async-mutex';
 import sharp from 'sharp';
 import { ApiError } from '../../utils/ApiError';
+import { budget } from '../../utils/budget';
 
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 
 // A progressive JPEG is decoded whole, at up to 8 bytes a pixel, however small its file.
-const pixelsInMemory = new Semaphore(LIMITS.uploadPixels);
+const pixelsInMemory = budget(LIMITS.uploadPixels);
 // No upload is read twice, and the cache would hold on to its decoder.
 sharp.cache(false);
 
@@ -28,5 +28,5 @@ export async function checkJpeg(bytes: Buffer): Promise<void> {
   }
   // Only decoding finds a missing end; decoding to a thumbnail reads every block for less.
   const decode = (): Promise<Buffer> => image.resize(32, 32, { fit: 'fill' }).raw().toBuffer();
-  await pixelsInMemory.runExclusive(decode, width * height).catch(refuseAsDamaged);
+  await pixelsInMemory(width * height, decode).catch(refuseAsDamaged);
 }

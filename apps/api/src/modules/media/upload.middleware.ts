@@ -1,15 +1,15 @@
 // Reads a multipart upload into memory, once there is room for it there.
 import { finished } from 'node:stream/promises';
 import { LIMITS } from '@mistake-journal/shared';
-import { Semaphore } from 'async-mutex';
 import type { RequestHandler } from 'express';
 import multer from 'multer';
 import { ApiError } from '../../utils/ApiError';
+import { budget } from '../../utils/budget';
 import { lanes } from '../../utils/lanes';
 import { accountOf } from '../auth/auth.middleware';
 
 // Uploads past these wait unread. One account's slow ones cannot take all of the room.
-const bytesInMemory = new Semaphore(8 * LIMITS.uploadBytes);
+const bytesInMemory = budget(8 * LIMITS.uploadBytes);
 const inOwnersTurn = lanes(6);
 
 const readForm = multer({
@@ -37,6 +37,6 @@ export const withUpload =
       await handle(request, response, next);
     }
     return inOwnersTurn(accountOf(response)._id, () =>
-      bytesInMemory.runExclusive(receive, Math.min(stated, LIMITS.uploadBytes)),
+      bytesInMemory(Math.min(stated, LIMITS.uploadBytes), receive),
     );
   };
