@@ -20,6 +20,7 @@ export * from './rules/hiding';
 export * from './rules/localDay';
 export * from './rules/memory';
 export * from './rules/practice';
+export * from './rules/print';
 export * from './rules/progress';
 export * from './rules/questionLabels';
 export * from './rules/schedule';

@@ -11,11 +11,7 @@ import {
 } from './sequences';
 import { isText, type Sheet } from './sheet';
 
-/** Circled numbers are options or paragraphs on any page that numbers its questions otherwise. */
-const RANKS: NumberStyle[][] = [
-  ['word', 'dot', 'paren', 'bracket', 'bare', 'decimal'],
-  ['circled'],
-];
+const PLAIN: NumberStyle[] = ['word', 'dot', 'paren', 'bracket', 'bare', 'decimal'];
 const CONVINCING = 1;
 
 /** Whether a start lies in the text of one of a column's questions. */
@@ -59,7 +55,9 @@ function isAnotherColumn(sequence: Sequence, columns: Sequence[], sheet: Sheet):
     values.every((value) => !taken.includes(value)) &&
     values.some((value) => taken.some((other) => Math.abs(other - value) <= 2));
   const isProse = starts.some(({ row }) => isText(row, sheet.size, 12));
-  if (joinsOn) return score >= (isProse ? 0 : CONVINCING);
+  const isNext = values.some((value) => taken.includes(value - 1) || taken.includes(value + 1));
+  const isDotted = starts.every(({ label }) => label.style !== 'bare');
+  if (joinsOn) return score >= (isProse && isNext && isDotted ? 0 : CONVINCING);
   return isProse && score >= 1.4 && starts.some(({ score }) => score >= 1.1);
 }
 
@@ -86,9 +84,13 @@ function columnsAmong(sequences: Sequence[], sheet: Sheet): Sequence[] {
 
 /** The numbered questions of each column, from the top down. */
 export function findColumns(sheet: Sheet): Numbered[][] {
-  for (const styles of RANKS) {
-    const columns = columnsAmong(findSequences(sheet, styles), sheet);
-    if (columns.length > 0) return columns.map(({ starts }) => starts);
-  }
-  return [];
+  const plain = columnsAmong(findSequences(sheet, PLAIN), sheet);
+  if (plain.length > 0) return plain.map(({ starts }) => starts);
+  // Circled numbers are options or paragraphs, unless the page has no others and begins with them.
+  const circled = columnsAmong(findSequences(sheet, ['circled']), sheet).map(
+    ({ starts }) => starts,
+  );
+  const top = Math.min(...circled.map(([first]) => first.row.y));
+  const prose = sheet.rows.filter((row) => row.y < top && isText(row, sheet.size, 14));
+  return prose.length > 2 ? [] : circled;
 }

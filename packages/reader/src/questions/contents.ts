@@ -6,6 +6,7 @@ import {
   gapX,
   gapY,
   heightOf,
+  holds,
   widthOf,
   type Box,
 } from '@mistake-journal/scanner/ink';
@@ -28,7 +29,7 @@ const PADDING = 0.5;
 const ROW_REACH = 0.8;
 
 /** The print at the foot of a page, after a gap: its number, the paper's code, "Turn over". */
-function footOf(pieces: Piece[], { height, size, rows }: Sheet): number {
+function footOf(pieces: Piece[], { height, size, rows, loose }: Sheet): number {
   if (height < 35 * size) return Infinity;
   let foot = Infinity;
   const upwards = [...pieces].sort((a, b) => b.top - a.top);
@@ -37,19 +38,22 @@ function footOf(pieces: Piece[], { height, size, rows }: Sheet): number {
     if (piece.top < 0.78 * height || (row && isPart(row)) || index === upwards.length - 1) break;
     const gap = piece.top - Math.max(...upwards.slice(index + 1).map(({ bottom }) => bottom));
     const isLastRow = piece.top > Math.max(0.88 * height, upwards[0].top - 2 * size);
-    if (gap > 0.2 * height || (isLastRow && gap > 1.2 * size && piece.shape.height < 1.5 * size))
-      foot = piece.top - size;
+    const isNotice =
+      gap > 0.2 * height &&
+      loose.some((frame) => holds(frame, piece) && heightOf(frame) < 0.2 * height);
+    if (isNotice || (isLastRow && gap > 1.2 * size && piece.shape.height < 1.5 * size))
+      foot = piece.top - (isNotice ? 3 : 1) * size;
   }
   return foot;
 }
 
 /** The edge of the page, a rule between columns, a frame, or a grid that everything is written on. */
-function isFurniture(mark: Box, { from, to }: Stretch, { width, height, size }: Sheet): boolean {
+function isFurniture(mark: Box, { x, from, to }: Stretch, { width, height, size }: Sheet): boolean {
   const [long, short] = [
     Math.max(widthOf(mark), heightOf(mark)),
     Math.min(widthOf(mark), heightOf(mark)),
   ];
-  if (long < 0.5 * size) return true;
+  if (long < 0.5 * size || mark.left < x - 4 * size) return true;
   if (mark.left < 2 || mark.top < 2 || mark.right > width - 2 || mark.bottom > height - 2)
     return true;
   if (long > 12 * size && short < 0.1 * long) return true;
@@ -60,7 +64,7 @@ function isFurniture(mark: Box, { from, to }: Stretch, { width, height, size }: 
 }
 
 const isFigure = (mark: Box, size: number): boolean =>
-  Math.min(widthOf(mark), heightOf(mark)) > 2.5 * size;
+  Math.min(widthOf(mark), heightOf(mark)) > 2 * size;
 
 /** Where a row ends, past the blanks and the answers that break it up. */
 function endOfRow(row: Row, course: (x: number) => number, { pieces, size }: Sheet): number {
@@ -110,7 +114,7 @@ export function boxOf(stretch: Stretch, sheet: Sheet): Box {
     .sort((a, b) => a.top - b.top);
   let all = text;
   for (const mark of [...marks, ...marks]) {
-    const [reachX, reachY] = isFigure(mark, size) ? [8, 10] : [1, 2];
+    const [reachX, reachY] = isFigure(mark, size) ? [8, 10] : [1.5, 2.5];
     const across = gapX(mark, { ...all, right: Math.max(all.right, printRight) });
     if (across < reachX * size && gapY(mark, all) < reachY * size) all = boundsOf([all, mark]);
   }
@@ -122,11 +126,20 @@ export function boxOf(stretch: Stretch, sheet: Sheet): Box {
     from.top,
     ...pieces.filter((piece) => isText(piece, size, 0)).map(({ top }) => top),
   );
-  const figures = marks.filter((mark) => isFigure(mark, size) && mark.left > from.right);
-  const captions = sheet.pieces.filter(
+  const isBrace = (mark: Box) =>
+    widthOf(mark) < size &&
+    heightOf(mark) < 6 * size &&
+    Math.abs(centreY(mark) - upper(mark.left)) < 0.5 * size;
+  const figures = marks.filter(
+    (mark) => isBrace(mark) || (isFigure(mark, size) && mark.left > from.right),
+  );
+  const captions = [...sheet.pieces, ...sheet.loose].filter(
     (piece) =>
       widthOf(piece) < 4 * size &&
-      figures.some((figure) => gapX(piece, figure) < 0 && gapY(piece, figure) < size),
+      heightOf(piece) < 2 * size &&
+      figures.some(
+        (figure) => !isBrace(figure) && gapX(piece, figure) < 0 && gapY(piece, figure) < size,
+      ),
   );
   const figureTop = Math.max(
     from.top - 3 * size,

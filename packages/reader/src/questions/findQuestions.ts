@@ -5,7 +5,7 @@ import { findColumns } from './columns';
 import { boxOf, type Stretch } from './contents';
 import { columnOf, isCutOff, nearestTo, rightLimitOf, rowsAlong, type Column } from './margins';
 import { withMissing } from './missing';
-import { findParagraphs, headingsWithoutQuestions } from './paragraphs';
+import { findParagraphs, headingsWithoutQuestions, opensMidway } from './paragraphs';
 import { readHeads } from './heads';
 import type { Numbered, Start } from './sequences';
 import { isLegible, isText, type Row, type Sheet } from './sheet';
@@ -146,5 +146,8 @@ export async function layoutOf(sheet: Sheet): Promise<Layout> {
       layout.questions.push({ number, box, more: [], opening: openingOf(stretch, box, sheet) });
     });
   }
-  return layout;
+  const isMidway = layout.questions.every(({ number }) => number === null) && opensMidway(sheet);
+  return isMidway
+    ? { questions: [], continuation: layout.questions.map(({ box }) => box) }
+    : layout;
 }

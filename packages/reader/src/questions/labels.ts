@@ -19,9 +19,9 @@ export interface NumberLabel {
 
 export type Label =
   | NumberLabel
-  /** A sub-part or an option. */
-  | { kind: 'part'; isFirst: boolean }
-  /** Some books number their questions only this way. */
+  /** An option, or a sub-part, which may be a later one than the first. */
+  | { kind: 'part'; isLater: boolean }
+  /** Some books number their questions only this way. The name is null where it never is one. */
   | { kind: 'heading'; name: string | null };
 
 const WORDS =
@@ -45,13 +45,14 @@ const NUMBERS: [NumberStyle, RegExp][] = [
 const CIRCLED = /^[①-⑳]/u;
 /** Brackets that hold the answer, of which the reader may have seen only the end. */
 const BLANK = /^(?:\(? ?[^\d\s()]? ?\)|_+) ?(?=\d)/u;
-const STRAY = /^[^\p{L}\p{N}([【]{1,2}(?=\d)|^[√✓vVxX] ?(?=\d{1,2}[.、])/u;
+const STRAY = /^[^\p{L}\p{N}([【=≈+×÷]{1,2}(?=\d)|^[√✓vVxX] ?(?=\d{1,2}[.、])/u;
 
 const CHINESE_NUMERAL = '[一二三四五六七八九十]{1,3}';
 const HEADINGS = [
   new RegExp(`^(${CHINESE_NUMERAL}) ?[、.,]`, 'u'),
   new RegExp(`^\\((${CHINESE_NUMERAL})\\)`, 'u'),
-  new RegExp(`^第.{1,2}[部节章卷单]|^、\\p{Script=Han}`, 'u'),
+  /^[^\p{Script=Han}\w]?()、\p{Script=Han}/u,
+  /^第.{1,2}[部节章卷单]/u,
   /^(?:Section|SECTION|Part|PART) ?(?:[A-H]|[IVX]+|\d)(?![a-z])/,
   /^[[【]?(?:Exercise|EXERCISE|Example|EXAMPLE|练习|例题?|变式) ?(\d{1,3})/u,
   /^(I{1,3}|IV|VI{0,3})[.、] ?[A-Z\p{Script=Han}]/u,
@@ -101,7 +102,7 @@ function numberOf(text: string, from: Letter[]): NumberLabel | null {
         .filter(({ text }) => /\p{N}/u.test(text))
         .map(({ confidence }) => confidence),
     ),
-    setOff: /^(?:[ A-Z]|$)/.test(rest.slice(end)) && !/^ [a-z]/.test(rest.slice(end)),
+    setOff: /^(?:[A-Z]| [^a-z])/.test(rest.slice(end)),
     afterBlank: blank !== null,
   });
   if (CIRCLED.test(rest)) return found('circled', Number(rest[0].normalize('NFKC')), 1);
@@ -124,7 +125,7 @@ export function labelOf(letters: Letter[], height: number): Label | null {
   const number = numberOf(text, from);
   if (number) return number;
   const part = PART.exec(text);
-  return part && { kind: 'part', isFirst: /^[1aA]$/.test(part[1] ?? part[2] ?? part[3]) };
+  return part && { kind: 'part', isLater: /^(?![1a]$)./.test(part[1] ?? part[2] ?? '') };
 }
 
 /** A question's text without the number that it is known to start with. */

@@ -1,7 +1,7 @@
 // How far a question may reach to each side: up to the next column, or to the facing page.
 import { centreY, widthOf } from '@mistake-journal/scanner/ink';
 import type { Start } from './sequences';
-import { isPart, isText, type Row, type Sheet } from './sheet';
+import { isPart, isText, type Piece, type Row, type Sheet } from './sheet';
 
 export interface Column {
   starts: Start[];
@@ -22,6 +22,11 @@ export function rowsAlong(starts: Start[], { rows, size }: Sheet): Row[] {
   });
 }
 
+const reachesOver = (piece: Piece, row: Row, size: number): boolean =>
+  piece.left < row.left - 6 * size &&
+  piece.right > row.left + 0.5 * size &&
+  Math.abs(centreY(piece) - row.y) < 15 * size;
+
 export function columnOf(starts: Start[], sheet: Sheet): Column {
   const { size } = sheet;
   const own = rowsAlong(starts, sheet).filter((row) => isText(row, size, 3));
@@ -33,7 +38,8 @@ export function columnOf(starts: Start[], sheet: Sheet): Column {
       row.left > printRight - 0.5 * size &&
       row.shape.height < 1.4 * size &&
       (widthOf(row) > 4 * size || row.right > sheet.width - 5 * size) &&
-      !isPart(row),
+      !isPart(row) &&
+      !sheet.pieces.some((piece) => reachesOver(piece, row, size)),
   );
   // Rows that stop short of the margin leave room for options, and so prove no margin.
   const isMargin =

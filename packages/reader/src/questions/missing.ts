@@ -46,7 +46,7 @@ function carriesOn(row: Row, { rows, size }: Sheet): boolean {
 function evidenceFor(row: Row, value: number, { sheet, near, hang }: Search): number {
   const { size } = sheet;
   const { label, lead, head } = row;
-  if (label?.kind === 'heading' || row.left < near.x - 2 * size || row.left > near.x + 4.5 * size)
+  if (label?.kind === 'heading' || row.left < near.x - 2 * size || row.left > near.x + 6 * size)
     return -Infinity;
   const slack = 0.6 + Math.min(1.2, (0.04 * Math.abs(row.y - near.row.y)) / size);
   const offLine = (x: number) => Math.abs(x - near.x) / size;
@@ -62,9 +62,30 @@ function evidenceFor(row: Row, value: number, { sheet, near, hang }: Search): nu
     stands +
     (isText(row, size, 10) ? 1 : isText(row, size, 4) ? 0.3 : -1) +
     (head?.some(({ confidence }) => confidence > 0.98) ? 0.4 : 0) -
-    (carriesOn(row, sheet) ? 0.9 : 0) -
+    (carriesOn(row, sheet) ? 0.9 : 0) +
+    (hasLead && sheet.rows.every(({ y }) => y > row.y - size || y < row.y - 3 * size) ? 0.4 : 0) -
     (isSubNumber || (label?.kind === 'part' && !hasLead) ? 1.5 : 0)
   );
+}
+
+/** Reads the numbers' own place beside the rows that could be first ones, though no ink showed there. */
+async function inTheMargin(
+  value: number,
+  rows: Row[],
+  { sheet, near }: Search,
+): Promise<Start | null> {
+  const { size } = sheet;
+  const isSetIn = (row: Row) =>
+    row.left > near.x + size && Math.abs(row.left - near.row.first.left) < size;
+  for (const row of rows.filter(
+    (row) => isSetIn(row) && !row.label && !row.lead && !carriesOn(row, sheet),
+  )) {
+    const again = { ...row, lead: { ...row, left: near.x - 0.3 * size, right: near.x + size } };
+    await readHead(again, sheet);
+    if (again.label?.kind === 'number' && again.label.value === value)
+      return { row: Object.assign(row, again), x: near.x, number: String(value) };
+  }
+  return null;
 }
 
 async function search(
@@ -81,8 +102,10 @@ async function search(
     needed === IN_A_GAP ||
     (label?.kind !== 'part' &&
       (lead !== null || label !== null || (head?.[0]?.confidence ?? 0) < 0.9));
-  const likeliest = sheet.rows
-    .filter((row) => row.y > top + margin && row.y < bottom - margin)
+  const rows = sheet.rows.filter((row) => row.y > top + margin && row.y < bottom - margin);
+  const faint = await inTheMargin(value, rows, context);
+  if (faint) return faint;
+  const likeliest = rows
     .filter((row) => isMarked(row) && evidence(row) > needed - 1.2)
     .sort((a, b) => evidence(b) - evidence(a));
   // A second look without the red may show the number under a tick.

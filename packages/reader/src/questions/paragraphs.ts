@@ -8,7 +8,16 @@ import { isLegible, isPart, isText, type Row, type Sheet } from './sheet';
 function printedRows({ rows, size }: Sheet): Row[] {
   const text = rows.filter((row) => row.head && isText(row, size, 4));
   const legible = text.filter(isLegible);
-  return legible.length > text.length / 2 ? legible : text;
+  const printed = legible.length > text.length / 2 ? legible : text;
+  return rows.filter((row) => printed.includes(row) || isPart(row));
+}
+
+/** Whether a page without numbers opens with a sub-part other than the first. */
+export function opensMidway(sheet: Sheet): boolean {
+  const { rows, size } = sheet;
+  const first = rows.find(({ label }) => label?.kind === 'part');
+  if (first?.label?.kind !== 'part' || !first.label.isLater) return false;
+  return rows.filter((row) => row.y < first.y - size && isText(row, size, 14)).length <= 2;
 }
 
 export function findParagraphs(sheet: Sheet): Start[][] {
@@ -18,19 +27,28 @@ export function findParagraphs(sheet: Sheet): Start[][] {
     const above = printed.findLast((other) => other.y < row.y - 0.7 * size && gapX(other, row) < 0);
     return above ? row.y - above.y : Infinity;
   });
-  const leading = Math.min(2.4 * size, quantileBy(drops, 0.25, Number));
+  const leading = Math.min(2.4 * size, Math.max(1.6 * size, quantileBy(drops, 0.25, Number)));
+  const isMidway = opensMidway(sheet);
 
   const columns: Start[][] = [];
+  let partsAt = Infinity;
   printed.forEach((row, index) => {
-    const isFirst = columns.length === 0;
-    if (!isText(row, size, 7) || (!isFirst && (isPart(row) || drops[index] < 1.45 * leading)))
-      return;
     const start = { row, x: row.lead?.left ?? row.left, number: null };
+    if (isPart(row)) partsAt = Math.min(partsAt, start.x);
+    if (columns.length === 0) {
+      if (isText(row, size, 7) || isPart(row)) columns.push([start]);
+      return;
+    }
+    // What is set in as far as the sub-parts goes on with one of them.
+    const goesOn = isMidway || isPart(row) || start.x > partsAt - 0.5 * size;
+    if (goesOn || !isText(row, size, 10) || drops[index] < 1.45 * leading) return;
     const column = columns.find(
       (other) => Math.abs(other[other.length - 1].x - start.x) < 4 * size,
     );
     if (column) column.push(start);
-    else if (!columns.some((other) => liesWithin(start, other, sheet))) columns.push([start]);
+    else if (isText(row, size, 14) && !columns.some((other) => liesWithin(start, other, sheet)))
+      columns.push([start]);
+    partsAt = Infinity;
   });
   return columns;
 }
@@ -46,6 +64,8 @@ export function headingsWithoutQuestions(starts: Start[], { rows, size }: Sheet)
     );
     const isAnswered = starts.some((start) => isBelow(start.row.y, start.x) && start.row.y < end);
     const number = row.label?.kind === 'heading' ? row.label.name : null;
-    return isAnswered || under.length < 2 || number === null ? [] : [{ row, x: row.left, number }];
+    return isAnswered || under.length < 2 || number === null
+      ? []
+      : [{ row, x: row.left, number: number || null }];
   });
 }

@@ -33,7 +33,7 @@ const STYLE_SCORES: Record<NumberStyle, number> = {
   decimal: -0.6,
 };
 /** What a step from one number to the next is worth; any other costs. */
-const STEP_SCORES: Record<number, number> = { 1: 1.3, 2: 0.3, 3: -0.3 };
+const STEP_SCORES: Record<number, number> = { 0: -2.5, 1: 1.3, 2: 0.3, 3: -0.3 };
 const OUT_OF_SEQUENCE = -1.4;
 /** Styles that a smudged or missed dot turns into each other. */
 const DOTTED: NumberStyle[] = ['dot', 'bare', 'decimal'];
@@ -51,6 +51,7 @@ function scored(row: Row, label: NumberLabel, { rows, size }: Sheet): Numbered {
     (isIndented ? 0 : 0.3) +
     (label.style === 'bare' && label.setOff && hasText ? 0.5 : 0) -
     (scale > 1.45 || scale < 0.55 ? 1 : 0) -
+    (label.value > 99 ? 0.5 : 0) -
     (label.confidence < 0.75 ? 0.7 : label.confidence < 0.9 ? 0.3 : 0);
   return { row, x, number: String(label.value), label, score };
 }
@@ -80,7 +81,10 @@ function linkScore(above: Numbered, below: Numbered, sheet: Sheet): number {
   // A margin drifts in perspective, and numbers may be set flush with their last digit.
   const slack = 0.5 + Math.min(0.05 * down, 1.5) + (isNewSection ? 3.5 : 0);
   const offLine = Math.max(0, Math.abs(below.x - above.x) / sheet.size - slack);
-  if (offLine > (step === 1 ? 2.5 : 0.8)) return -Infinity;
+  const isClear = [above, below].every(
+    ({ label }) => label.setOff || STYLE_SCORES[label.style] > 0,
+  );
+  if (offLine > (!isClear ? 0.4 : step === 1 ? 2.5 : 0.8)) return -Infinity;
 
   const styles = [above.label.style, below.label.style];
   const isDotted = styles.every((style) => DOTTED.includes(style));

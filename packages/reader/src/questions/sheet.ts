@@ -115,7 +115,7 @@ function leadOf(first: Piece, cores: Box[], size: number): Box | null {
   const near = cores.filter(
     (core) =>
       centreX(core) < first.left &&
-      core.left > first.left - 4.5 * size &&
+      core.left > first.left - 5.5 * size &&
       Math.abs(centreY(core) - y) < 0.55 * size &&
       heightOf(core) > 0.4 * size &&
       Math.max(widthOf(core), heightOf(core)) < 2.6 * size,
@@ -202,5 +202,5 @@ export function lightAround({ data, width, height }: Pixels, box: Box): number {
       return data[(within(y, height) * width + within(x, width)) * 4 + 2];
     }),
   );
-  return quantileBy(levels, 0.5, Number);
+  return quantileBy(levels, 0.3, Number);
 }

@@ -1,7 +1,7 @@
 // What a question knows about each of its images.
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { imagePathSchema } from './fields';
+import { imagePathSchema, limitedText } from './fields';
 import { hiddenSchema, hidingSchema } from './hiding';
 import { pointSchema, recipeSchema } from './recipe';
 
@@ -16,6 +16,15 @@ export const coverSchema = z.discriminatedUnion('kind', [
   z.looseObject({ kind: z.literal('stroke'), points: coverPoints, width: z.number().positive() }),
 ]);
 export type Cover = z.infer<typeof coverSchema>;
+
+/** What a device read in the image. Use it through `printedTextOf`. */
+const printedSchema = z.looseObject({
+  text: limitedText('An image’s print'),
+  /** The usual height of its letters, as a fraction of the image's. */
+  lineHeight: z.number().positive().optional(),
+  /** The `keyOfShown` that it was read at. */
+  of: z.string().max(32),
+});
 
 export const imageInfoSchema = z.looseObject({
   path: imagePathSchema,
@@ -34,6 +43,7 @@ export const imageInfoSchema = z.looseObject({
   /** Absent on images from before handwriting was hidden, which stay as they are. */
   hiding: hidingSchema.optional(),
   hidden: hiddenSchema.optional(),
+  printed: printedSchema.optional(),
 });
 export type ImageInfo = z.infer<typeof imageInfoSchema>;
 export type ImageRole = ImageInfo['role'];

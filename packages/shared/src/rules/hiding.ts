@@ -3,14 +3,16 @@ import { fixedColours } from '../design/tokens';
 import type { Hiding } from '../records/hiding';
 import type { QuestionImage } from '../records/image';
 
+export function fingerprintOf(text: string): string {
+  let hash = 0;
+  for (const letter of text) hash = (Math.imul(hash, 31) + letter.charCodeAt(0)) >>> 0;
+  return hash.toString(36);
+}
+
 /** Changes with whatever would change the blank image. */
 export function keyOfHiding({ corrections, redrawsOptions }: Hiding): string {
   const strokes = corrections.map(({ hides, width, points }) => [hides, width, points]);
-  let hash = 0;
-  for (const letter of JSON.stringify([strokes, Boolean(redrawsOptions)])) {
-    hash = (Math.imul(hash, 31) + letter.charCodeAt(0)) >>> 0;
-  }
-  return `${corrections.length}.${hash.toString(36)}`;
+  return `${corrections.length}.${fingerprintOf(JSON.stringify([strokes, Boolean(redrawsOptions)]))}`;
 }
 
 export function isHiding({ role, hiding, hidden }: QuestionImage): boolean {

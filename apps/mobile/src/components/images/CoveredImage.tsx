@@ -1,6 +1,6 @@
 // A question's image at its own proportions. Before the answer it is the copy without handwriting,
 // and its covers are drawn before the pixels arrive, so nothing hidden ever flashes.
-import { paperOf, pathAfterAnswer, pathBeforeAnswer } from '@mistake-journal/shared';
+import { paperOf, pathAfterAnswer, pathBeforeAnswer, printedTextOf } from '@mistake-journal/shared';
 import type { QuestionImage, Size } from '@mistake-journal/shared';
 import { Image } from 'expo-image';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
@@ -23,7 +23,7 @@ interface Props {
   isCovered: boolean;
   /** For an image that is being worked on: its covers stand out, and it never waits. */
   isEditing?: boolean;
-  /** What a screen reader calls it; leave it out inside a control that has its own name. */
+  /** What a screen reader says before its print; leave it out inside a control with its own name. */
   label?: string;
   /** Decodes every pixel, for an image that can be zoomed. */
   sharp?: boolean;
@@ -47,6 +47,7 @@ export function CoveredImage({
   const uri = useImageUri(path);
   const [loadedSize, setLoadedSize] = useState(UNKNOWN_SIZE);
   const size = sizeOf(image) ?? loadedSize;
+  const description = label ? [label, printedTextOf(image)].filter(Boolean).join(': ') : '';
   // In a browser, a new source makes the image measure itself again, which forces a layout.
   const source = useMemo(() => (uri ? sourceOf(uri) : undefined), [uri]);
   return (
@@ -55,8 +56,8 @@ export function CoveredImage({
         <Image
           key={uri}
           source={source}
-          alt={label ?? ''}
-          accessibilityLabel={label ?? ''}
+          alt={description}
+          accessibilityLabel={description}
           accessible={Boolean(label)}
           // Only these modes let a phone decode it at the size shown; the box has its proportions.
           contentFit="cover"

@@ -5,6 +5,7 @@ import { AccountContext } from '../../features/account/useAccount';
 import { useSourceSweep } from '../../features/drafts/useSourceSweep';
 import { loadLogs, openedAccount } from '../../features/account/accountActions';
 import { hideWriting } from '../../features/hiding/hideWriting';
+import { readPrint } from '../../features/images/readPrint';
 import { useImageChores } from '../../features/images/useImageChores';
 import { useReminders } from '../../features/reminders/useReminders';
 import { restoreSitting } from '../../features/review/sittings';
@@ -13,7 +14,7 @@ import { hideToast, shownToast } from '../../lib/toast';
 import { useAppDispatch } from '../../store/hooks';
 import { useStackOptions } from './useStackOptions';
 
-const IMAGE_CHORES = [hideWriting];
+const IMAGE_CHORES = [hideWriting, readPrint];
 
 /** Apart from the navigator, so that what these hooks watch never redraws the screens. */
 function BackgroundWork(): ReactNode {

@@ -1,5 +1,5 @@
 // Each question's words, folded once for all searches.
-import { MISTAKE_TYPE_LABELS, questionTitle } from '@mistake-journal/shared';
+import { MISTAKE_TYPE_LABELS, printOf, questionTitle } from '@mistake-journal/shared';
 import type { MistakeType, Question, ReviewLog } from '@mistake-journal/shared';
 import { foldForSearch } from './foldForSearch';
 
@@ -38,7 +38,9 @@ export function searchEntry(question: Question, logs: readonly ReviewLog[]): Sea
   const types = mistakeTypesOf(question, logs).map((type) => MISTAKE_TYPE_LABELS[type]);
   const { subject, chapter, examRange } = question;
   const details = PART_BREAK + folded([subject, chapter, examRange, ...types, ...question.tags]);
-  const asked = folded([question.imagePaths.length > 0 && questionTitle(question), question.text]);
+  const ofPhotos =
+    question.imagePaths.length > 0 ? [questionTitle(question), printOf(question)] : [];
+  const asked = folded([...ofPhotos, question.text]);
   const notes = folded([
     question.answer,
     ...logs.flatMap((log) => [log.whyMissed, log.concept, log.correctMethod]),

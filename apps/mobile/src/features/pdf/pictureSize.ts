@@ -25,7 +25,7 @@ function guessedScale({ width, height }: Size, { recipe }: QuestionImage): numbe
 export function readableSize(image: QuestionImage, pixels: Size, widest: number): Size {
   const { width = pixels.width, height = pixels.height } = image;
   const guess = guessedScale({ width, height }, image);
-  const lineHeight = (image as { printed?: { lineHeight?: number } }).printed?.lineHeight;
+  const lineHeight = image.printed?.lineHeight;
   const measured = lineHeight && (PRINT_SIZE * LINE_HEIGHT_EM) / (lineHeight * height);
   const wanted = measured ? Math.max(measured, guess * LEAST_SHARE_OF_GUESS) : guess;
   return scaled({ width, height }, Math.min(wanted, widest / width));
