@@ -69,27 +69,30 @@ function reachesInto(cover: Cover, size: Size): boolean {
   return x - reachX < 1 && x + width + reachX > 0 && y - reachY < 1 && y + height + reachY > 0;
 }
 
-export type Covered = Pick<ImageInfo, 'covers' | 'coversOutside'>;
+export type Covered = Pick<ImageInfo, 'covers' | 'coversOutside' | 'hiding'>;
 
 /**
- * Moves covers from one image of a photo to another. One that is partly outside stays whole, so
- * its points may lie beyond 0 and 1; one that is wholly outside waits for a wider crop.
+ * Moves covers and corrections from one image of a photo to another. One that is partly outside
+ * stays whole, so its points may lie beyond 0 and 1; one wholly outside waits for a wider crop.
  */
 export function carryCovers(image: Covered, photo: Photo, from: Framing, to: Framing): Covered {
   const [before, after] = [viewOf(photo, from), viewOf(photo, to)];
   const map = mappingBetween(photo, from, to);
   const bends = bendsBetween(from, to);
-  const carried = [...image.covers, ...(image.coversOutside ?? [])].map((cover): Cover => {
+  const carry = <Shape extends Cover>(cover: Shape): Shape => {
     const points = (bends ? pliable(cover) : cover.points).map(map);
     if (cover.kind === 'area') return { ...cover, points };
     const pixels = cover.width * longEdgeOf(before.size);
     const stretch = stretchAt(cover.points, map, before.size, after.size);
     return { ...cover, points, width: (pixels * stretch) / longEdgeOf(after.size) };
-  });
+  };
+  const carried = [...image.covers, ...(image.coversOutside ?? [])].map(carry);
+  const { hiding } = image;
   const inside = carried.filter((cover) => reachesInto(cover, after.size));
   const covers = inside.slice(0, LIMITS.coversPerImage);
   const outside = carried.filter((cover) => !covers.includes(cover));
   return {
+    ...(hiding && { hiding: { ...hiding, corrections: hiding.corrections.map(carry) } }),
     covers,
     coversOutside: outside.length > 0 ? outside.slice(0, LIMITS.coversPerImage) : undefined,
   };

@@ -39,3 +39,9 @@ export const paperOf = ({ hidden }: QuestionImage): string => hidden?.paper ?? f
 
 export const hidesSomething = (image: QuestionImage): boolean =>
   image.covers.length > 0 || pathBeforeAnswer(image) !== image.path;
+
+/** As it shows with its handwriting in view. Its covers stay. */
+export const withWriting = <Image extends QuestionImage>(image: Image): Image => ({
+  ...image,
+  hiding: undefined,
+});

@@ -23,7 +23,7 @@ function Glimpse({ image, rect }: { image: QuestionImage; rect: Rect }): ReactNo
   const place = { width, left: -rect.x * width, top: -rect.y * height };
   return (
     <View style={[useStyles().glimpse, { height: Math.min(GLIMPSE.height, rect.height * height) }]}>
-      <CoveredImage image={image} isCovered style={[{ position: 'absolute' }, place]} />
+      <CoveredImage image={image} isCovered isEditing style={[{ position: 'absolute' }, place]} />
     </View>
   );
 }

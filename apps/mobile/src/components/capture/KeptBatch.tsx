@@ -33,7 +33,7 @@ export function KeptBatch({ draft, onCarryOn, onStartNew }: Props): ReactNode {
         <Text look="strong">{draft.summary}</Text>
         <Row gap="sm">
           {images.map((image) => (
-            <Thumbnail key={image.path} image={image} side={88} />
+            <Thumbnail key={image.path} image={image} side={88} isEditing />
           ))}
         </Row>
       </Card>

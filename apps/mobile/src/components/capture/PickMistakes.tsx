@@ -9,11 +9,14 @@ import { usePicking, type Picking } from '../../features/capture/usePicking';
 import type { Tool } from '../../features/covers/touches';
 import type { OpenDraft } from '../../features/drafts/OpenDraft';
 import { useDraftState } from '../../features/drafts/useDraft';
+import { draftHiding } from '../../features/hiding/switchHiding';
 import { themedStyles } from '../../theme/useTheme';
 import { MarkupCanvas } from '../covers/MarkupCanvas';
 import type { ShapeLook } from '../covers/ShapeOutline';
 import { PhotoTrouble } from '../drafts/PhotoTrouble';
 import { Preparing } from '../drafts/Preparing';
+import { WritingEditor } from '../hiding/WritingEditor';
+import { WritingTint } from '../hiding/WritingLayer';
 import { IconButton } from '../IconButton';
 import { fill, Row, untouchable } from '../layout';
 import { Screen } from '../Screen';
@@ -56,6 +59,7 @@ export function PickMistakes({ draft }: { draft: OpenDraft<Batch> }): ReactNode 
   const picking = usePicking(draft);
   const [tool, setTool] = useState<Tool>('box');
   const [opened, open] = useState<'menu' | 'crop'>();
+  const [isCorrecting, setCorrecting] = useState(false);
   const { page, index, placed } = picking;
   const isShort = useWindowDimensions().height < SHORT_SCREEN;
   const saving = useTask();
@@ -73,7 +77,13 @@ export function PickMistakes({ draft }: { draft: OpenDraft<Batch> }): ReactNode 
   const footer = (
     <View style={styles.narrow}>
       <View style={lock} {...{ inert: saving.busy }}>
-        <PickTools photos={batch.photos} picking={picking} tool={tool} onTool={setTool} />
+        <PickTools
+          photos={batch.photos}
+          picking={picking}
+          tool={tool}
+          onTool={setTool}
+          onHandwriting={() => setCorrecting(true)}
+        />
         {!isShort && <BatchDetails draft={draft} />}
       </View>
       <Row gap="sm" style={isShort && styles.apart}>
@@ -123,7 +133,12 @@ export function PickMistakes({ draft }: { draft: OpenDraft<Batch> }): ReactNode 
             onChange={picking.change}
             onSelect={picking.select}
             onTap={(at, scene) => tool === 'box' && tapToPick(picking, at, scene)}
-            under={(zoom) => tool === 'box' && <FoundQuestions picking={picking} zoom={zoom} />}
+            under={(zoom) => (
+              <>
+                <WritingTint image={page.image} />
+                {tool === 'box' && <FoundQuestions picking={picking} zoom={zoom} />}
+              </>
+            )}
             fillsWidth
             bar={bar}
           />
@@ -138,6 +153,14 @@ export function PickMistakes({ draft }: { draft: OpenDraft<Batch> }): ReactNode 
           </>
         )}
       </View>
+      {page && isCorrecting && (
+        <WritingEditor
+          image={page.image}
+          scope={batch.photos.length > 1 ? 'On every page of this batch' : undefined}
+          onSave={(edited, hiding) => draftHiding(draft, edited, hiding)}
+          onClose={() => setCorrecting(false)}
+        />
+      )}
       <PageMenu
         draft={draft}
         picking={picking}

@@ -1,4 +1,4 @@
-// The tools under the page: three that draw, and three for the selected box or cover.
+// The tools under the page: three that draw, the handwriting's editor, and three for the selected box or cover.
 import type { ImageRole } from '@mistake-journal/shared';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Link from 'lucide-react-native/icons/link';
@@ -12,6 +12,7 @@ import type { Tool } from '../../features/covers/touches';
 import type { DraftPhoto } from '../../features/drafts/draft';
 import { showToast } from '../../lib/toast';
 import { drawingTools, Tools } from '../covers/ToolRow';
+import { HANDWRITING_TOOL } from '../hiding/WritingEditor';
 import { JoinSheet } from './JoinSheet';
 
 interface Props {
@@ -19,9 +20,10 @@ interface Props {
   picking: Picking;
   tool: Tool;
   onTool: (tool: Tool) => void;
+  onHandwriting: () => void;
 }
 
-export function PickTools({ photos, picking, tool, onTool }: Props): ReactNode {
+export function PickTools({ photos, picking, tool, onTool, onHandwriting }: Props): ReactNode {
   const [asking, ask] = useState<ImageRole>();
   const { selected, markup, placed } = picking;
   const box = placed.find(({ id }) => selected?.kind === 'frame' && id === selected.id);
@@ -47,6 +49,7 @@ export function PickTools({ photos, picking, tool, onTool }: Props): ReactNode {
       <Tools
         buttons={[
           ...drawingTools(['box', 'cover', 'brush'], tool, onTool),
+          { ...HANDWRITING_TOOL, disabled: !picking.page, onPress: onHandwriting },
           { icon: Link, label: 'Join', disabled: !box, onPress: startJoining },
           {
             icon: CircleCheck,

@@ -2,9 +2,8 @@
 import { LIMITS, type ImageInfo, type QuestionImage } from '@mistake-journal/shared';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useAccount } from '../../features/account/useAccount';
 import {
   coverInside,
   WHOLE_IMAGE,
@@ -13,9 +12,8 @@ import {
   type Target,
 } from '../../features/covers/shapes';
 import type { Tool } from '../../features/covers/touches';
-import { isMeasured, measure } from '../../features/images/measure';
+import { useMeasured } from '../../features/images/useMeasured';
 import { useUndoable } from '../../features/undo/useUndo';
-import { showProblem } from '../../lib/toast';
 import { ConfirmSheet } from '../ConfirmSheet';
 import { Overlay } from '../Overlay';
 import { PhotoScreen } from '../PhotoScreen';
@@ -35,13 +33,8 @@ interface Props {
 }
 
 export function CoverEditor({ image: given, onSave, onClose }: Props): ReactNode {
-  const { journal } = useAccount();
   const [opened] = useState(given);
-  const [image, setImage] = useState(isMeasured(opened) ? opened : undefined);
-  useEffect(
-    () => void measure(journal.files, opened).then(setImage, showProblem),
-    [journal, opened],
-  );
+  const image = useMeasured(opened);
   const { value: covers, ...history } = useUndoable(opened.covers);
   const [selected, setSelected] = useState<Target>();
   const [tool, setTool] = useState<Tool>('cover');

@@ -119,6 +119,7 @@ export function MarkupCanvas(props: Props): ReactNode {
               <CoveredImage
                 image={{ ...image, covers }}
                 isCovered
+                isEditing
                 label={props.label}
                 sharp
                 style={styles.paper}

@@ -1,5 +1,5 @@
 // One question with everything that is known about it. The answer stays hidden until asked for.
-import { imagesOf, questionTopic, type Question } from '@mistake-journal/shared';
+import { imagesOf, withWriting, questionTopic, type Question } from '@mistake-journal/shared';
 import { useFocusEffect } from 'expo-router';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
@@ -14,6 +14,7 @@ import { showProblem } from '../../lib/toast';
 import { useFocusedSelector } from '../../store/hooks';
 import { Card } from '../Card';
 import { EmptyState } from '../EmptyState';
+import { HidingBar } from '../hiding/HidingBar';
 import { ImageStack } from '../images/ImageStack';
 import { AnswerCard } from '../question/AnswerCard';
 import { ImportantButton } from '../question/ImportantButton';
@@ -42,6 +43,8 @@ export function QuestionDetailScreen({ id }: { id: string }): ReactNode {
 function Detail({ question }: { question: Question }): ReactNode {
   const { journal } = useAccount();
   const { id } = question;
+  const [isOriginal, setOriginal] = useState(false);
+  const images = imagesOf(question, 'question');
   const [isRevealed, setRevealed] = useState(false);
   const startReview = useStartReview();
   useFocusEffect(useCallback(() => void markViewed(journal, id).catch(showProblem), [journal, id]));
@@ -60,7 +63,10 @@ function Detail({ question }: { question: Question }): ReactNode {
           <Text selectable>{question.text}</Text>
         </Card>
       ) : null}
-      <ImageStack images={imagesOf(question, 'question')} isCovered={!isRevealed} />
+      <ImageStack images={isOriginal ? images.map(withWriting) : images} isCovered={!isRevealed} />
+      {!isRevealed && (
+        <HidingBar question={question} isOriginal={isOriginal} onOriginal={setOriginal} />
+      )}
       <RaisedButton
         label={isRevealed ? 'Hide answer' : 'Show answer'}
         icon={isRevealed ? EyeOff : Eye}

@@ -33,7 +33,7 @@ export const PhotoTile = memo(function PhotoTile(props: Props): ReactNode {
       onPress={() => onSelect(photo.key)}
       style={[styles.tile, isSelected && { borderColor: tones.violet.ink }]}
     >
-      {image ? <Thumbnail image={image} side={SIDE} /> : <View style={styles.blank} />}
+      {image ? <Thumbnail image={image} side={SIDE} isEditing /> : <View style={styles.blank} />}
       <View style={[StyleSheet.absoluteFill, styles.centred]}>
         {isWorking && <ActivityIndicator aria-label={`Preparing ${photo.name}`} color={accent} />}
         {problem ? <TriangleAlert size={22} color={tones.rose.ink} /> : null}

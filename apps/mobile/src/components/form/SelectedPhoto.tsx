@@ -12,11 +12,15 @@ import { readyImages, type DraftPhoto } from '../../features/drafts/draft';
 import type { OpenDraft } from '../../features/drafts/OpenDraft';
 import { changePhoto, placePhoto, removePhoto, turnPhoto } from '../../features/drafts/photoEdits';
 import { toggleAnswer } from '../../features/form/formPhotos';
+import { draftHiding } from '../../features/hiding/switchHiding';
+import { isMeasured } from '../../features/images/measure';
 import { showProblem } from '../../lib/toast';
 import { themedStyles } from '../../theme/useTheme';
 import { CoverEditor } from '../covers/CoverEditor';
 import { Tools } from '../covers/ToolRow';
 import { Preparing } from '../drafts/Preparing';
+import { HANDWRITING_TOOL, WritingEditor } from '../hiding/WritingEditor';
+import { WritingTint } from '../hiding/WritingLayer';
 import { CoveredImage, sizeOf } from '../images/CoveredImage';
 import { ImageViewer } from '../images/ImageViewer';
 import { Stepper } from '../Stepper';
@@ -40,7 +44,7 @@ interface Props {
 
 export function SelectedPhoto({ draft, photo, shown, onSelect }: Props): ReactNode {
   const styles = useStyles();
-  const [open, setOpen] = useState<'viewer' | 'crop' | 'covers'>();
+  const [open, setOpen] = useState<'viewer' | 'crop' | 'covers' | 'writing'>();
   const { photos } = draft.state;
   const { key, image } = photo;
   const index = photos.indexOf(photo);
@@ -60,6 +64,11 @@ export function SelectedPhoto({ draft, photo, shown, onSelect }: Props): ReactNo
   const tools = [
     { icon: Crop, label: 'Crop and clean', caption: 'Crop', disabled, onPress: opening('crop') },
     { icon: RotateCw, label: 'Rotate', repeats: true, disabled, onPress: turn },
+    {
+      ...HANDWRITING_TOOL,
+      disabled: disabled || image?.role === 'answer',
+      onPress: opening('writing'),
+    },
     { icon: EyeOff, label: 'Cover', disabled, onPress: opening('covers') },
     {
       icon: CircleCheck,
@@ -82,8 +91,11 @@ export function SelectedPhoto({ draft, photo, shown, onSelect }: Props): ReactNo
           <CoveredImage
             image={image}
             isCovered
+            isEditing
             style={{ maxWidth: (PREVIEW_HEIGHT * width) / height }}
-          />
+          >
+            {isMeasured(image) && !image.hidden && <WritingTint image={image} />}
+          </CoveredImage>
         </Tappable>
       ) : (
         <View style={styles.preview}>{!photo.problem && <Preparing message="Preparing…" />}</View>
@@ -97,7 +109,21 @@ export function SelectedPhoto({ draft, photo, shown, onSelect }: Props): ReactNo
         </View>
       )}
       {image && open === 'viewer' && (
-        <ImageViewer images={images} startAt={images.indexOf(image)} isCovered onClose={close} />
+        <ImageViewer
+          images={images}
+          startAt={images.indexOf(image)}
+          isCovered
+          isEditing
+          onClose={close}
+        />
+      )}
+      {image && open === 'writing' && (
+        <WritingEditor
+          image={image}
+          scope={images.length > 1 ? 'On every image of this question' : undefined}
+          onSave={(edited, hiding) => draftHiding(draft, edited, hiding)}
+          onClose={close}
+        />
       )}
       {image && open === 'covers' && (
         <CoverEditor

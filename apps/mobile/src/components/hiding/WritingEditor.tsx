@@ -1,12 +1,19 @@
 // Corrects which handwriting is hidden on one image. Mount it to show it.
-import { pathAfterAnswer, type Hiding, type ImageInfo } from '@mistake-journal/shared';
+import {
+  pathAfterAnswer,
+  type Hiding,
+  type ImageInfo,
+  type QuestionImage,
+} from '@mistake-journal/shared';
 import Eraser from 'lucide-react-native/icons/eraser';
 import Eye from 'lucide-react-native/icons/eye';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pen from 'lucide-react-native/icons/pen';
+import PenOff from 'lucide-react-native/icons/pen-off';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCorrecting, type Correcting } from '../../features/hiding/useCorrecting';
+import { useMeasured } from '../../features/images/useMeasured';
 import { ConfirmSheet } from '../ConfirmSheet';
 import { MarkupCanvas } from '../covers/MarkupCanvas';
 import { Tools } from '../covers/ToolRow';
@@ -20,14 +27,15 @@ import { UndoButton } from '../UndoButton';
 import { WritingLayer } from './WritingLayer';
 
 const TITLE = 'Handwriting';
+export const HANDWRITING_TOOL = { icon: PenOff, label: TITLE, caption: 'Writing' };
 const NO_MARKUP = { covers: [], frames: [] };
 
 interface Props {
-  image: ImageInfo;
+  image: QuestionImage;
   /** What the switch applies to, where that is more than this image. */
   scope?: string;
   /** The editor closes once this has succeeded, and stays open with the problem if it fails. */
-  onSave: (hiding: Hiding) => Promise<void> | void;
+  onSave: (image: ImageInfo, hiding: Hiding) => Promise<void> | void;
   onClose: () => void;
 }
 
@@ -38,8 +46,12 @@ function hintFor({ isOn, picture }: Correcting, hides: boolean): string {
   return `Tap a stroke to switch it, or brush to ${hides ? 'hide' : 'bring back'}.`;
 }
 
-export function WritingEditor({ image: given, scope, onSave, onClose }: Props): ReactNode {
-  const [image] = useState(given);
+export function WritingEditor(props: Props): ReactNode {
+  const image = useMeasured(props.image);
+  return image && <Editor {...props} image={image} />;
+}
+
+function Editor({ image, scope, onSave, onClose }: Props & { image: ImageInfo }): ReactNode {
   const [hides, setHides] = useState(true);
   const [isPreviewing, setPreviewing] = useState(false);
   const [isAsking, setAsking] = useState(false);
@@ -50,7 +62,7 @@ export function WritingEditor({ image: given, scope, onSave, onClose }: Props): 
 
   async function save(): Promise<void> {
     const finished = await correcting.finished();
-    if (finished !== image.hiding) await onSave(finished);
+    if (finished !== image.hiding) await onSave(image, finished);
     onClose();
   }
 

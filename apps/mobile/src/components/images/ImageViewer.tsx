@@ -23,10 +23,17 @@ interface Props {
   images: readonly QuestionImage[];
   startAt?: number;
   isCovered: boolean;
+  isEditing?: boolean;
   onClose: () => void;
 }
 
-export function ImageViewer({ images, startAt = 0, isCovered, onClose }: Props): ReactNode {
+export function ImageViewer({
+  images,
+  startAt = 0,
+  isCovered,
+  isEditing,
+  onClose,
+}: Props): ReactNode {
   const [wanted, setWanted] = useState(startAt);
   const [viewport = UNMEASURED, onLayout] = useLayoutSize();
   const index = Math.min(wanted, images.length - 1);
@@ -66,6 +73,7 @@ export function ImageViewer({ images, startAt = 0, isCovered, onClose }: Props):
                 key={image.path}
                 image={image}
                 isCovered={isCovered}
+                isEditing={isEditing}
                 label={title}
                 sharp
               />

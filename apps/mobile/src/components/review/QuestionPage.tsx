@@ -1,6 +1,6 @@
 // The question with its scratch pad, and after the reveal its answer and the reflection: in one
 // column on a phone, and side by side on a tablet.
-import { imagesOf, isPassed, type Question } from '@mistake-journal/shared';
+import { imagesOf, isPassed, withWriting, type Question } from '@mistake-journal/shared';
 import Archive from 'lucide-react-native/icons/archive';
 import Maximize from 'lucide-react-native/icons/maximize-2';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { useAccount } from '../../features/account/useAccount';
 import { retireWithUndo } from '../../features/review/retire';
 import { useIsTablet } from '../../theme/useTheme';
+import { HidingBar } from '../hiding/HidingBar';
 import { fill, Row } from '../layout';
 import { hasAnswer } from '../question/AnswerCard';
 import { TextButton } from '../TextButton';
@@ -37,6 +38,7 @@ export const QuestionPage = memo(function QuestionPage(props: Props): ReactNode 
   const answer = useRef<View>(null);
   const wasAnswerShown = useRef(false);
   const [isPenOnImages, setPenOnImages] = useState(false);
+  const [isOriginal, setOriginal] = useState(false);
   const [viewed, setViewed] = useState<number>();
   // The answer is painted first. The form under it takes longer to build, and follows.
   const isReflecting = useDeferredValue(isRevealed);
@@ -69,13 +71,16 @@ export const QuestionPage = memo(function QuestionPage(props: Props): ReactNode 
         <Figure
           key={image.path}
           questionId={id}
-          image={image}
+          image={isOriginal ? withWriting(image) : image}
           label={`Question image ${index + 1}`}
           isCovered={!isRevealed}
           isDrawing={canDraw && isPenOnImages}
           onOpen={() => setViewed(index)}
         />
       ))}
+      {!isRevealed && (
+        <HidingBar question={question} isOriginal={isOriginal} onOriginal={setOriginal} />
+      )}
     </>
   );
   const pad = <ScratchPad questionId={id} />;
@@ -128,7 +133,9 @@ export const QuestionPage = memo(function QuestionPage(props: Props): ReactNode 
       </Row>
       {viewed !== undefined && (
         <FullScreen
-          question={question}
+          question={
+            isOriginal ? { ...question, imageInfo: question.imageInfo?.map(withWriting) } : question
+          }
           startAt={viewed}
           isCovered={!isRevealed}
           onClose={() => setViewed(undefined)}

@@ -5,17 +5,11 @@ import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useState, type ReactNode } from 'react';
 import { useAccount } from '../../features/account/useAccount';
 import { editQuestions } from '../../features/questions/questionActions';
-import { themedStyles } from '../../theme/useTheme';
-import { PillRow } from '../Chip';
 import { CoverEditor } from '../covers/CoverEditor';
 import { openEdit } from '../form/openEdit';
 import { IconButton } from '../IconButton';
-import { Thumbnail } from '../images/Thumbnail';
+import { WhichImage } from '../images/WhichImage';
 import { ImportantButton } from '../question/ImportantButton';
-import { Sheet } from '../Sheet';
-import { Tappable } from '../Tappable';
-
-const CHOICE_SIDE = 96;
 
 export function QuestionTools({
   question,
@@ -42,36 +36,24 @@ export function QuestionTools({
 
 function Covering({ question, onClose }: { question: Question; onClose: () => void }): ReactNode {
   const { journal } = useAccount();
-  const styles = useStyles();
-  const images = imagesOf(question, 'question');
-  const [path, setPath] = useState<string>();
-  const image = images.length === 1 ? images[0] : images.find((other) => other.path === path);
-
   const save = (covered: ImageInfo): Promise<void> =>
-    editQuestions(journal, [question.id], ({ imageInfo = [] }) => ({
-      imageInfo: [...imageInfo.filter((info) => info.path !== covered.path), covered],
-    }));
-
-  if (images.length === 1) return <CoverEditor image={images[0]} onSave={save} onClose={onClose} />;
+    editQuestions(journal, [question.id], ({ imageInfo = [] }) => {
+      // Its handwriting may have been hidden while the editor was open.
+      const now = imageInfo.find(({ path }) => path === covered.path) ?? covered;
+      return {
+        imageInfo: [
+          ...imageInfo.filter((info) => info !== now),
+          { ...now, covers: covered.covers },
+        ],
+      };
+    });
   return (
-    <Sheet title="Which image needs a cover?" onClose={onClose}>
-      <PillRow style={styles.choices}>
-        {images.map((choice, index) => (
-          <Tappable
-            key={choice.path}
-            aria-label={`Image ${index + 1}`}
-            onPress={() => setPath(choice.path)}
-          >
-            <Thumbnail image={choice} side={CHOICE_SIDE} />
-          </Tappable>
-        ))}
-      </PillRow>
-      {/* Inside the sheet, because iOS shows a second modal only from within the first. */}
-      {image && <CoverEditor image={image} onSave={save} onClose={onClose} />}
-    </Sheet>
+    <WhichImage
+      title="Which image needs a cover?"
+      images={imagesOf(question, 'question')}
+      onClose={onClose}
+    >
+      {(image) => <CoverEditor image={image} onSave={save} onClose={onClose} />}
+    </WhichImage>
   );
 }
-
-const useStyles = themedStyles(({ spacing }) => ({
-  choices: { columnGap: spacing.md, rowGap: spacing.md },
-}));

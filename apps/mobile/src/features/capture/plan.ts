@@ -26,7 +26,8 @@ export type Grouping = 'each-page' | 'all-pages';
 
 function cutOf(page: Page, role: ImageRole, covers: Cover[], region?: Rect): Cut {
   const { image, filter = image.recipe.filter } = page;
-  const covered = { covers, coversOutside: role === 'answer' ? undefined : image.coversOutside };
+  const { coversOutside, hiding } = image;
+  const covered = { covers, hiding, coversOutside: role === 'answer' ? undefined : coversOutside };
   const recipe = filter === image.recipe.filter ? image.recipe : { ...image.recipe, filter };
   if (!region) return { page, role, recipe, ...covered };
   return { page, role, recipe: { ...recipe, region }, ...coversInRegion(covered, image, region) };
@@ -39,23 +40,10 @@ export function cutOfBox(page: Page, box: PlacedBox, placed: readonly PlacedBox[
   return cutOf(page, box.role, box.role === 'answer' ? [] : covers, box.rect);
 }
 
-/** No pen takes the correction off a question, so its colour version is kept as the answer. */
-function withCorrections(cuts: Cut[]): Cut[] {
-  const inColour = (cut: Cut): Cut => ({
-    ...cut,
-    role: 'answer',
-    covers: [],
-    recipe: { ...cut.recipe, filter: 'colour' },
-  });
-  const losesPen = (cut: Cut): boolean => cut.recipe.filter === 'no-pen';
-  const asked = cuts.filter(({ role }) => role === 'question');
-  const answers = cuts.filter(({ role }) => role === 'answer');
-  return [
-    ...asked,
-    ...answers.map((cut) => (losesPen(cut) ? inColour(cut) : cut)),
-    ...asked.filter(losesPen).map(inColour),
-  ];
-}
+const answersLast = (cuts: Cut[]): Cut[] => [
+  ...cuts.filter(({ role }) => role === 'question'),
+  ...cuts.filter(({ role }) => role === 'answer'),
+];
 
 const clipped = (text?: string | null): string | undefined =>
   Array.from(tidySpacing(text ?? ''))
@@ -105,7 +93,7 @@ export function planQuestions(picks: Picks, grouping: Grouping): PlannedQuestion
   const placed = placedBoxes({ ...picks, photos: pages });
   const questions =
     placed.length > 0 ? fromBoxes(pages, placed) : fromPages(picks, pages, grouping);
-  return questions.map((question) => ({ ...question, cuts: withCorrections(question.cuts) }));
+  return questions.map((question) => ({ ...question, cuts: answersLast(question.cuts) }));
 }
 
 export function problemWithPlan(

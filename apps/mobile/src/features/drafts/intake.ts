@@ -1,6 +1,6 @@
 // Takes photos into a draft: each shows at once, is stored, and is then prepared in its turn.
 import { PhotoError, type PhotoInput } from '@mistake-journal/scanner';
-import { counted } from '@mistake-journal/shared';
+import { AUTOMATIC_HIDING, counted, type Hiding } from '@mistake-journal/shared';
 import { newId } from '../../lib/ids';
 import { picker } from '../../lib/photos/picker';
 import { isPdf } from '../../lib/photos/types';
@@ -10,7 +10,7 @@ import { importPhoto, lastFilter, storePhoto, type ImportedPage } from '../../li
 import { showProblem, showToast } from '../../lib/toast';
 import { inColour, type DraftPhoto } from './draft';
 import type { OpenDraft } from './OpenDraft';
-import { storePdfPage } from './pdfPages';
+import { hasOwnText, storePdfPage } from './pdfPages';
 import { changePhoto, photoOf, replacePhoto, roomIn } from './photoEdits';
 
 function addNotice(draft: OpenDraft, notice: string): void {
@@ -32,13 +32,13 @@ function fail(draft: OpenDraft, key: string, error: unknown): boolean {
 }
 
 /** A long screenshot comes back as several pages, which may not all fit. */
-function arrive(draft: OpenDraft, photo: DraftPhoto, pages: ImportedPage[]): void {
+function arrive(draft: OpenDraft, photo: DraftPhoto, pages: ImportedPage[], hiding: Hiding): void {
   const { key, name, isScan, filter, pdf } = photo;
   if (!photoOf(draft, key)) return;
   const kept = pages.slice(0, roomIn(draft) + 1).map(({ source, image }, index) => ({
     ...(index === 0 ? { key } : { key: newId(), cutFrom: key }),
     name: source.name,
-    image,
+    image: { ...image, hiding },
     sourceSize: { width: source.width, height: source.height },
     isScan,
     filter,
@@ -60,12 +60,25 @@ async function store(draft: OpenDraft, photo: DraftPhoto): Promise<string> {
   return path;
 }
 
+/** A PDF's own print needs no hiding, and a photo that comes late follows the draft's switch. */
+async function hidingFor(draft: OpenDraft, { pdf }: DraftPhoto): Promise<Hiding> {
+  const isOff = pdf
+    ? await hasOwnText(draft, pdf)
+    : draft.state.photos.some((other) => !other.pdf && other.image?.hiding?.isOn === false);
+  return isOff ? { ...AUTOMATIC_HIDING, isOn: false } : AUTOMATIC_HIDING;
+}
+
 async function prepare(draft: OpenDraft, photo: DraftPhoto, path: string): Promise<void> {
   const { files, signal, kind } = draft;
   const filter = photo.isScan ? await lastFilter() : null;
   const shown = filter && kind.showsColour ? inColour(filter) : filter;
   const pages = await importPhoto(files, { path, name: photo.name }, shown, { signal });
-  arrive(draft, { ...photo, ...(filter && filter !== shown && { filter }) }, pages);
+  arrive(
+    draft,
+    { ...photo, ...(filter && filter !== shown && { filter }) },
+    pages,
+    await hidingFor(draft, photo),
+  );
 }
 
 /**

@@ -1,6 +1,6 @@
 // A draft's pages that come from a PDF, which is kept among its sources until the draft ends.
 import { newImagePath } from '../../lib/ids';
-import { drawPdfPage, type PdfFile } from '../../lib/reader/pdfFile';
+import { drawPdfPage, readPdfPage, type PdfFile } from '../../lib/reader/pdfFile';
 import type { DraftPhoto } from './draft';
 import type { OpenDraft } from './OpenDraft';
 
@@ -21,4 +21,9 @@ export async function storePdfPage(draft: OpenDraft, pdf: PdfPage): Promise<stri
   const path = newImagePath();
   await draft.files.write('sources', path, bytes);
   return path;
+}
+
+/** Otherwise it is a scan, which may have been written on. */
+export async function hasOwnText(draft: OpenDraft, pdf: PdfPage): Promise<boolean> {
+  return (await readPdfPage(await fileOf(draft, pdf), pdf.page, SOURCE.longEdge)).runs.length > 0;
 }
