@@ -25,7 +25,12 @@ export function examplesFrom({ pixels, page, content }: Scene): Example[] {
   const survey = runToEnd(surveyPhoto(pixels));
   const scale = pixels.width / survey.planes.width;
   const every = Math.ceil(content.length / CONTENT_POINTS);
-  const sample = { content: content.filter((_, index) => index % every === 0) };
+  // What a curl lifts beyond the page's straight sides comes back when the page is flattened.
+  const sample = {
+    content: content.filter(
+      (point, index) => index % every === 0 && contentLost({ content: [point] }, page) === 0,
+    ),
+  };
   return runToEnd(gatherEvidence(survey)).map(({ sides, whole }, index) => {
     const crop = survey.outlines[index].corners.map(([x, y]): Point => [x * scale, y * scale]);
     const fit = page.length > 0 ? overlapRatio(overlap(crop, frameOf(pixels)), page) || 0 : 0;
@@ -44,8 +49,8 @@ export function examplesFrom({ pixels, page, content }: Scene): Example[] {
 /** Unpacks an example, adding `jitter()` to each number. */
 export function evidenceOf({ packed, sideLength }: Example, jitter = (): number => 0): Evidence {
   const read = (from: number, to: number): number[] => {
-    const values: number[] = [];
-    for (let index = from; index < to; index++) values.push(packed[index] + jitter());
+    const values = new Array<number>(to - from);
+    for (let index = from; index < to; index++) values[index - from] = packed[index] + jitter();
     return values;
   };
   return {

@@ -105,15 +105,14 @@ function backPropagate(
   errors: number[],
 ): void {
   const through = (name: keyof Network, inputs: number[], outputErrors: number[]): number[] => {
-    const inputErrors = inputs.map(() => 0);
+    const inputErrors = name === 'side' ? [] : inputs.map(() => 0);
     outputErrors.forEach((error, unit) => {
       if (error === 0) return;
       const [weights, slope] = [network[name][unit], slopes[name][unit]];
       slope[0] += error;
-      for (let index = 0; index < inputs.length; index++) {
-        slope[index + 1] += error * inputs[index];
+      for (let index = 0; index < inputs.length; index++) slope[index + 1] += error * inputs[index];
+      for (let index = 0; index < inputErrors.length; index++)
         inputErrors[index] += error * weights[index + 1];
-      }
     });
     return inputErrors;
   };

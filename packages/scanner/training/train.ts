@@ -1,17 +1,18 @@
 // Trains the network on generated scenes and writes src/detect/weights.json.
 import { writeFileSync } from 'node:fs';
 import { seededRandom } from '../testing/random';
-import { generateScene } from '../testing/scenes/scene';
+import { arrangeScene } from '../testing/scenes/scene';
 import { examplesFrom } from './examples';
 import { learn } from './learn';
 
 /** Tests and benchmarks use seeds outside this range. */
 const FIRST_SEED = 800;
-const SCENES = 12_000;
+const SCENES = 4000;
 
-const scenes = Array.from({ length: SCENES }, (_, index) => {
+const scenes = Array.from({ length: SCENES }).flatMap((_, index) => {
   if (index % 500 === 0) console.log(`Scene ${index} of ${SCENES}`);
-  return examplesFrom(generateScene({ seed: FIRST_SEED + index }));
+  const photograph = arrangeScene({ seed: FIRST_SEED + index });
+  return [examplesFrom(photograph()), examplesFrom(photograph())];
 });
 console.log('Learning');
 const rounded = (_: string, value: unknown) =>

@@ -27,37 +27,50 @@ export class Canvas implements Size {
   /** Paints the union of polygons that all turn the same way. */
   fill(polygons: Point[][], paint: Paint, { opacity = 1, blur = 0, darken }: Brush = {}): void {
     const { width, height, cover, rgb } = this;
-    let [top, bottom] = [height, 0];
+    let [left, top, right, bottom] = [width, height, 0, 0];
     for (const polygon of polygons) {
-      polygon.forEach((from, index) => {
+      for (let index = 0; index < polygon.length; index++) {
+        const from = polygon[index];
         this.addEdge(from, polygon[(index + 1) % polygon.length]);
+        left = Math.min(left, from[0]);
         top = Math.min(top, from[1]);
+        right = Math.max(right, from[0]);
         bottom = Math.max(bottom, from[1]);
-      });
+      }
     }
     const radius = Math.round(blur / 2);
-    top = Math.max(0, Math.floor(top) - 2 * radius - 1);
-    bottom = Math.min(height, Math.ceil(bottom) + 2 * radius + 1);
+    const rim = 2 * radius + 2;
+    left = Math.max(0, Math.floor(left) - rim);
+    top = Math.max(0, Math.floor(top) - rim);
+    right = Math.min(width, Math.ceil(right) + rim);
+    bottom = Math.min(height, Math.ceil(bottom) + rim);
     if (top >= bottom) return;
     for (let y = top; y < bottom; y++) {
-      for (let at = y * width, sum = 0; at < (y + 1) * width; at++) {
+      for (let at = y * width + left, sum = 0; at < y * width + right; at++) {
         sum += cover[at];
         cover[at] = Math.min(1, Math.abs(sum));
       }
     }
     for (let pass = 0; radius > 0 && pass < 2; pass++) {
-      for (let y = top; y < bottom; y++) boxBlur(cover, y * width, 1, width, radius);
-      for (let x = 0; x < width; x++) boxBlur(cover, top * width + x, width, bottom - top, radius);
+      for (let y = top; y < bottom; y++) boxBlur(cover, y * width + left, 1, right - left, radius);
+      for (let x = left; x < right; x++)
+        boxBlur(cover, top * width + x, width, bottom - top, radius);
     }
-    for (let at = top * width; at < bottom * width; at++) {
-      const share = cover[at] * opacity;
-      cover[at] = 0;
-      if (share < 0.002) continue;
-      const colour = typeof paint === 'function' ? paint(at % width, (at / width) | 0) : paint;
-      for (let channel = 0; channel < 3; channel++) {
-        const old = rgb[at * 3 + channel];
-        const goal = darken ? (old * colour[channel]) / 255 : colour[channel];
-        rgb[at * 3 + channel] = old + (goal - old) * share;
+    const colour = Float64Array.from(typeof paint === 'function' ? [0, 0, 0] : paint);
+    for (let y = top; y < bottom; y++) {
+      for (let x = left, at = y * width + left; x < right; x++, at++) {
+        const share = cover[at] * opacity;
+        cover[at] = 0;
+        if (share < 0.002) continue;
+        // A texture changes little from one pixel to the next, and is the dearest part.
+        if (typeof paint === 'function' && (x % 2 === 0 || share < 0.99)) {
+          const next = paint(x, y);
+          for (let channel = 0; channel < 3; channel++) colour[channel] = next[channel];
+        }
+        for (let channel = 0, to = at * 3; channel < 3; channel++, to++) {
+          const goal = darken ? rgb[to] * colour[channel] * (1 / 255) : colour[channel];
+          rgb[to] += (goal - rgb[to]) * share;
+        }
       }
     }
   }

@@ -57,12 +57,15 @@ export function develop(random: Random, canvas: Canvas, flaws: number): Pixels {
   const stride = width * 3;
   for (let y = 0, at = 0; y < height; y++) {
     const [up, down] = [y > 0 ? stride : 0, y < height - 1 ? stride : 0];
+    let [light, yellowing] = [1, 0];
     for (let x = 0; x < width; x++, at++) {
       const left = x > 0 ? 3 : 0;
       const right = x < width - 1 ? 3 : 0;
-      const fromCentre = (x / width - 0.5) ** 2 + (y / height - 0.5) ** 2;
-      const light = 1 + unevenness * falloff(x, y) - vignette * fromCentre;
-      const yellowing = colourDrift * drift(x, y);
+      if (x % 4 === 0) {
+        const fromCentre = (x / width - 0.5) ** 2 + (y / height - 0.5) ** 2;
+        light = 1 + unevenness * falloff(x, y) - vignette * fromCentre;
+        yellowing = colourDrift * drift(x, y);
+      }
       const speckle = speckles[at % 8191];
       for (let channel = 0, from = at * 3; channel < 3; channel++, from++) {
         const around = rgb[from - left] + rgb[from + right] + rgb[from - up] + rgb[from + down];

@@ -147,6 +147,8 @@ function drawTable(stage: Stage, area: Area, hand: Hand): Point[][] {
     const tint = tinted(random, grey(random.between(150, 238)), random.pick([0, 0.12]));
     draw(stage, [box(table.left, table.top, table.right, bottom)], tint, { darken: true });
   }
+  if (hand.isPrint && random.chance(0.35))
+    draw(stage, [box(table.left, table.top, table.right, table.top + 0.04)], anyColour(random));
   const rows = random.chance(0.4) ? 1 : Math.ceil((table.bottom - table.top) / 0.05);
   const rules = grid(
     table,

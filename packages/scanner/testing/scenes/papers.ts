@@ -47,7 +47,14 @@ function curl(random: Random, tall: number, isBook: boolean): (u: number, v: num
   const waves = noise(random, random.between(0.4, 1));
   const arch = isBook ? random.between(0.02, 0.12) : 0;
   const fold = random.chance(0.15) ? random.between(-0.1, 0.1) : 0;
+  const roll = !isBook && random.chance(0.3) ? random.between(0.02, 0.07) : 0;
+  const [bearing, pace, phase] = [
+    random.between(-0.5, 0.5),
+    random.between(3, 8),
+    random.between(0, 7),
+  ];
   return (u, v) =>
+    roll * (1 + Math.sin(phase + pace * (u + bearing * v))) +
     amount * waves(u, v) +
     arch * (1 - Math.exp(-8 * u)) * (1 - 0.7 * u) +
     fold * Math.abs(v - tall / 2);

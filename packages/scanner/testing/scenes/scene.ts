@@ -35,6 +35,11 @@ const FRAMINGS = repeated({ whole: 11, 'off-frame': 4, 'close-up': 6, screenshot
 const BINDINGS = repeated({ sheet: 4, stack: 1, pad: 3, book: 2 });
 
 export function generateScene(options: SceneOptions): Scene {
+  return arrangeScene(options)();
+}
+
+/** Lays out the desk once. Each call of the result photographs it in another light. */
+export function arrangeScene(options: SceneOptions): () => Scene {
   const random = seededRandom(options.seed);
   const framing = options.framing ?? random.pick(FRAMINGS);
   const isPhoto = framing !== 'screenshot';
@@ -53,13 +58,17 @@ export function generateScene(options: SceneOptions): Scene {
   const colours = { pale: paleColour(random, paper), wood, any: anyColour(random) };
   drawDesk(stage, colours[desk], desk === 'pale' ? 0.3 : 1);
   const pages = drawPapers(stage, binding, paper, isOpen);
-  if (isPhoto) {
-    drawIntruders(stage);
-    const shadows = options.shadows ?? random.pick([0, 0, 1, 1, 2]);
+  if (isPhoto) drawIntruders(stage);
+  const unlit = canvas.rgb.slice();
+  const subject = subjectOf(pages, size);
+
+  return () => {
+    canvas.rgb.set(unlit);
+    const shadows = isPhoto ? (options.shadows ?? random.pick([0, 0, 1, 1, 2])) : 0;
     for (let count = 0; count < shadows; count++) castShadow(random, canvas);
-    if (random.chance(0.15)) castGlare(random, canvas);
-  }
-  return { pixels: develop(random, canvas, isPhoto ? 1 : 0), framing, ...subjectOf(pages, size) };
+    if (isPhoto && random.chance(0.15)) castGlare(random, canvas);
+    return { pixels: develop(random, canvas, isPhoto ? 1 : 0), framing, ...subject };
+  };
 }
 
 function photoSize(random: Random, framing: Framing, isSpread: boolean): Size {

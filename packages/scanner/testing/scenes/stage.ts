@@ -17,6 +17,14 @@ export interface Stage {
 }
 
 const DEGREE = Math.PI / 180;
+/** How much of the frame a whole page spans: little, most, or all of it. */
+const WHOLE_PAGE_SIZES: [number, number][] = [
+  [0.35, 0.7],
+  [0.55, 0.85],
+  [0.8, 1],
+  [0.8, 1],
+  [0.96, 1],
+];
 
 export function aimCamera(random: Random, framing: Framing, size: Size, page: Point[]): Projection {
   const isFlat = framing === 'screenshot';
@@ -46,7 +54,7 @@ export function aimCamera(random: Random, framing: Framing, size: Size, page: Po
   const fits = axes.map(({ room, span }) => room / span);
   const [inside, covering] = [Math.min(...fits), Math.max(...fits)];
   const zoom = {
-    whole: inside * (random.chance(0.5) ? random.between(0.8, 1) : random.between(0.4, 0.85)),
+    whole: inside * random.between(...random.pick(WHOLE_PAGE_SIZES)),
     'off-frame': inside * random.between(0.92, 1.5),
     'close-up': covering * random.between(1.02, random.pick([1.3, 1.8, 2.8])),
     screenshot: covering * random.between(1, 1.8),

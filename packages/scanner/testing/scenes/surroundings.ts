@@ -22,6 +22,7 @@ export function drawDesk(stage: Stage, colour: Rgb, roughness: number): void {
     draw(stage, [desk], surface);
   }
   if (random.chance(0.12)) drawSeams(stage);
+  else if (random.chance(0.15)) drawFolds(stage);
   if (random.chance(0.15)) {
     const reach = (): number => magnitude(random, 0.05, 0.7);
     const mat = box(-reach(), -reach(), 1 + reach(), tall + reach());
@@ -47,6 +48,20 @@ function drawRoom({ random, canvas }: Stage): void {
     canvas.fill(
       [placed(shape, [x, y], random.between(0, 3))],
       textured(random, anyColour(random)),
+      brush,
+    );
+  }
+}
+
+/** The light and shade of a crumpled cloth. */
+function drawFolds({ random, canvas }: Stage): void {
+  for (let count = random.whole(6, 16); count > 0; count--) {
+    const [x, y] = [random.between(0, canvas.width), random.between(0, canvas.height)];
+    const fold = oval([x, y], magnitude(random, 20, 110), magnitude(random, 1.5, 10));
+    const brush = { opacity: random.between(0.04, 0.22), blur: random.pick([0, 2, 4]) };
+    canvas.fill(
+      [placed(fold, [x, y], random.between(0, 3))],
+      grey(random.pick([0, 0, 255])),
       brush,
     );
   }
