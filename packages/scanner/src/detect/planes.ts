@@ -33,8 +33,8 @@ const LOG_OF_SUM = Int16Array.from({ length: 4 * 255 + 1 }, (_, sum) =>
   Math.round(200 * Math.log(1 + sum / 4 / BLACK_LIFT)),
 );
 
-export function* readPlanes(small: Pixels): Steps<Planes> {
-  const scale = WORKING_EDGE / Math.max(small.width, small.height);
+export function* readPlanes(small: Pixels, longEdge = WORKING_EDGE): Steps<Planes> {
+  const scale = longEdge / Math.max(small.width, small.height);
   const width = Math.max(1, Math.round(small.width * scale));
   const height = Math.max(1, Math.round(small.height * scale));
   const light = new Int16Array(width * height);

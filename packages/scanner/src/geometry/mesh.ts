@@ -28,14 +28,14 @@ export function bendOf({ columns, rows, shifts }: Mesh): Mapping {
 }
 
 /** The inverse of a map that moves neighbouring points much alike. */
-export function undone(map: Mapping): Mapping {
-  return (goal) => {
+export function undone(map: Mapping): (goal: Point, within?: number) => Point {
+  return (goal, within = CLOSE_ENOUGH) => {
     const point: Point = [goal[0], goal[1]];
     for (let round = 0; round < MOST_ROUNDS; round++) {
       const [x, y] = map(point);
       point[0] += STRIDE * (goal[0] - x);
       point[1] += STRIDE * (goal[1] - y);
-      if (Math.abs(goal[0] - x) + Math.abs(goal[1] - y) < CLOSE_ENOUGH) break;
+      if (Math.abs(goal[0] - x) + Math.abs(goal[1] - y) < within) break;
     }
     return point;
   };

@@ -1,6 +1,6 @@
 // The true proportions of a rectangle seen in perspective, by the pinhole model of Zhang and He.
 import type { Point, Quad, Size } from '@mistake-journal/shared';
-import { chain, sideLengths, squareToQuad } from './matrix';
+import { chain, sideLengths, squareToQuad, type Matrix } from './matrix';
 
 /** An upright photo, as far as geometry needs to know it. */
 export interface Photo extends Size {
@@ -29,10 +29,14 @@ interface Shape {
   cosine: number;
 }
 
+/** From a pixel to the direction in which the camera sees it. */
+export function rayMatrix({ width, height, focalLength = USUAL_FOCAL_LENGTH }: Photo): Matrix {
+  const focal = (focalLength / FILM_DIAGONAL) * Math.hypot(width, height);
+  return [1, 0, -width / 2, 0, 1, -height / 2, 0, 0, focal];
+}
+
 function shapeInSpace(corners: Quad, photo: Size, focalLength: number): Shape {
-  const focal = (focalLength / FILM_DIAGONAL) * Math.hypot(photo.width, photo.height);
-  const toRay = [1, 0, -photo.width / 2, 0, 1, -photo.height / 2, 0, 0, focal];
-  const m = chain(squareToQuad(corners), toRay);
+  const m = chain(squareToQuad(corners), rayMatrix({ ...photo, focalLength }));
   const across = Math.hypot(m[0], m[3], m[6]);
   const down = Math.hypot(m[1], m[4], m[7]);
   return {

@@ -23,9 +23,9 @@ export interface Skew {
 }
 
 /** Angles are in degrees. */
-const MAX_SKEW = 15.5;
-/** It goes past the limit, so that a steeper page is recognised and left alone. */
-const WIDE_SEARCH = { centre: 0, reach: 18, step: 0.75 };
+const MAX_SKEW = 45;
+/** With the same search on the sideways page, it covers every angle. */
+const WIDE_SEARCH = { centre: 0, reach: 48, step: 1 };
 /** A smaller slope is not worth resampling the photo for. */
 const STRAIGHT = 0.25;
 /** When the top and the bottom third of the text differ by more, the lines may fan out. */
@@ -44,7 +44,7 @@ const toHundredths = (degrees: number): number => Math.round(degrees * 100) / 10
 
 function levelling(degrees: number): Skew {
   const size = Math.abs(degrees);
-  return { skew: size < STRAIGHT || size > MAX_SKEW ? 0 : toHundredths(degrees) };
+  return { skew: size < STRAIGHT ? 0 : toHundredths(degrees - 90 * Math.round(degrees / 90)) };
 }
 
 /** Whether the slope changes steadily from the first third of the text to the last. */

@@ -1,0 +1,2 @@
+export function sidesToKeep(sheet, fit, plainSides, o) { return fit.traces }
+export function isWorthFlattening() { return true }

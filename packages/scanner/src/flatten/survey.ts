@@ -1,0 +1,98 @@
+// Fits a sheet to a plain scan in passes: its lines first, then its edges too, each on a flatter chart.
+import type { Point, Rect } from '@mistake-journal/shared';
+import type { Pixels } from '../pixels';
+import { median } from '../quantile';
+import type { Steps } from '../steps';
+import { chartOf } from './chart';
+import { axisOfSide, type Sheet, type Stroke } from './Sheet';
+import { findStrokes, type StrokeSearch } from './strokes';
+import { terrainOf, type Terrain } from './terrain';
+import { traceSide, type SideSearch, type Trace } from './traceSide';
+
+/** The places of the top, right, bottom and left side, on the flat page. */
+export type Sides = number[];
+
+export interface Fit {
+  strokes: Stroke[];
+  /** Null where no edge runs along a side. */
+  traces: (Trace | null)[];
+}
+
+interface Pass {
+  strokes?: StrokeSearch;
+  /** How far from its last place a side is looked for, as a share of the page. */
+  reach?: number;
+  tolerances: number[];
+}
+
+const PASSES: Pass[] = [
+  { strokes: { length: 3, steepest: 0.6 }, tolerances: [30, 14, 7, 4, 3] },
+  { strokes: { length: 3, steepest: 0.3 }, reach: 0.12, tolerances: [16, 8, 4, 3] },
+  { reach: 0.08, tolerances: [12, 6, 3] },
+  { strokes: { length: 4, steepest: 0.15 }, reach: 0.04, tolerances: [6, 3, 2] },
+];
+const CHART_LONG_EDGE = 1088;
+const LEAST_SEEN = 0.6;
+/** Of a side's length, at each end, where its neighbour may already have turned away. */
+const CORNER = 0.02;
+
+export const OUTWARD = [-1, 1, 1, -1];
+
+export function boxOf([top, right, bottom, left]: Sides, margin = 0): Rect {
+  const by = margin * Math.max(right - left, bottom - top);
+  return { x: left - by, y: top - by, width: right - left + 2 * by, height: bottom - top + 2 * by };
+}
+
+const sidesOfBox = ({ x, y, width, height }: Rect): Sides => [y, x + width, y + height, x];
+
+/** A side with a trace lies on it, and any other lies just outside the plain scan's. */
+export function sidesOf(sheet: Sheet, plainSides: Point[][], traces: Fit['traces']): Sides {
+  return plainSides.map((plain, side) => {
+    const trace = traces[side];
+    const outwards = (trace?.points ?? plain).map(
+      (point) => OUTWARD[side] * sheet.flatOf(point)[axisOfSide(side)],
+    );
+    return OUTWARD[side] * (trace ? median(outwards) : Math.max(...outwards));
+  });
+}
+
+/** A side that is known is looked for nearby, and any other anywhere beyond the writing. */
+function searchesOf(terrain: Terrain, sides: Sides, known: boolean[], reach: number): SideSearch[] {
+  const [core, written] = [0.2, 0.02].map((share) => sidesOfBox(terrain.writtenBox(share)));
+  const ends = sides.map((place, side) => (known[side] ? place : written[side]));
+  const { width, height } = boxOf(sides);
+  return sides.map((place, side) => {
+    const [from, to] = side % 2 ? [ends[0], ends[2]] : [ends[3], ends[1]];
+    const corner = CORNER * (to - from);
+    const span: SideSearch['span'] = [from + corner, to - corner];
+    if (!known[side]) return { span, band: [core[side], place] };
+    const by = OUTWARD[side] * reach * Math.max(width, height);
+    return { span, band: [place - by, place + by], expected: place };
+  });
+}
+
+/** `plainSides` are points along the plain scan's sides, which may be a page's or just the frame. */
+export function* fitSheet(
+  plain: Pixels,
+  sheet: Sheet,
+  plainSides: Point[][],
+  isPage: boolean,
+): Steps<Fit> {
+  const fit: Fit = { strokes: [], traces: [null, null, null, null] };
+  for (const { strokes, reach, tolerances } of PASSES) {
+    const sides = sidesOf(sheet, plainSides, fit.traces);
+    const chart = yield* chartOf(plain, sheet, boxOf(sides, reach && reach + 0.02), CHART_LONG_EDGE);
+    if (reach) {
+      const terrain = yield* terrainOf(chart);
+      const known = fit.traces.map((trace) => isPage || trace !== null);
+      for (const [side, search] of searchesOf(terrain, sides, known, reach).entries()) {
+        const trace = yield* traceSide(terrain, side, search);
+        fit.traces[side] = trace.seen >= LEAST_SEEN ? trace : null;
+      }
+    }
+    if (strokes)
+      fit.strokes = yield* findStrokes(chart, boxOf(sidesOf(sheet, plainSides, fit.traces)), strokes);
+    yield* sheet.fit(fit.strokes, fit.traces.map((trace) => trace?.points ?? []), tolerances);
+  }
+  return fit;
+}
