@@ -3,6 +3,7 @@
 import type { Point, Size } from '@mistake-journal/shared';
 import type { Matrix } from '../geometry/matrix';
 import { lattice, patchAt, type Grid, type Patch } from '../geometry/spline';
+import { median } from '../quantile';
 import type { Steps } from '../steps';
 import { LeastSquares } from './LeastSquares';
 
@@ -16,8 +17,15 @@ export interface Stroke {
   weight: number;
 }
 
-/** Points on the top, right, bottom and left edge; none for a side that was not seen. */
-export type Rim = Point[][];
+/** Points along an edge of the paper. */
+export interface Edge {
+  points: Point[];
+  /** How unlike the paper it is beyond them, from 0 to 1. A faint edge may be a fold in a cloth. */
+  contrast: number;
+}
+
+/** The top, right, bottom and left edge; null for one that was not seen. */
+export type Rim = (Edge | null)[];
 
 export const axisOfSide = (side: number): 0 | 1 => (side % 2 === 0 ? 1 : 0);
 
@@ -84,7 +92,10 @@ export class Sheet {
       const problem = new LeastSquares(count + 4);
       strokes.forEach((stroke, index) => this.level(problem, stroke, patches[index], tolerance));
       yield;
-      rim.forEach((points, side) => this.straighten(problem, points, side, tolerance));
+      rim.forEach((edge, side) => {
+        problem.add([count + side], [1], 0, 1);
+        if (edge) this.straighten(problem, edge, side, tolerance);
+      });
       for (const { at, patch } of this.probes) this.keepLengths(problem, at, patch);
       yield;
       this.keepSmooth(problem);
@@ -118,12 +129,12 @@ export class Sheet {
     );
   }
 
-  private straighten(problem: LeastSquares, points: Point[], side: number, tolerance: number) {
+  private straighten(problem: LeastSquares, edge: Edge, side: number, tolerance: number): void {
+    const { points, contrast } = edge;
     const axis = axisOfSide(side);
     const own = this.values.length + side;
     const places = points.map((point) => this.flatOf(point)[axis]);
-    const middle = [...places].sort((a, b) => a - b)[places.length >> 1];
-    problem.add([own], [1], 0, 1);
+    const middle = median(places);
     points.forEach((point, index) => {
       const { knots, value } = this.patchAt(point);
       const error = places[index] - middle;
@@ -131,7 +142,7 @@ export class Sheet {
         [...knots.map((knot) => knot * FIELDS + axis), own],
         [...value, -1],
         -error,
-        belief(error, 2 * tolerance * RIM_NOISE) / RIM_NOISE ** 2,
+        (contrast ** K('P',6) * belief(error, 2 * tolerance * RIM_NOISE)) / RIM_NOISE ** 2,
       );
     });
   }

@@ -1,17 +1,17 @@
 // Flattens a curved page, and leaves a flat one alone. docs/flattening.md explains the method.
-import type { Point, Quad, Rect, Size } from '@mistake-journal/shared';
-import { chain, distance, invert, squareToRect, transform, transformQuad } from '../geometry/matrix';
+import type { Point, Quad, Recipe, Size } from '@mistake-journal/shared';
+import { chain, invert, squareToRect, transform, transformQuad } from '../geometry/matrix';
 import { inPieces, undone } from '../geometry/mesh';
 import { rayMatrix, type Photo } from '../geometry/proportions';
 import { WHOLE_QUAD, insideImage, longEdgeOf, viewOf, type Framing } from '../geometry/view';
 import type { Pixels } from '../pixels';
 import type { Steps } from '../steps';
-import { isWorthFlattening, sidesToKeep } from './decide';
+import { isSound, isWorthFlattening, sidesToKeep } from './decide';
 import { meshOf } from './meshOf';
 import { Sheet } from './Sheet';
 import { OUTWARD, boxOf, fitSheet, sidesOf } from './survey';
 
-export const FLATTENING_LONG_EDGE = 1280;
+export const FLATTENING_LONG_EDGE = 1500;
 
 /** A curled edge lies up to this share of the page beyond its straight side. */
 const MARGIN = 0.14;
@@ -20,8 +20,6 @@ const INSET = 0.003;
 const PIECES = 12;
 
 export interface FlatteningJob {
-  /** What `surroundingsOf` shows. */
-  picture: Pixels;
   photo: Photo;
   /** The plain scan's. */
   framing: Framing;
@@ -30,10 +28,10 @@ export interface FlatteningJob {
 }
 
 /** The plain scan, unturned, with what lies around it. */
-export function surroundingsOf({ corners, skew, fan, crop }: Framing): Framing & { region: Rect } {
+export function surroundingsOf({ corners, skew, fan, crop }: Framing): Recipe {
   const margin = corners ? MARGIN : 0;
   const region = { x: -margin, y: -margin, width: 1 + 2 * margin, height: 1 + 2 * margin };
-  return { corners, skew, fan, crop, rotation: 0, region };
+  return { corners, skew, fan, crop, rotation: 0, region, filter: 'original' };
 }
 
 function* withPhotoMarked(picture: Pixels, toPhoto: readonly number[]): Steps<Pixels> {
@@ -59,9 +57,12 @@ function planeInSpace(photo: Photo, toPhoto: readonly number[]): number[] {
   return m.map((value) => value / unit);
 }
 
-/** The framing of the whole page with its mesh, or null where the plain scan is right as it is. */
-export function* flattenPage(job: FlatteningJob): Steps<Framing | null> {
-  const { picture, photo, framing, isChosen = false } = job;
+/**
+ * The framing of the whole page with its mesh, or null where the plain scan is right as it is.
+ * The picture is what `surroundingsOf` shows.
+ */
+export function* flattenPage(picture: Pixels, job: FlatteningJob): Steps<Framing | null> {
+  const { photo, framing, isChosen = false } = job;
   const around = surroundingsOf(framing);
   const view = viewOf(photo, around);
   const unit = longEdgeOf(picture);
@@ -76,11 +77,11 @@ export function* flattenPage(job: FlatteningJob): Steps<Framing | null> {
   );
 
   const sheet = new Sheet(size, planeInSpace(photo, toPhoto));
-  const plain = yield* withPhotoMarked(picture, view.toPhoto);
-  const fit = yield* fitSheet(plain, sheet, plainSides, framing.corners !== null);
-  const kept = sidesToKeep(sheet, fit, plainSides, { isPage: framing.corners !== null, isChosen });
+  const plain = { sides: plainSides, isPage: framing.corners !== null, isChosen };
+  const fit = yield* fitSheet(yield* withPhotoMarked(picture, view.toPhoto), sheet, plain);
+  const kept = sidesToKeep(sheet, fit, plain);
   if (globalThis.DBG) globalThis.DBG({ sheet, fit, kept, unit });
-  if (!isWorthFlattening(sheet, fit, kept, framing.corners !== null)) return null;
+  if (!isWorthFlattening(sheet, fit, kept, plain)) return null;
 
   const sides = sidesOf(sheet, plainSides, kept).map((place, side) =>
     kept[side] ? place - OUTWARD[side] * INSET : place,
@@ -103,5 +104,5 @@ export function* flattenPage(job: FlatteningJob): Steps<Framing | null> {
     (point) => transform(toPage, inPhoto(point)),
     [(box.width * scale) / straight.size.width, (box.height * scale) / straight.size.height],
   );
-  return { ...page, mesh, rotation };
+  return isSound(mesh) ? { ...page, mesh, rotation } : null;
 }

@@ -1,5 +1,6 @@
 // Fits a sheet to a plain scan in passes: its lines first, then its edges too, each on a flatter chart.
 import type { Point, Rect } from '@mistake-journal/shared';
+import { longEdgeOf } from '../geometry/view';
 import type { Pixels } from '../pixels';
 import { median } from '../quantile';
 import type { Steps } from '../steps';
@@ -18,6 +19,14 @@ export interface Fit {
   traces: (Trace | null)[];
 }
 
+export interface Plain {
+  /** Points along its top, right, bottom and left side. */
+  sides: Point[][];
+  /** Whether those are a page's, or only the photo's frame. */
+  isPage: boolean;
+  isChosen: boolean;
+}
+
 interface Pass {
   strokes?: StrokeSearch;
   /** How far from its last place a side is looked for, as a share of the page. */
@@ -31,16 +40,15 @@ const PASSES: Pass[] = [
   { reach: 0.08, tolerances: [12, 6, 3] },
   { strokes: { length: 4, steepest: 0.15 }, reach: 0.04, tolerances: [6, 3, 2] },
 ];
-const CHART_LONG_EDGE = 1088;
+const CHART_LONG_EDGE = 1280;
 const LEAST_SEEN = 0.6;
 /** Of a side's length, at each end, where its neighbour may already have turned away. */
 const CORNER = 0.02;
 
 export const OUTWARD = [-1, 1, 1, -1];
 
-export function boxOf([top, right, bottom, left]: Sides, margin = 0): Rect {
-  const by = margin * Math.max(right - left, bottom - top);
-  return { x: left - by, y: top - by, width: right - left + 2 * by, height: bottom - top + 2 * by };
+export function boxOf([top, right, bottom, left]: Sides): Rect {
+  return { x: left, y: top, width: right - left, height: bottom - top };
 }
 
 const sidesOfBox = ({ x, y, width, height }: Rect): Sides => [y, x + width, y + height, x];
@@ -71,20 +79,18 @@ function searchesOf(terrain: Terrain, sides: Sides, known: boolean[], reach: num
   });
 }
 
-/** `plainSides` are points along the plain scan's sides, which may be a page's or just the frame. */
-export function* fitSheet(
-  plain: Pixels,
-  sheet: Sheet,
-  plainSides: Point[][],
-  isPage: boolean,
-): Steps<Fit> {
+export function* fitSheet(picture: Pixels, sheet: Sheet, { sides: plainSides, isPage }: Plain): Steps<Fit> {
   const fit: Fit = { strokes: [], traces: [null, null, null, null] };
   for (const { strokes, reach, tolerances } of PASSES) {
     const sides = sidesOf(sheet, plainSides, fit.traces);
-    const chart = yield* chartOf(plain, sheet, boxOf(sides, reach && reach + 0.02), CHART_LONG_EDGE);
+    const known = fit.traces.map((trace) => isPage || trace !== null);
+    const margins = known.map((isKnown) => (reach && isKnown ? reach + 0.03 : 0));
+    const span = longEdgeOf(boxOf(sides));
+    const area = boxOf(sides.map((place, side) => place + OUTWARD[side] * margins[side] * span));
+    const longEdge = Math.min(longEdgeOf(area) * Math.max(longEdgeOf(picture), 1100), CHART_LONG_EDGE);
+    const chart = yield* chartOf(picture, sheet, area, longEdge);
     if (reach) {
       const terrain = yield* terrainOf(chart);
-      const known = fit.traces.map((trace) => isPage || trace !== null);
       for (const [side, search] of searchesOf(terrain, sides, known, reach).entries()) {
         const trace = yield* traceSide(terrain, side, search);
         fit.traces[side] = trace.seen >= LEAST_SEEN ? trace : null;
@@ -92,7 +98,7 @@ export function* fitSheet(
     }
     if (strokes)
       fit.strokes = yield* findStrokes(chart, boxOf(sidesOf(sheet, plainSides, fit.traces)), strokes);
-    yield* sheet.fit(fit.strokes, fit.traces.map((trace) => trace?.points ?? []), tolerances);
+    yield* sheet.fit(fit.strokes, fit.traces, tolerances);
   }
   return fit;
 }

@@ -4,7 +4,7 @@ import type { Point } from '@mistake-journal/shared';
 import { CELL } from '../detect/cells';
 import type { Steps } from '../steps';
 import type { Terrain } from './terrain';
-import { axisOfSide } from './Sheet';
+import { axisOfSide, type Edge } from './Sheet';
 
 /** In units of the flat page. */
 export interface SideSearch {
@@ -16,13 +16,9 @@ export interface SideSearch {
   expected?: number;
 }
 
-export interface Trace {
-  /** Where an edge was seen, on the plain picture. */
-  points: Point[];
-  /** Their share of the side, leaving aside what lies beyond the photo. */
+export interface Trace extends Edge {
+  /** The share of the side along which it was seen, leaving aside what lies beyond the photo. */
   seen: number;
-  /** How unlike the paper it is beyond them, from 0 to 1. */
-  contrast: number;
   /** The writing on paper beyond it, in cells. */
   writingBeyond: number;
 }
@@ -39,7 +35,7 @@ const UNSEEN = 0.2;
 const TURN_COST = 0.06;
 const SLOPE_COST = 0.012;
 const STRAY_COST = 0.004;
-const WRITING_COST = 0.5;
+const WRITING_COST = 1.5;
 
 const SLOPES = 2 * STEEPEST + 1;
 
@@ -113,7 +109,7 @@ export function* traceSide(terrain: Terrain, side: number, search: SideSearch): 
       // Beyond a bar or a rule the paper goes on, and within a line on the desk there is none.
       const worth = paper[pixelAt((leg + 0.5) * LEG, from - 5)] * (0.6 + 0.4 * contrastAt(leg, from));
       const stray = expected === undefined ? 0 : STRAY_COST * Math.abs(from - expected);
-      const cost = stray + WRITING_COST * Math.min(1, lost[from]);
+      const cost = stray + WRITING_COST * Math.min(4, lost[from]);
       for (let way = 0; way < SLOPES; way++) {
         const slope = way - STEEPEST;
         if (from + slope < 0 || from + slope >= depths) continue;
