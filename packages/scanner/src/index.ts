@@ -3,6 +3,7 @@ export * from './steps';
 export * from './detect/findPage';
 export { findLayout, LAYOUT_LONG_EDGE, questionAt, type PageLayout } from './text/findLayout';
 export { findSkew, SKEW_LONG_EDGE, type Skew } from './text/findSkew';
+export * from './flatten/flattenPage';
 export * from './geometry/covers';
 export * from './geometry/finding';
 export type { Photo } from './geometry/proportions';
@@ -16,11 +17,13 @@ export {
   isLevelled,
   mappingBetween,
   outputSize,
+  pageOf,
   turnedClockwise,
   type Framing,
 } from './geometry/view';
 export * from './photo/photoError';
 export * from './photo/photoInput';
+export type { ShotFault } from './photo/shotFault';
 export * from './geometry/outline';
 export { boundsOf } from './geometry/matrix';
 export { quantile } from './quantile';

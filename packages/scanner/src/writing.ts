@@ -42,16 +42,21 @@ function isWritten({ data, width }: Pixels, first: number): boolean {
       if (data[at - below] > lighter && data[at + below] > lighter) down++;
     }
   }
-  return ground > (LEAST_GROUND * WRITING_CELL ** 2) / 2 && Math.min(across, down) >= FEWEST_CROSSINGS;
+  return (
+    ground > (LEAST_GROUND * WRITING_CELL ** 2) / 2 && Math.min(across, down) >= FEWEST_CROSSINGS
+  );
 }
 
 export function* mapWriting(picture: Pixels): Steps<WritingMap> {
-  const [columns, rows] = [picture.width, picture.height].map((edge) => Math.floor(edge / WRITING_CELL));
+  const [columns, rows] = [picture.width, picture.height].map((edge) =>
+    Math.floor(edge / WRITING_CELL),
+  );
   const marks = new Uint8Array(columns * rows);
   for (let row = 0; row < rows; row++) {
     for (let column = 0; column < columns; column++) {
       const first = (row * picture.width + column) * WRITING_CELL * 4;
-      if (picture.data[first + 3] && isWritten(picture, first + GREEN)) marks[row * columns + column] = 1;
+      if (picture.data[first + 3] && isWritten(picture, first + GREEN))
+        marks[row * columns + column] = 1;
     }
     yield;
   }

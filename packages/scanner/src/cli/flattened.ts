@@ -7,7 +7,11 @@ import type { PhotoInput } from '../photo/photoInput';
 import { runToEnd } from '../steps';
 
 /** The framing as it was, where the page is flat. */
-export async function flattened(scanner: Scanner, input: PhotoInput, framing: Framing): Promise<Framing> {
+export async function flattened(
+  scanner: Scanner,
+  input: PhotoInput,
+  framing: Framing,
+): Promise<Framing> {
   const { photo } = await scanner.measure(input);
   const longEdge = FLATTENING_LONG_EDGE;
   const { bytes, ...size } = await scanner.render(input, surroundingsOf(framing), { longEdge });

@@ -6,6 +6,7 @@ import type { Scanner } from '../engine';
 import { suggestedFraming, type Finding } from '../geometry/finding';
 import { squareToRect, transformQuad } from '../geometry/matrix';
 import { WHOLE_PHOTO } from '../geometry/view';
+import { flattened } from './flattened';
 
 export interface ScanOptions {
   filter: ScanFilter;
@@ -51,8 +52,10 @@ export async function scanFile(
   const finding = whole || slices.length > 0 ? NOTHING_FOUND : await scanner.find(input);
   const detectMs = performance.now() - detectStarted;
 
+  let framing = suggestedFraming(finding);
   if (!detectOnly && slices.length === 0) {
-    const { bytes } = await scanner.render(input, { ...suggestedFraming(finding), filter });
+    if (!whole) framing = await flattened(scanner, input, framing);
+    const { bytes } = await scanner.render(input, { ...framing, filter });
     await writeFile(await claim(file, options), bytes);
   } else if (!detectOnly) {
     const parts = [];
@@ -65,7 +68,7 @@ export async function scanFile(
     }
   }
 
-  const corners = finding.corners && transformQuad(squareToRect(photo), finding.corners);
+  const corners = framing.corners && transformQuad(squareToRect(photo), framing.corners);
   return {
     corners: corners && (corners.map((corner) => corner.map(toTenths)) as Quad),
     detectMs: toTenths(detectMs),

@@ -38,6 +38,7 @@ import {
 } from '../light/lighting';
 import { PhotoError } from '../photo/photoError';
 import type { PhotoInput } from '../photo/photoInput';
+import { SHOT_LONG_EDGE, findShotFault, type ShotFault } from '../photo/shotFault';
 import type { Pixels } from '../pixels';
 import { LAYOUT_LONG_EDGE, findLayout, type PageLayout } from '../text/findLayout';
 import { SKEW_LONG_EDGE, findSkew } from '../text/findSkew';
@@ -62,6 +63,8 @@ export interface Scanner {
   /** One of those parts, as a photo of its own. */
   slice(input: PhotoInput, part: Rect): Promise<Jpeg>;
   find(input: PhotoInput): Promise<Finding>;
+  /** Whether the shot is worth taking again. */
+  fault(input: PhotoInput): Promise<ShotFault | null>;
   render(input: PhotoInput, recipe: Recipe, options?: RenderOptions): Promise<Jpeg>;
   /** The blocks of text on the page, in fractions of it. */
   layout(input: PhotoInput, framing: Framing): Promise<PageLayout>;
@@ -183,6 +186,12 @@ export function createScanner(host: Host): Scanner {
       if (corners) return { corners, skew: 0 };
       const text = await smallCopy(open, WHOLE_PHOTO, SKEW_LONG_EDGE);
       return { corners, ...(await host.run(findSkew(text))) };
+    },
+
+    async fault(input) {
+      return host.run(
+        findShotFault(await smallCopy(await opened(input), WHOLE_PHOTO, SHOT_LONG_EDGE)),
+      );
     },
 
     async render(input, recipe, { longEdge = LIMITS.imageLongEdge, covers } = {}) {

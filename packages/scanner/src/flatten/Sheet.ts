@@ -29,21 +29,23 @@ export type Rim = (Edge | null)[];
 
 export const axisOfSide = (side: number): 0 | 1 => (side % 2 === 0 ? 1 : 0);
 
-const K=(n,d)=>+(process.env['K'+n]??d);
-const CELLS_ALONG = K('C',12);
+const CELLS_ALONG = 12;
 /** Each knot holds a shift in x and in y, then its extra distance from the camera, as a share. */
 const FIELDS = 3;
 const DEPTH = 2;
 
 // How far each thing may be off, in radians or in long edges of the picture.
 export const STROKE_NOISE = 0.012;
-const RIM_NOISE = K('R',0.0015);
-const STRETCH_NOISE = K('S',0.02);
+const RIM_NOISE = 0.0015;
+const STRETCH_NOISE = 0.02;
 /** Of the third and the second differences between knots. */
-const WAVINESS = [K('W',0.015), K('W',0.015), K('WD',0.02)];
-const BENDING = [K('B',0.05), K('B',0.05), K('BD',0.04)];
+const WAVINESS = [0.015, 0.015, 0.02];
+const BENDING = [0.05, 0.05, 0.04];
 const DRIFT = 0.3;
 const PINNED = 1e7;
+
+/** An edge counts by this power of its contrast, so that the lines overrule a faint one. */
+const FAINTNESS = 6;
 
 const dot = (a: number[], b: number[]) => a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
 
@@ -74,13 +76,18 @@ export class Sheet {
 
   /** Where a point of the plain picture lies on the flat page. */
   readonly flatOf = (point: Point): Point => {
-    const { knots, value } = patchAt([point[0] / this.size.width, point[1] / this.size.height], this.grid);
+    const { knots, value } = patchAt(
+      [point[0] / this.size.width, point[1] / this.size.height],
+      this.grid,
+    );
     return [point[0] + this.sum(knots, value, 0), point[1] + this.sum(knots, value, 1)];
   };
 
   /** The angle by which a stroke misses being level or upright on the flat page. */
   slopeOf({ at, along, axis }: Stroke, { knots, perX, perY } = this.patchAt(at)): number {
-    return along[axis] + along[0] * this.sum(knots, perX, axis) + along[1] * this.sum(knots, perY, axis);
+    return (
+      along[axis] + along[0] * this.sum(knots, perX, axis) + along[1] * this.sum(knots, perY, axis)
+    );
   }
 
   /** One round of Gauss and Newton's method for each tolerance, a multiple of the usual noise. */
@@ -142,7 +149,7 @@ export class Sheet {
         [...knots.map((knot) => knot * FIELDS + axis), own],
         [...value, -1],
         -error,
-        (contrast ** K('P',6) * belief(error, 2 * tolerance * RIM_NOISE)) / RIM_NOISE ** 2,
+        (contrast ** FAINTNESS * belief(error, 2 * tolerance * RIM_NOISE)) / RIM_NOISE ** 2,
       );
     });
   }
@@ -191,7 +198,10 @@ export class Sheet {
       problem.add(unknowns, factors, -now, noise ** -2);
     };
     for (let knot = 0; knot < columns * rows; knot++) {
-      const [toRight, below] = [columns - 1 - (knot % columns), rows - 1 - Math.floor(knot / columns)];
+      const [toRight, below] = [
+        columns - 1 - (knot % columns),
+        rows - 1 - Math.floor(knot / columns),
+      ];
       for (let field = 0; field < FIELDS; field++) {
         hold([knot], [1], field, DRIFT);
         for (const [step, room] of [

@@ -3,64 +3,98 @@
 import type { Mesh, Point } from '@mistake-journal/shared';
 import { bendOf } from '../geometry/mesh';
 import { lattice } from '../geometry/spline';
-import { quantile, quantileBy } from '../quantile';
+import { quantiles } from '../quantile';
 import { STROKE_NOISE, axisOfSide, belief, type Sheet } from './Sheet';
-import type { Fit, Plain } from './survey';
+import { OUTWARD, type Fit, type Plain } from './survey';
 import type { Trace } from './traceSide';
 
 /** In cells of writing. */
 const A_WORD = 3;
-/** An edge with no page found around it needs this much of it seen, against this much contrast. */
-const [CLEARLY_SEEN, CLEAR_CONTRAST] = [0.8, 0.75];
+/** What an edge needs where no page was found: on its own, and as one of four. */
+const ALONE = { seen: 0.8, contrast: 0.75 };
+const AMONG_FOUR = { seen: 0.7, contrast: 0.5 };
+const EVEN_DESK = 0.6;
+
 // In long edges of the picture.
 const STRAIGHT_EDGE = 0.006;
 const AT_THE_CORNER = 0.025;
-const NOTICEABLE = 0.004;
-
-const spreadOf = (values: number[]) => quantile(values, 0.95) - quantile(values, 0.05);
-
-export function sidesToKeep(sheet: Sheet, { traces }: Fit, plain: Plain): (Trace | null)[] {
-  const sound = traces.map((trace, side) => {
-    if (!trace) return null;
-    const placeOf = (point: Point) => sheet.flatOf(point)[axisOfSide(side)];
-    const places = trace.points.map(placeOf);
-    if (trace.writingBeyond > A_WORD) return null;
-    if (quantile(places, 0.8) - quantile(places, 0.2) > STRAIGHT_EDGE) return null;
-    const ends = [plain.sides[side][0], plain.sides[side][plain.sides[side].length - 1]];
-    const meetsCorners = ends.every(
-      (end) => Math.abs(placeOf(end) - quantile(places, 0.5)) < AT_THE_CORNER,
-    );
-    return plain.isChosen && !(plain.isPage && meetsCorners) ? null : trace;
-  });
-  if (plain.isPage || sound.every(Boolean)) return sound;
-  const clear = sound.map((trace) =>
-    trace && trace.seen > CLEARLY_SEEN && trace.contrast > CLEAR_CONTRAST ? trace : null,
-  );
-  return clear;
-}
+const TOUCHING = 0.012;
+const NOTICEABLE_BOW = 0.012;
 
 /** The share of all strokes that must come level, and the least weight of them. */
 const LEAST_GAIN = 0.12;
 const FEWEST_GAINED = 6;
+/** In radians, as a root mean square. Nobody sees less, and a flatbed scanner leaves as much. */
+const NOTICEABLE_SLOPE = 0.016;
 
-function linesAreBent(sheet: Sheet, { strokes }: Fit): boolean {
-  let [total, gained] = [0, 0];
-  for (const stroke of strokes) {
-    const [before, after] = [stroke.along[stroke.axis], sheet.slopeOf(stroke)];
-    total += stroke.weight;
-    gained += stroke.weight * (belief(after, 1.5 * STROKE_NOISE) - belief(before, 1.5 * STROKE_NOISE));
+const isClear = (trace: Trace, least: typeof ALONE) =>
+  trace.seen > least.seen && trace.contrast > least.contrast;
+
+const outwardsOf = (points: Point[], side: number) =>
+  points.map((point) => OUTWARD[side] * point[axisOfSide(side)]);
+
+function isEdge(sheet: Sheet, trace: Trace, side: number, plain: Plain): boolean {
+  const places = outwardsOf(trace.points.map(sheet.flatOf), side);
+  const [inner, middle, outer] = quantiles(places, [0.2, 0.5, 0.8]);
+  if (trace.writingBeyond > A_WORD || outer - inner > STRAIGHT_EDGE) return false;
+  if (!plain.isPage) return !plain.isChosen;
+  const ends = [plain.sides[side][0], plain.sides[side][plain.sides[side].length - 1]];
+  if (plain.isChosen) {
+    const corners = outwardsOf(ends.map(sheet.flatOf), side);
+    return corners.every((corner) => Math.abs(corner - middle) < AT_THE_CORNER);
   }
-  const left = quantileBy(strokes, 0.5, (s) => Math.abs(sheet.slopeOf(s)), (s) => s.weight);
-  const was = quantileBy(strokes, 0.75, (s) => Math.abs(s.along[s.axis]), (s) => s.weight);
-  globalThis.NOTE += ` n${total.toFixed(0)} g${(gained / total).toFixed(2)} left${(left*57).toFixed(2)} was${(was*57).toFixed(2)}`;
-  return gained > Math.max(FEWEST_GAINED, LEAST_GAIN * total);
+  // What runs wholly inside the page that was found is a rule or a banner, unless the desk shows.
+  const reach = Math.max(...outwardsOf(trace.points, side)) - outwardsOf(ends, side)[0];
+  return reach > -TOUCHING || (isClear(trace, ALONE) && trace.changeBeyond < EVEN_DESK);
 }
 
-export function isWorthFlattening(sheet: Sheet, fit: Fit, kept: (Trace | null)[], plain: Plain): boolean {
-  const bows = kept.map((trace, side) => trace ? spreadOf(trace.points.map((point) => point[axisOfSide(side)])) : 0);
-  globalThis.NOTE += ` bow${(100*Math.max(...bows)).toFixed(1)}`;
-  const isBent = linesAreBent(sheet, fit);
-  return isBent || (kept.every(Boolean) && (!plain.isPage || Math.max(...bows) > 3 * NOTICEABLE));
+/** The traces that the scan is cut along. */
+export function sidesToKeep(sheet: Sheet, { traces }: Fit, plain: Plain): Fit['traces'] {
+  const edges = traces.map((trace, side) =>
+    trace && isEdge(sheet, trace, side, plain) ? trace : null,
+  );
+  if (plain.isPage) return edges;
+  const all = edges.filter((edge) => edge !== null);
+  const together = {
+    ...all[0],
+    seen: Math.min(...all.map(({ seen }) => seen)),
+    contrast: all.reduce((sum, { contrast }) => sum + contrast, 0) / 4,
+  };
+  if (all.length === 4 && isClear(together, AMONG_FOUR)) return edges;
+  return edges.map((edge) => (edge && isClear(edge, ALONE) ? edge : null));
+}
+
+/** Handwriting slopes too, but no sheet brings all of it level. */
+function linesAreBent(sheet: Sheet, { strokes }: Fit): boolean {
+  let [total, gained, squares] = [0, 0, 0];
+  for (const stroke of strokes) {
+    const before = stroke.along[stroke.axis];
+    const [wasLevel, isLevel] = [before, sheet.slopeOf(stroke)].map((slope) =>
+      belief(slope, 1.5 * STROKE_NOISE),
+    );
+    total += stroke.weight;
+    gained += stroke.weight * (isLevel - wasLevel);
+    squares += stroke.weight * isLevel * before * before;
+  }
+  return (
+    gained > Math.max(FEWEST_GAINED, LEAST_GAIN * total) && squares > total * NOTICEABLE_SLOPE ** 2
+  );
+}
+
+/** A whole sheet is worth it for its edges alone, if they are bowed or were not found before. */
+export function isWorthFlattening(
+  sheet: Sheet,
+  fit: Fit,
+  edges: Fit['traces'],
+  plain: Plain,
+): boolean {
+  if (linesAreBent(sheet, fit)) return true;
+  if (!edges.every((edge) => edge !== null)) return false;
+  const bows = edges.map(({ points }, side) => {
+    const [inner, outer] = quantiles(outwardsOf(points, side), [0.05, 0.95]);
+    return outer - inner;
+  });
+  return !plain.isPage || Math.max(...bows) > NOTICEABLE_BOW;
 }
 
 /** Neighbouring points may part or close up by this factor. More is a fold, or a failed fit. */

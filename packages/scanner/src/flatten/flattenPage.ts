@@ -9,7 +9,7 @@ import type { Steps } from '../steps';
 import { isSound, isWorthFlattening, sidesToKeep } from './decide';
 import { meshOf } from './meshOf';
 import { Sheet } from './Sheet';
-import { OUTWARD, boxOf, fitSheet, sidesOf } from './survey';
+import { FIRST_PASSES, LAST_PASSES, OUTWARD, boxOf, fitSheet, sidesOf } from './survey';
 
 export const FLATTENING_LONG_EDGE = 1500;
 
@@ -18,6 +18,8 @@ const MARGIN = 0.14;
 /** Clears the blur of an edge, and its small ripples. In long edges of the picture. */
 const INSET = 0.003;
 const PIECES = 12;
+/** Of the photo: the blur of its frame, which must not pass for an edge. */
+const RIM = 0.004;
 
 export interface FlatteningJob {
   photo: Photo;
@@ -34,10 +36,12 @@ export function surroundingsOf({ corners, skew, fan, crop }: Framing): Recipe {
   return { corners, skew, fan, crop, rotation: 0, region, filter: 'original' };
 }
 
+/** With alpha 0 beyond the photo. */
 function* withPhotoMarked(picture: Pixels, toPhoto: readonly number[]): Steps<Pixels> {
   const { width, height } = picture;
   const data = picture.data.slice();
-  const m = chain(invert(squareToRect(picture)), toPhoto);
+  const inner = { x: RIM, y: RIM, width: 1 - 2 * RIM, height: 1 - 2 * RIM };
+  const m = chain(invert(squareToRect(picture)), toPhoto, invert(squareToRect(inner)));
   for (let y = 0.5, at = 3; y < height; y++) {
     for (let x = 0.5; x < width; x++, at += 4) {
       const depth = m[6] * x + m[7] * y + m[8];
@@ -78,9 +82,12 @@ export function* flattenPage(picture: Pixels, job: FlatteningJob): Steps<Framing
 
   const sheet = new Sheet(size, planeInSpace(photo, toPhoto));
   const plain = { sides: plainSides, isPage: framing.corners !== null, isChosen };
-  const fit = yield* fitSheet(yield* withPhotoMarked(picture, view.toPhoto), sheet, plain);
+  const marked = yield* withPhotoMarked(picture, view.toPhoto);
+  const rough = yield* fitSheet(marked, sheet, plain, FIRST_PASSES);
+  const mayBeSheet = !plain.isPage && rough.traces.filter(Boolean).length >= 3;
+  if (!mayBeSheet && !isWorthFlattening(sheet, rough, rough.traces, plain)) return null;
+  const fit = yield* fitSheet(marked, sheet, plain, LAST_PASSES, rough);
   const kept = sidesToKeep(sheet, fit, plain);
-  if (globalThis.DBG) globalThis.DBG({ sheet, fit, kept, unit });
   if (!isWorthFlattening(sheet, fit, kept, plain)) return null;
 
   const sides = sidesOf(sheet, plainSides, kept).map((place, side) =>
@@ -88,13 +95,20 @@ export function* flattenPage(picture: Pixels, job: FlatteningJob): Steps<Framing
   );
   const box = boxOf(sides);
   const toPlain = undone(sheet.flatOf);
-  const inPhoto = (point: Point) => transform(toPhoto, toPlain(transform(squareToRect(box), point)));
+  const inPhoto = (point: Point) =>
+    transform(toPhoto, toPlain(transform(squareToRect(box), point)));
   const hasNewCorners = !isChosen && kept.some(Boolean);
   const corners = WHOLE_QUAD.map((corner) => insideImage(inPhoto(corner))) as Quad;
   const { skew, fan, crop, rotation } = framing;
   const page: Framing = hasNewCorners
     ? { corners, rotation: 0 }
-    : { corners: framing.corners, ...(skew && { skew }), ...(fan && { fan }), ...(crop && { crop }), rotation: 0 };
+    : {
+        corners: framing.corners,
+        ...(skew && { skew }),
+        ...(fan && { fan }),
+        ...(crop && { crop }),
+        rotation: 0,
+      };
 
   const straight = viewOf(photo, page);
   const toPage = invert(straight.toPhoto);

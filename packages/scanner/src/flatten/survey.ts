@@ -34,9 +34,12 @@ interface Pass {
   tolerances: number[];
 }
 
-const PASSES: Pass[] = [
+/** Enough to tell a flat page from a curved one. */
+export const FIRST_PASSES: Pass[] = [
   { strokes: { length: 3, steepest: 0.6 }, tolerances: [30, 14, 7, 4, 3] },
   { strokes: { length: 3, steepest: 0.3 }, reach: 0.12, tolerances: [16, 8, 4, 3] },
+];
+export const LAST_PASSES: Pass[] = [
   { reach: 0.08, tolerances: [12, 6, 3] },
   { strokes: { length: 4, steepest: 0.15 }, reach: 0.04, tolerances: [6, 3, 2] },
 ];
@@ -79,15 +82,24 @@ function searchesOf(terrain: Terrain, sides: Sides, known: boolean[], reach: num
   });
 }
 
-export function* fitSheet(picture: Pixels, sheet: Sheet, { sides: plainSides, isPage }: Plain): Steps<Fit> {
-  const fit: Fit = { strokes: [], traces: [null, null, null, null] };
-  for (const { strokes, reach, tolerances } of PASSES) {
+export function* fitSheet(
+  picture: Pixels,
+  sheet: Sheet,
+  { sides: plainSides, isPage }: Plain,
+  passes: Pass[],
+  before?: Fit,
+): Steps<Fit> {
+  const fit: Fit = { strokes: [], traces: [null, null, null, null], ...before };
+  for (const { strokes, reach, tolerances } of passes) {
     const sides = sidesOf(sheet, plainSides, fit.traces);
     const known = fit.traces.map((trace) => isPage || trace !== null);
     const margins = known.map((isKnown) => (reach && isKnown ? reach + 0.03 : 0));
     const span = longEdgeOf(boxOf(sides));
     const area = boxOf(sides.map((place, side) => place + OUTWARD[side] * margins[side] * span));
-    const longEdge = Math.min(longEdgeOf(area) * Math.max(longEdgeOf(picture), 1100), CHART_LONG_EDGE);
+    const longEdge = Math.min(
+      longEdgeOf(area) * Math.max(longEdgeOf(picture), 1100),
+      CHART_LONG_EDGE,
+    );
     const chart = yield* chartOf(picture, sheet, area, longEdge);
     if (reach) {
       const terrain = yield* terrainOf(chart);
@@ -97,7 +109,11 @@ export function* fitSheet(picture: Pixels, sheet: Sheet, { sides: plainSides, is
       }
     }
     if (strokes)
-      fit.strokes = yield* findStrokes(chart, boxOf(sidesOf(sheet, plainSides, fit.traces)), strokes);
+      fit.strokes = yield* findStrokes(
+        chart,
+        boxOf(sidesOf(sheet, plainSides, fit.traces)),
+        strokes,
+      );
     yield* sheet.fit(fit.strokes, fit.traces, tolerances);
   }
   return fit;

@@ -61,7 +61,12 @@ export function* terrainOf(chart: Chart): Steps<Terrain> {
     plainOf: ([x, y]) => chart.plainOf(x * shrink, (y * chart.height) / height),
     writtenBox(share) {
       const at = (axis: 'x' | 'y', part: number) =>
-        quantileBy(written, part, (cell) => cell[axis], (cell) => cell.amount);
+        quantileBy(
+          written,
+          part,
+          (cell) => cell[axis],
+          (cell) => cell.amount,
+        );
       const [x, y] = [at('x', share), at('y', share)];
       return { x, y, width: at('x', 1 - share) - x, height: at('y', 1 - share) - y };
     },

@@ -19,6 +19,8 @@ export interface SideSearch {
 export interface Trace extends Edge {
   /** The share of the side along which it was seen, leaving aside what lies beyond the photo. */
   seen: number;
+  /** How much the colour changes again further out, as it does beyond a banner: 0 to 1. */
+  changeBeyond: number;
   /** The writing on paper beyond it, in cells. */
   writingBeyond: number;
 }
@@ -84,8 +86,10 @@ export function* traceSide(terrain: Terrain, side: number, search: SideSearch): 
     return (size * (0.85 + Math.min(0.15, size / 400))) / (size + CLEAR_STEP);
   }
 
-  function contrastAt(leg: number, depth: number): number {
-    const [inside, outside] = [-3, FAR].map((by) => pixelAt((leg + 0.5) * LEG, depth + by));
+  function contrastAt(leg: number, depth: number, near = -3, far = FAR): number {
+    const inside = pixelAt((leg + 0.5) * LEG, depth + near);
+    const outside = pixelAt((leg + 0.5) * LEG, depth + far);
+    if (!isShown[outside] && near > 0) return 0;
     const change = Math.hypot(
       (ground[inside] - ground[outside]) / 2,
       blue[inside] - blue[outside],
@@ -107,7 +111,8 @@ export function* traceSide(terrain: Terrain, side: number, search: SideSearch): 
     const turned = new Int8Array(depths * SLOPES);
     for (let from = 0; from < depths; from++) {
       // Beyond a bar or a rule the paper goes on, and within a line on the desk there is none.
-      const worth = paper[pixelAt((leg + 0.5) * LEG, from - 5)] * (0.6 + 0.4 * contrastAt(leg, from));
+      const worth =
+        paper[pixelAt((leg + 0.5) * LEG, from - 5)] * (0.6 + 0.4 * contrastAt(leg, from));
       const stray = expected === undefined ? 0 : STRAY_COST * Math.abs(from - expected);
       const cost = stray + WRITING_COST * Math.min(4, lost[from]);
       for (let way = 0; way < SLOPES; way++) {
@@ -120,7 +125,8 @@ export function* traceSide(terrain: Terrain, side: number, search: SideSearch): 
         }
         const edge = edgeAlong(leg, from, slope);
         const state = (from + slope) * SLOPES + way;
-        next[state] = best + (edge < 0 ? UNSEEN : edge * worth) - cost - SLOPE_COST * Math.abs(slope);
+        next[state] =
+          best + (edge < 0 ? UNSEEN : edge * worth) - cost - SLOPE_COST * Math.abs(slope);
         turned[state] = bestTurn;
       }
     }
@@ -130,7 +136,7 @@ export function* traceSide(terrain: Terrain, side: number, search: SideSearch): 
     yield;
   }
 
-  const trace: Trace = { points: [], seen: 0, contrast: 0, writingBeyond: 0 };
+  const trace: Trace = { points: [], seen: 0, contrast: 0, changeBeyond: 0, writingBeyond: 0 };
   let shown = 0;
   let state = totals.reduce((best, total, at) => (total > totals[best] ? at : best), 0);
   for (let leg = legs - 1; leg >= 0; leg--) {
@@ -142,10 +148,12 @@ export function* traceSide(terrain: Terrain, side: number, search: SideSearch): 
     if (edge > SEEN) {
       trace.points.unshift(terrain.plainOf(placeOf((leg + 0.5) * LEG, from + slope / 2)));
       trace.contrast += contrastAt(leg, from);
+      trace.changeBeyond += contrastAt(leg, from, 4, 2 * FAR);
     }
     state = from * SLOPES + slope + STEEPEST + turns[leg][state];
   }
   trace.seen = trace.points.length / Math.max(shown, legs / 2);
   trace.contrast /= Math.max(1, trace.points.length);
+  trace.changeBeyond /= Math.max(1, trace.points.length);
   return trace;
 }

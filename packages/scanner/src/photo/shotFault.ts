@@ -9,12 +9,12 @@ export const SHOT_LONG_EDGE = 1024;
 
 const GREEN = 1;
 const CELL = 16;
-/** A stroke is measured against the ground this far away, and against its nearest neighbours. */
+/** A stroke is measured against the ground this far away. */
 const REACH = 6;
 const FAINTEST_MARK = 0.08;
 const FEWEST_MARKS = 25;
-/** The share of a stroke's depth that shows within a pixel of its middle, in the crisper strokes. */
-const LEAST_CRISPNESS = 0.2;
+/** The share of its depth by which a crisp stroke darkens from one pixel to the next. */
+const LEAST_CRISPNESS = 0.26;
 const BURNT_OUT = 248;
 /** Paper this light is simply white. */
 const WHITE_PAPER = 232;
@@ -56,18 +56,19 @@ function readCell({ data, width }: Pixels, first: number): Cell {
 function isBlurred(cells: Cell[]): boolean {
   const ways = [0, 1, 2, 3].map((way) => cells.flatMap(({ crispness }) => crispness[way] ?? []));
   const judged = ways.filter(({ length }) => length >= FEWEST_MARKS);
-  globalThis.NOTE = judged.map((marks) => quantile(marks, 0.7).toFixed(2)).join(' ');
-  return judged.some((marks) => quantile(marks, 0.7) < (globalThis.LC ?? LEAST_CRISPNESS));
+  return judged.some((marks) => quantile(marks, 0.7) < LEAST_CRISPNESS);
 }
 
 /** Bright light alone leaves the ink dark. */
 function hasGlare(cells: Cell[]): boolean {
   const marked = cells.filter(({ crispness }) => crispness.some((way) => way !== null));
-  const burnt = marked.filter(({ lightest }) => lightest >= BURNT_OUT);
+  const burnt = marked.filter(({ lightest }) => lightest >= WHITE_PAPER);
   const others = marked.filter(({ lightest }) => lightest < WHITE_PAPER);
   const blank = cells.filter(({ darkest }) => darkest >= BURNT_OUT);
-  if (blank.length < LEAST_GLARE * cells.length || others.length < marked.length / 2) return false;
-  const [under, elsewhere] = [burnt, others].map((some) => median(some.map(({ darkest }) => darkest)));
+  if (blank.length < LEAST_GLARE * cells.length || others.length < marked.length / 3) return false;
+  const [under, elsewhere] = [burnt, others].map((some) =>
+    median(some.map(({ darkest }) => darkest)),
+  );
   return burnt.length >= FEWEST_MARKS / 2 && under > Math.max(elsewhere + WASHED_OUT, 170);
 }
 

@@ -19,7 +19,9 @@ interface Props {
 function isScanned({ recipe }: QuestionImage): boolean {
   if (!recipe) return false;
   return (
-    recipe.filter !== 'original' || isLevelled(recipe) || Boolean(recipe.corners ?? recipe.region)
+    recipe.filter !== 'original' ||
+    isLevelled(recipe) ||
+    Boolean(recipe.corners ?? recipe.mesh ?? recipe.region)
   );
 }
 

@@ -12,6 +12,7 @@ import { SCAN_FILTERS, type Quad, type Recipe, type ScanFilter } from '@mistake-
 import Crop from 'lucide-react-native/icons/crop';
 import Maximize from 'lucide-react-native/icons/maximize';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
@@ -34,6 +35,7 @@ import { useLayoutSize } from '../useLayoutSize';
 import { useTask } from '../useTask';
 import { CropStage } from './CropStage';
 import { ResultPreview } from './ResultPreview';
+import { useFlattening } from './useFlattening';
 import { usePreview } from './usePreview';
 
 export interface CropStart {
@@ -41,6 +43,8 @@ export interface CropStart {
   source: Source;
   uri: string;
   recipe: Recipe;
+  /** The recipe's framing, where the scanner has just found it. */
+  found?: Framing;
 }
 
 interface Props extends CropStart {
@@ -62,6 +66,8 @@ function hintFor(recipe: Recipe, isPreviewing: boolean): string {
   const { corners, region, filter } = recipe;
   if (isPreviewing && filter === 'no-pen') return 'Red and blue ink is left out.';
   if (isPreviewing) return 'This is how it will be saved.';
+  if (recipe.mesh) return 'The curved page is flattened. Drag to adjust.';
+  if (recipe.crop) return 'This part is kept and levelled.';
   if (corners || region) return 'Drag a corner or a side to adjust.';
   return isLevelled(recipe)
     ? 'The whole photo is kept and levelled.'
@@ -80,7 +86,10 @@ export function CropScreen({
   const styles = useStyles();
   const { value: recipe, change, canUndo, undo } = useUndoable(start.recipe);
   const { rotation, filter } = recipe;
-  const preview = usePreview(files, source, recipe);
+  const [found, setFound] = useState(start.found);
+  const { shown, ...flattening } = useFlattening(files, source, recipe, found);
+  const drawn = usePreview(files, source, shown);
+  const preview = { ...drawn, isStale: drawn.isStale || flattening.isWorking };
   const [stage, onStageLayout] = useLayoutSize();
   const [wantsPreview, setWantsPreview] = useState(false);
   const isSideBySide = useIsTablet();
@@ -89,11 +98,18 @@ export function CropScreen({
   const saving = useTask();
   const problem = saving.problem ?? finding.problem ?? preview.problem;
 
-  const outline = useMemo(() => outlineOf(source, recipe), [source, recipe]);
+  const outline = useMemo(() => outlineOf(source, shown), [source, shown]);
   const onOutline = useCallback(
     (moved: Quad, nudged?: number) =>
-      change((last) => ({ ...framingOfOutline(source, moved, last), filter: last.filter }), nudged),
-    [change, source],
+      change(
+        ({ filter, ...last }) => ({
+          ...framingOfOutline(source, moved, { ...last, corners: last.corners ?? shown.corners }),
+          ...(last.mesh === null && { mesh: null }),
+          filter,
+        }),
+        nudged,
+      ),
+    [change, source, shown.corners],
   );
 
   function reframe(framing: Framing) {
@@ -108,13 +124,31 @@ export function CropScreen({
 
   async function use() {
     if (filter !== start.recipe.filter) rememberFilter(filter).catch(showProblem);
-    await onUse(recipe);
+    await onUse(await flattening.settled());
   }
 
-  const find = (): void => finding.run(async () => reframe(await findFraming(files, source)));
+  async function find() {
+    const framing = await findFraming(files, source);
+    setFound(framing);
+    reframe(framing);
+  }
+
+  /** A box is a part of the flat page, so it becomes an outline of its own first. */
+  function switchFlattening() {
+    const { mesh, ...plain } = recipe.region
+      ? { ...framingOfOutline(source, outline, recipe), filter, mesh: recipe.mesh }
+      : recipe;
+    change(() => (mesh === null ? plain : { ...plain, mesh: null }));
+  }
+
   const tools = [
-    { icon: WandSparkles, label: 'Auto', onPress: find },
-    { icon: Maximize, label: 'Whole photo', onPress: () => reframe(WHOLE_PHOTO) },
+    { icon: WandSparkles, label: 'Auto', onPress: () => finding.run(find) },
+    {
+      icon: Maximize,
+      label: 'Whole photo',
+      onPress: () => reframe({ ...WHOLE_PHOTO, mesh: null }),
+    },
+    { icon: ScrollText, label: 'Flatten', isOn: recipe.mesh !== null, onPress: switchFlattening },
     { icon: RotateCw, label: 'Rotate', repeats: true, onPress: () => change(turnedClockwise) },
     isPreviewing && { icon: Crop, label: 'Crop', onPress: () => setWantsPreview(false) },
   ];
@@ -124,7 +158,7 @@ export function CropScreen({
         <Banner tone="rose" message={problem} />
       ) : (
         <Hint centred aria-live="polite" maxFontSizeMultiplier={1.3}>
-          {finding.busy ? 'Looking for the page…' : hintFor(recipe, wantsPreview)}
+          {finding.busy ? 'Looking for the page…' : hintFor(shown, wantsPreview)}
         </Hint>
       )}
       <Row stretch>

@@ -11,9 +11,7 @@ export async function cropStartOf(
   from: Recipe | Pick<Recipe, 'rotation'>,
 ): Promise<CropStart> {
   const { uri } = await inputOf(files, source);
-  const recipe =
-    'filter' in from
-      ? from
-      : { ...(await findFraming(files, source)), ...from, filter: await lastFilter() };
-  return { files, source, uri, recipe };
+  if ('filter' in from) return { files, source, uri, recipe: from };
+  const found = await findFraming(files, source);
+  return { files, source, uri, found, recipe: { ...found, ...from, filter: await lastFilter() } };
 }

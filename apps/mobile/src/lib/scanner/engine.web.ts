@@ -39,6 +39,7 @@ const scanner: Scanner = {
   measure: remote('measure'),
   slice: remote('slice'),
   find: remote('find'),
+  fault: remote('fault'),
   render: remote('render'),
   layout: remote('layout'),
   release: remote('release'),

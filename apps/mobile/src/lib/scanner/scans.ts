@@ -117,6 +117,7 @@ export function saveScans(
   files: ImageFiles,
   source: StoredPhoto,
   recipes: Recipe[],
+  options: JobOptions = { isUrgent: true },
 ): Promise<Scan[]> {
   return withScanner(
     (scanner) =>
@@ -125,7 +126,7 @@ export function saveScans(
         for (const recipe of recipes) scans.push(await save(scanner, tracked, source, recipe));
         return scans;
       }),
-    { isUrgent: true },
+    options,
   );
 }
 
