@@ -15,6 +15,7 @@ import { WHOLE_QUAD, fitWithin, longEdgeOf } from '../geometry/view';
 import { inspectPhoto } from '../photo/inspect';
 import { PhotoError, type PhotoProblem } from '../photo/photoError';
 import { openWithinLimit, type PhotoInput } from '../photo/photoInput';
+import { needsDarkGround, onDarkGround } from './backdrop';
 import type { Host } from './host';
 import { OutOfMemory } from './skia';
 
@@ -55,13 +56,19 @@ export async function openPhoto(host: Host, input: PhotoInput): Promise<OpenPhot
   const toImage = TO_STORED[decoded.orientation];
   const toStoredPixels = chain(invert(squareToRect(size)), toImage, squareToRect(decoded.size));
   const copies = new Map<number, Copy>();
+  let isOnDark: boolean | undefined;
 
   async function copyOf(part: Rect, longEdge: number): Promise<Copy> {
     const corners = transformQuad(chain(squareToRect(part), toStoredPixels), WHOLE_QUAD);
     const stored = boundsOf(corners.map(([x, y]) => [Math.round(x), Math.round(y)]));
     const fitted = fitWithin(stored, longEdge);
     const image = await decoded.copy(stored, fitted).catch(undecodable);
-    return { image, toImage, scale: longEdgeOf(fitted) / longEdgeOf(part) };
+    isOnDark ??= format !== 'jpg' && (await needsDarkGround(host, image));
+    return {
+      image: isOnDark ? await onDarkGround(host, image) : image,
+      toImage,
+      scale: longEdgeOf(fitted) / longEdgeOf(part),
+    };
   }
 
   return {

@@ -14,8 +14,11 @@ const USUAL_FOCAL_LENGTH = 27;
 const FOCAL_SCATTER = 0.35;
 /** How far from square a real page's corners come out, given corners that are a little off. */
 const COSINE_NOISE = 0.012;
-/** The A sizes. They only decide what the corners leave open. */
-const USUAL_PAPER = Math.SQRT2;
+/** The A sizes and US Letter. They only decide what the corners leave open. */
+const USUAL_PAPERS = [
+  { ratio: Math.SQRT2, cost: 0 },
+  { ratio: 11 / 8.5, cost: 0.15 },
+];
 const PAPER_NOISE = 0.015;
 const ON_FRAME = 0.003;
 const OTHER_PAPER_COST = 2.2;
@@ -46,8 +49,11 @@ function shapeInSpace(corners: Quad, photo: Size, focalLength: number): Shape {
 }
 
 function paperCost(ratio: number): number {
-  const off = Math.abs(Math.log(ratio)) - Math.log(USUAL_PAPER);
-  return Math.min(OTHER_PAPER_COST, (off / PAPER_NOISE) ** 2);
+  const costs = USUAL_PAPERS.map((paper) => {
+    const off = Math.abs(Math.log(ratio)) - Math.log(paper.ratio);
+    return paper.cost + (off / PAPER_NOISE) ** 2;
+  });
+  return Math.min(OTHER_PAPER_COST, ...costs);
 }
 
 /** A page that runs off the frame shows only a part, which has no usual proportions. */

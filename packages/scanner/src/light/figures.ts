@@ -4,7 +4,7 @@ import type { Packed } from '../pixels';
 import { median } from '../quantile';
 import type { Steps } from '../steps';
 import { LAST_LEVEL, LevelQueue } from './LevelQueue';
-import { blueOf, packedOf, redOf, sumOf } from './packed';
+import { blueOf, packedOf, redOf, sumOf, withSum } from './packed';
 
 /** Below this share of the light expected there, a pixel is a figure. */
 const FIGURE_LIGHT = 0.96;
@@ -75,13 +75,6 @@ function isCrisp(pixels: Int32Array, at: number, stride: number): boolean {
   return (
     near > CRISP_EDGE * Math.abs(sumOf(pixels[at + 3 * stride]) - sumOf(pixels[at - 3 * stride]))
   );
-}
-
-function withSum(pixel: number, sum: number): number {
-  const [red, blue] = [redOf(pixel), blueOf(pixel)];
-  const brightest = Math.max(red, blue, sumOf(pixel) - red - blue, 1);
-  const gain = Math.min(sum / (sumOf(pixel) + 1), 255 / brightest);
-  return packedOf(sumOf(pixel) * gain, red * gain, blue * gain);
 }
 
 /**

@@ -9,6 +9,14 @@ export const sumOf = (pixel: number): number => pixel >> 16;
 export const redOf = (pixel: number): number => (pixel >> 8) & 255;
 export const blueOf = (pixel: number): number => pixel & 255;
 
+/** The same colour at another brightness. */
+export function withSum(pixel: number, sum: number): number {
+  const [red, blue] = [redOf(pixel), blueOf(pixel)];
+  const brightest = Math.max(red, blue, sumOf(pixel) - red - blue, 1);
+  const gain = Math.min(sum / (sumOf(pixel) + 1), 255 / brightest);
+  return packedOf(sumOf(pixel) * gain, red * gain, blue * gain);
+}
+
 export function* pack({ data, width, height }: Pixels): Steps<Packed> {
   const pixels = new Int32Array(width * height);
   for (let y = 0, at = 0; y < height; y++) {
