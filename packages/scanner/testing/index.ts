@@ -1,4 +1,5 @@
 export { examPage, type ExamPage, type ExamPageOptions, type ExamQuestion } from './examPage';
+export { group, handwrite, print, widthOf, wrap, type Drawing, type Face } from './lettering';
 export { photographed, type Photo, type PhotoOptions } from './photographed';
 export { seededRandom, type Random } from './random';
 export { smallCopy } from './smallCopy';

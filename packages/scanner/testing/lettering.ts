@@ -15,6 +15,9 @@ const FONT_FILES = {
   italic: 'stix-two-text/files/stix-two-text-latin-400-italic.woff',
   bold: 'stix-two-text/files/stix-two-text-latin-700-normal.woff',
   hand: 'caveat/files/caveat-latin-400-normal.woff',
+  chinese: 'zcool-xiaowei/files/zcool-xiaowei-chinese-simplified-400-normal.woff',
+  korean: 'nanum-gothic/files/nanum-gothic-korean-400-normal.woff',
+  hebrew: 'noto-sans-hebrew/files/noto-sans-hebrew-hebrew-400-normal.woff',
 };
 export type Face = keyof typeof FONT_FILES;
 export const PRINT_COLOUR = '#16171b';
@@ -66,6 +69,11 @@ function ideograph(character: string, x: number, y: number, size: number): opent
 }
 
 function runsOf(text: string, face: Face): { text: string; face: Face }[] {
+  // These fonts hold their own script alone.
+  if (face === 'chinese' || face === 'korean' || face === 'hebrew')
+    return text
+      .split(/([ -~]+)/)
+      .map((run, index) => ({ text: run, face: index % 2 ? 'regular' : face }));
   return text
     .split(VARIABLE)
     .flatMap((part, index) =>
@@ -75,10 +83,12 @@ function runsOf(text: string, face: Face): { text: string; face: Face }[] {
     );
 }
 
+const isMadeUp = ({ text, face }: { text: string; face: Face }): boolean =>
+  face !== 'chinese' && IDEOGRAPH.test(text);
+
 export function widthOf(text: string, size: number, face: Face = 'regular'): number {
   return runsOf(text, face).reduce(
-    (sum, run) =>
-      sum + (IDEOGRAPH.test(run.text) ? size : fontOf(run.face).getAdvanceWidth(run.text, size)),
+    (sum, run) => sum + (isMadeUp(run) ? size : fontOf(run.face).getAdvanceWidth(run.text, size)),
     0,
   );
 }
@@ -95,7 +105,7 @@ export function print(
   const path = new opentype.Path();
   for (const run of runsOf(text, face)) {
     path.extend(
-      IDEOGRAPH.test(run.text)
+      isMadeUp(run)
         ? ideograph(run.text, x, y, size)
         : fontOf(run.face).getPath(run.text, x, y, size),
     );
@@ -131,11 +141,17 @@ export function handwrite(
 }
 
 /** Breaks text into lines: the first at most `firstWidth` wide, the others `width`. */
-export function wrap(text: string, size: number, firstWidth: number, width: number): string[] {
+export function wrap(
+  text: string,
+  size: number,
+  firstWidth: number,
+  width: number,
+  face?: Face,
+): string[] {
   const lines = [''];
   for (const word of text.split(/(?<=[ \u4e00-\u9fff])/)) {
     const room = lines.length === 1 ? firstWidth : width;
-    if (widthOf((lines[lines.length - 1] + word).trimEnd(), size) > room) lines.push(word);
+    if (widthOf((lines[lines.length - 1] + word).trimEnd(), size, face) > room) lines.push(word);
     else lines[lines.length - 1] += word;
   }
   return lines.map((line) => line.trimEnd());
