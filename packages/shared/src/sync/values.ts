@@ -24,7 +24,11 @@ export function jsonBytes(value: unknown): number {
 
 export function nestsDeeperThan(levels: number, value: unknown): boolean {
   if (value === null || typeof value !== 'object') return false;
-  return levels === 0 || Object.values(value).some((inner) => nestsDeeperThan(levels - 1, inner));
+  if (levels === 0) return true;
+  for (const key in value) {
+    if (nestsDeeperThan(levels - 1, (value as Record<string, unknown>)[key])) return true;
+  }
+  return false;
 }
 
 /** Nothing, `false`, or a text, list or object with nothing in it. */

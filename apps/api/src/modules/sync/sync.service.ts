@@ -1,4 +1,5 @@
 // Takes in a device's changes, and hands out everyone's in the order that they were written.
+import { setImmediate } from 'node:timers/promises';
 import { admitPush, countRecords, LIMITS, LIST_KINDS } from '@mistake-journal/shared';
 import type { ListKind, PullAnswer, PullQuery, Rejection } from '@mistake-journal/shared';
 import type { PushAnswer, UncheckedPush } from '@mistake-journal/shared';
@@ -19,12 +20,15 @@ export async function pushChanges(account: UserDocument, push: UncheckedPush): P
   if (countRecords(push) > LIMITS.pushRecords) {
     throw new ApiError(413, 'too_large', `A push can hold at most ${LIMITS.pushRecords} records.`);
   }
-  const { admitted, rejected } = admitPush(push, account.profile, Date.now());
-  let turnedAway: Rejection[] = [];
-  const receipt = await writeAsOwner(account._id, async (write) => {
-    turnedAway = await storeChanges(admitted, write);
+  // The records are checked while the database takes the owner's lock.
+  const checking = setImmediate().then(() => admitPush(push, account.profile, Date.now()));
+  let rejected: Rejection[] = [];
+  const writing = writeAsOwner(account._id, async (write) => {
+    const checked = await checking;
+    rejected = [...checked.rejected, ...(await storeChanges(checked.admitted, write))];
   });
-  return { rejected: [...rejected, ...turnedAway], receipt };
+  const [receipt] = await Promise.all([writing, checking]);
+  return { rejected, receipt };
 }
 
 interface Page {

@@ -7,6 +7,7 @@ import {
   type Change,
   type Rejection,
 } from '@mistake-journal/shared';
+import type { SyncKind } from '@mistake-journal/shared';
 import type { Journal } from '../../storage/Journal';
 import { localCopy, putQueued, putSynced } from './changes';
 import { CLOCK_TOLERANCE_MS, keepReceipt } from './progress';
@@ -16,6 +17,10 @@ import { isRefusal, type SyncServer } from './SyncServer';
 // Leaves room for the punctuation around the records.
 const BATCH_BYTES = LIMITS.pushBytes - 2048;
 const TOO_LARGE = `A question can hold at most ${LIMITS.pushBytes / 2 ** 20} MB of text and covers.`;
+const SENDING_ORDER: SyncKind[] = [
+  ...SYNC_KINDS.filter((kind) => kind !== 'reviewLogs'),
+  'reviewLogs',
+];
 
 /** It names the edit, so that a refused record is tried again once it is edited. */
 const editOf = ({ kind, record }: Change): string =>
@@ -44,10 +49,25 @@ export class Outbox {
   }
 
   private *sendable(): Generator<Change> {
-    for (const kind of SYNC_KINDS) {
-      for (const record of this.journal.unsynced(kind)) {
+    for (const change of this.queued()) if (!this.refusals.has(editOf(change))) yield change;
+  }
+
+  /**
+   * A question travels right behind its own logs. Other devices can then show the first questions
+   * of a long push at once, and the server need not read their logs back.
+   */
+  private *queued(): Generator<Change> {
+    const { journal } = this;
+    const isQueued = (kind: SyncKind, id: string): boolean => !!journal.entry(kind, id)?.unsynced;
+    for (const kind of SENDING_ORDER) {
+      for (const record of journal.unsynced(kind)) {
         const change = changeOf(kind, record);
-        if (!this.refusals.has(editOf(change))) yield change;
+        if (change.kind === 'reviewLogs' && isQueued('questions', change.record.questionId))
+          continue;
+        for (const log of kind === 'questions' ? journal.logsOf(record.id) : []) {
+          if (isQueued('reviewLogs', log.id)) yield changeOf('reviewLogs', log);
+        }
+        yield change;
       }
     }
   }
