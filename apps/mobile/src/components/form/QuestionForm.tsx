@@ -12,6 +12,7 @@ import { selectQuestion } from '../../features/journal/selectors';
 import { showToast } from '../../lib/toast';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { themedStyles } from '../../theme/useTheme';
+import { Banner } from '../Banner';
 import { Card } from '../Card';
 import { LeaveGuard } from '../drafts/LeaveGuard';
 import { ResumedBanner } from '../drafts/ResumedBanner';
@@ -42,6 +43,7 @@ export function QuestionForm(
     const question = editedId && selectQuestion(state, editedId);
     return question && titleParts({ ...question, title: undefined }).name;
   });
+  const isDeleted = useAppSelector((state) => !!editedId && !selectQuestion(state, editedId));
   useEffect(() => setProblems({}), [values, photos.length]);
 
   function change(changed: Partial<FormValues>): void {
@@ -56,8 +58,14 @@ export function QuestionForm(
     });
 
   function showSaved(id: string): void {
-    if (editedId) goBack();
+    if (id === editedId) goBack();
     else router.replace(`/question/${id}`);
+  }
+
+  // An unsaved question waits on Today, but two drafts of one edit would only confuse.
+  async function startAfresh(): Promise<void> {
+    if (editedId) await draft.finish();
+    restart();
   }
 
   function addAnother(): void {
@@ -79,7 +87,7 @@ export function QuestionForm(
           />
         )}
         <RaisedButton
-          label="Save"
+          label={isDeleted ? 'Save as a new question' : 'Save'}
           busy={saving.busy}
           onPress={() => save(showSaved)}
           style={styles.save}
@@ -89,7 +97,10 @@ export function QuestionForm(
   );
   return (
     <Screen title={title} leave="close" footer={footer}>
-      {isResumed && <ResumedBanner onRestart={restart} />}
+      {isDeleted && (
+        <Banner message="This question has been deleted. You can save what is here as a new one." />
+      )}
+      {isResumed && !isDeleted && <ResumedBanner onRestart={startAfresh} />}
       <Card style={styles.section}>
         <Field
           label="Question"

@@ -11,6 +11,7 @@ import {
 } from '../../features/today/useToday';
 import { useAppSelector } from '../../store/hooks';
 import { UnlessSignedOut } from '../account/UnlessSignedOut';
+import { BackupMention } from '../backup/BackupMention';
 import { UnfinishedCards } from '../drafts/UnfinishedCards';
 import { ExamCards } from '../exams/ExamCards';
 import { IconButton } from '../IconButton';
@@ -46,6 +47,7 @@ export function TodayScreen(): ReactNode {
       {!isAnythingDue && <NothingDue moment={moment} isMain={!unfinished} onAdd={addQuestion} />}
       <SheetCards now={moment.now} />
       <UnfinishedCards />
+      <BackupMention now={moment.now} />
       <ExamCards moment={moment} />
       {hasQuestions && <Shortcuts />}
       {isDrawn && <SuggestedList moment={moment} />}
