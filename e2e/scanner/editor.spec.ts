@@ -135,35 +135,30 @@ test('the shape cannot cross itself; keys move a handle; Undo and Auto go back',
   await expectHandleAt(page, CORNERS[0], [x, y]);
 });
 
-test('No pen is previewed, keeps the correction as an answer photo, and is remembered', async ({
-  page,
-  account,
-}) => {
+test('a filter is previewed, used and remembered', async ({ page, account }) => {
   const { png } = await testSheet();
   await openEditor(page, await sharp(png).jpeg({ quality: 95 }).toBuffer());
   await button(page, 'Whole photo').click();
-  await page.getByRole('radio', { name: 'No pen' }).click();
+  await page.getByRole('radio', { name: 'Colour' }).click();
+  const redness = ({ colourAt }) => colourAt(MARKS.redPen)[0] - colourAt(MARKS.redPen)[1];
   await expect(async () => {
     const address = await page
-      .getByRole('img', { name: 'Preview: No pen' })
+      .getByRole('img', { name: 'Preview: Colour' })
       .last()
       .getAttribute('src');
     const preview = await pictureOf(Buffer.from(String(address).split(',')[1], 'base64'));
-    expect(preview.greyAt(MARKS.redPen)).toBeGreaterThan(230);
+    expect(redness(preview)).toBeGreaterThan(80);
   }).toPass();
   await useScan(page);
 
-  const [question, answer] = await savedImages(page, account);
-  expect([question.role, answer.role]).toEqual(['question', 'answer']);
-  expect(question.greyAt(MARKS.bluePen)).toBeGreaterThan(230);
-  expect(question.greyAt(MARKS.printUnderRedPen)).toBeLessThan(80);
-  const [red, green] = answer.colourAt(MARKS.redPen);
-  expect(red - green).toBeGreaterThan(80);
+  const [question, ...others] = await savedImages(page, account);
+  expect(redness(question)).toBeGreaterThan(80);
+  expect(others).toEqual([]);
 
   await page.goto('/');
   await page.getByRole('tab', { name: 'Library' }).click();
   await openEditor(page, photo.jpeg);
-  await expect(page.getByRole('radio', { name: 'No pen' })).toBeChecked();
+  await expect(page.getByRole('radio', { name: 'Colour' })).toBeChecked();
 });
 
 test('a saved scan is adjusted again: from its source here, from the image elsewhere', async ({

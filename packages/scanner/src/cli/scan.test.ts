@@ -56,5 +56,5 @@ test('--whole finds no corners, and a result never replaces its photo', () => {
 test('an unknown filter is refused with the list of filters', () => {
   const { status, stderr } = scan('--filter', 'sepia', page);
   expect(status).toBe(2);
-  expect(stderr).toContain('clean, colour, bw, no-pen, original');
+  expect(stderr).toContain('clean, colour, bw, original');
 });

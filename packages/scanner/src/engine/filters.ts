@@ -1,4 +1,4 @@
-// The five filters, as Skia shaders that read each pixel of the photo once.
+// The four filters, as Skia shaders that read each pixel of the photo once.
 import type { ScanFilter } from '@mistake-journal/shared';
 
 /** Each body has the pixel as `seen`, the `blank` paper there, and `colour`, their ratio. */
@@ -7,19 +7,6 @@ const EVENED: Record<Exclude<ScanFilter, 'original'>, string> = {
   colour: 'return half4(toned(colour), 1);',
   // A steep ramp, not a cut: edges stay smooth, and pencil and grey figures stay visible.
   bw: 'return half4(half3(saturate((dot(colour, GREY) - black) * gain * 1.6 - 0.57)), 1);',
-  'no-pen': `
-    half3 behind = ground.eval(at).rgb;
-    // Under a colour cast, black print is tinted by one or two of these measures; ink by all three.
-    half light = dot(blank, GREY);
-    half2 tint = min(inkTint(colour), min(1.5 * inkTint(seen), inkTint(seen - blank)) / light);
-    half isSolid = 1 - smoothstep(0.62, 0.76, dot(behind / blank, GREY));
-    half isInk = smoothstep(0.025, 0.08, max(tint.x, tint.y)) * (1 - isSolid);
-    // Ink lets its own colour through, so in that channel only the print under it is dark.
-    half through = max(colour.r, colour.b);
-    // Dark ink needs lifting too. Print under highlighter has its ground's tint, and gets none.
-    half2 own = max(min(tint, inkTint(seen - behind) / light), 0);
-    half2 lift = own * half2(2, 3) * smoothstep(half2(0.5, 0.3), half2(0.75, 0.5), half2(through));
-    return half4(half3(toned(mix(dot(colour, GREY), through + lift.x + lift.y, isInk))), 1);`,
 };
 
 /** One sample sees 2×2 pixels. A photo that shrinks further needs more, or thin lines break up. */
@@ -43,7 +30,6 @@ export function shaderSource(filter: ScanFilter, samplesPerSide: number): string
   return `
     uniform shader photo;
     uniform shader paper;
-    uniform shader ground;
     uniform half black;
     uniform half gain;
     uniform half depth;
@@ -56,10 +42,6 @@ export function shaderSource(filter: ScanFilter, samplesPerSide: number): string
         }`,
       )
       .join('\n')}
-    // How red and how blue a colour is. Orange, yellow, green and cyan are neither.
-    half2 inkTint(half3 c) {
-      return half2(c.r - c.g - 2 * max(c.g - c.b, 0), min(c.b - c.r, 2 * (c.b - c.g)));
-    }
     half4 main(float2 at) {
       ${onWhite}
       half3 blank = paper.eval(at).rgb;

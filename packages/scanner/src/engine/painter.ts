@@ -67,9 +67,8 @@ export function createPainter(Skia: SkiaApi): Painter {
     const layers = [placed(scene.image, scene.toImage)];
     const uniforms = [];
     if (cleanUp) {
-      const { paper, ground, black, white, depth } = cleanUp.lighting;
-      for (const map of [paper, ground])
-        layers.push(placed(keep(imageOfPixels(Skia, map)), cleanUp.toPage));
+      const { paper, black, white, depth } = cleanUp.lighting;
+      layers.push(placed(keep(imageOfPixels(Skia, paper)), cleanUp.toPage));
       uniforms.push(black, 1 / (white - black), depth);
     }
     const paint = keep(Skia.Paint());

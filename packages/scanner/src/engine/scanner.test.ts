@@ -36,7 +36,7 @@ describe('the filters', () => {
   const HAND = `${WARM_LAMP}${BLUR}<path d="M700 270H330V900H700Z" fill="#747078" filter="url(#soft)"/>`;
   const shaded = async (filter, light = HAND) => scan((await testSheet(light)).png, { filter });
 
-  test.each(['clean', 'colour', 'bw', 'no-pen'])(
+  test.each(['clean', 'colour', 'bw'])(
     '%s removes a shadow and a colour cast, and keeps faint marks and figures',
     async (filter) => {
       const { colourAt, greyAt } = await shaded(filter);
@@ -75,13 +75,6 @@ describe('the filters', () => {
     const pen = (await shaded('colour')).colourAt(MARKS.redPen);
     expect(pen[0] - pen[1]).toBeGreaterThan(100);
     expect((await shaded('original')).greyAt(MARKS.blankRight)).toBeLessThan(130);
-  });
-
-  test('No pen drops red and blue ink and keeps the print under it', async () => {
-    const { greyAt } = await shaded('no-pen');
-    expect(greyAt(MARKS.redPen)).toBeGreaterThan(240);
-    expect(greyAt(MARKS.bluePen)).toBeGreaterThan(240);
-    expect(greyAt(MARKS.printUnderRedPen)).toBeLessThan(70);
   });
 
   test('a dark-mode screenshot stays readable', async () => {

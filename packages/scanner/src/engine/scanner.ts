@@ -1,6 +1,6 @@
 // The scanner's jobs. They take and return plain data, so that they can cross to a worker, and must
 // be called one at a time. The last photo stays decoded until another is needed.
-import { LIMITS, type Recipe, type Rect, type Size } from '@mistake-journal/shared';
+import { filterOf, LIMITS, type Recipe, type Rect, type Size } from '@mistake-journal/shared';
 import { DETECTION_LONG_EDGE, findPage } from '../detect/findPage';
 import type { PaintedCover } from '../geometry/covers';
 import type { Finding } from '../geometry/finding';
@@ -142,7 +142,8 @@ export function createScanner(host: Host): Scanner {
 
   /** Light is measured over the whole page, so that every box cut from it comes out alike. */
   async function cleanUpOf(open: OpenPhoto, recipe: Recipe): Promise<Scene['cleanUp']> {
-    if (recipe.filter === 'original') return undefined;
+    const filter = filterOf(recipe);
+    if (filter === 'original') return undefined;
     const { corners, rotation, region } = recipe;
     const framing = corners ? pageOf(recipe) : WHOLE_PHOTO;
     const page = JSON.stringify(framing);
@@ -159,7 +160,7 @@ export function createScanner(host: Host): Scanner {
     // Worked out without the corners, whose rounding errors would cost the shader a perspective.
     const onPage = corners ? { corners: null, rotation, region } : recipe;
     const toPage = chain(viewOf(open.photo, onPage).toPhoto, measured.toMap);
-    return { filter: recipe.filter, lighting: measured.lighting, toPage };
+    return { filter, lighting: measured.lighting, toPage };
   }
 
   return {

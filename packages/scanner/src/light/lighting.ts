@@ -13,8 +13,6 @@ export const SPECKS_LONG_EDGE = 96;
 
 export interface Lighting {
   paper: Pixels;
-  /** What lies behind the writing: paper, but also highlighter and solid figures. */
-  ground: Pixels;
   /** The shares of the paper's brightness that become black and white. */
   black: number;
   white: number;
@@ -55,7 +53,6 @@ function isLightOnDark(page: Packed): boolean {
 const PLAIN_WHITE: Pixels = { width: 1, height: 1, data: Uint8Array.of(255, 255, 255, 255) };
 const UNCHANGED: Lighting = {
   paper: PLAIN_WHITE,
-  ground: PLAIN_WHITE,
   black: 0,
   white: 1,
   depth: 0,
@@ -85,13 +82,12 @@ function levelsOf(specks: Packed, paper: Packed): Pick<Lighting, 'black' | 'whit
 }
 
 /** Null for a page whose light is best left alone. */
-export type Light = { paper: Packed; ground: Packed } | null;
+export type Light = { paper: Packed } | null;
 
 export function* measureLight(small: Pixels): Steps<Light> {
   const page = yield* pack(small);
   if (isLightOnDark(page)) return null;
-  const ground = yield* closed(page);
-  return { ground, paper: yield* paperOf(ground) };
+  return { paper: yield* paperOf(yield* closed(page)) };
 }
 
 /** `specks` are single pixels of the full-size page, which show grain and ink as they really are. */
@@ -99,7 +95,6 @@ export function* lightingFrom(light: Light, specks: Pixels): Steps<Lighting> {
   if (!light) return UNCHANGED;
   return {
     paper: yield* unpackSmoothly(light.paper, DARKEST_PAPER),
-    ground: yield* unpackSmoothly(light.ground, DARKEST_PAPER),
     ...levelsOf(yield* pack(specks), light.paper),
     depth: DEPTH,
   };

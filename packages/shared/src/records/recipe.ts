@@ -1,7 +1,7 @@
 // How an image was made from its source photo, so that a scan can be redone.
 import { z } from 'zod';
 
-export const SCAN_FILTERS = ['clean', 'colour', 'bw', 'no-pen', 'original'] as const;
+export const SCAN_FILTERS = ['clean', 'colour', 'bw', 'original'] as const;
 export type ScanFilter = (typeof SCAN_FILTERS)[number];
 
 export const pointSchema = z.tuple([z.number(), z.number()]);
@@ -58,8 +58,13 @@ export const recipeSchema = z.looseObject({
   mesh: meshSchema.nullish(),
   /** Degrees clockwise, applied after straightening. */
   rotation: z.literal([0, 90, 180, 270]),
-  filter: z.enum(SCAN_FILTERS),
+  /** Only images saved in format 1 have `no-pen`. */
+  filter: z.enum([...SCAN_FILTERS, 'no-pen']),
   /** The part that is kept, in fractions of the straightened and rotated page. */
   region: rectSchema.optional(),
 });
 export type Recipe = z.infer<typeof recipeSchema>;
+
+/** The filter that the recipe is drawn with today. */
+export const filterOf = ({ filter }: Pick<Recipe, 'filter'>): ScanFilter =>
+  filter === 'no-pen' ? 'clean' : filter;

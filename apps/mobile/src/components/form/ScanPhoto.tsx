@@ -3,7 +3,7 @@ import type { QuestionImage } from '@mistake-journal/shared';
 import type { ReactNode } from 'react';
 import type { DraftPhoto } from '../../features/drafts/draft';
 import type { OpenDraft } from '../../features/drafts/OpenDraft';
-import { keepScan } from '../../features/form/formPhotos';
+import { changePhoto } from '../../features/drafts/photoEdits';
 import { AdjustImage } from '../scanner/AdjustImage';
 import { useWhileMounted } from '../useWhileMounted';
 
@@ -21,9 +21,9 @@ export function ScanPhoto({ draft, photo, onDone, ...rest }: Props): ReactNode {
   return (
     <AdjustImage
       {...rest}
-      onDone={(scans) => {
+      onDone={(image) => {
         if (whileOpen().aborted) return;
-        keepScan(draft, photo, scans);
+        changePhoto(draft, photo.key, { image });
         onDone();
       }}
     />

@@ -11,8 +11,8 @@ import { ScanOverlay } from './ScanOverlay';
 interface Props {
   image: QuestionImage;
   isEmbedded?: boolean;
-  /** The image under its new path and, after No pen, its colour version as an answer photo. */
-  onDone: (images: ImageInfo[]) => void | Promise<void>;
+  /** The image under its new path. */
+  onDone: (image: ImageInfo) => void | Promise<void>;
   onCancel: () => void;
 }
 

@@ -8,7 +8,13 @@ import {
   turnedClockwise,
   type Framing,
 } from '@mistake-journal/scanner';
-import { SCAN_FILTERS, type Quad, type Recipe, type ScanFilter } from '@mistake-journal/shared';
+import {
+  filterOf,
+  SCAN_FILTERS,
+  type Quad,
+  type Recipe,
+  type ScanFilter,
+} from '@mistake-journal/shared';
 import Crop from 'lucide-react-native/icons/crop';
 import Maximize from 'lucide-react-native/icons/maximize';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -57,14 +63,12 @@ const FILTER_NAMES: Record<ScanFilter, string> = {
   clean: 'Clean',
   colour: 'Colour',
   bw: 'B&W',
-  'no-pen': 'No pen',
   original: 'Original',
 };
 const FILTERS = SCAN_FILTERS.map((value) => ({ value, label: FILTER_NAMES[value] }));
 
 function hintFor(recipe: Recipe, isPreviewing: boolean): string {
-  const { corners, region, filter } = recipe;
-  if (isPreviewing && filter === 'no-pen') return 'Red and blue ink is left out.';
+  const { corners, region } = recipe;
   if (isPreviewing) return 'This is how it will be saved.';
   if (recipe.mesh) return 'The curved page is flattened. Drag to adjust.';
   if (recipe.crop) return 'This part is kept and levelled.';
@@ -85,7 +89,8 @@ export function CropScreen({
 }: Props): ReactNode {
   const styles = useStyles();
   const { value: recipe, change, canUndo, undo } = useUndoable(start.recipe);
-  const { rotation, filter } = recipe;
+  const { rotation } = recipe;
+  const filter = filterOf(recipe);
   const [found, setFound] = useState(start.found);
   const { shown, ...flattening } = useFlattening(files, source, recipe, found);
   const drawn = usePreview(files, source, shown);

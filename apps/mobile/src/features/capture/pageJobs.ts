@@ -74,7 +74,7 @@ export function improvementOf(draft: OpenDraft<Batch>, page: Page): (() => Promi
   if (wanted.rotation === recipe.rotation && wanted.filter === recipe.filter) return null;
   return async () => {
     const before = await beginAdjusting(draft.files, page.image);
-    const [image] = await finishAdjusting(draft.files, before, wanted);
+    const image = await finishAdjusting(draft.files, before, wanted);
     replaceImage(draft, page, image);
   };
 }

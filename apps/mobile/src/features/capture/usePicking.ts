@@ -155,7 +155,7 @@ export function usePicking(draft: OpenDraft<Batch>): Picking {
         draft,
         page,
         () => shown,
-        ({ scans: [image] }) => {
+        (image) => {
           if (signal?.aborted || !photoOf(draft, key)) return;
           draft.update({ adjusted: [...draft.state.adjusted, key] });
           apply((all) => carriedBoxes(all, page, image), { image, filter: wanted.filter });

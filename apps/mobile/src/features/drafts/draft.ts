@@ -3,6 +3,7 @@ import {
   imageInfoSchema,
   recipeSchema,
   type QuestionImage,
+  type Recipe,
   type ScanFilter,
 } from '@mistake-journal/shared';
 import { z } from 'zod';
@@ -68,7 +69,7 @@ export interface DraftKind<D extends Draft> {
 }
 
 /** The filter that shows the teacher's red, and is otherwise closest to the given one. */
-export const inColour = (filter: ScanFilter): ScanFilter =>
+export const inColour = (filter: Recipe['filter']): ScanFilter =>
   filter === 'original' ? filter : 'colour';
 
 export function readyImages(photos: readonly DraftPhoto[]): QuestionImage[] {

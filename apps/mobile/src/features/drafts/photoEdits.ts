@@ -1,7 +1,7 @@
 // Changes to the photos that a draft already holds.
 import { turnedClockwise } from '@mistake-journal/scanner';
 import type { Recipe } from '@mistake-journal/shared';
-import { beginAdjusting, finishAdjusting, type Adjustment, type Scan } from '../../lib/scanner';
+import { beginAdjusting, finishAdjusting, type Scan } from '../../lib/scanner';
 import { showToast, showUndoToast } from '../../lib/toast';
 import type { DraftPhoto } from './draft';
 import type { OpenDraft } from './OpenDraft';
@@ -53,25 +53,19 @@ export async function awaitPhotos(draft: OpenDraft): Promise<void> {
     throw new Error('A photo was left out. Save again to go on without it.');
 }
 
-export interface Rescan {
-  /** The new image with its covers carried over and, after No pen, the colour version. */
-  scans: Scan[];
-  before: Adjustment;
-}
-
 /** Makes a photo's image again with another recipe. The photo shows as busy meanwhile. */
 export function rescanPhoto(
   draft: OpenDraft,
   { key, image }: DraftPhoto,
   recipeFor: (current: Recipe) => Recipe,
-  keep: (rescan: Rescan) => void,
+  keep: (image: Scan) => void,
 ): Promise<void> {
   async function work(): Promise<void> {
     if (!image) return;
     changePhoto(draft, key, { isBusy: true });
     try {
       const before = await beginAdjusting(draft.files, image);
-      keep({ before, scans: await finishAdjusting(draft.files, before, recipeFor(before.recipe)) });
+      keep(await finishAdjusting(draft.files, before, recipeFor(before.recipe)));
     } finally {
       changePhoto(draft, key, { isBusy: false });
     }
@@ -80,7 +74,7 @@ export function rescanPhoto(
 }
 
 export function turnPhoto(draft: OpenDraft, photo: DraftPhoto): Promise<void> {
-  return rescanPhoto(draft, photo, turnedClockwise, ({ scans: [image] }) =>
+  return rescanPhoto(draft, photo, turnedClockwise, (image) =>
     changePhoto(draft, photo.key, { image }),
   );
 }

@@ -1,6 +1,6 @@
 // Scans or adjusts an image that is saved already. The saved file is never changed or removed.
 import { carryCovers } from '@mistake-journal/scanner';
-import type { QuestionImage, Recipe } from '@mistake-journal/shared';
+import { AUTOMATIC_HIDING, type QuestionImage, type Recipe } from '@mistake-journal/shared';
 import type { ImageFiles } from '../imageFiles.types';
 import { withScanner } from './jobs';
 import { PLAIN_PHOTO, saveScans, type Scan } from './scans';
@@ -16,11 +16,12 @@ export interface Adjustment {
 
 const NAME = 'This image';
 
-async function startingPoint(files: ImageFiles, { path, source, recipe }: QuestionImage) {
+async function startingPoint(files: ImageFiles, { path, source, recipe, hidden }: QuestionImage) {
   if (source && recipe && (await files.uri('sources', source))) {
     return { stored: { path: source, name: NAME }, recipe };
   }
-  const uri = await files.uri('images', path);
+  const colour = hidden?.colourPath && (await files.uri('images', hidden.colourPath));
+  const uri = colour ?? (await files.uri('images', path));
   if (!uri) throw new Error('This image is not on this device yet. Connect, then try again.');
   return { stored: await storePhoto(files, { uri, name: NAME }), recipe: PLAIN_PHOTO };
 }
@@ -32,24 +33,22 @@ export async function beginAdjusting(files: ImageFiles, image: QuestionImage): P
     async (scanner) => scanner.measure(await inputOf(files, stored)),
     { isUrgent: true },
   );
-  return { image, recipe, source: { ...stored, ...photo } };
+  const source = { ...stored, ...photo };
+  if (recipe.filter !== 'no-pen') return { image, recipe, source };
+  // The source still has the pen that this filter took out.
+  return {
+    image: { hiding: AUTOMATIC_HIDING, ...image },
+    recipe: { ...recipe, filter: 'clean' },
+    source,
+  };
 }
 
-/**
- * Saves the image under a new path, with its role and its covers. Where No pen newly takes the
- * correction off a question, the colour version follows as an answer photo.
- */
+/** Saves the image under a new path, with its role, its covers and its hiding. */
 export async function finishAdjusting(
   files: ImageFiles,
   { image, source, recipe: before }: Adjustment,
   recipe: Recipe,
-): Promise<Scan[]> {
-  const losesPen =
-    image.role === 'question' && recipe.filter === 'no-pen' && before.filter !== 'no-pen';
-  const recipes: Recipe[] = losesPen ? [recipe, { ...recipe, filter: 'colour' }] : [recipe];
-  const [adjusted, ...answers] = await saveScans(files, source, recipes);
-  return [
-    { ...adjusted, role: image.role, ...carryCovers(image, source, before, recipe) },
-    ...answers.map((answer): Scan => ({ ...answer, role: 'answer' })),
-  ];
+): Promise<Scan> {
+  const [adjusted] = await saveScans(files, source, [recipe]);
+  return { ...adjusted, role: image.role, ...carryCovers(image, source, before, recipe) };
 }

@@ -72,21 +72,29 @@ test.each(['its source', 'the saved image'])(
     const [{ image }] = await imported(deskPhoto(), 'colour');
     if (from === 'the saved image') await files.remove('sources', image.source);
     const adjustment = await beginAdjusting(files, { ...image, covers: [COVER] });
-    const recipe = { ...turnedClockwise(adjustment.recipe), filter: 'no-pen' };
-    const [turned, answer] = await finishAdjusting(files, adjustment, recipe);
+    const turned = await finishAdjusting(files, adjustment, turnedClockwise(adjustment.recipe));
     expect(turned).toMatchObject({ width: image.height, height: image.width, role: 'question' });
     expect(turned.covers[0].points[0]).toEqual([expect.closeTo(0.9), expect.closeTo(0.1)]);
     expect(await levelOf(turned, [0.75, 0.25])).toBeLessThan(30);
-    expect(answer).toMatchObject({ role: 'answer', recipe: { filter: 'colour' }, covers: [] });
-    expect(await files.list('images')).toHaveLength(3);
+    expect(await files.list('images')).toHaveLength(2);
   },
 );
+
+test('an image saved with No pen has its handwriting hidden once it is made again', async () => {
+  const [{ image }] = await imported(deskPhoto(), 'clean');
+  const adjustment = await beginAdjusting(files, {
+    ...image,
+    recipe: { ...image.recipe, filter: 'no-pen' },
+  });
+  const again = await finishAdjusting(files, adjustment, adjustment.recipe);
+  expect(again).toMatchObject({ recipe: { filter: 'clean' }, hiding: { corrections: [] } });
+});
 
 test('a copy for the PDF is smaller and has its covers painted in', async () => {
   const [{ image }] = await imported(deskPhoto(), 'clean');
   const copy = await shrinkImage(await files.uri('images', image.path), {
     longEdge: 100,
-    covers: [COVER],
+    covers: [{ ...COVER, colour: '#ddd6fe' }],
   });
   expect(copy.height).toBe(100);
   expect(levelAt(Buffer.from(copy.uri.split(',')[1], 'base64'), SQUARE)).toBeGreaterThan(200);
