@@ -79,6 +79,22 @@ test('clearing today’s list cancels today’s reminder only', async () => {
   await expectFirst(march(11), '2 questions due');
 });
 
+test('a delivered reminder stays until the day’s list is finished', async () => {
+  resetSystem(ALLOWED);
+  const questions = [aQuestion(), aQuestion(), aQuestion({ retired: true })];
+  await launchApp({ users: REMINDED, questions });
+  await expectFirst(march(10), '2 questions due');
+  await deliver(march(10));
+  const leftAfterReviewing = async ({ id }) => {
+    const log = aLog({ questionId: id, at: Date.now(), timezone });
+    await act(() => appJournal().transact((transaction) => transaction.save('reviewLogs', log)));
+    await act(() => jest.advanceTimersByTimeAsync(5000));
+    return [...system.delivered];
+  };
+  expect(await leftAfterReviewing(questions[0])).toEqual(['2 questions due']);
+  expect(await leftAfterReviewing(questions[1])).toEqual([]);
+});
+
 test('a time that has passed today starts tomorrow', async () => {
   resetSystem(ALLOWED);
   await launchApp({ users: REMINDED, questions: [aQuestion()] }, '/settings');

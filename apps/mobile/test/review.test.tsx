@@ -118,3 +118,16 @@ test('the reveal, Reuse, a grade, Skip and Undo each give one light tap of feedb
   }
   expect(await screen.findByText('2 of 3')).toBeVisible();
 });
+
+test('a maths sign replaces the selection that the phone last reported', async () => {
+  await launchApp({ questions: [aQuestion()] });
+  await press('Start review');
+  await press('Show answer');
+  const method = await screen.findByLabelText('Correct method');
+  fireEvent(method, 'focus');
+  fireEvent.changeText(method, 'A = pi r');
+  fireEvent(method, 'selectionChange', { nativeEvent: { selection: { start: 4, end: 6 } } });
+  await press('Pi');
+  await press('Times');
+  expect(method).toHaveDisplayValue('A = π× r');
+});
