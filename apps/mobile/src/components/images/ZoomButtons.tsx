@@ -7,7 +7,13 @@ import type { Zoom } from './useZoom';
 
 const STEP = 1.6;
 
-export function ZoomButtons({ zoom, isFullyOut }: { zoom: Zoom; isFullyOut?: boolean }): ReactNode {
+export function ZoomButtons({
+  zoom,
+  isFullyOut,
+}: {
+  zoom: Pick<Zoom, 'zoomBy'>;
+  isFullyOut?: boolean;
+}): ReactNode {
   const buttons = [
     {
       icon: ZoomOut,

@@ -8,7 +8,7 @@ const TALLEST = 84;
 const SHORTEST = 3;
 
 export interface Bar {
-  /** From 0 to 1. Absent where there is too little to draw. */
+  /** From 0 to 1; a larger one is drawn with a break in it. Absent where there is too little to draw. */
   size?: number;
   value: string;
   name: string;
@@ -38,9 +38,11 @@ export function BarChart({ label, bars }: { label: string; bars: Bar[] }): React
               styles.bar,
               isNow && styles.now,
               !size && styles.empty,
-              { height: Math.max(SHORTEST, TALLEST * (size ?? 0)) },
+              { height: Math.max(SHORTEST, TALLEST * Math.min(1, size ?? 0)) },
             ]}
-          />
+          >
+            {(size ?? 0) > 1 && <View style={styles.break} />}
+          </View>
           <Text {...small} tone={isNow ? 'violet' : 'soft'}>
             {name}
           </Text>
@@ -56,6 +58,13 @@ const useStyles = themedStyles(({ colours, spacing }) => ({
   // Wider than its column, so that three digits never wrap.
   small: { width: 44, fontSize: 11, lineHeight: 14 },
   bar: { width: '72%', maxWidth: 36, borderRadius: 6, backgroundColor: colours.accentLight },
-  now: { backgroundColor: colours.tones.violet.ink },
+  now: { backgroundColor: colours.accent },
+  break: {
+    height: 4,
+    marginTop: 14,
+    marginHorizontal: -1,
+    backgroundColor: colours.surface,
+    transform: [{ skewY: '-18deg' }],
+  },
   empty: { backgroundColor: colours.track },
 }));

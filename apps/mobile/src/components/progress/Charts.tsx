@@ -31,7 +31,7 @@ export function SuccessChart({ weeks }: { weeks: Week[] }): ReactNode {
     return {
       size,
       value: size === undefined ? '–' : percent(size),
-      name: dayWords(week.lastDay, 'd\nMMM'),
+      name: `${dayWords(week.lastDay, 'd')}\n${dayWords(week.lastDay, 'MMM')}`,
       words: `week to ${dayWords(week.lastDay, 'd MMMM')}: ${result}`,
       isNow: index === weeks.length - 1,
     };
@@ -63,9 +63,9 @@ export function LoadChart({ load, today }: { load: number[]; today: number }): R
   // A backlog would flatten every other bar, so today's is cut off at twice the next tallest.
   const tallest = Math.min(most, 2 * Math.max(...load.slice(1)) || most);
   const bars = load.map((count, ahead): Bar => ({
-    size: Math.min(1, count / tallest),
+    size: count / tallest,
     value: count < 1000 ? String(count) : `${Math.round(count / 1000)}k`,
-    name: dayWords(today + ahead, 'EEEEE\nd'),
+    name: `${dayWords(today + ahead, 'EEEEE')}\n${dayWords(today + ahead, 'd')}`,
     words: `${ahead ? dayWords(today + ahead, 'EEEE d') : 'today'}: ${counted(count, 'question')}`,
     isNow: ahead === 0,
   }));

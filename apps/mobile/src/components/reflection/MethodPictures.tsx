@@ -14,9 +14,12 @@ const TALLEST_PHOTO = 260;
 export function WorkingPicture({
   strokes,
   label,
+  tallest,
 }: {
   strokes: Working;
-  label?: string;
+  label: string;
+  /** Long working is shown smaller. */
+  tallest?: number;
 }): ReactNode {
   const { colours } = useTheme();
   const { top, bottom } = spanOf(strokes);
@@ -24,8 +27,14 @@ export function WorkingPicture({
   const view = { left: 0, top: top - MARGIN_AROUND_INK, width: INK_WIDTH, height };
   return (
     <View
-      {...(label && { accessible: true, role: 'img', 'aria-label': label })}
-      style={{ width: '100%', aspectRatio: INK_WIDTH / height }}
+      accessible
+      role="img"
+      aria-label={label}
+      style={{
+        width: '100%',
+        maxWidth: tallest && (tallest * INK_WIDTH) / height,
+        aspectRatio: INK_WIDTH / height,
+      }}
     >
       <Ink strokes={strokes} view={view} colour={colours.tones.violet.ink} />
     </View>

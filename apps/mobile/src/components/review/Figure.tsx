@@ -1,7 +1,8 @@
 // One of the question's images without its blank margins, to zoom into and draw on where it lies.
 import type { QuestionImage, Size } from '@mistake-journal/shared';
 import Maximize from 'lucide-react-native/icons/maximize-2';
-import { use, useCallback, useMemo, useState, type ReactNode } from 'react';
+import { use, useCallback, useImperativeHandle, useMemo, useState } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedReaction } from 'react-native-reanimated';
@@ -52,17 +53,17 @@ interface Props {
   isCovered: boolean;
   isDrawing: boolean;
   onOpen?: () => void;
-  /** Shown under the image. */
-  controls?: (zoom: Zoom) => ReactNode;
+  zoomRef?: Ref<Zoom>;
 }
 
 export function Figure(props: Props): ReactNode {
-  const { questionId, image, label, isCovered, isDrawing, onOpen, controls } = props;
+  const { questionId, image, label, isCovered, isDrawing, onOpen, zoomRef } = props;
   const { colours } = useTheme();
   const styles = useStyles();
   const isSideways = use(IsSideways);
   const [viewport = UNMEASURED, onLayout] = useLayoutSize();
   const zoom = useZoom(viewport, viewport);
+  useImperativeHandle(zoomRef, () => zoom);
   const { scale, x, y } = zoom;
   const trim = useTrim(image.path);
   // An image of unknown size is shown whole, at the size that it loads with.
@@ -106,32 +107,29 @@ export function Figure(props: Props): ReactNode {
   );
 
   return (
-    <>
-      <View testID="figure" style={[styles.frame, isDrawing && styles.drawing]}>
-        <GestureDetector gesture={gesture} touchAction={isDrawing || isZoomed ? 'none' : 'pan-y'}>
-          <View onLayout={onLayout} collapsable={false}>
-            <Animated.View style={zoom.style}>
-              <View style={[styles.sheet, view && { aspectRatio: view.width / view.height }]}>
-                <CoveredImage
-                  image={image}
-                  isCovered={isCovered}
-                  label={label}
-                  sharp
-                  style={view && placed(view)}
-                />
-                <Ink strokes={strokes} wet={pen.wet} view={view} colour={colours.pen} />
-              </View>
-            </Animated.View>
-          </View>
-        </GestureDetector>
-        {onOpen && view && view.height * WIDEST.upright <= view.width + 1 && !isDrawing && (
-          <View aria-hidden style={styles.hint}>
-            <Maximize size={14} color={colours.accent} />
-          </View>
-        )}
-      </View>
-      {controls?.(zoom)}
-    </>
+    <View testID="figure" style={[styles.frame, isDrawing && styles.drawing]}>
+      <GestureDetector gesture={gesture} touchAction={isDrawing || isZoomed ? 'none' : 'pan-y'}>
+        <View onLayout={onLayout} collapsable={false}>
+          <Animated.View style={zoom.style}>
+            <View style={[styles.sheet, view && { aspectRatio: view.width / view.height }]}>
+              <CoveredImage
+                image={image}
+                isCovered={isCovered}
+                label={label}
+                sharp
+                style={view && placed(view)}
+              />
+              <Ink strokes={strokes} wet={pen.wet} view={view} colour={colours.pen} />
+            </View>
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      {onOpen && view && view.height * WIDEST.upright <= view.width + 1 && !isDrawing && (
+        <View aria-hidden style={styles.hint}>
+          <Maximize size={14} color={colours.accent} />
+        </View>
+      )}
+    </View>
   );
 }
 

@@ -3,12 +3,13 @@ import { imagesOf, type Question, type QuestionImage } from '@mistake-journal/sh
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import RotateCw from 'lucide-react-native/icons/rotate-cw-square';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { knownTrim } from '../../features/review/useTrim';
 import { themedStyles, useIsTablet } from '../../theme/useTheme';
 import { IconButton } from '../IconButton';
+import type { Zoom } from '../images/useZoom';
 import { ZoomButtons } from '../images/ZoomButtons';
 import { fill, Row } from '../layout';
 import { Overlay } from '../Overlay';
@@ -47,19 +48,23 @@ export function FullScreen({ question, startAt, isCovered, onClose }: Props): Re
   const isSideways = canTurn && isTurned;
   const isColumn = isSideways || screen.width > screen.height;
 
-  const steps = (children: ReactNode): ReactNode => (
-    <Row style={styles.steps}>
-      {images.length > 1 ? (
-        <Stepper {...STEPS} index={index} count={images.length} onStep={setWanted}>
-          <Hint>{`${index + 1} of ${images.length}`}</Hint>
-          {children}
-        </Stepper>
-      ) : (
-        children
+  const zoom = useRef<Zoom>(null);
+  const close = { icon: X, label: 'Close', onPress: onClose };
+  const header = (
+    <Row gap="xs" style={styles.header}>
+      {!isColumn && <IconButton {...close} />}
+      <Row gap="xs" style={fill}>
+        {images.length > 1 && (
+          <Stepper {...STEPS} index={index} count={images.length} onStep={setWanted}>
+            <Hint>{`${index + 1} of ${images.length}`}</Hint>
+          </Stepper>
+        )}
+      </Row>
+      {image && !isSideways && (
+        <ZoomButtons zoom={{ zoomBy: (factor) => zoom.current?.zoomBy(factor) }} />
       )}
     </Row>
   );
-  const close = { icon: X, label: 'Close', onPress: onClose };
   const tools = (
     <InkTools
       questionId={question.id}
@@ -77,14 +82,19 @@ export function FullScreen({ question, startAt, isCovered, onClose }: Props): Re
       ]}
     />
   );
-  const insets = { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right };
+  const insets = {
+    paddingTop: top,
+    paddingBottom: bottom || 4,
+    paddingLeft: left,
+    paddingRight: right,
+  };
   return (
     <Overlay label="Full screen" onClose={onClose}>
       <View style={[styles.ground, insets]}>
         <Sideways isOn={isSideways}>
           <View style={[fill, isColumn && styles.beside]}>
             <View style={fill}>
-              {!isColumn && <IconButton {...close} style={styles.close} />}
+              {(!isSideways || images.length > 1) && header}
               <Pane label="Question, full screen" style={hasPad ? styles.abovePad : undefined}>
                 <QuestionText question={question} />
                 {image && (
@@ -95,11 +105,7 @@ export function FullScreen({ question, startAt, isCovered, onClose }: Props): Re
                     label={`Image ${index + 1}`}
                     isCovered={isCovered}
                     isDrawing={isPenOn}
-                    controls={(zoom) =>
-                      isSideways
-                        ? images.length > 1 && steps(null)
-                        : steps(<ZoomButtons zoom={zoom} />)
-                    }
+                    zoomRef={zoom}
                   />
                 )}
               </Pane>
@@ -120,12 +126,6 @@ export function FullScreen({ question, startAt, isCovered, onClose }: Props): Re
 const useStyles = themedStyles(({ colours, spacing }) => ({
   ground: { flex: 1, backgroundColor: colours.ground },
   beside: { flexDirection: 'row' },
-  close: {
-    alignSelf: 'flex-start',
-    marginLeft: spacing.xs,
-    marginTop: spacing.sm,
-    marginBottom: -spacing.sm,
-  },
-  abovePad: { maxHeight: '56%', marginBottom: -spacing.md },
-  steps: { justifyContent: 'center', gap: spacing.md, marginVertical: -spacing.sm },
+  header: { paddingHorizontal: spacing.xs, marginBottom: -spacing.sm },
+  abovePad: { maxHeight: '54%', marginBottom: -spacing.sm },
 }));

@@ -20,6 +20,7 @@ import { usePen, useStrokes } from './usePen';
 const ROOM_BELOW = 180;
 /** Of the screen's height, however tall the question above it is. */
 const LEAST_SHARE = 0.4;
+const TALLEST_WORKING = 240;
 
 function Heading({ label }: { label: string }): ReactNode {
   const { colours } = useTheme();
@@ -95,7 +96,7 @@ export function YourWorking(props: { questionId: string; onPress: () => void }):
     <Tappable aria-label="Open your working" onPress={onPress}>
       <DashedFrame style={[styles.frame, styles.underHeading]}>
         <Heading label="Your working" />
-        <WorkingPicture strokes={strokes} label="Your working" />
+        <WorkingPicture strokes={strokes} label="Your working" tallest={TALLEST_WORKING} />
       </DashedFrame>
     </Tappable>
   );
