@@ -116,15 +116,17 @@ test('maths signs go in at the caret, in review and in the form', async ({ page,
   await field(page, 'Correct method').fill('A = r');
   await expect(signs.getByRole('button')).toHaveCount(12);
   expect(await boxOf(gradeButton(page, 'Good'))).toEqual(bar);
-  await button(page, 'Squared').click();
+  await button(page, '²').click();
   for (let left = 0; left < 2; left += 1) await page.keyboard.press('ArrowLeft');
-  await button(page, 'Pi').click();
+  await button(page, 'π').click();
   await page.keyboard.type(' ');
   await expectReflection(page, { correctMethod: 'A = π r²' });
 
+  await expectAccessible(page);
+
   await page.goto('/add');
   await field(page, 'Question').fill('Find ');
-  await button(page, 'Theta').click();
+  await button(page, 'θ').click();
   await expect(field(page, 'Question')).toHaveValue('Find θ');
 });
 

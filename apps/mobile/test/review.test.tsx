@@ -3,6 +3,7 @@ import { aLog, aQuestion } from '@mistake-journal/shared/testing';
 import { impactAsync } from 'expo-haptics';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { TextInput } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { PAD } from '../src/features/review/ink';
 import { keyValue } from '../src/lib/keyValue';
@@ -120,6 +121,8 @@ test('the reveal, Reuse, a grade, Skip and Undo each give one light tap of feedb
 });
 
 test('a maths sign replaces the selection that the phone last reported', async () => {
+  // The preset's stand-in for a text field lacks this method of the real one.
+  const setSelection = (TextInput.prototype.setSelection = jest.fn());
   await launchApp({ questions: [aQuestion()] });
   await press('Start review');
   await press('Show answer');
@@ -127,7 +130,8 @@ test('a maths sign replaces the selection that the phone last reported', async (
   fireEvent(method, 'focus');
   fireEvent.changeText(method, 'A = pi r');
   fireEvent(method, 'selectionChange', { nativeEvent: { selection: { start: 4, end: 6 } } });
-  await press('Pi');
-  await press('Times');
+  await press('π');
+  await press('×');
   expect(method).toHaveDisplayValue('A = π× r');
+  expect(setSelection).toHaveBeenLastCalledWith(6, 6);
 });

@@ -9,20 +9,9 @@ import { keepsFocus } from './keepsFocus';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-const SIGNS = {
-  '√': 'Square root',
-  '²': 'Squared',
-  '³': 'Cubed',
-  π: 'Pi',
-  '×': 'Times',
-  '÷': 'Divided by',
-  '±': 'Plus or minus',
-  '≤': 'Less than or equal to',
-  '≥': 'Greater than or equal to',
-  '≠': 'Not equal to',
-  '°': 'Degrees',
-  θ: 'Theta',
-};
+const SIGNS = [...'√²³π×÷±≤≥≠°θ'];
+/** On their own these could be taken for plain digits, so their keys show a box to raise. */
+const RAISED = '²³';
 
 /** The row outstays the focus, or the page would shift under the tap that took the focus away. */
 const LINGER_MS = 300;
@@ -55,19 +44,19 @@ function SignRow({ typist }: { typist: Typist }): ReactNode {
         keyboardShouldPersistTaps="always"
         contentContainerStyle={styles.row}
       >
-        {Object.entries(SIGNS).map(([sign, name]) => (
+        {SIGNS.map((sign) => (
           <Tappable
             key={sign}
-            aria-label={name}
+            aria-label={sign}
             tabIndex={-1}
             repeats
             onPress={() => type(sign)}
             style={styles.target}
           >
             <View style={styles.key}>
+              {RAISED.includes(sign) && <View style={styles.base} />}
               <Text look="strong" tone="violet" maxFontSizeMultiplier={1.2} style={styles.sign}>
-                {/* On their own, the small digits could be taken for ordinary ones. */}
-                {'²³'.includes(sign) ? `x${sign}` : sign}
+                {sign}
               </Text>
             </View>
           </Tappable>
@@ -111,9 +100,18 @@ export function useMathsSigns(
   return ({ nativeEvent }) => void (reported.current = nativeEvent.selection);
 }
 
-const useStyles = themedStyles(({ centred, outlined, radii, spacing, touchTarget }) => ({
+const useStyles = themedStyles(({ centred, colours, outlined, radii, spacing, touchTarget }) => ({
   row: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.md },
   target: { width: touchTarget, height: touchTarget, padding: 3, borderRadius: radii.sm },
-  key: { ...centred, ...outlined, flex: 1, borderRadius: radii.sm },
+  key: { ...centred, ...outlined, flex: 1, flexDirection: 'row', borderRadius: radii.sm },
+  base: {
+    width: 9,
+    height: 11,
+    marginTop: 5,
+    marginRight: 1,
+    borderWidth: 1.5,
+    borderRadius: 2,
+    borderColor: colours.accentLight,
+  },
   sign: { fontSize: 19 },
 }));

@@ -83,8 +83,11 @@ test('a review that format 1 stored opens whole, also the second time', async ()
     'review/draft/a': '{"refl',
     'review/draft/b': b,
   });
-  expect(await readReview(drafts)).toEqual({ plan, progress, attempts: { b } });
-  expect(await readReview(drafts)).toEqual({ plan, progress, attempts: { b } });
+  // The switch is the sitting's alone, and format 1 stored it there too.
+  const turn = { ...progress.turn, practice: undefined };
+  const opened = { waiting: [{ plan, progress: { ...progress, turn } }], attempts: { b } };
+  expect(await readReview(drafts)).toEqual(opened);
+  expect(await readReview(drafts)).toEqual(opened);
   expect(await drafts.journal.noteNames('review/')).toEqual(['review/draft/a']);
 });
 
