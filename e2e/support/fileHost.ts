@@ -19,17 +19,22 @@ export interface FileHost {
   /** The paths that were asked for, and those of them that it did not have. */
   asked: string[];
   missed: string[];
+  /** Files that it serves in place of the build's, by their path in it. */
+  overrides: Map<string, string>;
   stop(): void;
 }
 
 export async function startFileHost(): Promise<FileHost> {
   const [asked, missed]: string[][] = [[], []];
+  const overrides = new Map<string, string>();
   const server = createServer(async (request, response) => {
     const path = request.url!.replace(/\?.*/, '').replace(/\/$/, '/index.html');
     asked.push(path);
     const isPublished = path.startsWith(FOLDER) && !/\/[._]/.test(path);
-    const file = join(WEB_BUILD, path.slice(FOLDER.length));
-    const bytes = isPublished && (await readFile(file).catch(() => undefined));
+    const name = path.slice(FOLDER.length);
+    const read = (): Promise<Buffer | undefined> =>
+      readFile(join(WEB_BUILD, name)).catch(() => undefined);
+    const bytes = isPublished && (overrides.get(name) ?? (await read()));
     if (!bytes) missed.push(path);
     const type = TYPES[extname(path)] ?? 'application/octet-stream';
     response.writeHead(bytes ? 200 : 404, { 'content-type': type }).end(bytes || 'Not found');
@@ -39,6 +44,7 @@ export async function startFileHost(): Promise<FileHost> {
     url: `http://localhost:${(server.address() as AddressInfo).port}${FOLDER}`,
     asked,
     missed,
+    overrides,
     stop() {
       server.close();
       server.closeAllConnections();

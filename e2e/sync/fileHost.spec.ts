@@ -1,5 +1,8 @@
 // A student with no server: the web build in a sub-folder of a plain file host.
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { startTestServer } from '@mistake-journal/api/testing';
+import { WEB_BUILD } from '../../scripts/lib/paths';
 import { examPhoto } from '../capture/exam';
 import { gradeButton, reflect, shown, TEXTS } from '../review/session';
 import { addTypedQuestion, button, expect, expectAccessible, field } from '../support';
@@ -85,6 +88,42 @@ test.describe('with the offline worker', () => {
     await page.reload();
     await expect(shown(page, 'Nothing due — add a question')).toBeVisible();
   });
+
+  test('the reader’s files come at first need, and outlast a release and the host', async ({
+    page,
+    host,
+  }) => {
+    const models = readdirSync(join(WEB_BUILD, 'static')).filter((name) => name.endsWith('.onnx'));
+    const [kept, changed] = models.map((name) => `static/${name}`);
+    const askedModels = () => host.asked.filter((path) => path.endsWith('.onnx'));
+    const sizeOf = (path) =>
+      page.evaluate(async (url) => (await (await fetch(url)).blob()).size, path);
+    await startAlone(page, host);
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    expect(askedModels()).toEqual([]);
+    const size = await sizeOf(kept);
+    await sizeOf(changed);
+    for (const path of [kept, changed]) {
+      const isStored = (url) => caches.match(url, { ignoreSearch: true }).then(Boolean);
+      await expect.poll(() => page.evaluate(isStored, path)).toBe(true);
+    }
+
+    const renamed = changed.replace(/[\da-f]{32}/, '0'.repeat(32));
+    const worker = readFileSync(join(WEB_BUILD, 'offline.js'), 'utf8');
+    host.overrides.set('offline.js', worker.replace(changed, renamed)).set(renamed, 'newer');
+    await page.evaluate(async () => {
+      const takenOver = new Promise(
+        (resolve) => (navigator.serviceWorker.oncontrollerchange = resolve),
+      );
+      await (await navigator.serviceWorker.ready).update();
+      await takenOver;
+    });
+    host.stop();
+    await page.reload();
+    await expect(heading(page, 'Today')).toBeVisible();
+    expect([await sizeOf(kept), await sizeOf(renamed)]).toEqual([size, 'newer'.length]);
+    expect(askedModels()).toHaveLength(3);
+  });
 });
 
 /** Gives the question's id. */
@@ -103,14 +142,30 @@ async function scanAndReview(page) {
   return id;
 }
 
-test('a journal made with no server is found whole on a second device after signing in', async ({
-  page,
+test('from a file host: capture, review, export, import elsewhere, sign in, and a second device', async ({
+  page: first,
   host,
   server,
   browser,
+  consoleWatch,
 }) => {
+  test.slow();
+  await startAlone(first, host);
+  const id = await scanAndReview(first);
+  await tab(first, 'Settings').click();
+  const download = first.waitForEvent('download');
+  await button(first, /^Export journal/).click();
+  const backup = await (await download).path();
+  await first.close();
+
+  const page = await browser.newPage();
+  consoleWatch.watch(page.context());
   await startAlone(page, host);
-  const id = await scanAndReview(page);
+  await tab(page, 'Settings').click();
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, /^Import/).click();
+  await (await chooser).setFiles(backup);
+  await expect(shown(page, 'Imported 1 question.')).toBeVisible();
 
   const env = { MONGODB_URI: server.mongoUri, CORS_ORIGINS: host.url };
   const api = await startTestServer({ env });

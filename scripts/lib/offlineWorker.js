@@ -20,9 +20,16 @@ async function fetchAhead(cache, path) {
   await cache.put(keyOf(path), response);
 }
 
+const withoutHashes = (url) => url.replace(/[.-][\da-f]{32}|\?.*/g, '');
+
+/** What worked offline before a release still does after it. */
 async function install() {
   const cache = await caches.open(CACHE);
-  await Promise.all(BUILD.ahead.map((path) => fetchAhead(cache, path)));
+  const held = new Set((await cache.keys()).map(({ url }) => withoutHashes(url)));
+  const wanted = Object.keys(BUILD.hashes).filter(
+    (path) => BUILD.ahead.includes(path) || held.has(withoutHashes(FOLDER + path)),
+  );
+  await Promise.all(wanted.map((path) => fetchAhead(cache, path)));
   await self.skipWaiting();
 }
 

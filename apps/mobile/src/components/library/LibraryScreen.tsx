@@ -14,6 +14,7 @@ import { fill, Row } from '../layout';
 import { RaisedButton } from '../RaisedButton';
 import { Screen, TabBarSpace } from '../Screen';
 import { Hint } from '../Text';
+import { UnlessArriving } from '../sync/UnlessArriving';
 import { TextButton } from '../TextButton';
 import { ActiveFilters } from './ActiveFilters';
 import { FilterSheet } from './FilterSheet';
@@ -89,13 +90,15 @@ export function LibraryScreen(): ReactNode {
   if (!all.length) {
     return (
       <Screen title="Library">
-        <EmptyState
-          icon={LibraryIcon}
-          title="No questions yet"
-          message="Every question that you photograph or type is kept here, ready to search."
-        >
-          <RaisedButton label="Add" icon={Plus} onPress={addQuestion} />
-        </EmptyState>
+        <UnlessArriving>
+          <EmptyState
+            icon={LibraryIcon}
+            title="No questions yet"
+            message="Every question that you photograph or type is kept here, ready to search."
+          >
+            <RaisedButton label="Add" icon={Plus} onPress={addQuestion} />
+          </EmptyState>
+        </UnlessArriving>
       </Screen>
     );
   }
