@@ -28,7 +28,7 @@ jest.mock('expo-file-system/legacy', () => {
 jest.mock('expo-secure-store', () => {
   const secrets = new Map();
   return {
-    getItemAsync: async (key) => secrets.get(key) ?? null,
+    getItemAsync: jest.fn(async (key) => secrets.get(key) ?? null),
     setItemAsync: async (key, value) => void secrets.set(key, value),
     deleteItemAsync: async (key) => void secrets.delete(key),
   };

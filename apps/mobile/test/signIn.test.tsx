@@ -7,7 +7,7 @@ import { signInAsync } from 'expo-apple-authentication';
 import { exchangeCodeAsync } from 'expo-auth-session';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import SecureStore from 'expo-secure-store';
+import { getItemAsync } from 'expo-secure-store';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 import { journalOf } from '../src/features/account/accountActions';
@@ -163,12 +163,12 @@ test('without its token, a journal still opens through "Continue offline"', asyn
 
 test('a token that the keystore cannot decrypt counts as signed out', async () => {
   await storeJournal({ questions: [aQuestion({ text: 'Still here' })] });
-  const keystore = jest.spyOn(SecureStore, 'getItemAsync');
-  keystore.mockRejectedValue(new Error('Could not decrypt the value'));
-  await startApp();
-  press('Continue offline');
-  expect(await screen.findByText('Still here')).toBeVisible();
-  keystore.mockRestore();
+  const undecryptable = () => Promise.reject(new Error('Could not decrypt the value'));
+  await getItemAsync.withImplementation(undecryptable, async () => {
+    await startApp();
+    press('Continue offline');
+    expect(await screen.findByText('Still here')).toBeVisible();
+  });
 });
 
 test('a journal starts on the device, calls nothing, and later moves into an account', async () => {
@@ -176,8 +176,10 @@ test('a journal starts on the device, calls nothing, and later moves into an acc
   await startApp();
   press('Start on this device');
   await today();
-  await appJournal().transact((transaction) =>
-    transaction.save('questions', aQuestion({ text: 'Made alone' })),
+  await act(() =>
+    appJournal().transact((transaction) =>
+      transaction.save('questions', aQuestion({ text: 'Made alone' })),
+    ),
   );
   screen.unmount();
   await startApp();
