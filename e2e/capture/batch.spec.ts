@@ -199,3 +199,33 @@ test('the camera shows the last shot with its page, and retakes it', async ({
   await button(page, 'Type instead').click();
   await expect(field(page, 'Question')).toBeVisible();
 });
+
+test('the quick pass takes an answer photo, a corrected mistake type and a first reflection', async ({
+  page,
+  account,
+}) => {
+  const file = await blankPage();
+  await pickPages(page, [file, file]);
+  await button(page, /^Save each page/).click();
+  await button(page, 'Add the answers now').click({ timeout: 60_000 });
+  await page.getByRole('radio', { name: 'Careless' }).click();
+  await button(page, 'Next').click();
+  await expect(page.getByText('2 of 2')).toBeVisible();
+  await field(page, 'Why I missed it').fill('Dropped a sign');
+  await pickPhotos(page, [file], 'Choose its photo');
+  await button(page, 'Previous').click();
+  await expect(page.getByText('1 of 2')).toBeVisible({ timeout: 60_000 });
+  await page.getByRole('radio', { name: 'Misread' }).click();
+  await button(page, 'Close').click();
+
+  await expect
+    .poll(async () => (await savedQuestions(account, 2)).map((one) => one.mistakeType))
+    .toEqual(['misread', undefined]);
+  const [, second] = await savedQuestions(account, 2);
+  expect(imagesOf(second).map(({ role }) => role)).toEqual(['question', 'answer']);
+  const { reviewLogs } = (await account.get('/sync/pull?since=0')).body;
+  expect(reviewLogs).toMatchObject([{ questionId: second.id }]);
+  await page.goto(`/question/${second.id}`);
+  await expect(page.getByRole('list', { name: 'Reviews' })).toContainText('First reflection');
+  await expect(page.getByRole('list', { name: 'Reviews' })).not.toContainText(/Again|Practice/);
+});

@@ -49,7 +49,7 @@ export async function tapQuestion(page: Page, { number, printed }: ExamQuestion)
 }
 
 /** A box's left, top, right and bottom, in fractions of the page. */
-export async function edgesOf(page: Page, name: string): Promise<number[]> {
+export async function edgesOf(page: Page, name: string | RegExp): Promise<number[]> {
   const [box, all] = await Promise.all([
     button(page, name).boundingBox(),
     sheet(page).boundingBox(),

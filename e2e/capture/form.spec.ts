@@ -75,3 +75,42 @@ test('leaving asks first, and a discarded edit changes nothing', async ({ page }
   await button(page, 'Edit').click();
   await expect(field(page, 'Question')).toHaveValue('As saved');
 });
+
+test('a respelled subject applies, pasted lines are tags, and chapters follow the subject', async ({
+  page,
+  account,
+}) => {
+  await button(page, 'Add').click();
+  for (const [subject, chapter] of [
+    ['Chemistry', 'Moles'],
+    ['maths', 'Vectors'],
+  ]) {
+    await field(page, 'Question').fill(`On ${chapter}`);
+    await field(page, 'Subject').fill(subject);
+    await field(page, 'Chapter').fill(chapter);
+    await button(page, 'Save and add another').click();
+    await expect(field(page, 'Question')).toHaveValue('');
+  }
+  await field(page, 'Chapter').fill('');
+  await expect(button(page, 'Use Vectors')).toBeVisible();
+  await expect(button(page, 'Use Moles')).toBeHidden();
+  await field(page, 'Question').fill('A long question. '.repeat(20));
+  await saveForm(page);
+
+  await button(page, 'Edit').click();
+  await field(page, 'Subject').fill('Maths');
+  await field(page, 'Tags').focus();
+  await page.keyboard.insertText('signs\r\nunit slip\nrushed');
+  await expect(button(page, /^Remove #/)).toHaveText(['#signs', '#unit slip', '#rushed']);
+  await field(page, 'Tags').pressSequentially('typed\n');
+  await expect(button(page, 'Remove #typed')).toBeVisible();
+  await saveForm(page);
+  await expect
+    .poll(async () => (await account.get('/sync/pull?since=0')).body.questions)
+    .toContainEqual(expect.objectContaining({ subject: 'Maths' }));
+
+  await button(page, 'Duplicate').click();
+  await expect(page.getByText(/\(copy\)/).first()).toBeAttached();
+  await page.goto('/library');
+  await expect(page.getByText('(copy)', { exact: true })).toBeInViewport({ ratio: 1 });
+});

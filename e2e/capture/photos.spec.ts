@@ -183,3 +183,68 @@ test('Scan crops a shot, which survives a reload and a cancelled edit', async ({
     .poll(async () => (await storedFiles(page)).filter((name) => name.startsWith('sources/')))
     .toHaveLength(1);
 });
+
+test('a bad photo takes none of the ten places', async ({ page, account }) => {
+  const picked = await photos(11);
+  picked[3] = jpegFile(picked[3].buffer.subarray(0, 400), 'torn.jpg');
+  await pickPhotos(page, picked);
+  await expect(page.getByText(/“torn.jpg”/)).toBeVisible();
+  await saveForm(page);
+  const [question] = await savedQuestions(account, 1);
+  expect(imagesOf(question).map(({ width }) => width! - 300)).toEqual([
+    1, 2, 3, 5, 6, 7, 8, 9, 10, 11,
+  ]);
+
+  await button(page, 'Zoom into question image 1').click();
+  await touch(page.getByRole('img', { name: 'Image 1 of 10' }), [0.8, 0.5], [0.2, 0.5]);
+  await touch(page.getByRole('img', { name: 'Image 2 of 10' }), [0.2, 0.5], [0.8, 0.5]);
+  await expect(page.getByRole('heading', { name: 'Image 1 of 10' })).toBeVisible();
+});
+
+test('an answer photo alone is no question', async ({ page }) => {
+  await pickPhotos(page, await photos(1));
+  await page.getByRole('switch', { name: 'Answer photo' }).click();
+  await expect(page.getByRole('switch', { name: 'Answer photo' })).toBeChecked();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('Every image is marked as the answer');
+});
+
+test('Scan takes every part of a long screenshot', async ({ page, account }) => {
+  await button(page, 'Scan').click();
+  await pickPhotos(page, [jpegFile(await plain(600, 3600).jpeg().toBuffer())], 'Library');
+  await button(page, 'Use scan').click({ timeout: 60_000 });
+  await expect(page.getByRole('dialog', { name: 'Scan, image 2' })).toBeVisible();
+  await button(page, 'Use scan').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await saveForm(page);
+  const [question] = await savedQuestions(account, 1);
+  expect(imagesOf(question).map(({ recipe }) => recipe?.filter)).toEqual(['clean', 'clean']);
+});
+
+test('Back from the crop editor keeps the shot, and cancels a running "Use scan"', async ({
+  page,
+  account,
+  showToCamera,
+}) => {
+  await showToCamera((await examPhoto(1)).file.buffer);
+  await button(page, 'Scan').click();
+  await button(page, 'Take photo').click();
+  await expect(button(page, 'Use scan')).toBeVisible({ timeout: 60_000 });
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'Retake')).toBeVisible();
+  await button(page.getByRole('dialog'), 'Crop').click();
+  const back = await button(page, 'Use scan')
+    .waitFor()
+    .then(() => button(page, 'Back').elementHandle());
+  // In one task, so that the scan cannot finish in between.
+  await button(page, 'Use scan').evaluate((use: HTMLElement, leave) => {
+    use.click();
+    (leave as HTMLElement).click();
+  }, back);
+  await button(page.getByRole('dialog'), 'Close').click();
+  await expect(tiles(page)).toHaveCount(1);
+  await saveForm(page);
+  expect(await savedQuestions(account, 1)).toMatchObject([
+    { imageInfo: [{ recipe: { corners: null, filter: 'original' } }] },
+  ]);
+});

@@ -86,7 +86,10 @@ export function FormScanner({ draft, onScanned, onClose }: Props): ReactNode {
   }
 
   return (
-    <Overlay label={TITLE} onClose={back}>
+    <Overlay
+      label={isAtCamera ? TITLE : `${TITLE}, image ${photos.indexOf(photo) + 1}`}
+      onClose={back}
+    >
       {content()}
     </Overlay>
   );

@@ -1,9 +1,12 @@
 // What is done to one page of a batch without being asked: it is read, and set upright.
+import type { PageReading } from '@mistake-journal/reader';
 import type { Recipe } from '@mistake-journal/shared';
 import { runReader } from '../../lib/reader';
-import { beginAdjusting, finishAdjusting } from '../../lib/scanner';
+import { readPdfPage } from '../../lib/reader/pdfFile';
+import { beginAdjusting, finishAdjusting, PLAIN_PHOTO } from '../../lib/scanner';
 import { inColour } from '../drafts/draft';
 import type { OpenDraft } from '../drafts/OpenDraft';
+import { fileOf } from '../drafts/pdfPages';
 import { photoOf } from '../drafts/photoEdits';
 import type { Batch, Page, Reading } from './batch';
 import { carriedBoxes } from './boxes';
@@ -26,10 +29,23 @@ export function isRead({ readings }: Batch, { key, image, pdf }: Page): boolean 
   return reading && (Boolean(pdf) || cropOf(reading.recipe) === cropOf(image.recipe));
 }
 
+async function questionsOn(draft: OpenDraft, { image, pdf }: Page): Promise<PageReading> {
+  const picture = await pictureAt(draft, image.path);
+  const options = { isUrgent: true, signal: draft.whileShown };
+  // A PDF's own text lies on the page as the file has it.
+  if (!pdf || cropOf(image.recipe) !== cropOf(PLAIN_PHOTO) || image.recipe.rotation !== 0)
+    return runReader('findQuestions', [picture], options);
+
+  const longEdge = Math.max(image.width, image.height);
+  const { runs } = await readPdfPage(await fileOf(draft, pdf), pdf.page, longEdge);
+  const { openings, ...read } = await runReader('findQuestionsInText', [picture, runs], options);
+  const questions = read.questions.map((found, index) => ({ ...found, words: openings[index] }));
+  return { ...read, questions };
+}
+
 export async function readPage(draft: OpenDraft<Batch>, page: Page): Promise<void> {
   const { path, recipe } = page.image;
-  const options = { isUrgent: true, signal: draft.whileShown };
-  const read = await runReader('findQuestions', [await pictureAt(draft, path)], options);
+  const read = await questionsOn(draft, page);
   const rotation = ((recipe.rotation + read.rotation) % 360) as Recipe['rotation'];
   keepReadingOf(draft, page, { ...read, path, recipe: { ...recipe, rotation } });
 }
