@@ -70,6 +70,7 @@ test('ticked pages of a PDF are picked from, with continuations and the mark sch
   expect(await roles()).toEqual([['question'], ['question', 'question', 'answer'], ['question']]);
   const [, tank] = await savedQuestions(account, 3);
   expect(imagesOf(tank)[0]).toMatchObject({ recipe: { corners: null, filter: 'original' } });
+  expect(imagesOf(tank)[0].printed?.text).toContain('A tank fills at 3 litres a minute.');
   expect(imagesOf(tank)[0].width).toBeGreaterThan(1400);
   await expect.poll(() => storedFiles(page)).not.toContainEqual(expect.stringMatching(/pdf$/));
 

@@ -7,4 +7,4 @@ export type { WritingMask } from './writing/strokes';
 export type { HidingPlan, PageWriting } from './browser/writingJobs';
 export type { PdfDrawing, PdfProblem } from './browser/pdfJobs';
 export { answersInScheme } from './pdf/markScheme';
-export type { PageText } from './pdf/pageText';
+export { printIn, type PageText } from './pdf/pageText';

@@ -1,9 +1,12 @@
 // The lines that stand for a question in lists.
 import type { Question } from '../records/question';
+import { printOf } from './print';
 import { tidySpacing } from './text';
 
 const TITLE_LENGTH = 160;
 const FIRST_WORDS_LENGTH = 32;
+/** "7.", "Q7" or "7 A tank", but not "7.5" or "7 litres". */
+const PRINTED_NUMBER = /^(?:Q|Question )?(\d{1,3})(?:[.)、．](?!\d)|\s+(?=[A-Z(]))\s*/;
 
 const joined = (parts: (string | undefined)[]): string => parts.filter(Boolean).join(' · ');
 
@@ -23,13 +26,21 @@ function firstWords(print: string): string {
   return `${lastSpace > start.length / 2 ? start.slice(0, lastSpace) : start}…`;
 }
 
-function photoTitle({ examRange, origin }: Question): string {
-  if (!origin) return joined([examRange, 'Photo question']);
-  const { page, file, printedNumber, opening } = origin;
-  const source = examRange ?? file;
-  const words = firstWords(opening ?? '');
-  if (printedNumber) return joined([source, `Q${printedNumber}`, words]);
-  return words ? joined([source, words]) : joined([source ?? 'Photo', `page ${page}`]);
+/** For a photo that was not picked with the reader, such as one from the form. */
+function openingInPrint(question: Question): { printedNumber?: string; opening: string } {
+  const print = printOf(question);
+  const [label = '', printedNumber] = PRINTED_NUMBER.exec(print) ?? [];
+  return { printedNumber, opening: print.slice(label.length) };
+}
+
+function photoTitle(question: Question): string {
+  const { examRange, origin } = question;
+  const read = origin?.opening ? origin : openingInPrint(question);
+  const source = examRange ?? origin?.file;
+  const number = origin?.printedNumber ?? read.printedNumber;
+  const words = firstWords(read.opening ?? '');
+  if (number || words) return joined([source, number && `Q${number}`, words]);
+  return joined(origin ? [source ?? 'Photo', `page ${origin.page}`] : [source, 'Photo question']);
 }
 
 /** A title apart from a duplicate's "(copy)", which has to show however short the rest is cut. */

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { aQuestion } from '../../testing';
+import { keyOfShown } from './print';
 import { questionTitle } from './questionLabels';
 import { compareNames, distinctNames, knownSpelling } from './text';
 
@@ -28,9 +29,25 @@ test('names are ordered by the value of their numbers', () => {
   expect(names.sort(compareNames)).toEqual(['Week 1', 'week 2', 'Week 10']);
 });
 
+function photoOf(text) {
+  const image = { path: 'a.jpg', role: 'question', width: 9, height: 9, covers: [] };
+  const imageInfo = [{ ...image, printed: { text, of: keyOfShown(image) } }];
+  return { text: '', imagePaths: ['a.jpg'], imageInfo };
+}
+
 test.each([
   [{ text: '  Solve\nfor x ' }, 'Solve for x'],
   [{ text: '', examRange: 'Mock 2', origin: { page: 1, number: 3 } }, 'Mock 2 · page 1'],
+  [
+    {
+      text: '',
+      examRange: 'Mock 2',
+      origin: { page: 1, number: 1, printedNumber: '7', opening: 'A tank fills at a steady rate of three litres' },
+    },
+    'Mock 2 · Q7 · A tank fills at a steady rate of…',
+  ],
+  [photoOf('2. Solve\nfor x'), 'Q2 · Solve for x'],
+  [photoOf('2.5 litres leak out'), '2.5 litres leak out'],
   [{ text: 'Solve', title: 'The tank one' }, 'The tank one'],
   [{ text: `${'x'.repeat(300)} (copy)` }, `${'x'.repeat(160)} (copy)`],
   [{ text: '(copy)', examRange: 'Mock 2' }, 'Mock 2 · Photo question (copy)'],

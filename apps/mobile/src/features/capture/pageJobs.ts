@@ -2,14 +2,13 @@
 import type { PageReading } from '@mistake-journal/reader';
 import type { Recipe } from '@mistake-journal/shared';
 import { runReader } from '../../lib/reader';
-import { readPdfPage } from '../../lib/reader/pdfFile';
-import { beginAdjusting, finishAdjusting, PLAIN_PHOTO } from '../../lib/scanner';
+import { beginAdjusting, finishAdjusting } from '../../lib/scanner';
 import { inColour } from '../drafts/draft';
 import type { OpenDraft } from '../drafts/OpenDraft';
-import { fileOf } from '../drafts/pdfPages';
 import { photoOf } from '../drafts/photoEdits';
 import type { Batch, Page, Reading } from './batch';
 import { carriedBoxes } from './boxes';
+import { ownTextOf } from './pdfText';
 
 async function pictureAt(draft: OpenDraft, path: string): Promise<{ picture: string }> {
   const picture = await draft.files.uri('images', path);
@@ -29,15 +28,11 @@ export function isRead({ readings }: Batch, { key, image, pdf }: Page): boolean 
   return reading && (Boolean(pdf) || cropOf(reading.recipe) === cropOf(image.recipe));
 }
 
-async function questionsOn(draft: OpenDraft, { image, pdf }: Page): Promise<PageReading> {
-  const picture = await pictureAt(draft, image.path);
+async function questionsOn(draft: OpenDraft, page: Page): Promise<PageReading> {
+  const picture = await pictureAt(draft, page.image.path);
   const options = { isUrgent: true, signal: draft.whileShown };
-  // A PDF's own text lies on the page as the file has it.
-  if (!pdf || cropOf(image.recipe) !== cropOf(PLAIN_PHOTO) || image.recipe.rotation !== 0)
-    return runReader('findQuestions', [picture], options);
-
-  const longEdge = Math.max(image.width, image.height);
-  const { runs } = await readPdfPage(await fileOf(draft, pdf), pdf.page, longEdge);
+  const runs = (await ownTextOf(draft, page))?.runs;
+  if (!runs) return runReader('findQuestions', [picture], options);
   const { openings, ...read } = await runReader('findQuestionsInText', [picture, runs], options);
   const questions = read.questions.map((found, index) => ({ ...found, words: openings[index] }));
   return { ...read, questions };

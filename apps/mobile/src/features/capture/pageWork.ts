@@ -20,7 +20,7 @@ function once<Result>(draft: OpenDraft, key: string, work: () => Promise<Result>
   return known.get(key) as Promise<Result>;
 }
 
-export const sourceOf = ({ image, name }: Page): StoredPhoto => ({ path: image.source, name });
+const sourceOf = ({ image, name }: Page): StoredPhoto => ({ path: image.source, name });
 
 /** Cuts from the full-size photo. A whole page in colour is its own image already. */
 export async function imageOf(

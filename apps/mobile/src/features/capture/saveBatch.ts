@@ -9,6 +9,7 @@ import { createQuestions } from '../questions/questionActions';
 import type { Batch } from './batch';
 import { awaitReading } from './pageReading';
 import { imageOf } from './pageWork';
+import { withOwnText } from './pdfText';
 import { planQuestions, problemWithPlan, type Cut, type Grouping } from './plan';
 
 /** Resolves with the new questions' ids, in page order. A failure keeps the draft. */
@@ -33,7 +34,7 @@ export const saveBatch =
     const images = new Map<Cut, ImageInfo>();
     for (const [index, cut] of cuts.entries()) {
       if (draft.signal.aborted) break;
-      images.set(cut, await imageOf(draft, cut));
+      images.set(cut, await withOwnText(draft, cut.page, await imageOf(draft, cut)));
       onProgress((index + 1) / cuts.length);
     }
     if (draft.signal.aborted) return [];

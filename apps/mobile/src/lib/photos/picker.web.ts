@@ -1,45 +1,29 @@
 // Photos in a browser: chosen, pasted or dropped. expo-image-picker's web side loads every file
 // before it answers, and fails the whole pick over one that is no image.
+import { askForFiles } from '../askForFiles';
 import { PDF_TYPE, type PhotoPicker, type PickedFile } from './types';
 
-function photosOf(files: FileList | null | undefined): PickedFile[] {
-  return Array.from(files ?? [], (file) => ({
+function photosOf(files: ArrayLike<File>): PickedFile[] {
+  return Array.from(files, (file) => ({
     uri: URL.createObjectURL(file),
     name: file.name,
     type: file.type,
   }));
 }
 
-function askForFiles(accept: string, attributes: Record<string, string>): Promise<PickedFile[]> {
-  const input = Object.assign(document.createElement('input'), {
-    type: 'file',
-    accept,
-    hidden: true,
-  });
-  for (const [name, value] of Object.entries(attributes)) input.setAttribute(name, value);
-  // Safari reports no change for an input that is not in the page.
-  document.body.append(input);
-  return new Promise((resolve) => {
-    const end = (): void => {
-      resolve(photosOf(input.files));
-      input.remove();
-    };
-    input.addEventListener('change', end);
-    input.addEventListener('cancel', end);
-    input.click();
-  });
-}
+const ask = (accept: string, attributes?: Record<string, string>): Promise<PickedFile[]> =>
+  askForFiles(accept, attributes).then(photosOf);
 
 const isTyping = ({ target }: Event): boolean =>
   target instanceof HTMLTextAreaElement || target instanceof HTMLInputElement;
 
 export const picker: PhotoPicker = {
-  choose: () => askForFiles('image/*', { multiple: '' }),
+  choose: () => ask('image/*', { multiple: '' }),
   chooseFiles: (wanted) =>
     wanted === 'one PDF'
-      ? askForFiles(PDF_TYPE, {})
-      : askForFiles(`${PDF_TYPE},image/*`, { multiple: '' }),
-  take: () => askForFiles('image/*', { capture: 'environment' }),
+      ? ask(PDF_TYPE)
+      : ask(`${PDF_TYPE},image/*`, { multiple: '' }),
+  take: () => ask('image/*', { capture: 'environment' }),
   hasInterrupted: async () => false,
   takeInterrupted: async () => [],
   release: (uri) => URL.revokeObjectURL(uri),
