@@ -1,4 +1,5 @@
 import { imagesOf } from '@mistake-journal/shared';
+import sharp from 'sharp';
 import { button, expect, expectAccessible, field, pickPhotos, test, touch } from '../support';
 import { captureExam, countTaps, coverWriting, examPhoto, middleOf, openCamera } from './exam';
 import { pickPages, savedQuestions, scanOneQuestion, sheet, tapQuestion } from './exam';
@@ -183,14 +184,19 @@ test('without a camera there is a banner, and the library still makes questions'
   expect(question.imagePaths).toHaveLength(3);
 });
 
-test('the camera shows the last shot with its page, and retakes it', async ({
+test('the camera shows the last shot with its page, says that it is blurred, and retakes it', async ({
   page,
   showToCamera,
 }) => {
-  await showToCamera((await examPhoto(1)).file.buffer);
+  await showToCamera(
+    await sharp((await examPhoto(1)).file.buffer)
+      .blur(5)
+      .toBuffer(),
+  );
   await openCamera(page);
   await button(page, 'Take photo').click();
   await expect(button(page, 'Last shot, with its page found')).toBeVisible({ timeout: 60_000 });
+  await expect(page.getByText(/looks blurred/)).toBeVisible();
   await expect(page.getByRole('heading', { name: '1 page' })).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Retake').click();
@@ -208,14 +214,14 @@ test('the quick pass takes an answer photo, a corrected mistake type and a first
   await pickPages(page, [file, file]);
   await button(page, /^Save each page/).click();
   await button(page, 'Add the answers now').click({ timeout: 60_000 });
-  await page.getByRole('radio', { name: 'Careless' }).click();
+  await page.getByText('Careless', { exact: true }).click();
   await button(page, 'Next').click();
   await expect(page.getByText('2 of 2')).toBeVisible();
   await field(page, 'Why I missed it').fill('Dropped a sign');
   await pickPhotos(page, [file], 'Choose its photo');
   await button(page, 'Previous').click();
   await expect(page.getByText('1 of 2')).toBeVisible({ timeout: 60_000 });
-  await page.getByRole('radio', { name: 'Misread' }).click();
+  await page.getByText('Misread', { exact: true }).click();
   await button(page, 'Close').click();
 
   await expect

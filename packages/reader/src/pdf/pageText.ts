@@ -42,11 +42,19 @@ export const textOfRow = (row: readonly Run[]): string => row.map(({ text }) => 
 /** What stands in a part of the page, a row to a line, with its letters' usual share of its height. */
 export function printIn(page: PageText, part: Rect): { text: string; lineHeight?: number } {
   const runs = page.runs.filter(({ x, y, width, height }) => {
-    const [across, down] = [(x + width / 2) / page.width - part.x, (y + height / 2) / page.height - part.y];
+    const [across, down] = [
+      (x + width / 2) / page.width - part.x,
+      (y + height / 2) / page.height - part.y,
+    ];
     return across >= 0 && across <= part.width && down >= 0 && down <= part.height;
   });
-  const heights = runs.map(({ height }) => height / page.height / part.height).sort((a, b) => a - b);
+  const heights = runs
+    .map(({ height }) => height / page.height / part.height)
+    .sort((a, b) => a - b);
   // Answer lines are set as rows of dots.
-  const text = rowsOf(runs).map(textOfRow).join('\n').replace(/\.{4,}/g, '…');
+  const text = rowsOf(runs)
+    .map(textOfRow)
+    .join('\n')
+    .replace(/\.{4,}/g, '…');
   return { text, lineHeight: heights.at(heights.length >> 1) };
 }

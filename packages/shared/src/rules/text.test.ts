@@ -42,7 +42,12 @@ test.each([
     {
       text: '',
       examRange: 'Mock 2',
-      origin: { page: 1, number: 1, printedNumber: '7', opening: 'A tank fills at a steady rate of three litres' },
+      origin: {
+        page: 1,
+        number: 1,
+        printedNumber: '7',
+        opening: 'A tank fills at a steady rate of three litres',
+      },
     },
     'Mock 2 · Q7 · A tank fills at a steady rate of…',
   ],

@@ -1,16 +1,20 @@
 // The shot just taken, with the outline of the page that was found in it. A tap enlarges it.
 import { Image } from 'expo-image';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import ScanEye from 'lucide-react-native/icons/scan-eye';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
 import { useAccount } from '../../features/account/useAccount';
 import type { DraftPhoto } from '../../features/drafts/draft';
 import { logged } from '../../lib/log';
+import { SHOT_FAULT_NOTICES, shotFaultOf, type StoredPhoto } from '../../lib/scanner';
 import { themedStyles, useTheme } from '../../theme/useTheme';
+import { Banner } from '../Banner';
 import { fitInside } from '../images/fitInside';
 import { Tappable } from '../Tappable';
 import { TextButton } from '../TextButton';
+import { useOutcome } from '../useOutcome';
 
 const SIDES = { small: 116, large: 300 };
 const UPRIGHT = { width: 3, height: 4 };
@@ -26,6 +30,12 @@ function useSourceUri(path?: string): string | null {
       .then((found) => setUri(found ?? null));
   }, [journal, path]);
   return uri;
+}
+
+function ShotFault({ path, name }: StoredPhoto): ReactNode {
+  const { journal } = useAccount();
+  const { value: fault } = useOutcome(() => shotFaultOf(journal.files, { path, name }));
+  return fault && <Banner icon={ScanEye} message={SHOT_FAULT_NOTICES[fault]} />;
 }
 
 export function LastShot({
@@ -77,13 +87,16 @@ export function LastShot({
           {!image && !photo.problem && <ActivityIndicator aria-hidden color={colours.accent} />}
         </View>
       </Tappable>
-      <TextButton
-        label="Retake"
-        icon={RotateCcw}
-        tone="plain"
-        onPress={onRetake}
-        style={styles.retake}
-      />
+      <View style={styles.beside}>
+        {image?.source && !photo.pdf ? <ShotFault path={image.source} name={photo.name} /> : null}
+        <TextButton
+          label="Retake"
+          icon={RotateCcw}
+          tone="plain"
+          onPress={onRetake}
+          style={styles.retake}
+        />
+      </View>
     </View>
   );
 }
@@ -104,7 +117,9 @@ const useStyles = themedStyles(({ centred, colours, radii, spacing }) => ({
     overflow: 'hidden',
   },
   picture: centred,
+  beside: { flex: 1, minWidth: 160, maxWidth: 320, gap: spacing.sm },
   retake: {
+    alignSelf: 'flex-end',
     paddingHorizontal: spacing.gutter,
     borderRadius: radii.round,
     backgroundColor: colours.surface,

@@ -1,8 +1,8 @@
-// What is done to one page of a batch without being asked: it is read, and set upright.
+// What is done to one page of a batch without being asked: it is flattened, read and set upright.
 import type { PageReading } from '@mistake-journal/reader';
 import type { Recipe } from '@mistake-journal/shared';
 import { runReader } from '../../lib/reader';
-import { beginAdjusting, finishAdjusting } from '../../lib/scanner';
+import { beginAdjusting, betterScan, finishAdjusting } from '../../lib/scanner';
 import { inColour } from '../drafts/draft';
 import type { OpenDraft } from '../drafts/OpenDraft';
 import { photoOf } from '../drafts/photoEdits';
@@ -75,8 +75,8 @@ function replaceImage(draft: OpenDraft<Batch>, page: Page, image: Page['image'])
   });
 }
 
-/** The work that would give the page a better image, if there is any. */
-export function improvementOf(draft: OpenDraft<Batch>, page: Page): (() => Promise<void>) | null {
+/** The work that sets the page upright and in colour, if it is not yet. */
+export function turnOf(draft: OpenDraft<Batch>, page: Page): (() => Promise<void>) | null {
   const { readings, adjusted } = draft.state;
   const { recipe } = page.image;
   const upright = adjusted.includes(page.key) ? recipe : (readings[page.key]?.recipe ?? recipe);
@@ -88,4 +88,21 @@ export function improvementOf(draft: OpenDraft<Batch>, page: Page): (() => Promi
     const image = await finishAdjusting(draft.files, before, wanted);
     replaceImage(draft, page, image);
   };
+}
+
+function isUntouched({ adjusted, boxes }: Batch, { key, image }: Page): boolean {
+  const marks = image.covers.length + (image.hiding?.corrections.length ?? 0);
+  return marks === 0 && !adjusted.includes(key) && !boxes.some(({ page }) => page === key);
+}
+
+export const mayFlatten = (batch: Batch, page: Page): boolean =>
+  Boolean(page.isScan) && page.image.recipe.mesh === undefined && isUntouched(batch, page);
+
+/** The plain scan stays once the learner has begun on it, so that nothing moves under a finger. */
+export async function flattenPage(draft: OpenDraft<Batch>, page: Page): Promise<void> {
+  const { files, whileShown } = draft;
+  const { source } = await beginAdjusting(files, page.image);
+  const flat = await betterScan(files, source, page.image, whileShown);
+  if (flat && isUntouched(draft.state, page))
+    replaceImage(draft, page, { ...flat, hiding: page.image.hiding });
 }

@@ -4,7 +4,7 @@ import { logged } from '../../lib/log';
 import type { OpenDraft } from '../drafts/OpenDraft';
 import { isPage, type Batch, type Page } from './batch';
 import { isQuestion, placedBoxes } from './boxes';
-import { improvementOf, isRead, readPage, readWords } from './pageJobs';
+import { flattenPage, isRead, mayFlatten, readPage, readWords, turnOf } from './pageJobs';
 import { awaitedPages, settledBoxes } from './snap';
 
 /** As long as a save waits for a box to snap, for its continuation and for its first words. */
@@ -14,11 +14,13 @@ interface Job {
   /** A job that has failed is not tried again under the same name. */
   name: string;
   run(): Promise<void>;
+  /** Nor is this one after a success, which may leave no trace. */
+  isOnce?: boolean;
   /** It would change what a save makes. */
   isAwaited?: boolean;
 }
 
-const failures = new WeakMap<OpenDraft, Set<string>>();
+const spentJobs = new WeakMap<OpenDraft, Set<string>>();
 
 /** What is left to do, the most wanted first. */
 function jobsOf(draft: OpenDraft<Batch>): Job[] {
@@ -33,15 +35,23 @@ function jobsOf(draft: OpenDraft<Batch>): Job[] {
   const taps = batch.boxes.filter((box) => box.tappedAt).length;
 
   const jobsOn = (page: Page): Job[] => {
-    const { path } = page.image;
-    const improve = improvementOf(draft, page);
+    const { path, recipe } = page.image;
+    const turn = turnOf(draft, page);
     const isAwaited = awaited.includes(page);
-    return [
-      ...(improve ? [{ name: `improve ${path}`, run: () => draft.track(improve()) }] : []),
-      ...(isRead(batch, page)
-        ? []
-        : [{ name: `read ${path} ${taps}`, run: () => readPage(draft, page), isAwaited }]),
+    const jobs: (Job | false | null)[] = [
+      turn && { name: `turn ${path}`, run: () => draft.track(turn()), isAwaited: true },
+      mayFlatten(batch, page) && {
+        name: `flatten ${page.key} ${recipe.rotation}`,
+        run: () => flattenPage(draft, page),
+        isOnce: true,
+      },
+      !isRead(batch, page) && {
+        name: `read ${path} ${taps}`,
+        run: () => readPage(draft, page),
+        isAwaited,
+      },
     ];
+    return jobs.flatMap((job) => job || []);
   };
   const picked = placedBoxes(batch).filter(isQuestion);
   const words = pages.flatMap((page): Job[] => {
@@ -59,13 +69,13 @@ function jobsOf(draft: OpenDraft<Batch>): Job[] {
     ...later.filter((job) => job.isAwaited),
     ...words,
     ...later,
-  ].filter(({ name }) => !failures.get(draft)?.has(name));
+  ].filter(({ name }) => !spentJobs.get(draft)?.has(name));
 }
 
 /** Goes on until the returned function is called. */
 export function keepReading(draft: OpenDraft<Batch>): () => void {
-  const failed = new Set<string>();
-  failures.set(draft, failed);
+  const spent = new Set<string>();
+  spentJobs.set(draft, spent);
   let isWorking = false;
   let isWanted = true;
 
@@ -79,10 +89,11 @@ export function keepReading(draft: OpenDraft<Batch>): () => void {
     void job
       .run()
       .catch((error: unknown) => {
-        failed.add(job.name);
+        spent.add(job.name);
         logged('Reading a page failed')(error);
       })
       .then(() => {
+        if (job.isOnce) spent.add(job.name);
         isWorking = false;
         draft.update({});
       });

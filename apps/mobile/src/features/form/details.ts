@@ -30,7 +30,7 @@ export type DetailFields = Pick<QuestionContent, (typeof NAMES)[number] | 'tags'
 
 /**
  * The details as they are saved: each name in the spelling that the other questions use, unless
- * the learner has just respelled the one that the form opened with.
+ * the learner has just respelled the one that a saved question had.
  */
 export function detailsToSave(
   details: Details,

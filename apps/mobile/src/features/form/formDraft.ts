@@ -133,7 +133,7 @@ export function contentOf(draft: FormDraft, others: readonly Question[]): Questi
   const images = readyImages(draft.photos);
   return {
     ...values,
-    ...detailsToSave(draft.values, others, draft.start.values),
+    ...detailsToSave(draft.values, others, draft.editedId ? draft.start.values : undefined),
     title: tidySpacing(values.title) || undefined,
     imagePaths: images.map((image) => image.path),
     imageInfo: images.length > 0 ? images.filter(isMeasured) : undefined,

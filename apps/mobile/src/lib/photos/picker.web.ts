@@ -20,9 +20,7 @@ const isTyping = ({ target }: Event): boolean =>
 export const picker: PhotoPicker = {
   choose: () => ask('image/*', { multiple: '' }),
   chooseFiles: (wanted) =>
-    wanted === 'one PDF'
-      ? ask(PDF_TYPE)
-      : ask(`${PDF_TYPE},image/*`, { multiple: '' }),
+    wanted === 'one PDF' ? ask(PDF_TYPE) : ask(`${PDF_TYPE},image/*`, { multiple: '' }),
   take: () => ask('image/*', { capture: 'environment' }),
   hasInterrupted: async () => false,
   takeInterrupted: async () => [],
