@@ -36,6 +36,7 @@ test('on iOS the form scrolls a low field above the keyboard; Android does so it
   if (form.props.innerViewRef) form.props.innerViewRef.current = {};
   View.prototype.measureLayout.mockImplementation((_content, told) => told(0, 500, 360, 100));
   const { scrollTo } = form.instance;
+  scrollTo.mockClear();
   const resize = (height) =>
     act(() => form.props.onLayout?.({ nativeEvent: { layout: { height } } }));
 
