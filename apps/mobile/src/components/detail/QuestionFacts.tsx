@@ -49,7 +49,7 @@ export function QuestionFacts({ question }: { question: Question }): ReactNode {
       <Row gap="md">
         <CalendarClock size={24} color={colours.tones.violet.ink} />
         <RowWords
-          label={retired ? 'Retired' : dueWords(srs, now)}
+          label={retired ? 'Retired' : dueWords(srs, { now, timezone })}
           detail={record.filter(Boolean).join(' · ')}
         />
         <TextButton

@@ -24,7 +24,7 @@ interface Props {
 function statusOf({ srs, retired }: Question, moment: Moment): ComponentProps<typeof Badge> {
   if (retired) return { label: 'Retired', tone: 'emerald' };
   if (isNew(srs)) return { label: 'New', tone: 'violet' };
-  return { label: dueWords(srs, moment.now), tone: isDue(srs, moment) ? 'rose' : 'plain' };
+  return { label: dueWords(srs, moment), tone: isDue(srs, moment) ? 'rose' : 'plain' };
 }
 
 export const QuestionRow = memo(function QuestionRow(props: Props): ReactNode {

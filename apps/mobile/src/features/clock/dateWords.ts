@@ -1,9 +1,15 @@
 // Dates in the words that a learner would use.
-import { counted, dueTime, isNew, MINUTE, type SrsState } from '@mistake-journal/shared';
+import {
+  counted,
+  dueTime,
+  isNew,
+  MINUTE,
+  type Moment,
+  type SrsState,
+} from '@mistake-journal/shared';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
-import { deviceMoment } from '../../lib/deviceTime';
 
 export function dateWords(at: number, now: number): string {
   return format(at, isSameYear(at, now) ? 'EEE d MMM' : 'd MMM yyyy');
@@ -25,8 +31,6 @@ export function untilWords(at: number, now: number): string {
   return days === 1 ? 'tomorrow' : `in ${days} days`;
 }
 
-export function dueWords(srs: SrsState, now: number): string {
-  return isNew(srs)
-    ? 'Not reviewed yet'
-    : `Due ${untilWords(dueTime(srs, deviceMoment().timezone), now)}`;
+export function dueWords(srs: SrsState, { now, timezone }: Moment): string {
+  return isNew(srs) ? 'Not reviewed yet' : `Due ${untilWords(dueTime(srs, timezone), now)}`;
 }

@@ -52,32 +52,31 @@ export interface PictureRules {
   shrink: number;
 }
 
+type PictureRow = Strip & { width: number };
+
 /** Pictures stand side by side while they fit, as words do in a line. */
 export function pictureStrips(
   figures: readonly Figure[],
   { width, within }: Column,
   { pictureOf, tallest, shrink }: PictureRules,
-): Strip[] {
-  const strips: Strip[] = [];
-  let left = 0;
+): PictureRow[] {
+  const strips: PictureRow[] = [];
   for (const figure of figures) {
     const picture = pictureOf(figure);
     if (!picture) {
       const html = '<p class="missing">An image is missing here.</p>';
-      strips.push({ html, height: NOTE_TYPE.line, within });
-      left = 0;
+      strips.push({ html, height: NOTE_TYPE.line, within, width });
       continue;
     }
     for (const piece of piecesOf(readableSize(figure.image, picture, width), shrink, tallest)) {
-      if (piece.whole.width > left) {
+      if ((strips.at(-1)?.width ?? width) + piece.whole.width > width) {
         const row = { open: '<div class="pictures">', close: '</div>' };
-        strips.push({ html: '', height: 0, within: [...within, row] });
-        left = width;
+        strips.push({ html: '', height: 0, within: [...within, row], width: 0 });
       }
       const row = strips[strips.length - 1];
       row.html += pieceHtml(piece, picture.uri);
       row.height = Math.max(row.height, piece.height + GAP);
-      left -= piece.whole.width + GAP;
+      row.width += piece.whole.width + GAP;
     }
   }
   return strips;
@@ -91,6 +90,9 @@ export function workingStrip(working: Working, { within }: Column, tallest: numb
   const path = `<path d="${working.map(pathOf).join('')}"/>`;
   return { html: `<svg role="img" aria-label="Working" ${frame}>${path}</svg>`, height, within };
 }
+
+const roomHtml = (height: number): string =>
+  `<div class="room" style="min-height: ${height}px"></div>`;
 
 /** Opens and closes the strips' wrappers as they change. */
 export function stripsHtml(strips: readonly Strip[]): string {
@@ -110,6 +112,3 @@ export function stripsHtml(strips: readonly Strip[]): string {
   enter([]);
   return html.join('');
 }
-
-const roomHtml = (height: number): string =>
-  `<div class="room" style="min-height: ${height}px"></div>`;

@@ -10,6 +10,8 @@ import { NOTE_TYPE, QUESTION_TYPE } from './worksheetStyle';
 
 /** The least room to work in: three lines of handwriting, or a fifth of the question's share. */
 const ROOM = { compact: 72, share: 0.2, shareAboveNotes: 0.1 };
+/** Photos narrower than this share of the page leave room enough beside them. */
+const NARROW = 0.6;
 const SHRINKS = [1, 0.95, LEAST_SHRINK];
 
 function heading(title: string, labels: readonly string[] = []): Strip {
@@ -25,14 +27,22 @@ const room = (height: number): Strip => ({ html: '', height, within: [], role: '
 
 function note(title: string, kind: string, width: number, body: (column: Column) => Strip[]) {
   const within = [{ open: `<section class="${kind}">`, close: '</section>' }];
-  const height = NOTE_TYPE.line + GAP;
+  const height = title ? NOTE_TYPE.line + GAP : GAP;
   const strips = body({ width: width - NOTE_INDENT, within, type: NOTE_TYPE });
-  return [{ html: `<h3>${title}</h3>`, height, within, role: 'heading' } as const, ...strips];
+  return [
+    { html: title && `<h3>${title}</h3>`, height, within, role: 'heading' } as const,
+    ...strips,
+  ];
 }
 
-function noteStrips(exercise: Exercise, width: number, pictures: PictureRules): Strip[] {
+function noteStrips(
+  exercise: Exercise,
+  width: number,
+  pictures: PictureRules,
+  answerTitle: string,
+): Strip[] {
   const tallest = pictures.tallest - NOTE_TYPE.line - GAP;
-  const answer = note('Answer', 'answer', width, (column) => [
+  const answer = note(answerTitle, 'answer', width, (column) => [
     ...textStrips(exercise.answer, column),
     ...pictureStrips(exercise.answerFigures, column, { ...pictures, tallest }),
   ]);
@@ -69,13 +79,16 @@ export function worksheetPages(
   function question(exercise: Exercise, index: number): Article {
     const title = `Question ${index + 1}`;
     const stripsAt = (shrink: number): Strip[] => {
-      const notes = perPage ? noteStrips(exercise, width, rules(shrink)) : [];
+      const notes = perPage ? noteStrips(exercise, width, rules(shrink), 'Answer') : [];
       const roomShare = notes.length ? ROOM.shareAboveNotes : ROOM.share;
+      const pictures = pictureStrips(exercise.figures, column, rules(shrink));
+      const beside = pictures.filter((row) => row.width < width * NARROW);
+      const compactRoom = heightOf(beside) > 2 * ROOM.compact ? GAP : ROOM.compact;
       return [
         heading(title, exercise.labels),
         ...textStrips(exercise.text, column),
-        ...pictureStrips(exercise.figures, column, rules(shrink)),
-        room(perPage ? Math.round(share * roomShare) : ROOM.compact),
+        ...pictures,
+        room(perPage ? Math.round(share * roomShare) : compactRoom),
         ...notes,
       ];
     };
@@ -83,8 +96,8 @@ export function worksheetPages(
   }
 
   function keyEntry(exercise: Exercise, index: number): Article[] {
-    const title = `Key ${index + 1}`;
-    const notes = noteStrips(exercise, width, rules(1));
+    const title = `${hasAnswer(exercise) ? 'Answer' : 'Notes on'} ${index + 1}`;
+    const notes = noteStrips(exercise, width, rules(1), '');
     const strips = [heading(title, exercise.labels), ...notes, room(GAP)];
     return notes.length ? [{ strips, continued: heading(title, ['continued']) }] : [];
   }
