@@ -62,19 +62,28 @@ function cutToPages({ strips, continued }: Article, pageHeight: number): Strip[]
   return runs;
 }
 
+/** At the foot of a page, half of the room to work will do. Undefined if the strips need more. */
+function squeezed(strips: Strip[], left: number): Strip[] | undefined {
+  const excess = heightOf(strips) - left;
+  if (excess <= 0) return strips;
+  const end = strips[strips.length - 1];
+  if (end.role !== 'room' || excess > end.height / 2) return undefined;
+  return [...strips.slice(0, -1), { ...end, height: end.height - excess }];
+}
+
 /** An article starts a new page when the last one is full, or would not hold all of it. */
 export function intoPages(articles: readonly Article[], { height, perPage }: PageRules): Part[][] {
   const share = perPage ? Math.floor(height / perPage) : 0;
   const pages: Part[][] = [];
   for (const article of articles) {
-    cutToPages(article, height).forEach((strips, index) => {
-      const needed = heightOf(strips);
+    cutToPages(article, height).forEach((run, index) => {
       const last = pages.at(-1);
-      const fitsHere =
-        last && !index && last.length < (perPage ?? Infinity) && heightOf(last) + needed <= height;
-      const page = fitsHere ? last : [];
-      if (!fitsHere) pages.push(page);
-      page.push({ strips, height: Math.min(Math.max(needed, share), height - heightOf(page)) });
+      const hasPlace = last && !index && last.length < (perPage ?? Infinity);
+      const onLast = hasPlace && squeezed(run, height - heightOf(last));
+      if (!onLast) pages.push([]);
+      const [page, strips] = [pages[pages.length - 1], onLast || run];
+      const given = Math.min(Math.max(heightOf(strips), share), height - heightOf(page));
+      page.push({ strips, height: given });
     });
   }
   return pages;
