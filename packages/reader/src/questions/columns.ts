@@ -82,15 +82,31 @@ function columnsAmong(sequences: Sequence[], sheet: Sheet): Sequence[] {
   return columns;
 }
 
+const proseAbove = ({ starts: [first] }: Sequence, { rows, size }: Sheet): number =>
+  rows.filter((row) => row.y < first.row.y - size && isText(row, size, 14)).length;
+
+/** A few bare numbers from 1 on consecutive rows, after some prose, count its statements. */
+function isStatements(sequence: Sequence, sheet: Sheet): boolean {
+  const { starts } = sequence;
+  const isNext = ({ row, label }: Numbered, index: number) =>
+    label.style === 'bare' &&
+    label.value === index + 1 &&
+    row.y - starts[0].row.y <= 2.5 * index * sheet.size;
+  return (
+    starts.length > 1 &&
+    starts.length <= 4 &&
+    starts.every(isNext) &&
+    proseAbove(sequence, sheet) > 0
+  );
+}
+
 /** The numbered questions of each column, from the top down. */
 export function findColumns(sheet: Sheet): Numbered[][] {
-  const plain = columnsAmong(findSequences(sheet, PLAIN), sheet);
-  if (plain.length > 0) return plain.map(({ starts }) => starts);
-  // Circled numbers are options or paragraphs, unless the page has no others and begins with them.
-  const circled = columnsAmong(findSequences(sheet, ['circled']), sheet).map(
-    ({ starts }) => starts,
-  );
-  const top = Math.min(...circled.map(([first]) => first.row.y));
-  const prose = sheet.rows.filter((row) => row.y < top && isText(row, sheet.size, 14));
-  return prose.length > 2 ? [] : circled;
+  const plain = findSequences(sheet, PLAIN).filter((sequence) => !isStatements(sequence, sheet));
+  // Circled numbers are options or paragraphs, unless the page begins with them and has no others.
+  const circled = findSequences(sheet, ['circled']);
+  const leads = circled.some((sequence) => proseAbove(sequence, sheet) <= 2) ? circled : [];
+  const outside = plain.filter((inner) => !leads.some((outer) => isListIn(inner, outer, sheet)));
+  const columns = columnsAmong(outside, sheet);
+  return (columns.length > 0 ? columns : columnsAmong(leads, sheet)).map(({ starts }) => starts);
 }

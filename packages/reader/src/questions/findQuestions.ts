@@ -29,9 +29,14 @@ async function findStarts(sheet: Sheet): Promise<Start[][]> {
     await readHeads(sheet, true);
     numbered = findColumns(sheet);
   }
-  const taken = numbered.flat().map(({ label }) => label.value);
+
   const columns: Start[][] = [];
-  for (const column of numbered) columns.push(await withMissing(column, taken, sheet));
+  for (const column of numbered) {
+    const elsewhere = numbered.flatMap((other) =>
+      other === column ? [] : other.map(({ label }) => label.value),
+    );
+    columns.push(await withMissing(column, elsewhere, sheet));
+  }
   for (const start of headingsWithoutQuestions(columns.flat(), sheet)) {
     const column = columns.find(
       (starts) => Math.abs(nearestTo(start.row.y, starts).x - start.x) < 8 * sheet.size,
@@ -98,7 +103,9 @@ function leadIn(column: Column, columns: Column[], sheet: Sheet): Box[] {
   const hasParts = body.some((row) => row.label?.kind === 'part');
   const from = body.find(
     (row, index) =>
-      row.label?.kind === 'part' || (body[index + 1]?.y ?? Infinity) < row.y + 3 * size,
+      row.label?.kind === 'part' ||
+      (widthOf(row) > 0.7 * (column.printRight - first.x) &&
+        (body[index + 1]?.y ?? Infinity) < row.y + 3 * size),
   );
   if (!from || (first.number === '1' && (to === first.row || !hasParts))) return [];
   return [boxOf({ ...stretch, from, to }, sheet)];

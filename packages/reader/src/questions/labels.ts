@@ -10,6 +10,8 @@ export interface NumberLabel {
   style: NumberStyle;
   /** How far along the row its first digit, or its word, stands. */
   at: number;
+  /** And the first letter after it. */
+  wordsAt: number;
   confidence: number;
   /** Whether a gap or a capital parts it from what follows. */
   setOff: boolean;
@@ -96,6 +98,7 @@ function numberOf(text: string, from: Letter[]): NumberLabel | null {
     style,
     value,
     at: from[skipped].at,
+    wordsAt: (from.slice(skipped + end).find(({ text }) => text !== ' ') ?? from[skipped]).at,
     confidence: Math.min(
       ...from
         .slice(skipped, skipped + end)

@@ -34,7 +34,8 @@ export function findParagraphs(sheet: Sheet): Start[][] {
   let partsAt = Infinity;
   printed.forEach((row, index) => {
     const start = { row, x: row.lead?.left ?? row.left, number: null };
-    if (isPart(row)) partsAt = Math.min(partsAt, start.x);
+    const isSetIn = start.x > (columns[0]?.at(-1)?.x ?? -Infinity) + 0.8 * size;
+    if (isPart(row) && isSetIn) partsAt = Math.min(partsAt, start.x);
     if (columns.length === 0) {
       if (isText(row, size, 7) || isPart(row)) columns.push([start]);
       return;

@@ -89,6 +89,10 @@ function linkScore(above: Numbered, below: Numbered, sheet: Sheet): number {
   const styles = [above.label.style, below.label.style];
   const isDotted = styles.every((style) => DOTTED.includes(style));
   const restyled = styles[0] === styles[1] ? 0 : isDotted ? 0.4 : 1.8;
+  // Working is full of decimals, and a list under "Problem 7" is part of it.
+  if (styles.every((style) => style === 'decimal'))
+    return Math.min(STEP_SCORES[step] ?? OUT_OF_SEQUENCE, -0.1);
+  if (styles.includes('word') && restyled > 0 && step !== 1) return -Infinity;
   const restart = isNewSection ? 0.6 : offLine > 0 ? OUT_OF_SEQUENCE : -0.8;
   const sequence = STEP_SCORES[step] ?? (below.label.value === 1 ? restart : OUT_OF_SEQUENCE);
   // A 2 after a higher number follows a 1 that could not be read.
