@@ -6,7 +6,8 @@ import { detectLines } from './ocr/detect';
 import { createRecogniser } from './ocr/recognise';
 import { createWordReader } from './ocr/tesseract';
 import { readPage } from './questions/readPage';
-import type { LineShape, PageReading, TextLine } from './reading';
+import { isPlainlyUpright } from './questions/upright';
+import type { LineShape, PageReading, Rotation, TextLine } from './reading';
 import type { Runtime } from './runtime';
 import { createTextJobs, type TextJobs } from './text/jobs';
 import { findWriting, type FoundWriting } from './writing/findWriting';
@@ -14,6 +15,8 @@ import { findWriting, type FoundWriting } from './writing/findWriting';
 export interface ReaderJobs extends TextJobs {
   /** The questions of a page, which may lie sideways or upside down. Reads only what that takes. */
   findQuestions(page: Pixels): Promise<PageReading>;
+  /** The turn alone, which is quick for a page that is plainly upright. */
+  findRotation(page: Pixels): Promise<Rotation>;
   /** Where the lines of text lie, unread. */
   findLines(page: Pixels): Promise<LineShape[]>;
   /** Every line with its letters, handwriting too. */
@@ -40,6 +43,8 @@ export function createJobs(runtime: Runtime): ReaderJobs {
     findWriting: (page) => findWriting(run, page),
 
     findQuestions: (page) => readPage(page, { run, recognise }),
+    findRotation: async (page) =>
+      (await isPlainlyUpright(run, page)) ? 0 : (await readPage(page, { run, recognise })).rotation,
     ...createTextJobs({ run, recognise, readWords: createWordReader(runtime) }),
   };
 }

@@ -1,7 +1,6 @@
 export * from './pixels';
 export * from './steps';
 export * from './detect/findPage';
-export { findLayout, LAYOUT_LONG_EDGE, questionAt, type PageLayout } from './text/findLayout';
 export { findSkew, SKEW_LONG_EDGE, type Skew } from './text/findSkew';
 export * from './flatten/flattenPage';
 export * from './geometry/covers';

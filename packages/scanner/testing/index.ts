@@ -4,6 +4,5 @@ export { photographed, type Photo, type PhotoOptions } from './photographed';
 export { seededRandom, type Random } from './random';
 export { smallCopy } from './smallCopy';
 export { MARKS, SHEET, pictureOf, testSheet, type Picture } from './testSheet';
-export { tapOutcome, type TapOutcome } from './tapOutcome';
 export { contentLost, generateScene, type Scene, type SceneOptions } from './scenes/scene';
 export { areaOf, overlapRatio } from '../src/detect/shapes';

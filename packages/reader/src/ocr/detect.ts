@@ -70,10 +70,10 @@ function shapeOf(core: number[], width: number): LineShape {
   return { spine: upright ? spine.map(([y, x]) => [x, y]) : spine, height: thickness + 2 * rim };
 }
 
-export async function detectLines(run: RunModel, page: Pixels): Promise<LineShape[]> {
+export async function detectLines(run: RunModel, page: Pixels, area = AREA): Promise<LineShape[]> {
   const scale = Math.min(
     1.5,
-    Math.sqrt(AREA / (page.width * page.height)),
+    Math.sqrt(area / (page.width * page.height)),
     LONG_EDGE / Math.max(page.width, page.height),
   );
   const onGrid = (length: number): number =>

@@ -1,11 +1,13 @@
 // Finds which way up a page is, from its lines of text.
 import type { Pixels } from '@mistake-journal/scanner';
 import type { RunModel } from '../models';
+import { detectLines } from '../ocr/detect';
 import { lengthOf, sampleLine } from '../ocr/sampling';
 import type { LineShape } from '../reading';
 import { runsAcross } from './sheet';
 
 const STRIP = { width: 192, height: 48 };
+const GLANCE_AREA = 640 * 448;
 const SAMPLES = 10;
 /** So many samples are enough when they all agree. */
 const ENOUGH = 4;
@@ -17,7 +19,7 @@ export function isSideways(lines: LineShape[]): boolean {
   return long.reduce((sum, line) => sum + (runsAcross(line) ? -1 : 1) * lettersIn(line), 0) > 0;
 }
 
-export function longestLines(lines: LineShape[], count: number): LineShape[] {
+function longestLines(lines: LineShape[], count: number): LineShape[] {
   return lines
     .filter(runsAcross)
     .sort((a, b) => lettersIn(b) - lettersIn(a))
@@ -41,4 +43,10 @@ export async function upsideDownShare(
     if (sample === ENOUGH - 1 && Math.min(sum, ENOUGH - sum) < 0.2) return sum / ENOUGH;
   }
   return sum / SAMPLES;
+}
+
+/** From a glance at a small copy. A page without text counts as upright. */
+export async function isPlainlyUpright(run: RunModel, page: Pixels): Promise<boolean> {
+  const lines = await detectLines(run, page, GLANCE_AREA);
+  return !isSideways(lines) && (await upsideDownShare(run, page, lines)) < 0.15;
 }

@@ -40,7 +40,6 @@ import { PhotoError } from '../photo/photoError';
 import type { PhotoInput } from '../photo/photoInput';
 import { SHOT_LONG_EDGE, findShotFault, type ShotFault } from '../photo/shotFault';
 import type { Pixels } from '../pixels';
-import { LAYOUT_LONG_EDGE, findLayout, type PageLayout } from '../text/findLayout';
 import { SKEW_LONG_EDGE, findSkew } from '../text/findSkew';
 import type { Host } from './host';
 import { openPhoto, type OpenPhoto } from './openPhoto';
@@ -66,8 +65,6 @@ export interface Scanner {
   /** Whether the shot is worth taking again. */
   fault(input: PhotoInput): Promise<ShotFault | null>;
   render(input: PhotoInput, recipe: Recipe, options?: RenderOptions): Promise<Jpeg>;
-  /** The blocks of text on the page, in fractions of it. */
-  layout(input: PhotoInput, framing: Framing): Promise<PageLayout>;
   /** Frees the decoded photo. */
   release(): Promise<void>;
 }
@@ -205,10 +202,6 @@ export function createScanner(host: Host): Scanner {
           : undefined;
       const scene = await sceneOf(open, view, longEdge);
       return encode({ ...scene, cleanUp, outline, covers }, LIMITS.jpegQuality);
-    },
-
-    async layout(input, framing) {
-      return host.run(findLayout(await smallCopy(await opened(input), framing, LAYOUT_LONG_EDGE)));
     },
   };
 }

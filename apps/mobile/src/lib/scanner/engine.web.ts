@@ -41,7 +41,6 @@ const scanner: Scanner = {
   find: remote('find'),
   fault: remote('fault'),
   render: remote('render'),
-  layout: remote('layout'),
   release: remote('release'),
 };
 

@@ -1,5 +1,4 @@
-// Pictures that are shown but never stored, and the layout of a page.
-import type { Framing, PageLayout } from '@mistake-journal/scanner';
+// Pictures that are shown but never stored, .
 import type { Recipe } from '@mistake-journal/shared';
 import type { ImageFiles } from '../imageFiles.types';
 import { withScanner } from './jobs';
@@ -18,15 +17,4 @@ export async function previewScan(
     { isUrgent: true, signal },
   );
   return previewOf(jpeg);
-}
-
-/** The blocks of text on a page, in fractions of the image that the framing makes. */
-export function layoutOfPage(
-  files: ImageFiles,
-  source: StoredPhoto,
-  framing: Framing,
-): Promise<PageLayout> {
-  return withScanner(async (scanner) => scanner.layout(await inputOf(files, source), framing), {
-    isUrgent: true,
-  });
 }

@@ -1,15 +1,18 @@
 // `npm run scan`: the app's own scanner on photo files, one JSON line for each.
 import { existsSync, realpathSync } from 'node:fs';
 import { parseArgs } from 'node:util';
+import { createScanner } from '@mistake-journal/scanner/engine';
+import { createNodeHost } from '@mistake-journal/scanner/node';
 import { SCAN_FILTERS } from '@mistake-journal/shared';
-import { createScanner } from '../engine';
-import { createNodeHost } from './nodeHost';
+import { createJobs } from '../jobs';
+import { nodeRuntime } from '../node/runtime';
 import { scanFile } from './scanFile';
 
-const USAGE = `Usage: npm run -s scan -- [--filter F] [--whole] [--detect-only] [--out DIR] PHOTO…
+const USAGE = `Usage: npm run -s scan -- [OPTION…] PHOTO…
   --filter F     ${SCAN_FILTERS.join(', ')} (default: clean)
-  --whole        keep the whole photo: no detection, no levelling
+  --whole        keep the whole photo: no detection, levelling, turning or flattening
   --detect-only  print the corners and write nothing
+  --questions    also print the turn that makes the page upright, and its questions
   --out DIR      where DIR/<photo's base name>.jpg goes (default: scans)`;
 
 const messageOf = (error: unknown) => (error instanceof Error ? error.message : String(error));
@@ -22,6 +25,7 @@ function readArguments() {
         filter: { type: 'string', default: 'clean' },
         whole: { type: 'boolean', default: false },
         'detect-only': { type: 'boolean', default: false },
+        questions: { type: 'boolean', default: false },
         out: { type: 'string', default: 'scans' },
       },
     });
@@ -33,6 +37,7 @@ function readArguments() {
       filter,
       whole: values.whole,
       detectOnly: values['detect-only'],
+      questions: values.questions,
       out: values.out,
     };
   } catch (error) {
@@ -44,12 +49,11 @@ function readArguments() {
 const { files, ...options } = readArguments();
 const taken = new Set(files.filter(existsSync).map((file) => realpathSync.native(file)));
 const scanner = createScanner(await createNodeHost());
+const tools = { scanner, reader: createJobs(nodeRuntime) };
 
 for (const file of files) {
   try {
-    console.log(
-      JSON.stringify({ file, ...(await scanFile(scanner, file, { ...options, taken })) }),
-    );
+    console.log(JSON.stringify({ file, ...(await scanFile(tools, file, { ...options, taken })) }));
   } catch (error) {
     console.log(JSON.stringify({ file, error: messageOf(error) }));
     process.exitCode = 1;

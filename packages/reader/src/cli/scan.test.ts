@@ -3,7 +3,9 @@ import { mkdtempSync, readFileSync, readdirSync, rmSync, writeFileSync } from 'n
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { photographed, testSheet } from '../../testing';
+import { photographed, testSheet } from '@mistake-journal/scanner/testing';
+import sharp from 'sharp';
+import { paper } from '../../testing/paper';
 
 const folder = mkdtempSync(join(tmpdir(), 'scan-'));
 const [page, notes, out] = ['page.jpg', 'notes.jpg', 'out'].map((name) => join(folder, name));
@@ -52,6 +54,25 @@ test('--whole finds no corners, and a result never replaces its photo', () => {
   expect(readFileSync(page).equals(photo.jpeg)).toBe(true);
   expect(readdirSync(folder)).toContain('page-2.jpg');
 });
+
+test('--questions gives the turn, and each question with its outline in the photo', async () => {
+  const exam = await paper({ first: 7, count: 3 });
+  const shot = await photographed(exam, { width: 1800, height: 1350, roll: 92, desk: 'dark' });
+  const sideways = join(folder, 'sideways.jpg');
+  writeFileSync(sideways, shot.jpeg);
+  const [{ rotation, questions }] = scan('--questions', '--out', out, sideways).lines;
+
+  expect(rotation).toBe(270);
+  expect(questions.map(({ number }) => number)).toEqual(['7', '8', '9']);
+  expect(questions[1].text).toContain('parabola has its vertex');
+  questions.forEach(({ outline }, at) => {
+    const [{ x, y }] = exam.questions[at].parts;
+    const [across, down] = shot.locate([x, y]);
+    expect(Math.hypot(outline[0][0] - across * 1800, outline[0][1] - down * 1350)).toBeLessThan(35);
+  });
+  const { width, height } = await sharp(join(out, 'sideways.jpg')).metadata();
+  expect(height).toBeGreaterThan(width);
+}, 180_000);
 
 test('an unknown filter is refused with the list of filters', () => {
   const { status, stderr } = scan('--filter', 'sepia', page);

@@ -1,25 +1,24 @@
 // Scans one photo file the way the app does.
 import { mkdir, realpath, writeFile } from 'node:fs/promises';
 import { basename, join, parse } from 'node:path';
-import type { Quad, ScanFilter } from '@mistake-journal/shared';
-import type { Scanner } from '../engine';
-import { suggestedFraming, type Finding } from '../geometry/finding';
-import { squareToRect, transformQuad } from '../geometry/matrix';
-import { WHOLE_PHOTO } from '../geometry/view';
+import { suggestedFraming, WHOLE_PHOTO, type Finding } from '@mistake-journal/scanner';
+import type { Point, ScanFilter } from '@mistake-journal/shared';
 import { flattened } from './flattened';
+import { pageToRead, readPhoto, readSlices, type PhotoReading, type Tools } from './questions';
 
 export interface ScanOptions {
   filter: ScanFilter;
   whole: boolean;
   detectOnly: boolean;
+  questions: boolean;
   out: string;
   /** The real paths of files that a result must not replace: the photos, and earlier results. */
   taken: Set<string>;
 }
 
-export interface ScanReport {
+export interface ScanReport extends Partial<PhotoReading> {
   /** In pixels of the upright photo. */
-  corners: Quad | null;
+  corners: Point[] | null;
   detectMs: number;
   totalMs: number;
 }
@@ -39,11 +38,12 @@ async function claim(file: string, { out, taken }: ScanOptions): Promise<string>
 }
 
 export async function scanFile(
-  scanner: Scanner,
+  tools: Tools,
   file: string,
   options: ScanOptions,
 ): Promise<ScanReport> {
-  const { filter, whole, detectOnly } = options;
+  const { scanner, reader } = tools;
+  const { filter, whole, detectOnly, questions } = options;
   const started = performance.now();
   const input = { uri: file, name: basename(file) };
   const { photo, slices } = await scanner.measure(input);
@@ -53,8 +53,18 @@ export async function scanFile(
   const detectMs = performance.now() - detectStarted;
 
   let framing = suggestedFraming(finding);
+  const isShaped = !whole && slices.length === 0 && (questions || !detectOnly);
+  if (isShaped) framing = await flattened(scanner, input, framing);
+  let reading: PhotoReading | undefined;
+  if (questions)
+    reading = await (slices.length > 0
+      ? readSlices(tools, input, slices)
+      : readPhoto(tools, input, framing));
+  if (isShaped)
+    framing.rotation =
+      reading?.rotation ?? (await reader.findRotation(await pageToRead(scanner, input, framing)));
+
   if (!detectOnly && slices.length === 0) {
-    if (!whole) framing = await flattened(scanner, input, framing);
     const { bytes } = await scanner.render(input, { ...framing, filter });
     await writeFile(await claim(file, options), bytes);
   } else if (!detectOnly) {
@@ -68,10 +78,12 @@ export async function scanFile(
     }
   }
 
-  const corners = framing.corners && transformQuad(squareToRect(photo), framing.corners);
   return {
-    corners: corners && (corners.map((corner) => corner.map(toTenths)) as Quad),
+    corners:
+      framing.corners?.map(([x, y]) => [toTenths(x * photo.width), toTenths(y * photo.height)]) ??
+      null,
     detectMs: toTenths(detectMs),
     totalMs: toTenths(performance.now() - started),
+    ...reading,
   };
 }
