@@ -9,6 +9,8 @@ const numbered = (name: string, count: number, subject: string) =>
     (question) => ({ ...question, subject }),
   );
 
+const dateIn = (days: number): string => new Date(NOW + days * DAY).toISOString().slice(0, 10);
+
 const radio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
 
 /** By the keys, which need not wait for the tap guard. */
@@ -125,10 +127,10 @@ test('an exam counts down, offers its weakest first, and afterwards offers to re
   await button(page, 'Save').click();
   await expect(shown(page, /^Choose the subject or notebook/)).toBeVisible();
   await page.getByRole('dialog').getByRole('radio', { name: 'Maths' }).click();
-  await field(page, 'Date').fill('2025-03-09');
+  await field(page, 'Date').fill(dateIn(-1));
   await button(page, 'Save').click();
   await expect(shown(page, /^That date has passed/)).toBeVisible();
-  await field(page, 'Date').fill('2025-03-25');
+  await field(page, 'Date').fill(dateIn(15));
   await expectAccessible(page);
   await button(page, 'Save').click();
   await expect(shown(page, 'Maths exam in 15 days')).toBeVisible();
@@ -142,7 +144,7 @@ test('an exam counts down, offers its weakest first, and afterwards offers to re
   ]);
   await expectAccessible(page);
   await button(page, 'Change this exam').click();
-  await field(page, 'Date').fill('2025-03-13');
+  await field(page, 'Date').fill(dateIn(3));
   await button(page, 'Save').click();
   await button(page, 'Back').click();
   await expect(shown(page, '3 of 3 still to see. 1 a day gets you there.')).toBeVisible();
@@ -154,7 +156,7 @@ test('an exam counts down, offers its weakest first, and afterwards offers to re
   await expect(shown(page, 'You have seen them all today.')).toBeVisible();
 
   // The notebook's exam still needs one of them.
-  await seed({ exams: [anExam({ date: '2025-06-01', scope: { notebookId: notebook.id } })] });
+  await seed({ exams: [anExam({ date: dateIn(83), scope: { notebookId: notebook.id } })] });
   await expect(shown(page, 'Finals exam in 83 days')).toBeVisible();
   await page.clock.setSystemTime(NOW + 4 * DAY);
   await page.reload();
@@ -182,9 +184,9 @@ test('Progress charts the weeks, ranks what goes wrong, filters by subject and s
   });
   await button(page, 'Progress').click();
   await expect(shown(page, 'You got 1 of 5 right first time in the last 7 days.')).toBeVisible();
-  await expect(page.getByRole('img', { name: /week to 10 March: 20% of 5/ })).toBeVisible();
+  await expect(page.getByRole('img', { name: /week to \d+ \w+: 20% of 5\.$/ })).toBeVisible();
   await expect(
-    page.getByRole('img', { name: /today: 4 questions; .*Wednesday 12: 1 question/ }),
+    page.getByRole('img', { name: /today: 4 questions; [^;]+: 0 questions; [^;]+: 1 question;/ }),
   ).toBeVisible();
   for (const [name, first] of [
     ['Concepts', 'Chain rule'],

@@ -129,7 +129,7 @@ test('with the keyboard up on a small phone, the field, a glance and the grades 
   await field(page, 'Why I missed it').click();
   // A keyboard takes about 300 points of the height.
   await page.setViewportSize({ width: 360, height: 340 });
-  const glance = button(page, 'Glance at the question');
+  const glance = button(page, 'First, Glance');
   for (const label of ['Why I missed it', 'Concept I forgot', 'Correct method']) {
     await expect(field(page, label)).toBeFocused();
     for (const control of [field(page, label), glance, gradeButton(page, 'Easy')]) {

@@ -1,13 +1,14 @@
-// What the review tests share: a fixed morning, questions with a past, and the session's controls.
+// What the review tests share: a morning, questions with a past, and the session's controls.
 import type { TestAccount } from '@mistake-journal/api/testing';
-import { DAY, type Question, type ReviewLog } from '@mistake-journal/shared';
-import { A_MORNING, aLog, aQuestion } from '@mistake-journal/shared/testing';
+import { DAY, HOUR, type Question, type ReviewLog } from '@mistake-journal/shared';
+import { aLog, aQuestion } from '@mistake-journal/shared/testing';
 import type { Locator, Page } from '@playwright/test';
 import sharp from 'sharp';
 import { button, expect, field, test as base, type Seed } from '../support';
 
-export const NOW = A_MORNING;
-export const TOMORROW = Date.UTC(2025, 2, 11, 4);
+/** Yesterday at 09:00. A device whose clock is days from the server's dates reviews by the server's. */
+export const NOW = (Math.floor(Date.now() / DAY) - 1) * DAY + 9 * HOUR;
+export const TOMORROW = NOW + 19 * HOUR;
 
 export const TEXTS = {
   whyMissed: 'Multiplied the two derivatives',

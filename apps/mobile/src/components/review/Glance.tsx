@@ -28,7 +28,7 @@ export function GlanceStrip({ question, isOpen, onPress }: StripProps): ReactNod
   return (
     <View {...keepsFocus}>
       <Tappable
-        aria-label="Glance at the question"
+        aria-label={`${questionTitle(question)}, Glance`}
         aria-expanded={isOpen}
         onPress={onPress}
         style={styles.strip}

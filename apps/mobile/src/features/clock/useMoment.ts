@@ -1,4 +1,4 @@
-// The present, kept fresh while its screen is on top: as time passes, at midnight and on resume.
+// The present, kept fresh while its screen is on top: as time passes, and on resume.
 import type { Moment } from '@mistake-journal/shared';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';

@@ -18,7 +18,7 @@ export function applyRanking(
     const candidate = local.get(entry.questionId);
     const question = questionOf(entry.questionId);
     if (!candidate || !question || (question.srs.lastReviewedAt ?? 0) > entry.generatedAt) continue;
-    // "Not seen 14 days" stops being true at midnight, or when the question is opened.
+    // "Not seen 14 days" stops being true when the day turns, or when the question is opened.
     const changedAt = Math.max(dayStart, question.updatedAt, question.srs.lastViewedAt ?? 0);
     const isFresh = changedAt <= entry.generatedAt && entry.reasons.length > 0;
     ranked.set(entry.questionId, isFresh ? entry : candidate);
