@@ -49,7 +49,7 @@ function FreshStart(): ReactNode {
     <>
       <Welcome />
       <TaskButton label="Start on this device" onPress={() => dispatch(startOnThisDevice())} />
-      <Hint centred>No account or connection needed. You can add sync later.</Hint>
+      <Hint centred>No account or connection needed.</Hint>
       <Text look="subheading">Or sign in to sync</Text>
     </>
   );
