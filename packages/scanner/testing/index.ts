@@ -1,3 +1,4 @@
+export { curled, type CurlOptions } from './curled';
 export { examPage, type ExamPage, type ExamPageOptions, type ExamQuestion } from './examPage';
 export { group, handwrite, print, widthOf, wrap, type Drawing, type Face } from './lettering';
 export { photographed, type Photo, type PhotoOptions } from './photographed';

@@ -79,6 +79,15 @@ export function sampleAt(border: Border, point: Point): number {
   return sample < 0 ? 0 : sample > border.samples ? border.samples : sample | 0;
 }
 
+/** The mean of a reading between two points of the border. */
+export function meanAlong(border: Border, from: Point, to: Point, reading: number): number {
+  const [start, end] = [sampleAt(border, from), sampleAt(border, to)];
+  const { totals } = border;
+  return (
+    (totals[end * READINGS + reading] - totals[start * READINGS + reading]) / (end - start || 1)
+  );
+}
+
 /** The same line with the page on its other side. */
 export function turnedOver(border: Border): Border {
   const { inner, outer } = border;

@@ -10,6 +10,9 @@ import network from './weights.json';
 
 /** In log-odds: no crop is made that is more likely than this to lose content. */
 const MAX_RISK = -1;
+/** A crop that leads the whole photo by this much may risk a little more. */
+const CLEAR_LEAD = 3;
+const MAX_RISK_WITH_LEAD = -0.5;
 /** In log-odds: how much likelier than the whole photo a crop must be, where there is doubt. */
 const LEAD_FOR_PART_OF_A_PAGE = 1;
 const LEAD_ON_PAPER_COLOUR = 2;
@@ -24,7 +27,10 @@ export function* chooseOutline(survey: Survey): Steps<Outline | undefined> {
   }
   const [whole, ...crops] = judged;
   const finalists = crops
-    .filter(({ risk }) => risk < MAX_RISK)
+    .filter(
+      ({ merit, risk }) =>
+        risk < (merit > whole.merit + CLEAR_LEAD ? MAX_RISK_WITH_LEAD : MAX_RISK),
+    )
     .sort((a, b) => b.merit - a.merit)
     .slice(0, FINALISTS);
   const [favourite] = finalists;

@@ -1,5 +1,6 @@
 // Brings corners that lie outside the photo into it, without cutting off any writing.
 import type { Quad, Size } from '@mistake-journal/shared';
+import { distance } from '../geometry/matrix';
 import { FIELD, type RegionReader } from './regions';
 import {
   areaOf,
@@ -15,12 +16,14 @@ import {
 /** Pulling a corner in shaves a wedge off the page: at most this share, and this much writing. */
 const MAX_SHAVED = 0.04;
 const MAX_WRITING_SHAVED = 0.5;
+/** In working pixels: less than the map of writing can resolve. */
+const SLIGHT_PULL = 3;
 
 /** Each side either stays, with its corners pulled in, or gives way to the frame. */
 export function intoFrame(sides: Line[], size: Size, totalsIn: RegionReader): Quad | null {
   const frame = frameOf(size);
   const visible = overlap(cornersOf(sides), frame);
-  const writing = totalsIn(visible)[FIELD.writingOnPaper];
+  const writing = totalsIn(visible);
   const top = topSideOf(sides);
   const upright = sides.map((_, index) => sides[(top + index) % 4]);
 
@@ -40,7 +43,11 @@ export function intoFrame(sides: Line[], size: Size, totalsIn: RegionReader): Qu
     if (fit <= bestFit) continue;
     const kept = overlap(corners, visible);
     if (areaOf(kept) < (1 - MAX_SHAVED) * areaOf(visible)) continue;
-    if (writing - totalsIn(kept)[FIELD.writingOnPaper] > MAX_WRITING_SHAVED) continue;
+    const left = totalsIn(kept);
+    // A spiral or a speckled desk passes for one of these, and writing for both.
+    const shaved = [FIELD.text, FIELD.writingOnPaper].map((field) => writing[field] - left[field]);
+    const pull = Math.max(...cornersOf(mixed).map((corner, at) => distance(corner, corners[at])));
+    if (pull > SLIGHT_PULL && Math.min(...shaved) > MAX_WRITING_SHAVED) continue;
     best = corners;
     bestFit = fit;
   }

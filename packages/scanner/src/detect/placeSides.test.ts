@@ -55,6 +55,13 @@ describe('placeSides', () => {
     expect(placed(scene, [0, 0, SIZE, 300])).toEqual(near(ALL));
   });
 
+  it('widens a side that runs through text, as far as the edge of the paper', () => {
+    const page = [80, 60, 430, 450];
+    const text = [150, 162, 174, 186].flatMap((y) => lineOfText(110, 400, y));
+    const scene = [[ALL, DESK], [page, PAPER], ...text, ...QUESTION];
+    expect(placed(scene, [80, 190, 430, 450])).toEqual(near(page));
+  });
+
   it('keeps a heading on a banner along the frame', () => {
     const scene = [[ALL, PAPER], [[0, 0, SIZE, 26], 100], ...lineOfText(40, 200, 8), ...QUESTION];
     expect(placed(scene, [0, 26, SIZE, SIZE])).toEqual(near(ALL));

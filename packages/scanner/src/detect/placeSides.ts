@@ -2,12 +2,13 @@
 import type { Point } from '@mistake-journal/shared';
 import type { Pixels } from '../pixels';
 import type { Steps } from '../steps';
+import { ALONG, meanAlong } from './borders';
 import { CELL } from './cells';
 import type { Outline } from './outlines';
 import { WORKING_EDGE } from './planes';
 import { refineSide } from './refine';
 import { FIELD } from './regions';
-import { clip, frameOf, reversed, sidesOf, type Line } from './shapes';
+import { clip, depth, frameOf, reversed, sidesOf, type Line } from './shapes';
 import type { Survey } from './survey';
 
 /** How far beyond a side to look for more of the page's text, in working pixels. */
@@ -23,6 +24,12 @@ const MIN_PAPER_BEYOND = 0.12;
 const PAPER_GOES_ON = 0.6;
 /** Writing to a cell, along the inside of a side, above which there is no margin to trim. */
 const MAX_WRITING_IN_MARGIN = 0.2;
+/** The share of a side along which a step or a band shows, where the paper really ends. */
+const AN_EDGE = 0.45;
+/** Writing to a cell, on both flanks of a side, where it runs through text. */
+const THROUGH_WRITING = 0.05;
+/** The cosine of the angle within which a line may stand in for a side. */
+const ALIKE = 0.9;
 
 /** The four sides, in working pixels; the frame's stand in for those that might cut off text. */
 export function* placeSides(small: Pixels, survey: Survey, outline: Outline): Steps<Line[]> {
@@ -57,6 +64,27 @@ export function* placeSides(small: Pixels, survey: Survey, outline: Outline): St
   const isPartial = real.length < 4;
   // A box with paper all round it and text outside is a table or a figure.
   if (!isPartial && real.every(paperGoesOn) && real.some(hasTextBeyond)) return sidesOf(frame);
+
+  // Round a whole page, text beyond a side may be the facing page's. Text across it is not.
+  for (const index of isPartial ? [] : real) {
+    const [from, to] = [outline.corners[index], outline.corners[(index + 1) % 4]];
+    const mean = (reading: number): number => meanAlong(borders[index], from, to, reading);
+    const isEdge = Math.max(mean(ALONG.step), mean(ALONG.band)) > AN_EDGE;
+    const cutsText = () => paperGoesOn(index) && hasTextBeyond(index);
+    if (isEdge || mean(ALONG.crossed) < THROUGH_WRITING || !cutsText()) continue;
+    const wider = [...new Set(survey.outlines.slice(1).flatMap((other) => other.borders))].filter(
+      (other) =>
+        other.nx * sides[index].nx + other.ny * sides[index].ny > ALIKE &&
+        depth(other, from) > CELL &&
+        depth(other, to) > CELL,
+    );
+    const nearestFirst = wider.sort(
+      (a, b) => depth(a, from) + depth(a, to) - depth(b, from) - depth(b, to),
+    );
+    for (sides[index] of [...nearestFirst, mostAlike(sidesOf(frame), borders[index])])
+      if (!cutsText()) break;
+    real = real.filter((other) => other !== index);
+  }
 
   // In a photo of part of a page, a line with text beyond it may be only a fold. When it gives
   // way its neighbours grow longer, so they are looked at again.

@@ -6,13 +6,11 @@ import { lattice } from '../geometry/spline';
 import { quantiles } from '../quantile';
 import { STROKE_NOISE, axisOfSide, belief, type Sheet } from './Sheet';
 import { OUTWARD, type Fit, type Plain } from './survey';
-import type { Trace } from './traceSide';
+import { A_WORD, type Trace } from './traceSide';
 
-/** In cells of writing. */
-const A_WORD = 3;
 /** What an edge needs where no page was found: on its own, and as one of four. */
 const ALONE = { seen: 0.8, contrast: 0.75 };
-const AMONG_FOUR = { seen: 0.7, contrast: 0.5 };
+const AMONG_FOUR = { seen: 0.6, contrast: 0.5 };
 const EVEN_DESK = 0.6;
 
 // In long edges of the picture.
@@ -88,7 +86,7 @@ export function isWorthFlattening(
   edges: Fit['traces'],
   plain: Plain,
 ): boolean {
-  if (linesAreBent(sheet, fit)) return true;
+  if ((fit.widens && !plain.isChosen) || linesAreBent(sheet, fit)) return true;
   if (!edges.every((edge) => edge !== null)) return false;
   const bows = edges.map(({ points }, side) => {
     const [inner, outer] = quantiles(outwardsOf(points, side), [0.05, 0.95]);

@@ -8,7 +8,7 @@ import { chartOf } from './chart';
 import { axisOfSide, type Sheet, type Stroke } from './Sheet';
 import { findStrokes, type StrokeSearch } from './strokes';
 import { terrainOf, type Terrain } from './terrain';
-import { traceSide, type SideSearch, type Trace } from './traceSide';
+import { A_WORD, traceSide, type SideSearch, type Trace } from './traceSide';
 
 /** The places of the top, right, bottom and left side, on the flat page. */
 export type Sides = number[];
@@ -17,6 +17,8 @@ export interface Fit {
   strokes: Stroke[];
   /** Null where no edge runs along a side. */
   traces: (Trace | null)[];
+  /** Whether an edge takes in writing that the plain scan cut off. */
+  widens: boolean;
 }
 
 export interface Plain {
@@ -89,7 +91,7 @@ export function* fitSheet(
   passes: Pass[],
   before?: Fit,
 ): Steps<Fit> {
-  const fit: Fit = { strokes: [], traces: [null, null, null, null], ...before };
+  const fit: Fit = { strokes: [], traces: [null, null, null, null], widens: false, ...before };
   for (const { strokes, reach, tolerances } of passes) {
     const sides = sidesOf(sheet, plainSides, fit.traces);
     const known = fit.traces.map((trace) => isPage || trace !== null);
@@ -105,7 +107,11 @@ export function* fitSheet(
       const terrain = yield* terrainOf(chart);
       for (const [side, search] of searchesOf(terrain, sides, known, reach).entries()) {
         const trace = yield* traceSide(terrain, side, search);
-        fit.traces[side] = trace.seen >= LEAST_SEEN ? trace : null;
+        // Where no page was found, a line with writing beyond it must not hold the search there.
+        const isEdge = trace.seen >= LEAST_SEEN && (isPage || trace.writingBeyond <= A_WORD);
+        fit.traces[side] = isEdge ? trace : null;
+        fit.widens ||=
+          isEdge && isPage && trace.writingGained > A_WORD && trace.writingBeyond <= A_WORD;
       }
     }
     if (strokes)

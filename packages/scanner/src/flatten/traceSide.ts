@@ -23,7 +23,12 @@ export interface Trace extends Edge {
   changeBeyond: number;
   /** The writing on paper beyond it, in cells. */
   writingBeyond: number;
+  /** How much more of it lies beyond the place where the side was expected. */
+  writingGained: number;
 }
+
+/** In cells of writing. */
+export const A_WORD = 3;
 
 /** In pixels of the terrain. */
 const LEG = 8;
@@ -136,7 +141,14 @@ export function* traceSide(terrain: Terrain, side: number, search: SideSearch): 
     yield;
   }
 
-  const trace: Trace = { points: [], seen: 0, contrast: 0, changeBeyond: 0, writingBeyond: 0 };
+  const trace: Trace = {
+    points: [],
+    seen: 0,
+    contrast: 0,
+    changeBeyond: 0,
+    writingBeyond: 0,
+    writingGained: 0,
+  };
   let shown = 0;
   let state = totals.reduce((best, total, at) => (total > totals[best] ? at : best), 0);
   for (let leg = legs - 1; leg >= 0; leg--) {
@@ -145,6 +157,8 @@ export function* traceSide(terrain: Terrain, side: number, search: SideSearch): 
     const edge = edgeAlong(leg, from, slope);
     shown += Number(edge >= 0);
     trace.writingBeyond += losses[leg][from] ?? 0;
+    trace.writingGained +=
+      (losses[leg][Math.round(expected ?? from)] ?? 0) - (losses[leg][from] ?? 0);
     if (edge > SEEN) {
       trace.points.unshift(terrain.plainOf(placeOf((leg + 0.5) * LEG, from + slope / 2)));
       trace.contrast += contrastAt(leg, from);

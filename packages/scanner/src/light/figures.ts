@@ -24,6 +24,9 @@ const LEVELS_PER_UNIT = 256;
 const FIGURES = LAST_LEVEL - 1;
 /** A printed edge makes this share of its change within one pixel on either side. */
 const CRISP_EDGE = 0.7;
+/** Within this share of each other, the pixels in and around a block are plain. */
+const PLAIN_CONTRAST = 0.03;
+const BLOCK = 6;
 const PIXELS_PER_STEP = 2048;
 
 /** How far a pixel's colour is from another's, whatever their brightness, as a share. */
@@ -77,6 +80,31 @@ function isCrisp(pixels: Int32Array, at: number, stride: number): boolean {
   );
 }
 
+/** Marks the pixels in blocks too even to hold an edge or a change of colour, or to lie beside one. */
+function* plainPixelsOf({ pixels, width, height }: Packed): Steps<Uint8Array> {
+  const isPlain = new Uint8Array(pixels.length);
+  const reach = BLOCK + EDGE_REACH;
+  for (let y = EDGE_REACH; y + reach <= height; y += BLOCK) {
+    for (let x = EDGE_REACH; x + reach <= width; x += BLOCK) {
+      const first = pixels[y * width + x];
+      const most = (first >> 16) * PLAIN_CONTRAST + 1;
+      let isEven = true;
+      for (let row = y - EDGE_REACH; isEven && row < y + reach; row += 3) {
+        const end = row * width + x + reach;
+        for (let at = row * width + x - EDGE_REACH; isEven && at < end; at += 3) {
+          const lighter = (pixels[at] >> 16) - (first >> 16);
+          const bluer = 3 * ((pixels[at] & 255) - (first & 255)) - lighter;
+          isEven = lighter < most && lighter > -most && bluer < most && bluer > -most;
+        }
+      }
+      for (let row = y; isEven && row < y + BLOCK; row++)
+        isPlain.fill(1, row * width + x, row * width + x + BLOCK);
+    }
+    yield;
+  }
+  return isPlain;
+}
+
 /**
  * The page with every figure replaced by the paper around it. Brightness is judged against
  * `trend`, the broad fall of the light, so that a figure's lit end is not taken for paper.
@@ -94,6 +122,7 @@ export function* withoutFigures(
   const light = new Float32Array(count);
   const waiting = new LevelQueue(count);
   const usual = usualColour(page);
+  const isPlain = yield* plainPixelsOf(page);
 
   /** Returns false when the pixel looks like paper but may not be reached as such. */
   function reach(at: number, paperBefore: number, expected: number, mayBePaper: boolean) {
@@ -128,6 +157,17 @@ export function* withoutFigures(
     for (let way = 0; way < 4; way++) {
       const next = at + ways[way];
       if (next < 0 || next >= count || paper[next] >= 0) continue;
+      if (isPlain[next] && paper[at] === pixels[at] && mayLeave) {
+        // Most of a page, so it is spared the calls above, which cost an interpreter dearly.
+        const seen = (pixels[next] >> 16) / trend[next];
+        if (seen > light[at] * SOFTEST_FALL) {
+          const level = (seen * LEVELS_PER_UNIT) | 0;
+          paper[next] = pixels[next];
+          light[next] = seen;
+          waiting.add(next, level < FIGURES ? level : FIGURES - 1);
+          continue;
+        }
+      }
       if (!reach(next, paper[at], light[at], mayLeave)) isHeldUp = true;
     }
     if (isHeldUp) waiting.add(at, LAST_LEVEL);

@@ -9,7 +9,7 @@ const WORKER_ADDRESS = 'scanner/worker.js';
 let worker: Worker | null = null;
 
 function ask(request: JobRequest): Promise<JobReply> {
-  const asked = (worker ??= new Worker(WORKER_ADDRESS));
+  const asked = (worker ??= new Worker(WORKER_ADDRESS, { name: request.job }));
   return new Promise((resolve) => {
     asked.onmessage = ({ data }: MessageEvent<JobReply>) => resolve(data);
     asked.onerror = (event) => resolve({ failure: event.message ?? 'The worker did not load.' });

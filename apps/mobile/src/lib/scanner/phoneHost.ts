@@ -36,7 +36,8 @@ async function inShortSteps<Result>(steps: Steps<Result>): Promise<Result> {
       const step = steps.next();
       if (step.done) return step.value;
     } while (performance.now() < pauseAt);
-    await new Promise((resume) => setTimeout(resume));
+    // A timer would wait for the next frame, which doubles the time. This waits only for touches.
+    await new Promise((resume) => requestIdleCallback(resume));
   }
 }
 

@@ -4,13 +4,26 @@ import { createScanner, type Scanner } from '@mistake-journal/scanner/engine';
 import { createBrowserHost } from './browserHost';
 import type { JobReply, JobRequest } from './messages';
 import { shrinkOnCanvas } from './shrinkOnCanvas';
+import { warmUp } from './warmUp';
 
-let ready: Promise<Scanner> | undefined;
+let hasPhoto = false;
+
+async function start(): Promise<Scanner> {
+  const scanner = createScanner(await createBrowserHost());
+  if (!hasPhoto) await warmUp(scanner);
+  return scanner;
+}
+
+// The worker is named after its first job, and shrinking needs no Skia.
+let ready = self.name === 'shrink' ? undefined : start();
+// A failure to start is the answer to the first job.
+ready?.catch(() => {});
 
 async function answer({ job, args }: JobRequest): Promise<JobReply> {
   try {
     if (job === 'shrink') return { result: await Reflect.apply(shrinkOnCanvas, null, args) };
-    const scanner = await (ready ??= createBrowserHost().then(createScanner));
+    hasPhoto ||= job !== 'release';
+    const scanner = await (ready ??= start());
     return { result: await Reflect.apply(scanner[job], scanner, args) };
   } catch (error) {
     if (!(error instanceof PhotoError)) return { failure: String(error) };
