@@ -43,6 +43,8 @@ jest.mock('react-native-webview', () => ({ WebView: require('react-native').View
 jest.mock('../src/lib/reader', () => ({
   runReader: jest.fn(() => Promise.reject(new Error('The page reader could not run.'))),
 }));
+// React Native provides this, and its preset does not.
+globalThis.requestIdleCallback ??= (work) => setTimeout(work);
 // Unit tests make no network call; the ones about sync undo this.
 jest.mock('../src/features/sync/useSync', () => ({ useSync() {} }));
 

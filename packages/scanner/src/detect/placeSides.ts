@@ -2,7 +2,7 @@
 import type { Point } from '@mistake-journal/shared';
 import type { Pixels } from '../pixels';
 import type { Steps } from '../steps';
-import { ALONG, meanAlong } from './borders';
+import { ALONG, meanAlong, type Border } from './borders';
 import { CELL } from './cells';
 import type { Outline } from './outlines';
 import { WORKING_EDGE } from './planes';
@@ -67,22 +67,15 @@ export function* placeSides(small: Pixels, survey: Survey, outline: Outline): St
 
   // Round a whole page, text beyond a side may be the facing page's. Text across it is not.
   for (const index of isPartial ? [] : real) {
-    const [from, to] = [outline.corners[index], outline.corners[(index + 1) % 4]];
-    const mean = (reading: number): number => meanAlong(borders[index], from, to, reading);
-    const isEdge = Math.max(mean(ALONG.step), mean(ALONG.band)) > AN_EDGE;
-    const cutsText = () => paperGoesOn(index) && hasTextBeyond(index);
-    if (isEdge || mean(ALONG.crossed) < THROUGH_WRITING || !cutsText()) continue;
-    const wider = [...new Set(survey.outlines.slice(1).flatMap((other) => other.borders))].filter(
-      (other) =>
-        other.nx * sides[index].nx + other.ny * sides[index].ny > ALIKE &&
-        depth(other, from) > CELL &&
-        depth(other, to) > CELL,
-    );
-    const nearestFirst = wider.sort(
-      (a, b) => depth(a, from) + depth(a, to) - depth(b, from) - depth(b, to),
-    );
-    for (sides[index] of [...nearestFirst, mostAlike(sidesOf(frame), borders[index])])
+    const ends: Ends = [outline.corners[index], outline.corners[(index + 1) % 4]];
+    const cutsText = (): boolean => paperGoesOn(index) && hasTextBeyond(index);
+    const isCrossed = meanAlong(borders[index], ...ends, ALONG.crossed) > THROUGH_WRITING;
+    if (!isCrossed || isEdge(borders[index], ends) || !cutsText()) continue;
+    const wider = edgesBeyond(survey, borders[index], ends);
+    for (const side of [...wider, mostAlike(sidesOf(frame), borders[index])]) {
+      sides[index] = side;
       if (!cutsText()) break;
+    }
     real = real.filter((other) => other !== index);
   }
 
@@ -108,6 +101,21 @@ export function* placeSides(small: Pixels, survey: Survey, outline: Outline): St
     sides[index] = { ...side, offset: side.offset / scale };
   }
   return sides;
+}
+
+type Ends = readonly [Point, Point];
+
+function isEdge(border: Border, ends: Ends): boolean {
+  return [ALONG.step, ALONG.band].some((kind) => meanAlong(border, ...ends, kind) > AN_EDGE);
+}
+
+/** Those that run alongside a side and further out, the nearest first. */
+function edgesBeyond({ outlines }: Survey, side: Line, ends: Ends): Line[] {
+  const gapTo = (line: Line): number => Math.min(...ends.map((end) => depth(line, end)));
+  return [...new Set(outlines.flatMap(({ borders }) => borders))]
+    .filter((other) => other.nx * side.nx + other.ny * side.ny > ALIKE && gapTo(other) > CELL)
+    .filter((other) => meanAlong(other, ...ends, ALONG.step) > AN_EDGE)
+    .sort((a, b) => gapTo(a) - gapTo(b));
 }
 
 function mostAlike(lines: Line[], { nx, ny }: Line): Line {

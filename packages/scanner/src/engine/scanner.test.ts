@@ -1,27 +1,11 @@
 import sharp from 'sharp';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { MARKS, SHEET, examPage, photographed, pictureOf, testSheet } from '../../testing';
-import { createNodeHost } from '../cli/nodeHost';
+import { scannerInMemory } from '../../testing/scannerInMemory';
 import { suggestedFraming } from '../geometry/finding';
 import { WHOLE_PHOTO } from '../geometry/view';
-import { createScanner } from './scanner';
 
-const files = new Map();
-let scanner;
-
-beforeAll(async () => {
-  const open = async (uri) => ({
-    length: files.get(uri).length,
-    read: async () => Buffer.from(files.get(uri)),
-  });
-  scanner = createScanner({ ...(await createNodeHost()), open });
-});
-
-function inputOf(bytes) {
-  const uri = `photo-${files.size}`;
-  files.set(uri, bytes);
-  return { uri, name: uri };
-}
+const { scanner, inputOf } = await scannerInMemory();
 
 const rendered = (bytes, recipe, options) =>
   scanner.render(inputOf(bytes), { ...WHOLE_PHOTO, filter: 'original', ...recipe }, options);
@@ -76,6 +60,35 @@ describe('the filters', () => {
     expect(pen[0] - pen[1]).toBeGreaterThan(100);
     expect((await shaded('original')).greyAt(MARKS.blankRight)).toBeLessThan(130);
   });
+
+  test.each([
+    ['one side', 'x="450" y="380" width="200" height="160"', [0.9, 0.54]],
+    ['two sides', 'x="0" y="780" width="600" height="40"', [0.5, 0.945]],
+    ['a corner', 'x="420" y="770" width="200" height="100"', [0.9, 0.97]],
+  ])('light shading stays where the crop cuts it at %s', async (_, place, inside) => {
+    const { greyAt } = await shaded(
+      'clean',
+      `${WARM_LAMP}<rect ${place} fill="#d8d8d8" style="mix-blend-mode:multiply"/>`,
+    );
+    expect(greyAt(inside)).toBeLessThan(232);
+    expect(greyAt([0.05, 0.7])).toBeGreaterThan(243);
+  });
+
+  test.each(['original', 'clean', 'bw'])(
+    '%s shows white writing on a clear ground',
+    async (filter) => {
+      const svg = (ink) =>
+        Buffer.from(
+          `<svg width="600" height="100"><path d="M50 30H550M50 50H550" stroke="${ink}" stroke-width="4"/></svg>`,
+        );
+      const [light, dark] = [
+        await scan(await sharp(svg('#eee')).png().toBuffer(), { filter }),
+        await scan(await sharp(svg('#111')).png().toBuffer(), { filter }),
+      ];
+      expect(light.greyAt([0.5, 0.5]) - light.greyAt([0.5, 0.8])).toBeGreaterThan(180);
+      expect(dark.greyAt([0.5, 0.8]) - dark.greyAt([0.5, 0.5])).toBeGreaterThan(180);
+    },
+  );
 
   test('a dark-mode screenshot stays readable', async () => {
     const { png } = await examPage({ seed: 1, width: 700 });
@@ -142,7 +155,7 @@ describe('the warp', () => {
         ],
       },
       { kind: 'stroke', points: [MARKS.greenSquare], width: 0.05 },
-    ];
+    ].map((cover) => ({ ...cover, colour: '#eee' }));
     const { greyAt, height } = await scan((await testSheet()).png, {}, { covers, longEdge: 400 });
     expect(height).toBe(400);
     for (const hidden of [MARKS.blackSquare, MARKS.greenSquare])

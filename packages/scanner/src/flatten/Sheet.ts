@@ -37,15 +37,15 @@ const DEPTH = 2;
 // How far each thing may be off, in radians or in long edges of the picture.
 export const STROKE_NOISE = 0.012;
 const RIM_NOISE = 0.0015;
-const STRETCH_NOISE = 0.02;
+const STRETCH_NOISE = 0.04;
 /** Of the third and the second differences between knots. */
-const WAVINESS = [0.015, 0.015, 0.02];
-const BENDING = [0.05, 0.05, 0.04];
+const WAVINESS = [0.025, 0.025, 0.035];
+const BENDING = [0.07, 0.07, 0.06];
 const DRIFT = 0.3;
 const PINNED = 1e7;
 
 /** An edge counts by this power of its contrast, so that the lines overrule a faint one. */
-const FAINTNESS = 6;
+const FAINTNESS = 4;
 
 const dot = (a: number[], b: number[]) => a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
 

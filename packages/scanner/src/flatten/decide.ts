@@ -8,15 +8,16 @@ import { STROKE_NOISE, axisOfSide, belief, type Sheet } from './Sheet';
 import { OUTWARD, type Fit, type Plain } from './survey';
 import { A_WORD, type Trace } from './traceSide';
 
-/** What an edge needs where no page was found: on its own, and as one of four. */
+/** What an edge needs where no page was found: on its own, and as one of a sheet's. */
 const ALONE = { seen: 0.8, contrast: 0.75 };
-const AMONG_FOUR = { seen: 0.6, contrast: 0.5 };
+const AMONG_OTHERS = { seen: 0.7, contrast: 0.55 };
 const EVEN_DESK = 0.6;
 
 // In long edges of the picture.
-const STRAIGHT_EDGE = 0.006;
+const MOST_CROOKED = 0.03;
 const AT_THE_CORNER = 0.025;
 const TOUCHING = 0.012;
+const NO_BOW = 0.007;
 const NOTICEABLE_BOW = 0.012;
 
 /** The share of all strokes that must come level, and the least weight of them. */
@@ -28,13 +29,15 @@ const NOTICEABLE_SLOPE = 0.016;
 const isClear = (trace: Trace, least: typeof ALONE) =>
   trace.seen > least.seen && trace.contrast > least.contrast;
 
+const isSheet = (edges: Fit['traces']) => edges.filter(Boolean).length >= 3;
+
 const outwardsOf = (points: Point[], side: number) =>
   points.map((point) => OUTWARD[side] * point[axisOfSide(side)]);
 
 function isEdge(sheet: Sheet, trace: Trace, side: number, plain: Plain): boolean {
   const places = outwardsOf(trace.points.map(sheet.flatOf), side);
   const [inner, middle, outer] = quantiles(places, [0.2, 0.5, 0.8]);
-  if (trace.writingBeyond > A_WORD || outer - inner > STRAIGHT_EDGE) return false;
+  if (trace.writingBeyond > A_WORD || outer - inner > MOST_CROOKED) return false;
   if (!plain.isPage) return !plain.isChosen;
   const ends = [plain.sides[side][0], plain.sides[side][plain.sides[side].length - 1]];
   if (plain.isChosen) {
@@ -52,14 +55,9 @@ export function sidesToKeep(sheet: Sheet, { traces }: Fit, plain: Plain): Fit['t
     trace && isEdge(sheet, trace, side, plain) ? trace : null,
   );
   if (plain.isPage) return edges;
-  const all = edges.filter((edge) => edge !== null);
-  const together = {
-    ...all[0],
-    seen: Math.min(...all.map(({ seen }) => seen)),
-    contrast: all.reduce((sum, { contrast }) => sum + contrast, 0) / 4,
-  };
-  if (all.length === 4 && isClear(together, AMONG_FOUR)) return edges;
-  return edges.map((edge) => (edge && isClear(edge, ALONE) ? edge : null));
+  const clear = (least: typeof ALONE) =>
+    edges.map((edge) => (edge && isClear(edge, least) ? edge : null));
+  return isSheet(clear(AMONG_OTHERS)) ? clear(AMONG_OTHERS) : clear(ALONE);
 }
 
 /** Handwriting slopes too, but no sheet brings all of it level. */
@@ -79,20 +77,28 @@ function linesAreBent(sheet: Sheet, { strokes }: Fit): boolean {
   );
 }
 
-/** A whole sheet is worth it for its edges alone, if they are bowed or were not found before. */
+/** How far the most crooked of a page's edges strays in the plain scan; null unless all four show. */
+function bowOf(edges: Fit['traces']): number | null {
+  if (!edges.every((edge) => edge !== null)) return null;
+  const bows = edges.map(({ points }, side) => {
+    const [inner, outer] = quantiles(outwardsOf(points, side), [0.05, 0.95]);
+    return outer - inner;
+  });
+  return Math.max(...bows);
+}
+
 export function isWorthFlattening(
   sheet: Sheet,
   fit: Fit,
   edges: Fit['traces'],
   plain: Plain,
 ): boolean {
-  if ((fit.widens && !plain.isChosen) || linesAreBent(sheet, fit)) return true;
-  if (!edges.every((edge) => edge !== null)) return false;
-  const bows = edges.map(({ points }, side) => {
-    const [inner, outer] = quantiles(outwardsOf(points, side), [0.05, 0.95]);
-    return outer - inner;
-  });
-  return !plain.isPage || Math.max(...bows) > NOTICEABLE_BOW;
+  if (!plain.isPage) return isSheet(edges) || linesAreBent(sheet, fit);
+  if (fit.widens && !plain.isChosen) return true;
+  const bow = bowOf(edges);
+  // Paper with four straight edges is flat, whatever was drawn on it.
+  if (bow !== null && (bow < NO_BOW || bow > NOTICEABLE_BOW)) return bow > NOTICEABLE_BOW;
+  return linesAreBent(sheet, fit);
 }
 
 /** Neighbouring points may part or close up by this factor. More is a fold, or a failed fit. */

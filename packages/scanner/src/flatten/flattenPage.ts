@@ -84,8 +84,7 @@ export function* flattenPage(picture: Pixels, job: FlatteningJob): Steps<Framing
   const plain = { sides: plainSides, isPage: framing.corners !== null, isChosen };
   const marked = yield* withPhotoMarked(picture, view.toPhoto);
   const rough = yield* fitSheet(marked, sheet, plain, FIRST_PASSES);
-  const mayBeSheet = !plain.isPage && rough.traces.filter(Boolean).length >= 3;
-  if (!mayBeSheet && !isWorthFlattening(sheet, rough, rough.traces, plain)) return null;
+  if (!isWorthFlattening(sheet, rough, rough.traces, plain)) return null;
   const fit = yield* fitSheet(marked, sheet, plain, LAST_PASSES, rough);
   const kept = sidesToKeep(sheet, fit, plain);
   if (!isWorthFlattening(sheet, fit, kept, plain)) return null;

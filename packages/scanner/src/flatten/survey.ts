@@ -2,7 +2,7 @@
 import type { Point, Rect } from '@mistake-journal/shared';
 import { longEdgeOf } from '../geometry/view';
 import type { Pixels } from '../pixels';
-import { median } from '../quantile';
+import { quantiles } from '../quantile';
 import type { Steps } from '../steps';
 import { chartOf } from './chart';
 import { axisOfSide, type Sheet, type Stroke } from './Sheet';
@@ -46,6 +46,8 @@ export const LAST_PASSES: Pass[] = [
   { strokes: { length: 4, steepest: 0.15 }, reach: 0.04, tolerances: [6, 3, 2] },
 ];
 const CHART_LONG_EDGE = 1280;
+/** In long edges of the picture. */
+const STRAIGHT = 0.006;
 const LEAST_SEEN = 0.6;
 /** Of a side's length, at each end, where its neighbour may already have turned away. */
 const CORNER = 0.02;
@@ -58,14 +60,16 @@ export function boxOf([top, right, bottom, left]: Sides): Rect {
 
 const sidesOfBox = ({ x, y, width, height }: Rect): Sides => [y, x + width, y + height, x];
 
-/** A side with a trace lies on it, and any other lies just outside the plain scan's. */
+/** A side lies on its trace. Where that has not come straight, or there is none, it takes all in. */
 export function sidesOf(sheet: Sheet, plainSides: Point[][], traces: Fit['traces']): Sides {
   return plainSides.map((plain, side) => {
     const trace = traces[side];
     const outwards = (trace?.points ?? plain).map(
       (point) => OUTWARD[side] * sheet.flatOf(point)[axisOfSide(side)],
     );
-    return OUTWARD[side] * (trace ? median(outwards) : Math.max(...outwards));
+    const [inner, middle, outer] = quantiles(outwards, [0.2, 0.5, 0.8]);
+    const isStraight = trace && outer - inner < STRAIGHT;
+    return OUTWARD[side] * (isStraight ? middle : Math.max(...outwards));
   });
 }
 

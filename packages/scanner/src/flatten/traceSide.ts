@@ -119,7 +119,8 @@ export function* traceSide(terrain: Terrain, side: number, search: SideSearch): 
       const worth =
         paper[pixelAt((leg + 0.5) * LEG, from - 5)] * (0.6 + 0.4 * contrastAt(leg, from));
       const stray = expected === undefined ? 0 : STRAY_COST * Math.abs(from - expected);
-      const cost = stray + WRITING_COST * Math.min(4, lost[from]);
+      const onWriting = writing[pixelAt((leg + 0.5) * LEG, from - 1)] / 2;
+      const cost = stray + onWriting + WRITING_COST * Math.min(4, lost[from]);
       for (let way = 0; way < SLOPES; way++) {
         const slope = way - STEEPEST;
         if (from + slope < 0 || from + slope >= depths) continue;

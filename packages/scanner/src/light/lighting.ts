@@ -3,12 +3,13 @@ import { closed, CLOSING_RADIUS } from '../closing';
 import type { Packed, Pixels } from '../pixels';
 import { median, quantiles } from '../quantile';
 import type { Steps } from '../steps';
+import { withShadingClosed } from './cutShading';
 import { withoutFigures } from './figures';
 import { pack, sumOf, unpackSmoothly } from './packed';
 import { findSoftShadows } from './softShadows';
 import { trendOf } from './trend';
 
-export const LIGHTING_LONG_EDGE = 400;
+export const LIGHTING_LONG_EDGE = 320;
 export const SPECKS_LONG_EDGE = 96;
 
 export interface Lighting {
@@ -87,7 +88,7 @@ export type Light = { paper: Packed } | null;
 export function* measureLight(small: Pixels): Steps<Light> {
   const page = yield* pack(small);
   if (isLightOnDark(page)) return null;
-  return { paper: yield* paperOf(yield* closed(page)) };
+  return { paper: yield* paperOf(withShadingClosed(yield* closed(page))) };
 }
 
 /** `specks` are single pixels of the full-size page, which show grain and ink as they really are. */

@@ -22,14 +22,9 @@ test('a shot that is out of focus or shaken is blurred', async () => {
 });
 
 test('a reflection that washes out writing is glare', async () => {
+  const indoors = await sharp(jpeg).linear(0.85).toBuffer();
   const input = Buffer.from(`<svg width="768" height="1024">
     <radialGradient id="g"><stop offset="0.3" stop-color="#fff"/><stop offset="1" stop-color="#000"/></radialGradient>
     <circle cx="330" cy="330" r="200" fill="url(#g)"/></svg>`);
-  expect(
-    await faultOf(
-      sharp(jpeg)
-        .linear(0.9)
-        .composite([{ input, blend: 'add' }]),
-    ),
-  ).toBe('glare');
+  expect(await faultOf(sharp(indoors).composite([{ input, blend: 'add' }]))).toBe('glare');
 });

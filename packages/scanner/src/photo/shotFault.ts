@@ -62,14 +62,14 @@ function isBlurred(cells: Cell[]): boolean {
 /** Bright light alone leaves the ink dark. */
 function hasGlare(cells: Cell[]): boolean {
   const marked = cells.filter(({ crispness }) => crispness.some((way) => way !== null));
-  const burnt = marked.filter(({ lightest }) => lightest >= WHITE_PAPER);
+  const burnt = marked.filter(({ lightest }) => lightest >= BURNT_OUT);
   const others = marked.filter(({ lightest }) => lightest < WHITE_PAPER);
   const blank = cells.filter(({ darkest }) => darkest >= BURNT_OUT);
   if (blank.length < LEAST_GLARE * cells.length || others.length < marked.length / 3) return false;
   const [under, elsewhere] = [burnt, others].map((some) =>
     median(some.map(({ darkest }) => darkest)),
   );
-  return burnt.length >= FEWEST_MARKS / 2 && under > Math.max(elsewhere + WASHED_OUT, 170);
+  return burnt.length >= FEWEST_MARKS / 4 && under > elsewhere + WASHED_OUT;
 }
 
 export function* findShotFault(photo: Pixels): Steps<ShotFault | null> {

@@ -1,4 +1,4 @@
-// A source photo, turned, on white as the scan will be.
+// A source photo, turned, on a middle tone that shows both dark and white writing where it is clear.
 import type { Size } from '@mistake-journal/shared';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
@@ -23,7 +23,7 @@ export function TurnedPhoto({ uri, rotation, size }: ShownPhoto & { size: Size }
         width,
         height,
         transform: [{ rotate: `${rotation}deg` }],
-        backgroundColor: colours.paper,
+        backgroundColor: colours.accentLight,
         pointerEvents: 'none',
       }}
     >
