@@ -17,17 +17,6 @@ test('a curled page is flattened, and the switch leaves it as it was', async ({
   await expect(flatten).toBeChecked();
   await expect(page.getByText('The curved page is flattened.')).toBeVisible({ timeout: 60_000 });
   await expectAccessible(page);
-  if (process.env.SHOT) {
-    for (const [width, height] of [
-      [360, 640],
-      [1024, 768],
-      [390, 844],
-    ]) {
-      await page.setViewportSize({ width, height });
-      await page.waitForTimeout(2500);
-      await page.screenshot({ path: `/tmp/fl/shot${width}.png` });
-    }
-  }
   await useScan(page);
 
   const [flat] = await savedImages(page, account);

@@ -197,7 +197,7 @@ export function createScanner(host: Host): Scanner {
       const view = viewOf(open.photo, recipe);
       const cleanUp = await cleanUpOf(open, recipe);
       const outline =
-        isLevelled(recipe) || recipe.mesh
+        isLevelled(recipe) || recipe.mesh !== undefined
           ? carryOutline(recipe.crop ?? WHOLE_QUAD, open.photo, WHOLE_PHOTO, recipe)
           : undefined;
       const scene = await sceneOf(open, view, longEdge);

@@ -38,14 +38,18 @@ function isEdge(sheet: Sheet, trace: Trace, side: number, plain: Plain): boolean
   const places = outwardsOf(trace.points.map(sheet.flatOf), side);
   const [inner, middle, outer] = quantiles(places, [0.2, 0.5, 0.8]);
   if (trace.writingBeyond > A_WORD || outer - inner > MOST_CROOKED) return false;
-  if (!plain.isPage) return !plain.isChosen;
+  const isBare = trace.writingAlong < A_WORD / 2;
+  if (!plain.isPage) return isBare && !plain.isChosen;
   const ends = [plain.sides[side][0], plain.sides[side][plain.sides[side].length - 1]];
   if (plain.isChosen) {
     const corners = outwardsOf(ends.map(sheet.flatOf), side);
     return corners.every((corner) => Math.abs(corner - middle) < AT_THE_CORNER);
   }
   // What runs wholly inside the page that was found is a rule or a banner, unless the desk shows.
-  const reach = Math.max(...outwardsOf(trace.points, side)) - outwardsOf(ends, side)[0];
+  const [usual, reach] = quantiles(outwardsOf(trace.points, side), [0.5, 0.99]).map(
+    (place) => place - outwardsOf(ends, side)[0],
+  );
+  if (usual < 0 && !isBare) return false;
   return reach > -TOUCHING || (isClear(trace, ALONE) && trace.changeBeyond < EVEN_DESK);
 }
 

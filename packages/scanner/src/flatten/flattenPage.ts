@@ -1,6 +1,13 @@
 // Flattens a curved page, and leaves a flat one alone. docs/flattening.md explains the method.
 import type { Point, Quad, Recipe, Size } from '@mistake-journal/shared';
-import { chain, invert, squareToRect, transform, transformQuad } from '../geometry/matrix';
+import {
+  chain,
+  distance,
+  invert,
+  squareToRect,
+  transform,
+  transformQuad,
+} from '../geometry/matrix';
 import { inPieces, undone } from '../geometry/mesh';
 import { rayMatrix, type Photo } from '../geometry/proportions';
 import { WHOLE_QUAD, insideImage, longEdgeOf, viewOf, type Framing } from '../geometry/view';
@@ -17,6 +24,7 @@ export const FLATTENING_LONG_EDGE = 1500;
 const MARGIN = 0.14;
 /** Clears the blur of an edge, and its small ripples. In long edges of the picture. */
 const INSET = 0.003;
+const MOST_PULL = 0.05;
 const PIECES = 12;
 /** Of the photo: the blur of its frame, which must not pass for an edge. */
 const RIM = 0.004;
@@ -34,6 +42,11 @@ export function surroundingsOf({ corners, skew, fan, crop }: Framing): Recipe {
   const margin = corners ? MARGIN : 0;
   const region = { x: -margin, y: -margin, width: 1 + 2 * margin, height: 1 + 2 * margin };
   return { corners, skew, fan, crop, rotation: 0, region, filter: 'original' };
+}
+
+/** A corner that is pulled far would leave a shape that no smooth mesh can undo. */
+function nearlyInside(corner: Point): Point {
+  return distance(corner, insideImage(corner)) < MOST_PULL ? insideImage(corner) : corner;
 }
 
 /** With alpha 0 beyond the photo. */
@@ -97,7 +110,7 @@ export function* flattenPage(picture: Pixels, job: FlatteningJob): Steps<Framing
   const inPhoto = (point: Point) =>
     transform(toPhoto, toPlain(transform(squareToRect(box), point)));
   const hasNewCorners = !isChosen && kept.some(Boolean);
-  const corners = WHOLE_QUAD.map((corner) => insideImage(inPhoto(corner))) as Quad;
+  const corners = WHOLE_QUAD.map((corner) => nearlyInside(inPhoto(corner))) as Quad;
   const { skew, fan, crop, rotation } = framing;
   const page: Framing = hasNewCorners
     ? { corners, rotation: 0 }

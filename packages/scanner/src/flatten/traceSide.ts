@@ -23,6 +23,8 @@ export interface Trace extends Edge {
   changeBeyond: number;
   /** The writing on paper beyond it, in cells. */
   writingBeyond: number;
+  /** The writing that it touches. */
+  writingAlong: number;
   /** How much more of it lies beyond the place where the side was expected. */
   writingGained: number;
 }
@@ -93,8 +95,8 @@ export function* traceSide(terrain: Terrain, side: number, search: SideSearch): 
 
   function contrastAt(leg: number, depth: number, near = -3, far = FAR): number {
     const inside = pixelAt((leg + 0.5) * LEG, depth + near);
+    while (far > near && !isShown[pixelAt((leg + 0.5) * LEG, depth + far)]) far--;
     const outside = pixelAt((leg + 0.5) * LEG, depth + far);
-    if (!isShown[outside] && near > 0) return 0;
     const change = Math.hypot(
       (ground[inside] - ground[outside]) / 2,
       blue[inside] - blue[outside],
@@ -148,6 +150,7 @@ export function* traceSide(terrain: Terrain, side: number, search: SideSearch): 
     contrast: 0,
     changeBeyond: 0,
     writingBeyond: 0,
+    writingAlong: 0,
     writingGained: 0,
   };
   let shown = 0;
@@ -160,6 +163,8 @@ export function* traceSide(terrain: Terrain, side: number, search: SideSearch): 
     trace.writingBeyond += losses[leg][from] ?? 0;
     trace.writingGained +=
       (losses[leg][Math.round(expected ?? from)] ?? 0) - (losses[leg][from] ?? 0);
+    for (const by of [-CELL, -1, 2])
+      trace.writingAlong += writing[pixelAt((leg + 0.5) * LEG, from + by)];
     if (edge > SEEN) {
       trace.points.unshift(terrain.plainOf(placeOf((leg + 0.5) * LEG, from + slope / 2)));
       trace.contrast += contrastAt(leg, from);

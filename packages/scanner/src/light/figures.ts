@@ -24,9 +24,6 @@ const LEVELS_PER_UNIT = 256;
 const FIGURES = LAST_LEVEL - 1;
 /** A printed edge makes this share of its change within one pixel on either side. */
 const CRISP_EDGE = 0.7;
-/** Within this share of each other, the pixels in and around a block are plain. */
-const PLAIN_CONTRAST = 0.03;
-const BLOCK = 6;
 const PIXELS_PER_STEP = 2048;
 
 /** How far a pixel's colour is from another's, whatever their brightness, as a share. */
@@ -56,18 +53,20 @@ function usualColour({ pixels }: Packed): number {
   return packedOf(255, red * 255, blue * 255);
 }
 
-function isNearEdge({ pixels, width }: Packed, at: number): boolean {
+function isNearEdge(pixels: Int32Array, at: number, width: number): boolean {
   const rows = EDGE_REACH * width;
   if (at < rows || at + rows >= pixels.length) return false;
-  const across = sumOf(pixels[at - EDGE_REACH]);
-  const acrossToo = sumOf(pixels[at + EDGE_REACH]);
-  const above = sumOf(pixels[at - rows]);
-  const below = sumOf(pixels[at + rows]);
-  const here = sumOf(pixels[at]);
-  const range =
-    Math.max(across, acrossToo, above, below, here) -
-    Math.min(across, acrossToo, above, below, here);
-  return range > here * EDGE_CONTRAST + NOISE;
+  // Packed pixels are in the order of their brightness.
+  const left = pixels[at - EDGE_REACH];
+  const right = pixels[at + EDGE_REACH];
+  const above = pixels[at - rows];
+  const below = pixels[at + rows];
+  const here = pixels[at];
+  const lightest = Math.max(left, right, above, below, here) >> 16;
+  return (
+    lightest - (Math.min(left, right, above, below, here) >> 16) >
+    (here >> 16) * EDGE_CONTRAST + NOISE
+  );
 }
 
 /** The flood must not run along a printed edge: from a shadow's edge it would enter the figure. */
@@ -78,31 +77,6 @@ function isCrisp(pixels: Int32Array, at: number, stride: number): boolean {
   return (
     near > CRISP_EDGE * Math.abs(sumOf(pixels[at + 3 * stride]) - sumOf(pixels[at - 3 * stride]))
   );
-}
-
-/** Marks the pixels in blocks too even to hold an edge or a change of colour, or to lie beside one. */
-function* plainPixelsOf({ pixels, width, height }: Packed): Steps<Uint8Array> {
-  const isPlain = new Uint8Array(pixels.length);
-  const reach = BLOCK + EDGE_REACH;
-  for (let y = EDGE_REACH; y + reach <= height; y += BLOCK) {
-    for (let x = EDGE_REACH; x + reach <= width; x += BLOCK) {
-      const first = pixels[y * width + x];
-      const most = (first >> 16) * PLAIN_CONTRAST + 1;
-      let isEven = true;
-      for (let row = y - EDGE_REACH; isEven && row < y + reach; row += 3) {
-        const end = row * width + x + reach;
-        for (let at = row * width + x - EDGE_REACH; isEven && at < end; at += 3) {
-          const lighter = (pixels[at] >> 16) - (first >> 16);
-          const bluer = 3 * ((pixels[at] & 255) - (first & 255)) - lighter;
-          isEven = lighter < most && lighter > -most && bluer < most && bluer > -most;
-        }
-      }
-      for (let row = y; isEven && row < y + BLOCK; row++)
-        isPlain.fill(1, row * width + x, row * width + x + BLOCK);
-    }
-    yield;
-  }
-  return isPlain;
 }
 
 /**
@@ -122,23 +96,53 @@ export function* withoutFigures(
   const light = new Float32Array(count);
   const waiting = new LevelQueue(count);
   const usual = usualColour(page);
-  const isPlain = yield* plainPixelsOf(page);
 
   /** Returns false when the pixel looks like paper but may not be reached as such. */
   function reach(at: number, paperBefore: number, expected: number, mayBePaper: boolean) {
+    // This runs for every pixel, where a call costs an interpreter dearly, so quick tests come first.
     const pixel = pixels[at];
-    const seen = sumOf(pixel) / trend[at];
+    const sum = pixel >> 16;
+    const seen = sum / trend[at];
+    const share = sum / ((paperBefore >> 16) + 1);
+    const redder = ((pixel >> 8) & 255) - ((paperBefore >> 8) & 255) * share;
+    const bluer = (pixel & 255) - (paperBefore & 255) * share;
+    const mayBeTinted =
+      2 * (redder * redder + bluer * bluer) > sum * sum * FIGURE_TINT * FIGURE_TINT;
     const isFigure =
       seen + NOISE / trend[at] < expected * FIGURE_LIGHT ||
-      (seen < expected * TINTED_LIGHT && isTinted(pixel, paperBefore, usual));
+      (mayBeTinted && seen < expected * TINTED_LIGHT && isTinted(pixel, paperBefore, usual));
     if (!isFigure && !mayBePaper) return false;
     if (isFigure) result[at] = withSum(paperBefore, expected * trend[at]);
     paper[at] = isFigure ? paperBefore : pixel;
     // Along a blurred edge the light must not fall, or the flood would creep down into the figure.
-    if (isFigure || (seen < expected && isNearEdge(page, at))) light[at] = expected;
-    else light[at] = Math.max(seen, expected * SOFTEST_FALL);
-    const isPrint = isFigure || isCrisp(pixels, at, 1) || isCrisp(pixels, at, width);
-    waiting.add(at, isPrint ? FIGURES : Math.min(FIGURES - 1, (light[at] * LEVELS_PER_UNIT) | 0));
+    const isHeld = isFigure || (seen < expected && isNearEdge(pixels, at, width));
+    const least = isHeld ? expected : expected * SOFTEST_FALL;
+    const level = (light[at] = seen > least && !isHeld ? seen : least) * LEVELS_PER_UNIT;
+    const across = (pixels[at + 1] >> 16) - (pixels[at - 1] >> 16);
+    const down = (pixels[at + width] >> 16) - (pixels[at - width] >> 16);
+    const mayBeCrisp = across * across + down * down > sum * sum * EDGE_CONTRAST * EDGE_CONTRAST;
+    const isPrint =
+      isFigure || (mayBeCrisp && (isCrisp(pixels, at, 1) || isCrisp(pixels, at, width)));
+    waiting.add(at, isPrint ? FIGURES : level < FIGURES ? level | 0 : FIGURES - 1);
+    return true;
+  }
+
+  /** Returns false when nothing is left to flood. */
+  function floodSome(): boolean {
+    for (let done = 0; done < PIXELS_PER_STEP; done++) {
+      const at = waiting.take();
+      if (at < 0) return false;
+      // What is lighter beyond a figure may be its own lit part, so the paper around gets there first.
+      const mayLeave = waiting.level !== FIGURES;
+      const colour = paper[at];
+      const expected = light[at];
+      // The rim is all reached by now, so a step across the end of a row finds nothing new.
+      const up = paper[at - width] < 0 && !reach(at - width, colour, expected, mayLeave);
+      const down = paper[at + width] < 0 && !reach(at + width, colour, expected, mayLeave);
+      const left = paper[at - 1] < 0 && !reach(at - 1, colour, expected, mayLeave);
+      const right = paper[at + 1] < 0 && !reach(at + 1, colour, expected, mayLeave);
+      if (up || down || left || right) waiting.add(at, LAST_LEVEL);
+    }
     return true;
   }
 
@@ -147,31 +151,6 @@ export function* withoutFigures(
     for (let x = 0; x < width; x += stride) reach(y * width + x, 0, 0, true);
   }
   for (const at of knownPaper) if (paper[at] < 0) reach(at, 0, 0, true);
-
-  // The rim is all reached by now, so a step across the end of a row finds nothing new.
-  const ways = [-width, width, -1, 1];
-  for (let done = 1, at = waiting.take(); at >= 0; done++, at = waiting.take()) {
-    // What is lighter beyond a figure may be its own lit part, so the paper around gets there first.
-    const mayLeave = waiting.level !== FIGURES;
-    let isHeldUp = false;
-    for (let way = 0; way < 4; way++) {
-      const next = at + ways[way];
-      if (next < 0 || next >= count || paper[next] >= 0) continue;
-      if (isPlain[next] && paper[at] === pixels[at] && mayLeave) {
-        // Most of a page, so it is spared the calls above, which cost an interpreter dearly.
-        const seen = (pixels[next] >> 16) / trend[next];
-        if (seen > light[at] * SOFTEST_FALL) {
-          const level = (seen * LEVELS_PER_UNIT) | 0;
-          paper[next] = pixels[next];
-          light[next] = seen;
-          waiting.add(next, level < FIGURES ? level : FIGURES - 1);
-          continue;
-        }
-      }
-      if (!reach(next, paper[at], light[at], mayLeave)) isHeldUp = true;
-    }
-    if (isHeldUp) waiting.add(at, LAST_LEVEL);
-    if (done % PIXELS_PER_STEP === 0) yield;
-  }
+  while (floodSome()) yield;
   return { pixels: result, width, height };
 }

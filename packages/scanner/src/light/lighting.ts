@@ -9,7 +9,7 @@ import { pack, sumOf, unpackSmoothly } from './packed';
 import { findSoftShadows } from './softShadows';
 import { trendOf } from './trend';
 
-export const LIGHTING_LONG_EDGE = 320;
+export const LIGHTING_LONG_EDGE = 400;
 export const SPECKS_LONG_EDGE = 96;
 
 export interface Lighting {
