@@ -38,7 +38,7 @@ test('a page shows in colour, a tap picks, its number unpicks, and the question 
 
   await tapQuestion(page, questions[0]);
   await tapQuestion(page, questions[1]);
-  await button(page, 'Question 6').getByText('6').click({ force: true });
+  await touch(button(page, 'Question 6').getByText('6'), [0.5, 0.5]);
   await expect(button(page, 'Pick question 6')).toBeVisible();
   await button(page, 'Save 1 question').click();
   const title = new RegExp(`Q7 · ${questions[1].stem.split(' ')[0]}`);

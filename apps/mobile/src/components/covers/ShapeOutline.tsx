@@ -7,10 +7,12 @@ import type { Pull } from '../../features/covers/shapes';
 import { NUMBER_DROP } from '../../features/covers/touches';
 import { themedStyles, useTheme } from '../../theme/useTheme';
 import { Text } from '../Text';
+import { useLayoutSize } from '../useLayoutSize';
 
 const STEP = 0.02;
 const HANDLE = 16;
 const BADGE = 22;
+const SMALLEST_BADGE = 15;
 
 const NUDGES: { name: string; key: string; pull: Pull; by: Point }[] = [
   { name: 'Move left', key: 'ArrowLeft', pull: 'whole', by: [-STEP, 0] },
@@ -73,10 +75,13 @@ export function NumberBadge(props: PartProps & { text: string }): ReactNode {
   const { text, zoom, tone = 'violet', isFaint } = props;
   const { paper, onAccent, tones } = useTheme().colours;
   const { face } = tones[tone];
+  const [side, onLayout] = useLayoutSize();
+  // On a dense page the numbers shrink, so as not to hide one another.
+  const share = Math.min(1, Math.max(SMALLEST_BADGE, (side?.height ?? BADGE) * zoom) / BADGE);
   const styles = useStyles();
   return (
-    <View style={[styles.side, { height: (2 * NUMBER_DROP) / zoom }]}>
-      <View style={unzoomed(zoom)}>
+    <View onLayout={onLayout} style={[styles.side, { height: (2 * NUMBER_DROP) / zoom }]}>
+      <View style={unzoomed(zoom / share)}>
         <View style={styles.badgeRoom}>
           <View
             style={[styles.badge, { borderColor: face, backgroundColor: isFaint ? paper : face }]}
@@ -146,7 +151,15 @@ export function ShapeOutline(props: Props): ReactNode {
 const useStyles = themedStyles(({ centred, colours, radii }) => ({
   fill: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
   tint: { opacity: 0.09 },
-  side: { position: 'absolute', top: 0, right: 0, maxHeight: '100%', justifyContent: 'center' },
+  side: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: 1,
+    alignItems: 'flex-end',
+    maxHeight: '100%',
+    justifyContent: 'center',
+  },
   badgeRoom: {
     position: 'absolute',
     top: -BADGE / 2,

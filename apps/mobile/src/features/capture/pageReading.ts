@@ -1,6 +1,6 @@
 // Reads a batch's pages behind the screen, the one on show first. Nothing waits for it: without
 // the reader a tap keeps its plain box.
-import { logged } from '../../lib/log';
+import { log } from '../../lib/log';
 import type { OpenDraft } from '../drafts/OpenDraft';
 import { isPage, type Batch, type Page } from './batch';
 import { isQuestion, placedBoxes } from './boxes';
@@ -13,8 +13,10 @@ const LONGEST_WAIT_MS = 4000;
 interface Job {
   /** A job that has failed is not tried again under the same name. */
   name: string;
+  /** A lane does one job at a time, so one page is flattened while another is read. */
+  lane: 'turning' | 'flattening' | 'reading';
   run(): Promise<void>;
-  /** Nor is this one after a success, which may leave no trace. */
+  /** It is not repeated after a success either, which may leave no trace. */
   isOnce?: boolean;
   /** It would change what a save makes. */
   isAwaited?: boolean;
@@ -30,28 +32,37 @@ function jobsOf(draft: OpenDraft<Batch>): Job[] {
     0,
     pages.findIndex(({ key }) => key === batch.shownPage),
   );
+  const isOpen = ({ name }: Job): boolean => !spentJobs.get(draft)?.has(name);
   const awaited = awaitedPages(batch);
   // Each new tap gives a reader that has failed another try.
   const taps = batch.boxes.filter((box) => box.tappedAt).length;
 
-  const jobsOn = (page: Page): Job[] => {
+  const nextOn = (page: Page): Job | undefined => {
     const { path, recipe } = page.image;
     const turn = turnOf(draft, page);
     const isAwaited = awaited.includes(page);
-    const jobs: (Job | false | null)[] = [
-      turn && { name: `turn ${path}`, run: () => draft.track(turn()), isAwaited: true },
+    const steps: (Job | false | null)[] = [
+      turn && {
+        name: `turn ${path}`,
+        lane: 'turning',
+        run: () => draft.track(turn()),
+        isAwaited: true,
+      },
       mayFlatten(batch, page) && {
         name: `flatten ${page.key} ${recipe.rotation}`,
+        lane: 'flattening',
         run: () => flattenPage(draft, page),
         isOnce: true,
+        isAwaited,
       },
       !isRead(batch, page) && {
         name: `read ${path} ${taps}`,
+        lane: 'reading',
         run: () => readPage(draft, page),
         isAwaited,
       },
     ];
-    return jobs.flatMap((job) => job || []);
+    return steps.find((job): job is Job => Boolean(job && isOpen(job)));
   };
   const picked = placedBoxes(batch).filter(isQuestion);
   const words = pages.flatMap((page): Job[] => {
@@ -59,44 +70,46 @@ function jobsOf(draft: OpenDraft<Batch>): Job[] {
       key === page.key && found && found.words === undefined ? found.index : [],
     );
     const run = (): Promise<void> => readWords(draft, page, places);
-    return places.length ? [{ name: `words ${page.key} ${places}`, run, isAwaited: true }] : [];
+    return places.length
+      ? [{ name: `words ${page.key} ${places}`, lane: 'reading', run, isAwaited: true }]
+      : [];
   });
 
-  const inTurn = [...pages.slice(shown), ...pages.slice(0, shown).reverse()].map(jobsOn);
-  const later = inTurn.slice(2).flat();
+  const [here, ...others] = [...pages.slice(shown), ...pages.slice(0, shown).reverse()].map(nextOn);
+  const later = others.flatMap((job) => job ?? []);
   return [
-    ...inTurn.slice(0, 2).flat(),
+    ...(here ? [here] : []),
     ...later.filter((job) => job.isAwaited),
-    ...words,
+    ...words.filter(isOpen),
     ...later,
-  ].filter(({ name }) => !spentJobs.get(draft)?.has(name));
+  ];
 }
 
 /** Goes on until the returned function is called. */
 export function keepReading(draft: OpenDraft<Batch>): () => void {
   const spent = new Set<string>();
   spentJobs.set(draft, spent);
-  let isWorking = false;
+  const busyLanes = new Set<Job['lane']>();
   let isWanted = true;
 
   function advance(): void {
     if (!isWanted || draft.signal.aborted) return;
     const boxes = settledBoxes(draft.state);
     if (boxes !== draft.state.boxes) return draft.update({ boxes });
-    const job = isWorking ? undefined : jobsOf(draft).at(0);
-    if (!job) return;
-    isWorking = true;
-    void job
-      .run()
-      .catch((error: unknown) => {
-        spent.add(job.name);
-        logged('Reading a page failed')(error);
-      })
-      .then(() => {
-        if (job.isOnce) spent.add(job.name);
-        isWorking = false;
-        draft.update({});
-      });
+    for (const job of jobsOf(draft)) if (!busyLanes.has(job.lane)) void perform(job);
+  }
+
+  async function perform({ name, lane, run, isOnce }: Job): Promise<void> {
+    busyLanes.add(lane);
+    try {
+      await run();
+      if (isOnce) spent.add(name);
+    } catch (error) {
+      spent.add(name);
+      if (isWanted) log.warn('Work on a page failed', error);
+    }
+    busyLanes.delete(lane);
+    draft.update({});
   }
 
   const stopListening = draft.subscribe(advance);

@@ -70,7 +70,10 @@ export function numberAt<Box extends { rect: Rect }>(
   at: Point,
 ): Box | undefined {
   const gapTo = ({ rect }: Box): number => apart(scene, handlesOf(scene, rect).whole, at);
-  return boxes.filter((box) => gapTo(box) <= NUMBER_REACH).sort((a, b) => gapTo(a) - gapTo(b))[0];
+  // Inside another box, only a tap on the number itself is meant for it.
+  const reachOf = (box: Box): number =>
+    boxes.some((other) => other !== box && holds(other.rect, at)) ? NUMBER_REACH / 2 : NUMBER_REACH;
+  return boxes.filter((box) => gapTo(box) <= reachOf(box)).sort((a, b) => gapTo(a) - gapTo(b))[0];
 }
 
 /** The topmost cover there, or else the smallest box. */
