@@ -90,7 +90,7 @@ test('corrections made while picking and in review hold, through a turn and a du
   const tint = page.getByTestId('writing').last().locator('img').last();
   await expect(tint).toBeVisible(MODEL);
 
-  await button(page, 'Handwriting').click();
+  await button(page, 'Hidden writing').click();
   await expect(page.getByText(/^Tap a stroke/)).toBeVisible(MODEL);
   await expectAccessible(page);
   const { x, y, width, height } = question.printed;
@@ -107,7 +107,7 @@ test('corrections made while picking and in review hold, through a turn and a du
   const places = inRegion(question, image.recipe.region);
 
   await button(page, /^Start review/).click();
-  await button(page, 'Correct the hiding').click();
+  await button(page, 'Fix hiding').click();
   await expect(page.getByText(/^Tap a stroke/)).toBeVisible(MODEL);
   const photo = page.getByRole('img', { name: /^The photo with its handwriting/ }).last();
   await touch(sheet(page), await inkPoint(photo, places.marking, middleOf(places.marking)));
@@ -126,6 +126,7 @@ test('corrections made while picking and in review hold, through a turn and a du
   expect(turned.hiding.corrections).toMatchObject([{ hides: true }, { hides: false, isTap: true }]);
   expect(turned.hidden.blankPath).toBeDefined();
 
+  await page.goto(`/question/${id}`);
   await button(page, 'Duplicate').click();
   expect((await savedQuestions(account, 2))[1].imageInfo[0].hidden).toEqual(turned.hidden);
 });
@@ -136,7 +137,7 @@ test('one switch leaves a batch as it is, and a selection hides it later', async
 }) => {
   test.slow();
   const question = await pickWrittenQuestion(page);
-  await button(page, 'Handwriting').click();
+  await button(page, 'Hidden writing').click();
   await page.getByRole('switch', { name: 'Hide handwriting' }).click();
   await button(page, 'Done').click();
   await saveAndLeave(page);

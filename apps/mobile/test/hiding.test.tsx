@@ -16,8 +16,8 @@ const shownFiles = () =>
     .flatMap(({ props }) => props.source)
     .flatMap(({ uri }) => uri?.match(/[^/]+\.jpg$/) ?? []);
 
-async function openWritten(fields = {}) {
-  const image = { path: 'written.jpg', role: 'question', width: 4, height: 3, covers: [] };
+async function openWritten(path, fields) {
+  const image = { path, role: 'question', width: 4, height: 3, covers: [] };
   const imageInfo = [{ ...image, hiding: { corrections: [] } }];
   const question = aQuestion({ text: '', imagePaths: [image.path], imageInfo, ...fields });
   const journal = await storeJournal({ questions: [question] });
@@ -28,7 +28,7 @@ async function openWritten(fields = {}) {
 
 test('nothing of a photo shows until a retry has hidden its writing, which is no edit', async () => {
   playReader({});
-  const stored = await openWritten({ updatedAt: 1000 });
+  const stored = await openWritten('written.jpg', { updatedAt: 1000 });
   await screen.findByLabelText('The handwriting is not hidden yet');
   expect(shownFiles()).toEqual([]);
 
@@ -45,15 +45,15 @@ test('nothing of a photo shows until a retry has hidden its writing, which is no
 
 test('a question that is itself handwritten keeps its words', async () => {
   playReader({ ...ANSWERS, findWritingRuns: { ...ANSWERS.findWritingRuns, isHandwritten: true } });
-  await openWritten({ updatedAt: 1000 });
+  await openWritten('copied.jpg', { updatedAt: 1000 });
   await screen.findByLabelText('Hide handwriting');
   await act(() => jest.advanceTimersByTimeAsync(100));
-  expect(new Set(shownFiles())).toEqual(new Set(['written.jpg']));
+  expect(new Set(shownFiles())).toEqual(new Set(['copied.jpg']));
 });
 
 test('another device’s new photo is left to that device for a while', async () => {
   playReader(ANSWERS);
-  const stored = await openWritten({ updatedAt: Date.now() });
+  const stored = await openWritten('theirs.jpg', { updatedAt: Date.now() });
   await act(() => jest.advanceTimersByTimeAsync(30_000));
   expect(stored().imageInfo[0].hidden).toBeUndefined();
   await act(() => jest.advanceTimersByTimeAsync(120_000));

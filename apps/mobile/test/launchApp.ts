@@ -1,12 +1,16 @@
 // Starts the whole app, signed in, on a journal that holds the given records.
 import { aUser, testId } from '@mistake-journal/shared/testing';
-import { renderRouter, screen } from 'expo-router/testing-library';
+import { getMockContext, renderRouter, screen } from 'expo-router/testing-library';
 import { journalOf } from '../src/features/account/accountActions';
 import { Journal } from '../src/storage/Journal';
 import { KINDS, type Changes } from '../src/storage/kinds';
 import { keyValue } from '../src/lib/keyValue';
 import { writeJson } from '../src/lib/storedJson';
 import { writeToken } from '../src/lib/tokenStore';
+
+// Compiling the app takes minutes on a busy machine, so it is done before any test's clock starts.
+const context = getMockContext('./app');
+context.keys().forEach(context);
 
 let opened: Journal;
 const open = Journal.open;

@@ -36,7 +36,7 @@ type Sources = [image: Pixels, blank: Pixels | undefined, colour: Pixels | undef
 export interface WritingJobs {
   findWritingRuns(page: Pixels): Promise<PageWriting>;
   paintBlank(plan: HidingPlan, ...sources: Sources): Promise<BlankImage>;
-  /** A PNG that is clear but for what will be hidden. */
+  /** A PNG that is clear but for the paper around what will be hidden. */
   paintTint(plan: HidingPlan, colour: number[], ...sources: Sources): Promise<Uint8Array>;
   /** `reach` is a fraction of the long edge. */
   correctionAt(
@@ -47,7 +47,7 @@ export interface WritingJobs {
   ): Promise<Correction | null>;
 }
 
-const PEN_COLOUR = 50;
+const PEN_COLOUR = 30;
 const FEWEST_PEN_PIXELS = 40;
 const LEAST_INK_LEFT = 0.03;
 /** An option's mark is wiped this much wider, as a share of its height, for what a ring left. */
@@ -136,9 +136,11 @@ export function createWritingJobs(jobs: ReaderJobs): WritingJobs {
     },
 
     async paintTint(plan, colour, ...sources) {
-      const { width, height, data: mask } = sheetOf(plan, sources).sheet.mask;
+      const { sheet } = sheetOf(plan, sources);
+      const { width, height, data: mask } = sheet.mask;
       const data = new Uint8Array(4 * mask.length);
-      mask.forEach((isHidden, at) => isHidden && data.set(colour, 4 * at));
+      // The strokes keep their own colour, since the teacher's red is how mistakes are found.
+      mask.forEach((isHidden, at) => isHidden && !isInkAt(sheet, at) && data.set(colour, 4 * at));
       return encodePicture({ width, height, data }, { type: 'image/png' });
     },
 

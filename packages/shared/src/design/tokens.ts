@@ -47,8 +47,8 @@ export interface Palette {
 export const fixedColours = {
   paper: '#ffffff',
   cover: '#ddd6fe',
-  /** Red, green, blue and opacity, over handwriting that will be hidden. */
-  writingTint: [139, 92, 246, 96],
+  /** Red, green, blue and opacity, around handwriting that will be hidden. */
+  writingTint: [250, 204, 21, 150],
   pen: '#4c1d95',
   accent: '#7c3aed',
   accentLight: '#a78bfa',

@@ -59,8 +59,7 @@ export function HidingBar({ question, isOriginal, onOriginal }: Props): ReactNod
         />
       )}
       <TextButton
-        label={hiding.length > 0 ? 'Correct' : 'Hide handwriting'}
-        aria-label={hiding.length > 0 ? 'Correct the hiding' : 'Hide handwriting'}
+        label={hiding.length > 0 ? 'Fix hiding' : 'Hide handwriting'}
         icon={PenOff}
         tone="plain"
         onPress={() => setCorrecting(true)}

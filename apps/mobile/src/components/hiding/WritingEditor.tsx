@@ -27,7 +27,7 @@ import { UndoButton } from '../UndoButton';
 import { WritingLayer } from './WritingLayer';
 
 const TITLE = 'Handwriting';
-export const HANDWRITING_TOOL = { icon: PenOff, label: TITLE, caption: 'Writing' };
+export const HANDWRITING_TOOL = { icon: PenOff, label: 'Hidden writing', caption: 'Writing' };
 const NO_MARKUP = { covers: [], frames: [] };
 
 interface Props {

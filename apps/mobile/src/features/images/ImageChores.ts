@@ -1,7 +1,7 @@
 // Works things out about saved images in the background. What is still to do follows from the
 // records, so it survives a restart, and one device does it for all.
 import { MINUTE, type ImageInfo, type Question } from '@mistake-journal/shared';
-import { log } from '../../lib/log';
+import { log, logged } from '../../lib/log';
 import type { JobOptions } from '../../lib/scanner/queue';
 import { watched } from '../../lib/watched';
 import type { OpenAccount } from '../account/OpenAccount';
@@ -74,10 +74,21 @@ export class ImageChores {
           const isChangedHere = unsynced && !isQuiet;
           if (this.tasks[index].has(key) && !isChangedHere) return;
           const notBefore = isChangedHere ? now : Math.min(updatedAt, now) + LEFT_TO_ITS_DEVICE_MS;
-          this.tasks[index].set(key, { id, path: image.path, chore, notBefore, failures: 0 });
+          const task = { id, path: image.path, chore, notBefore, failures: 0 };
+          this.tasks[index].set(key, task);
+          if (notBefore > now)
+            this.hurryIfTakenHere(task, image).catch(
+              logged('A source photo could not be looked up'),
+            );
         });
       }
     }
+    this.plan(0);
+  }
+
+  private async hurryIfTakenHere(task: Task, { source }: ImageInfo): Promise<void> {
+    if (!source || !(await this.account.images.files.uri('sources', source))) return;
+    task.notBefore = 0;
     this.plan(0);
   }
 
