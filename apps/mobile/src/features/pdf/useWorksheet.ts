@@ -8,7 +8,7 @@ import { selectAreLogsLoaded, selectLogs } from '../journal/selectors';
 import { PictureStock, sharpnessFor } from './PictureStock';
 import { exerciseOf, figuresOf, type Exercise, type Figure, type PdfOptions } from './worksheet';
 import { worksheetHtml } from './worksheetHtml';
-import { worksheetPages } from './worksheetPages';
+import { isFull, worksheetPages } from './worksheetPages';
 
 interface Progress {
   /** The first page, and in the end the whole document. */
@@ -52,9 +52,9 @@ async function prepare(
     await Promise.all(next.map(add));
     if (signal.aborted) return;
     if (!html) {
-      // The first page is full once a question has gone past it.
       const [first] = pagesOf(exercises.slice(0, count));
-      if (first.length < count) html = worksheetHtml([first], options.paper);
+      if (first.length < count || isFull(first, options))
+        html = worksheetHtml([first], options.paper);
     }
     if (waiting.size) report({ html, done: total - waiting.size, total });
   }

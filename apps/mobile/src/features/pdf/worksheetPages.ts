@@ -65,6 +65,11 @@ function fitted(stripsAt: (shrink: number) => Strip[], heights: number[]): Strip
   return heights.map(within).find(Boolean) ?? largest;
 }
 
+/** No further question could join this page. */
+export function isFull(page: readonly Part[], { paper }: PdfOptions): boolean {
+  return heightOf(page) + HEADING_HEIGHT > columnOf(paper).height;
+}
+
 export function worksheetPages(
   exercises: readonly Exercise[],
   { layout, paper }: PdfOptions,
