@@ -135,6 +135,13 @@ test('a link for another account asks first, and other tabs keep to their own', 
   await addTypedQuestion(page, { Question: 'Also mine' });
   await expect.poll(() => textsOn(account)).toEqual(['Also mine', 'Mine']);
   await expect.poll(() => textsOn(other)).toEqual(['Theirs']);
+
+  // The journal that was switched from goes with its account too.
+  await page.close();
+  await account.delete('/account');
+  await tab.goto('/');
+  await expect.poll(() => storedKeysOf(tab, account)).toEqual([]);
+  await synced(tab);
 });
 
 test('deleting the account asks first, then clears the server and every device', async ({

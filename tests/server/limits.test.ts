@@ -1,9 +1,11 @@
 // The server at its limits: an account's allowance, a full disk, and a database that stalls.
 import { appendFile, rm } from 'node:fs/promises';
+import { request } from 'node:http';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { abandonWrite, canMakeDisks, insertDocuments } from '@mistake-journal/api/testing';
 import { startTestServer } from '@mistake-journal/api/testing';
+import { LIMITS } from '@mistake-journal/shared';
 import { aQuestion } from '@mistake-journal/shared/testing';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { noise, pullAll } from '../sync/support/http';
@@ -58,6 +60,24 @@ describe('STORAGE_PER_ACCOUNT_MB', () => {
     await insertDocuments(server.mongoUri, { images });
     expect(await upload(account, 'c')).toEqual(['storage_full']);
   });
+});
+
+it('gives back the memory set aside for uploads that were cut off', async () => {
+  const account = await server.signIn();
+  const headers = {
+    authorization: `Bearer ${account.token}`,
+    'content-type': 'multipart/form-data; boundary=cut',
+    'content-length': LIMITS.uploadBytes,
+  };
+  const start = '--cut\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\n';
+  const uploads = Array.from({ length: 20 }, () =>
+    request(`${server.url}/media`, { method: 'POST', headers }).on('error', () => {}),
+  );
+  await Promise.all(uploads.map((upload) => new Promise((sent) => upload.write(start, sent))));
+  // Another account is not held up meanwhile.
+  expect((await (await server.signIn()).upload(jpeg)).status).toBe(200);
+  uploads.forEach((upload) => upload.destroy());
+  expect((await account.upload(jpeg)).status).toBe(200);
 });
 
 it('ends a transaction that another API process abandoned', async () => {

@@ -7,13 +7,13 @@ import { launch } from '../../lib/launch';
 import { logged } from '../../lib/log';
 import { useAppDispatch, useAppSelector, type Thunk } from '../../store/hooks';
 import { forgetDeleted } from './signOut';
-import { signedOutAccounts } from './storedAuth';
+import { dormantAccounts } from './storedAuth';
 
 const ASK_EVERY_MS = 30_000;
 
 /** Each account is named only to its own server, which alone may have it erased. */
 const eraseDeleted = (): Thunk<Promise<unknown>> => async (dispatch) => {
-  const asking = (await signedOutAccounts()).map(async (account) => {
+  const asking = (await dormantAccounts()).map(async (account) => {
     // Format 1 did not note the server of an account that signed out.
     const serverUrl = account.serverUrl ?? launch.defaultServerUrl();
     if (!serverUrl) return;

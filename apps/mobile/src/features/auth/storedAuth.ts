@@ -10,7 +10,8 @@ import { accountSchema, type Account } from './authSlice';
 
 const LAST_ACCOUNT = 'account';
 const DEVICE_ACCOUNT = 'device-account';
-const SIGNED_OUT = 'signed-out/';
+/** Under it, the accounts that were signed out of or switched from. */
+const LEFT = 'left/';
 const JOURNAL_FORMAT_KEY = /^journal\/([^/]+)\/format$/;
 const TO_ERASE = 'erase/';
 const SIGN_INS = 'sign-ins';
@@ -31,15 +32,15 @@ export function readSignIn(
   });
 }
 
-/** The accounts whose journal is here without a token, each with its server where that is known. */
-export function signedOutAccounts(): Promise<Account[]> {
+/** The accounts whose journal is here and does not sync, each with its server where that is known. */
+export function dormantAccounts(): Promise<Account[]> {
   return keyValue.exclusively(SIGN_INS, async () => {
     const [last, own] = await Promise.all([LAST_ACCOUNT, DEVICE_ACCOUNT].map(readAccount));
     const keys = await keyValue.keysStartingWith('journal/');
     const accounts: Account[] = [];
     for (const id of keys.flatMap((key) => JOURNAL_FORMAT_KEY.exec(key)?.[1] ?? [])) {
-      if (id === own?.id || (await readToken(id)) !== null) continue;
-      accounts.push(id === last?.id ? last : ((await readAccount(SIGNED_OUT + id)) ?? { id }));
+      if (id === own?.id || (id === last?.id && (await readToken(id)) !== null)) continue;
+      accounts.push(id === last?.id ? last : ((await readAccount(LEFT + id)) ?? { id }));
     }
     return accounts;
   });
@@ -82,6 +83,8 @@ export function deviceAccount(): Promise<Account> {
 
 export function rememberSignIn(account: Account, token: string): Promise<void> {
   return change(async () => {
+    const last = await readAccount(LAST_ACCOUNT);
+    if (last) await writeJson(keyValue, LEFT + last.id, last);
     await writeToken(account.id, token);
     await writeJson(keyValue, LAST_ACCOUNT, account);
   });
@@ -100,7 +103,7 @@ export function forgetSignIn(account: Account, { erase }: { erase: boolean }): P
     const { id } = account;
     journalWitness.write(undefined);
     if (erase) await writeJson(keyValue, TO_ERASE + id, true);
-    await writeJson(keyValue, SIGNED_OUT + id, erase ? undefined : account);
+    await writeJson(keyValue, LEFT + id, erase ? undefined : account);
     for (const key of [LAST_ACCOUNT, DEVICE_ACCOUNT]) {
       if ((await readAccount(key))?.id === id) await keyValue.removeMany([key]);
     }
