@@ -7,6 +7,7 @@ declare module 'tesseract.js-core/tesseract-core-simd-lstm.js' {
     /** Reads the file `/input`. */
     SetImageFile(orientation: number, angle: number): number;
     GetTSVText(page: number): string;
+    GetUTF8Text(): string;
     Clear(): void;
   }
 

@@ -28,6 +28,24 @@ const STRIP = 1.45;
 const NEURAL_ENGINE = 1;
 const ONE_LINE = '7';
 
+/** Tesseract lists Korean by the syllable, and only its running text has the real spaces. */
+function spacedAs(text: string, pieces: Word[]): Word[] {
+  const words: Word[] = [];
+  let end = 0;
+  for (const piece of pieces) {
+    const start = text.indexOf(piece.text, end);
+    const last = words.at(-1);
+    const isSyllable =
+      /\p{Script=Hangul}/u.test(piece.text[0]) && /[\p{Script=Hangul}\d]$/u.test(last?.text ?? '');
+    if (last && start === end && isSyllable) {
+      const confidence = Math.max(last.confidence, piece.confidence);
+      Object.assign(last, { text: last.text + piece.text, to: piece.to, confidence });
+    } else words.push(piece);
+    end = start + piece.text.length;
+  }
+  return words;
+}
+
 export function createWordReader(runtime: Runtime): ReadWords {
   const coreOf = loadedOnce(async (file: 'tesseract.wasm') =>
     TesseractCore({ wasmBinary: await runtime.file(file), print() {}, printErr() {} }),
@@ -40,6 +58,7 @@ export function createWordReader(runtime: Runtime): ReadWords {
       throw new Error(`Cannot load ${language}.`);
     FS.unlink(`/${language}.traineddata`);
     engine.SetVariable('tessedit_pageseg_mode', ONE_LINE);
+    engine.SetVariable('preserve_interword_spaces', '1');
     return { FS, engine };
   });
 
@@ -63,8 +82,9 @@ export function createWordReader(runtime: Runtime): ReadWords {
       .GetTSVText(0)
       .split('\n')
       .map((row) => row.split('\t'));
+    const text = engine.GetUTF8Text();
     engine.Clear();
-    return table
+    const pieces = table
       .map((cells) => cells.slice(6))
       .filter((cells) => cells[5]?.trim())
       .map(([left, , length, , confidence, text]) => ({
@@ -73,5 +93,6 @@ export function createWordReader(runtime: Runtime): ReadWords {
         to: start + (Number(left) + Number(length)) * scale,
         confidence: Number(confidence) / 100,
       }));
+    return spacedAs(text, pieces);
   };
 }

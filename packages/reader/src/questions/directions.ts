@@ -1,4 +1,4 @@
-// Shows the rules a page from another side: upside down, or mirrored for right-to-left scripts.
+// Shows the rules a right-to-left page in a mirror, so that they need know only one direction.
 import type { Box } from '@mistake-journal/scanner/ink';
 import type { Point, Size } from '@mistake-journal/shared';
 import { lengthOf } from '../ocr/sampling';
@@ -17,11 +17,6 @@ export const mirroredLine = (line: LineShape, { width }: Size): LineShape => ({
   ...line,
   spine: line.spine.map(([x, y]): Point => [width - x, y]).reverse(),
 });
-
-export function upsideDownLine(line: LineShape, size: Size): LineShape {
-  const { spine } = mirroredLine(line, size);
-  return { ...line, spine: spine.map(([x, y]) => [x, size.height - y]) };
-}
 
 /** Letters in the order that they are read from the right. A number's digits keep theirs. */
 function fromTheRight(letters: Letter[], length: number): Letter[] {

@@ -1,7 +1,8 @@
 // How much a row whose number could not be read looks like the first row of a question.
 import { median, widthOf } from '@mistake-journal/scanner/ink';
+import { textOf } from '../ocr/recognise';
 import type { Numbered } from './sequences';
-import { isText, type Row, type Sheet } from './sheet';
+import { isLegible, isText, type Row, type Sheet } from './sheet';
 
 /** What the known questions of a column say about the others. */
 export interface Pattern {
@@ -55,6 +56,33 @@ function isMarked(row: Row, near: Numbered, size: number): boolean {
   return mark !== null && Math.abs(mark.left - near.x) < slackAt(row, near, size) + 0.4 * size;
 }
 
+/** The number that a row starts with. A ring may read as brackets, which sub-parts have up to 4. */
+export function numberOn({ label, head }: Row): number | undefined {
+  if (label?.kind === 'number') return label.style === 'decimal' ? undefined : label.value;
+  const bracketed = Number(/^[(（](\d+)/.exec(textOf(head ?? []))?.[1]);
+  return bracketed > 4 ? bracketed : undefined;
+}
+
+/** Where no number need be missing, a row must show the next, or something illegible in its place. */
+export function showsNumber(row: Row, value: number, { near }: Pattern, size: number): boolean {
+  if (numberOn(row) === value) return true;
+  const { label } = row;
+  const isAnother =
+    label?.kind === 'number' && (label.confidence > 0.9 || label.style === 'circled');
+  if (isAnother || label?.kind === 'part' || near.label.style === 'word') return false;
+  const sure = (row.head ?? []).map(({ confidence }) => confidence > 0.93);
+  if (isLegible(near.row) && !row.head?.length) return false;
+  if (row.lead && isMarked(row, near, size)) return isLevelWithWords(row, near, size) || !sure[0];
+  const isFlush = Math.abs(row.left - near.x) < slackAt(row, near, size);
+  // Hangul is never read surely, so there the mark has to stand apart.
+  const isUnread = sure.slice(0, 1).every((is) => !is) || (row.head?.[0].at ?? 0) > 1.2 * size;
+  return (
+    isFlush &&
+    isUnread &&
+    (isMarked(row, near, size) || (isLegible(near.row) && sure.includes(true)))
+  );
+}
+
 export function evidenceFor(
   row: Row,
   values: number[],
@@ -72,7 +100,8 @@ export function evidenceFor(
   const startsBadly = (head?.[0]?.confidence ?? 1) < 0.8;
   const hasRoomAbove = rows.every(({ y }) => y > row.y - size || y < row.y - 2.8 * size);
 
-  const reads = number && values.includes(number.value) ? 1.6 : number?.style === 'dot' ? 0.6 : 0;
+  const isRead = (isFlush || hasMark) && values.includes(number?.value ?? numberOn(row) ?? 0);
+  const reads = isRead ? 1.6 : number?.style === 'dot' ? 0.6 : 0;
   const stands = hasMark ? 1.2 : isFlush ? (hang > 0.7 ? 0.7 : 0) + (startsBadly ? 0.6 : 0) : 0;
   const linesUp = isLevelWithWords(row, near, size) || (hasMark && isFlush) ? 0.5 : 0;
   const length = isText(row, size, 4) ? Math.min(1.4, 0.1 + widthOf(row) / (14 * size)) : -1;
@@ -84,6 +113,6 @@ export function evidenceFor(
     (head?.some(({ confidence }) => confidence > 0.98) ? 0.4 : 0) +
     (hasMark && hasRoomAbove && head?.length ? 0.4 : 0) -
     (carriesOn(row, sheet) ? 0.9 : 0) -
-    (isSubNumber || (label?.kind === 'part' && !hasMark) ? 2 : 0)
+    (isSubNumber || (label?.kind === 'part' && !isRead) ? 2 : 0)
   );
 }

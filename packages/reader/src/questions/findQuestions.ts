@@ -8,7 +8,7 @@ import { withMissing } from './missing';
 import { findParagraphs, headingsWithoutQuestions, opensMidway } from './paragraphs';
 import { readHeads } from './heads';
 import type { Numbered, Start } from './sequences';
-import { isLegible, isText, type Row, type Sheet } from './sheet';
+import { isLegible, isPart, isText, type Row, type Sheet } from './sheet';
 
 /** In pixels. */
 export interface Layout {
@@ -120,7 +120,9 @@ function openingOf({ from, to }: Stretch, box: Box, { rows, size }: Sheet): Line
       gapX(row, box) < 0 &&
       isText(row, size, 6),
   );
-  return next && widthOf(from) < 12 * size ? [from.shape, next.shape] : [from.shape];
+  return next && widthOf(from) < 6.5 * size && !isPart(next) && next.shape.height < 1.2 * size
+    ? [from.shape, next.shape]
+    : [from.shape];
 }
 
 /** Keeps a box from reaching over the first row of the question above it. */
@@ -130,7 +132,8 @@ function below(box: Box, from: Row, above: Stretch | undefined): Box {
 }
 
 export async function layoutOf(sheet: Sheet): Promise<Layout> {
-  const columns = (await findStarts(sheet)).map((starts) => columnOf(starts, sheet));
+  const columns: Column[] = [];
+  for (const starts of await findStarts(sheet)) columns.push(await columnOf(starts, sheet));
   const isAbove = (a: Column, b: Column) => a.starts[a.starts.length - 1].row.y < b.starts[0].row.y;
   columns.sort((a, b) =>
     a.printRight > b.starts[0].x && b.printRight > a.starts[0].x

@@ -15,6 +15,8 @@ export interface NumberLabel {
   confidence: number;
   /** Whether a gap or a capital parts it from what follows. */
   setOff: boolean;
+  /** As in `07`. */
+  isPadded: boolean;
   /** Whether brackets for the answer stand before it. */
   afterBlank: boolean;
 }
@@ -65,9 +67,9 @@ const PART =
 
 /** Whether these letters may be the beginning of a label that needs more of the row. */
 export function isUnfinished(letters: Letter[]): boolean {
-  const text = spelled(letters, Infinity)
-    .text.toLowerCase()
-    .replace(/[^a-z]/g, '');
+  const spelt = spelled(letters, Infinity).text;
+  if (/^\( ?[^\d\s]? ?\)? ?\d{0,2}$/u.test(spelt)) return true;
+  const text = spelt.toLowerCase().replace(/[^a-z]/g, '');
   const words = `${WORDS}|section|part|exercise|example|roblem|uestion`.split('|');
   return text.length >= 2 && words.some((word) => word.startsWith(text.slice(0, 4)));
 }
@@ -106,6 +108,7 @@ function numberOf(text: string, from: Letter[]): NumberLabel | null {
         .map(({ confidence }) => confidence),
     ),
     setOff: /^(?:[A-Z]| [^a-z])/.test(rest.slice(end)),
+    isPadded: rest.startsWith('0'),
     afterBlank: blank !== null,
   });
   if (CIRCLED.test(rest)) return found('circled', Number(rest[0].normalize('NFKC')), 1);
@@ -134,6 +137,6 @@ export function labelOf(letters: Letter[], height: number): Label | null {
 /** A question's text without the number that it is known to start with. */
 export function withoutNumber(text: string, number: string | null): string {
   if (number === null) return text;
-  const label = `^(?:\\(? ?\\S? ?\\))? ?[[【(]?(?:${WORDS}|${TORN_WORDS}|exercise|example|例题?|第|q)? ?[.#]? ?0?${number}`;
-  return text.replace(new RegExp(`${label}[题題問]? ?[.,:、)\\]】]?\\s*`, 'iu'), '');
+  const label = `^[[【(（]?(?:${WORDS}|${TORN_WORDS}|exercise|example|例题?|第|q)? ?[.#]? ?(?:0?${number}|\\d{1,2}(?=[.．、]\\D)|[①-⑳])`;
+  return text.replace(new RegExp(`${label}[题題問]? ?[.．,:、)）\\]】]?\\s*`, 'iu'), '');
 }

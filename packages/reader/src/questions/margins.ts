@@ -1,5 +1,6 @@
 // How far a question may reach to each side: up to the next column, or to the facing page.
 import { centreY, widthOf } from '@mistake-journal/scanner/ink';
+import { readHead } from './heads';
 import type { Start } from './sequences';
 import { isPart, isText, type Piece, type Row, type Sheet } from './sheet';
 
@@ -25,14 +26,18 @@ export function rowsAlong(starts: Start[], { rows, size }: Sheet): Row[] {
 const reachesOver = (piece: Piece, row: Row, size: number): boolean =>
   piece.left < row.left - 6 * size &&
   piece.right > row.left + 0.5 * size &&
-  Math.abs(centreY(piece) - row.y) < 15 * size;
+  Math.abs(centreY(piece) - row.y) < 25 * size;
 
-export function columnOf(starts: Start[], sheet: Sheet): Column {
+export async function columnOf(starts: Start[], sheet: Sheet): Promise<Column> {
   const { size } = sheet;
   const own = rowsAlong(starts, sheet).filter((row) => isText(row, size, 3));
   const printRight = Math.max(
     ...[...own, ...starts.map(({ row }) => row)].map(({ right }) => right),
   );
+  // Options may stand further right than any row reaches.
+  for (const row of sheet.rows)
+    if (!row.head && row.left > printRight - 0.5 * size && isText(row, size, 4))
+      await readHead(row, sheet);
   const beside = sheet.rows.filter(
     (row) =>
       row.left > printRight - 0.5 * size &&

@@ -1,14 +1,22 @@
 // Finds the questions whose numbers could not be read, being ringed, ticked, torn off or faint.
 import { widthOf } from '@mistake-journal/scanner/ink';
 import { textOf } from '../ocr/recognise';
-import { carriesOn, evidenceFor, hangOf, isLevelWithWords, type Pattern } from './evidence';
+import {
+  carriesOn,
+  evidenceFor,
+  hangOf,
+  isLevelWithWords,
+  numberOn,
+  showsNumber,
+  type Pattern,
+} from './evidence';
 import { readHead } from './heads';
 import { headingsBetween, type Numbered, type Start } from './sequences';
-import type { Row, Sheet } from './sheet';
+import { isPart, type Row, type Sheet } from './sheet';
 
 /** The evidence that is needed where a number is known to be missing, and where none need be. */
 const IN_A_GAP = 0.8;
-const AT_AN_END = 3;
+const AT_AN_END = 2.8;
 /** No more numbers than this are looked for in one place. */
 const MOST_MISSING = 3;
 
@@ -27,9 +35,8 @@ async function secondLook(row: Row, { near }: Pattern, sheet: Sheet): Promise<Ro
   const isBare = !row.lead && isLevelWithWords(row, near, size);
   if (isBare) again.lead = { ...row, left: near.x - 0.3 * size, right: near.x + size };
   await readHead(again, sheet, isBare ? undefined : true);
-  return again.label?.kind === 'number' || !row.head
-    ? { ...again, lead: again.label ? again.lead : row.lead }
-    : row;
+  const isInMargin = again.label?.kind === 'number' && again.label.at < 0;
+  return { ...again, lead: isInMargin ? again.lead : row.lead };
 }
 
 async function search(
@@ -56,16 +63,16 @@ async function search(
     if (!row.head || evidence(again) > evidence(row)) Object.assign(row, again);
   }
 
+  const byDistance = (a: Row, b: Row) => Math.abs(a.y - near.row.y) - Math.abs(b.y - near.row.y);
   const found: Row[] = [];
-  for (const row of likely.sort(byEvidence))
-    if (
-      found.length < values.length &&
-      evidence(row) >= needed &&
-      found.every(({ y }) => Math.abs(y - row.y) > size)
-    )
+  for (const row of likely.sort(needed === IN_A_GAP ? byEvidence : byDistance)) {
+    if (found.length === values.length) break;
+    const fits = needed === IN_A_GAP || showsNumber(row, values[found.length], pattern, size);
+    if (fits && evidence(row) >= needed && found.every(({ y }) => Math.abs(y - row.y) > size))
       found.push(row);
+  }
   return found
-    .sort((a, b) => Math.abs(a.y - near.row.y) - Math.abs(b.y - near.row.y))
+    .sort(byDistance)
     .map((row, index) => ({ row, x: Math.min(near.x, row.left), number: String(values[index]) }));
 }
 
@@ -88,6 +95,49 @@ function countFrom(value: number, step: 1 | -1, isFree: (value: number) => boole
   return values;
 }
 
+/** The questions just before a known one, back to the known one above it. */
+async function missingBefore(
+  pattern: Pattern,
+  above: Numbered | undefined,
+  elsewhere: number[],
+  sheet: Sheet,
+): Promise<Start[]> {
+  const { near } = pattern;
+  const { value } = near.label;
+  const before = above && above.label.value < value ? above.label.value : 0;
+  const heading = before
+    ? undefined
+    : headingsBetween(sheet, near.x, above?.row.y ?? 0, near.row.y).at(-1);
+  const values = countFrom(value, -1, (lower) => lower > before && !elsewhere.includes(lower));
+  const top = (heading ?? above?.row)?.y ?? -sheet.size;
+  const look = (needed: number) =>
+    search({ top, bottom: near.row.y, values, needed }, pattern, sheet);
+  if (before) return look(value - before <= MOST_MISSING + 1 ? IN_A_GAP : AT_AN_END);
+
+  let found = await look(AT_AN_END);
+  // A 2 after a heading, or after a higher number, has its 1 on this page.
+  if (found.length > 0 || value !== 2 || !(heading ?? above)) return found;
+  if (heading) found = await inHeading(heading, sheet);
+  return found.length > 0 ? found : look(IN_A_GAP);
+}
+
+/** The next but one may be legible where the next is not, and then there is a gap to fill. */
+async function missingAfter(end: Search, pattern: Pattern, sheet: Sheet): Promise<Start[]> {
+  const [next, ...later] = end.values;
+  const row = sheet.rows.find(
+    (row) =>
+      row.y > end.top &&
+      row.y < end.bottom &&
+      later.length > 0 &&
+      numberOn(row) === later[0] &&
+      !isPart(row) &&
+      evidenceFor(row, later, pattern, sheet) >= AT_AN_END,
+  );
+  if (!row) return search(end, pattern, sheet);
+  const gap = { top: end.top, bottom: row.y, values: [next], needed: IN_A_GAP };
+  return [...(await search(gap, pattern, sheet)), { row, x: row.left, number: String(later[0]) }];
+}
+
 /** A column with the questions added that its sequence calls for. `elsewhere` is other columns' numbers. */
 export async function withMissing(
   column: Numbered[],
@@ -96,37 +146,19 @@ export async function withMissing(
 ): Promise<Start[]> {
   const hang = hangOf(column, sheet);
   const starts: Start[] = [...column];
-  const isFree = (value: number) => !elsewhere.includes(value);
-  const add = (found: Start[]) =>
-    starts.push(...found.filter(({ row }) => starts.every((start) => start.row !== row)));
+  for (const [index, near] of column.entries())
+    starts.push(...(await missingBefore({ near, hang }, column[index - 1], elsewhere, sheet)));
 
+  // The end of the column, and of each run after which the numbers start again.
   for (const [index, near] of column.entries()) {
-    const [above, below] = [index > 0 ? column[index - 1] : undefined, column.at(index + 1)];
-    const { value } = near.label;
-    const before = above && above.label.value < value ? above.label.value : 0;
-    const heading = before
-      ? undefined
-      : headingsBetween(sheet, near.x, above?.row.y ?? 0, near.row.y).at(-1);
-    const values = countFrom(value, -1, (lower) => lower > before && isFree(lower));
-    const isGap = before
-      ? value - before <= MOST_MISSING + 1
-      : value === 2 && (heading ?? above) !== undefined;
-    const first = heading && value === 2 ? await inHeading(heading, sheet) : [];
-    const top = (heading ?? above?.row)?.y ?? -sheet.size;
-    const upwards = { top, bottom: near.row.y, values, needed: isGap ? IN_A_GAP : AT_AN_END };
-    add(first.length > 0 ? first : await search(upwards, { near, hang }, sheet));
-
-    // The end of the column, or of a run after which the numbers start again from 1.
-    if (below && below.label.value !== 1) continue;
-    const end = below?.row.y ?? sheet.height;
-    const bottom = headingsBetween(sheet, near.x, near.row.y, end)[0]?.y ?? end;
-    const downwards = {
-      top: near.row.y,
-      bottom,
-      values: countFrom(value, 1, isFree),
-      needed: AT_AN_END,
-    };
-    add(await search(downwards, { near, hang }, sheet));
+    if (column[index + 1]?.label.value > near.label.value) continue;
+    const top = near.row.y;
+    const end = Math.min(sheet.height, ...starts.map(({ row }) => row.y).filter((y) => y > top));
+    const bottom = headingsBetween(sheet, near.x, top, end)[0]?.y ?? end;
+    const values = countFrom(near.label.value, 1, (value) => !elsewhere.includes(value));
+    starts.push(
+      ...(await missingAfter({ top, bottom, values, needed: AT_AN_END }, { near, hang }, sheet)),
+    );
   }
   return starts.sort((a, b) => a.row.y - b.row.y);
 }

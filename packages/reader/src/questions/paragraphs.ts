@@ -1,14 +1,16 @@
 // Where questions begin that have no numbers: at section headings, or else at paragraphs.
-import { gapX, quantileBy } from '@mistake-journal/scanner/ink';
+import { gapX, quantileBy, widthOf } from '@mistake-journal/scanner/ink';
 import { liesWithin } from './columns';
 import type { Start } from './sequences';
 import { isLegible, isPart, isText, type Row, type Sheet } from './sheet';
+
+const lengthOf = (rows: Row[]): number => rows.reduce((sum, row) => sum + widthOf(row), 0);
 
 /** The rows of print. In a script that the reader cannot read, their size alone tells. */
 function printedRows({ rows, size }: Sheet): Row[] {
   const text = rows.filter((row) => row.head && isText(row, size, 4));
   const legible = text.filter(isLegible);
-  const printed = legible.length > text.length / 2 ? legible : text;
+  const printed = lengthOf(legible) > lengthOf(text) / 2 ? legible : text;
   return rows.filter((row) => printed.includes(row) || isPart(row));
 }
 

@@ -8,7 +8,7 @@ import type { Recognise } from '../ocr/recognise';
 import { turned } from '../ocr/sampling';
 import type { LineShape, PageReading, Rotation } from '../reading';
 import { findColumns } from './columns';
-import { mirrored, mirroredBox, mirroredLine, upsideDownLine } from './directions';
+import { mirrored, mirroredBox, mirroredLine } from './directions';
 import { layoutOf } from './findQuestions';
 import { readHeads } from './heads';
 import {
@@ -117,7 +117,7 @@ export async function readPage(given: Pixels, { run, recognise }: Networks): Pro
 
   async function wayUp(isOver: boolean) {
     const pixels = isOver ? turned(page, 180) : page;
-    const shapes = isOver ? lines.map((line) => upsideDownLine(line, page)) : lines;
+    const shapes = isOver ? await detectLines(run, pixels) : lines;
     const found = await eitherDirection(
       sourceOf(pixels, shapes, (...part) => recognise(pixels, ...part)),
     );

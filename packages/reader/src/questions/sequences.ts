@@ -93,10 +93,14 @@ function linkScore(above: Numbered, below: Numbered, sheet: Sheet): number {
   if (styles.every((style) => style === 'decimal'))
     return Math.min(STEP_SCORES[step] ?? OUT_OF_SEQUENCE, -0.1);
   if (styles.includes('word') && restyled > 0 && step !== 1) return -Infinity;
-  const restart = isNewSection ? 0.6 : offLine > 0 ? OUT_OF_SEQUENCE : -0.8;
+  // Korean sentences end in what reads as "01.".
+  if (step < 1 && below.label.isPadded && !above.label.isPadded && !isNewSection) return -Infinity;
+  if (!(step in STEP_SCORES) && offLine > (below.label.value === 2 ? 0.6 : 0) && !isNewSection)
+    return -Infinity;
+  const restart = isNewSection ? 0.6 : -0.8;
   const sequence = STEP_SCORES[step] ?? (below.label.value === 1 ? restart : OUT_OF_SEQUENCE);
   // A 2 after a higher number follows a 1 that could not be read.
-  const renumbered = below.label.value === 2 && step < 0 ? (isNewSection ? 1.2 : 0.5) : 0;
+  const renumbered = below.label.value === 2 && step < 0 ? (isNewSection ? 1.2 : 0.8) : 0;
   return sequence + renumbered - restyled - 0.7 * offLine;
 }
 

@@ -4,7 +4,6 @@ import { median } from '@mistake-journal/scanner/ink';
 import type { Cover, Rect, Size } from '@mistake-journal/shared';
 import { detectLines } from '../ocr/detect';
 import { alongLine, lengthOf, turned } from '../ocr/sampling';
-import { withoutNumber } from '../questions/labels';
 import {
   eitherDirection,
   readingOf,
@@ -15,7 +14,8 @@ import {
 import { runsAcross } from '../questions/sheet';
 import type { LineShape, PageReading, Print, TextLine, TextRun } from '../reading';
 import { findWriting } from '../writing/findWriting';
-import { setAsText, shownPrint, sureLetters } from './print';
+import { openingWords, printedStart } from './openings';
+import { setAsText, shownPrint } from './print';
 import { readAnyScript, type Readers } from './scripts';
 import { linesOfRuns, readerOf } from './typeset';
 
@@ -42,10 +42,9 @@ function isWithin(line: LineShape, { x, y, width, height }: Rect, page: Size): b
 /** Shares out the questions' opening rows, which were read together. */
 function openingsOf({ questions }: PageReading, lines: TextLine[]): string[] {
   const left = [...lines];
-  return questions.map(({ number, opening }) => {
-    const text = setAsText(left.splice(0, opening.length).map(sureLetters));
-    return withoutNumber(text, number).replace(/\s+/g, ' ').trim();
-  });
+  return questions.map(({ number, opening }) =>
+    openingWords(left.splice(0, opening.length), number),
+  );
 }
 
 export function createTextJobs(engines: Networks & Readers): TextJobs {
@@ -61,11 +60,12 @@ export function createTextJobs(engines: Networks & Readers): TextJobs {
   }
 
   async function readOpenings(page: Pixels, reading: PageReading): Promise<string[]> {
+    const upright = turned(page, reading.rotation);
     const shapes = reading.questions.flatMap(({ opening }) => opening);
-    return openingsOf(
-      reading,
-      await readAnyScript(turned(page, reading.rotation), shapes, engines),
-    );
+    const rows: TextLine[] = [];
+    for (const row of await readAnyScript(upright, shapes, engines))
+      rows.push(await printedStart(run, upright, row));
+    return openingsOf(reading, rows);
   }
 
   return {

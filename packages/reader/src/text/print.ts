@@ -4,14 +4,14 @@ import type { Cover, Point, Size } from '@mistake-journal/shared';
 import { textOf } from '../ocr/recognise';
 import { alongLine } from '../ocr/sampling';
 import { heightAt } from '../questions/sheet';
-import type { Letter, TextLine } from '../reading';
+import type { Letter, LineShape, TextLine } from '../reading';
 import type { WritingMask } from '../writing/strokes';
 
 /** Below this a letter is a guess, and a line that is mostly guesses is no print. */
 const GUESS = 0.4;
 const LEGIBLE = 0.7;
 /** Handwriting and its halo take more of a letter's square than a tick through print does. */
-const WRITTEN = 0.4;
+const WRITTEN = 0.45;
 const SAMPLES = [-0.3, -0.15, 0, 0.15, 0.3];
 
 function distanceToSegment([x, y]: Point, [x0, y0]: Point, [x1, y1]: Point): number {
@@ -39,28 +39,31 @@ function isUnder(cover: Cover, point: Point, { width, height }: Size): boolean {
   return crossings.length % 2 === 1;
 }
 
-/** A line without its guesses, which in a title would be worse than gaps. */
-export function sureLetters(line: TextLine): TextLine {
-  return { ...line, letters: line.letters.filter(({ confidence }) => confidence > GUESS) };
+/** Points across a letter's square, column by column. */
+function squareOf(line: LineShape, { at }: Letter): Point[][] {
+  const [x, y] = alongLine(line, at);
+  return SAMPLES.map((across) =>
+    SAMPLES.map((down) => [x + across * line.height, y + down * line.height]),
+  );
+}
+
+export function isHandwritten(letter: Letter, line: LineShape, writing: WritingMask): boolean {
+  const square = squareOf(line, letter).flat();
+  const written = square.filter(
+    ([x, y]) => writing.data[Math.round(y) * writing.width + Math.round(x)] > 0,
+  );
+  return letter.text !== ' ' && written.length >= WRITTEN * square.length;
 }
 
 /** The lines without their letters that are handwritten, covered or only guessed. */
 export function shownPrint(lines: TextLine[], writing: WritingMask, covers: Cover[]): TextLine[] {
-  const isWritten = ([x, y]: Point) =>
-    writing.data[Math.round(y) * writing.width + Math.round(x)] > 0;
   return lines.flatMap((line) => {
-    const shows = ({ text, at, confidence }: Letter): boolean => {
-      if (text === ' ') return true;
-      const [x, y] = alongLine(line, at);
-      const column = (across: number) =>
-        SAMPLES.map((down): Point => [x + across * line.height, y + down * line.height]);
-      const square = SAMPLES.flatMap(column);
-      return (
-        confidence > GUESS &&
-        square.filter(isWritten).length < WRITTEN * square.length &&
-        !covers.some((cover) => column(0).some((point) => isUnder(cover, point, writing)))
+    const isCovered = (letter: Letter): boolean =>
+      squareOf(line, letter)[2].some((point) =>
+        covers.some((cover) => isUnder(cover, point, writing)),
       );
-    };
+    const shows = (letter: Letter): boolean =>
+      letter.confidence > GUESS && !isHandwritten(letter, line, writing) && !isCovered(letter);
     const letters = line.letters.map((letter) =>
       shows(letter) ? letter : { ...letter, text: ' ' },
     );

@@ -94,29 +94,12 @@ function overlaid(
   });
 }
 
-/** Tesseract parts Korean into syllables, so only a real gap counts as a space. */
-function joinedUp(words: Word[], height: number): Word[] {
-  const joined: Word[] = [];
-  for (const word of words) {
-    const last = joined.at(-1);
-    const isHangul = last && count(last.text.slice(-1) + word.text[0], HANGUL) === 2;
-    if (!last || !isHangul || word.from - last.to > 0.3 * height) joined.push({ ...word });
-    else
-      Object.assign(last, {
-        text: last.text + word.text,
-        to: word.to,
-        confidence: Math.max(last.confidence, word.confidence),
-      });
-  }
-  return joined;
-}
-
 const isBetterHangul = (word: Word, own: Letter[]): boolean =>
   count(word.text, HANGUL) > 0 && word.confidence > 0.4 && count(sureText(own), LATIN) < 3;
 
 const isBetterLatin = (word: Word, own: Letter[]): boolean =>
   word.confidence > (ACCENTED.test(word.text) ? 0.6 : 0.9) &&
-  count(word.text, LATIN) >= 2 &&
+  (count(word.text, LATIN) >= 2 || ACCENTED.test(word.text)) &&
   Math.abs(word.text.length - textOf(own).trim().length) <= 3;
 
 export async function readAnyScript(
@@ -133,7 +116,7 @@ export async function readAnyScript(
   const hasKorean = await isKorean(page, lines, readers);
   for (const line of lines) {
     if (hasKorean && unreadOf(line) > (latin.includes(line) ? 5 : 1)) {
-      const words = joinedUp(await readers.readWords(page, line, 'korean'), line.height);
+      const words = await readers.readWords(page, line, 'korean');
       line.letters = overlaid(line.letters, words, isBetterHangul);
     } else if (language && latin.includes(line))
       line.letters = overlaid(
