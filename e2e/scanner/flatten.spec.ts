@@ -1,7 +1,7 @@
-import { WHOLE_PHOTO, carryPoint } from '@mistake-journal/scanner';
 import { curled, examPage, photographed } from '@mistake-journal/scanner/testing';
 import type { Point } from '@mistake-journal/shared';
 import sharp from 'sharp';
+import { WHOLE_PHOTO, carryPoint } from '../../packages/scanner/src/geometry/view';
 import { button, expect, expectAccessible, jpegFile, pickPhotos, test } from '../support';
 import { CORNERS, expectHandleAt, holdWithMouse, openEditor, savedImages, useScan } from './editor';
 

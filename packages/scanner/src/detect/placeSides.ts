@@ -27,7 +27,7 @@ const MAX_WRITING_IN_MARGIN = 0.2;
 /** The share of a side along which a step or a band shows, where the paper really ends. */
 const AN_EDGE = 0.45;
 /** Writing to a cell, on both flanks of a side, where it runs through text. */
-const THROUGH_WRITING = 0.05;
+const THROUGH_WRITING = 0.1;
 /** The cosine of the angle within which a line may stand in for a side. */
 const ALIKE = 0.9;
 

@@ -58,6 +58,7 @@ test('a finger and a screen reader move the handles, and the chosen filter is re
   );
   await press('B&W');
   await press('Use scan');
+  await waitFor(() => expect(onUse).toHaveBeenCalled());
   const [{ corners, filter }] = onUse.mock.lastCall;
   expect([...corners[0], ...corners[2]]).toEqual(
     [0.1, 0.1, 0.8, 0.825].map((value) => expect.closeTo(value, 5)),
@@ -69,7 +70,7 @@ test('a failed save is shown, and the crop is kept for another try', async () =>
   const onUse = await openEditor(jest.fn().mockRejectedValueOnce(new Error('ENOSPC')));
   await press('Rotate');
   await press('Use scan');
-  expect(screen.getByText(/out of storage space/)).toBeOnTheScreen();
+  expect(await screen.findByText(/out of storage space/)).toBeOnTheScreen();
   await press('Use scan');
   expect(onUse).toHaveBeenLastCalledWith(
     expect.objectContaining({ corners: CORNERS, rotation: 90 }),
