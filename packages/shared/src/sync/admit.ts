@@ -5,7 +5,7 @@ import { userSchema, type User } from '../records/user';
 import { correctClocks, isAhead } from './clocks';
 import type { Rejection, UncheckedPush } from './contract';
 import { inFormat2 } from './format1';
-import { changeOf, LIST_KINDS, RECORD_KINDS } from './kinds';
+import { changeKey, changeOf, LIST_KINDS, RECORD_KINDS } from './kinds';
 import type { Change, SyncKind, SyncRecord } from './kinds';
 import { jsonBytes, nestsDeeperThan } from './values';
 import { withVersions } from './versions';
@@ -28,6 +28,19 @@ export interface Admitted {
 
 export function countRecords(push: UncheckedPush): number {
   return LIST_KINDS.reduce((count, kind) => count + (push[kind]?.length ?? 0), 0);
+}
+
+/** The records that a push claims to be or to grade, before any of it is checked. */
+export function keysNamedBy(push: UncheckedPush): string[] {
+  const keys = new Set<string>();
+  for (const kind of LIST_KINDS) {
+    for (const value of push[kind] ?? []) {
+      const { id, questionId } = Object(value) as Record<string, unknown>;
+      if (typeof id === 'string') keys.add(changeKey(kind, id));
+      if (typeof questionId === 'string') keys.add(changeKey('questions', questionId));
+    }
+  }
+  return [...keys];
 }
 
 export function admitPush(

@@ -30,38 +30,47 @@ export interface Write {
  * the sender's copy differs from it, so that the sender pulls the server's and all end up alike.
  */
 export async function planWrites(admitted: Admitted[], store: StoredRecords): Promise<Write[]> {
-  const stored = byKey(await store.find(admitted.map(({ sent }) => keyOf(sent))));
-  const writes = new Map<string, Change>();
-  for (const one of admitted) {
-    const { sent, corrected } = one;
-    const key = keyOf(sent);
-    const current = writes.get(key) ?? stored.get(key);
-    const isRepeat = current && isCorrectedAlready(one, current);
-    const merged = current ? mergeChanges(current, isRepeat ? current : corrected) : corrected;
-    if (!current || !sayTheSame(merged, current) || !sayTheSame(merged, sent)) {
-      writes.set(key, merged);
-    }
-  }
+  const keys = admitted.map(({ sent }) => keyOf(sent));
+  const stored = byKey(await store.find(keys));
+  const writes = new Map<string, Write>();
+  admitted.forEach((one, index) => {
+    const before = stored.get(keys[index]);
+    const change = merged(one, writes.get(keys[index])?.change ?? before);
+    if (change) writes.set(keys[index], { change, before });
+  });
 
-  const written = [...writes.values()];
-  const { questions: changed, reviewLogs: newLogs } = groupChanges(written);
-  const replaced = [...writes.keys()].flatMap((key) => stored.get(key) ?? []);
-  const logs = [...newLogs, ...groupChanges(replaced).reviewLogs];
-  const regraded = logs.map(({ questionId }) => changeKey('questions', questionId));
-  const unsent = [...new Set(regraded)].filter((key) => !writes.has(key));
-  const found = unsent.length ? await store.find(unsent) : [];
-  const unchanged = groupChanges(found).questions;
+  const { questions: changed, reviewLogs: newLogs } = groupChanges(
+    Array.from(writes.values(), ({ change }) => change),
+  );
+  const oldCopies = groupChanges([...stored].flatMap(([key, old]) => (writes.has(key) ? old : [])));
+  const regraded = new Set(
+    [...newLogs, ...oldCopies.reviewLogs].map(({ questionId }) => questionId),
+  );
+  const unsent = [...regraded]
+    .map((id) => changeKey('questions', id))
+    .filter((key) => !writes.has(key));
+  const unchanged = groupChanges(await store.find(unsent)).questions;
   const ids = [...changed, ...unchanged].map(({ id }) => id);
   const oldLogs = ids.length ? await store.logsOf(ids) : [];
   const { questions, wipedLogs } = reschedule(changed, unchanged, [...oldLogs, ...newLogs]);
-  const wipedIds = new Set(wipedLogs.map(({ record }) => record.id));
-  const wiped = listChanges({ reviewLogs: oldLogs.filter(({ id }) => wipedIds.has(id)) });
-  for (const change of [...found, ...wiped]) stored.set(keyOf(change), change);
-  const others = byKey([...written.filter(({ kind }) => kind !== 'questions'), ...wipedLogs]);
-  return [
-    ...others.values(),
-    ...questions.map((record): Change => ({ kind: 'questions', record })),
-  ].map((change) => ({ change, before: stored.get(keyOf(change)) }));
+
+  const others = byKey(
+    listChanges({ questions: unchanged, reviewLogs: wipedLogs.length ? oldLogs : [] }),
+  );
+  for (const change of [...wipedLogs, ...listChanges({ questions })]) {
+    const key = keyOf(change);
+    // Setting it anew puts a question behind its logs.
+    writes.delete(key);
+    writes.set(key, { change, before: stored.get(key) ?? others.get(key) });
+  }
+  return [...writes.values()];
+}
+
+/** Undefined when both sides hold the result already. */
+function merged(one: Admitted, current?: Change): Change | undefined {
+  if (!current) return one.corrected;
+  const change = mergeChanges(current, isCorrectedAlready(one, current) ? current : one.corrected);
+  return sayTheSame(change, current) && sayTheSame(change, one.sent) ? undefined : change;
 }
 
 /**

@@ -14,12 +14,25 @@ const FULL = `This account is full: it can hold ${LIMITS.recordsPerAccount.toLoc
 export const lastStampOf = (account: UserDocument): number =>
   account.stamp ?? account.profile.createdAt;
 
-function recordsOf({ account, session }: OwnerWrite): StoredRecords {
-  const profile: Change = { kind: 'users', record: account.profile };
+/** Reads the `expected` records at once, and any other when it is asked for. */
+export async function recordsOf(
+  { account, session }: OwnerWrite,
+  expected: string[] = [],
+): Promise<StoredRecords> {
+  const known = new Map<string, Change | undefined>();
+  known.set(changeKey('users', account._id), { kind: 'users', record: account.profile });
+  async function learn(keys: string[]): Promise<void> {
+    const unknown = keys.filter((key) => !known.has(key));
+    if (!unknown.length) return;
+    const found = await findRecords(account._id, unknown, session);
+    for (const key of unknown) known.set(key, undefined);
+    for (const change of found) known.set(changeKey(change.kind, change.record.id), change);
+  }
+  await learn(expected);
   return {
     async find(keys) {
-      const found = await findRecords(account._id, keys, session);
-      return keys.includes(changeKey('users', account._id)) ? [profile, ...found] : found;
+      await learn(keys);
+      return keys.map((key) => known.get(key)).filter((change) => change !== undefined);
     },
     logsOf: (questionIds) => findLogs(account._id, questionIds, session),
   };
@@ -37,16 +50,20 @@ function isTurnedAway({ change, before }: Write, { records, characters }: Usage)
 }
 
 /** The stamps are taken under the owner's lock, so they become visible in their own order. */
-export async function storeChanges(admitted: Admitted[], write: OwnerWrite): Promise<Rejection[]> {
+export async function storeChanges(
+  admitted: Admitted[],
+  stored: StoredRecords,
+  write: OwnerWrite,
+): Promise<Rejection[]> {
   const { account, session } = write;
   const usage = { records: 0, characters: 0, ...account.usage };
-  const planned = await planWrites(admitted, recordsOf(write));
+  const planned = await planWrites(admitted, stored);
   const refused = new Set(
     planned.filter((one) => isTurnedAway(one, usage)).map(({ change }) => change.record.id),
   );
   const allowed = admitted.filter(({ sent }) => !refused.has(sent.record.id));
   // Planned again, as a question's schedule must not count a log that was turned away.
-  const writes = refused.size ? await planWrites(allowed, recordsOf(write)) : planned;
+  const writes = refused.size ? await planWrites(allowed, stored) : planned;
   const rejected = admitted
     .filter(({ sent }) => refused.has(sent.record.id))
     .map(({ sent }): Rejection => ({ id: sent.record.id, reason: FULL, code: 'storage_full' }));

@@ -1,6 +1,6 @@
 // Takes in a device's changes, and hands out everyone's in the order that they were written.
 import { setImmediate } from 'node:timers/promises';
-import { admitPush, countRecords, LIMITS, LIST_KINDS } from '@mistake-journal/shared';
+import { admitPush, countRecords, keysNamedBy, LIMITS, LIST_KINDS } from '@mistake-journal/shared';
 import type { ListKind, PullAnswer, PullQuery, Rejection } from '@mistake-journal/shared';
 import type { PushAnswer, UncheckedPush } from '@mistake-journal/shared';
 import mongoose, { type ClientSession } from 'mongoose';
@@ -8,7 +8,7 @@ import { UserModel, type UserDocument } from '../../models/user.model';
 import { accountDeleted, ApiError } from '../../utils/ApiError';
 import { knowsReceipts, writeAsOwner } from './ownerWrite';
 import { findStamped, type StoredText } from './records';
-import { lastStampOf, storeChanges } from './store';
+import { lastStampOf, recordsOf, storeChanges } from './store';
 
 export const PAGE_RECORDS = 2000;
 const PAGE_CHARACTERS = 2_000_000;
@@ -20,14 +20,15 @@ export async function pushChanges(account: UserDocument, push: UncheckedPush): P
   if (countRecords(push) > LIMITS.pushRecords) {
     throw new ApiError(413, 'too_large', `A push can hold at most ${LIMITS.pushRecords} records.`);
   }
-  // The records are checked while the database takes the owner's lock.
-  const checking = setImmediate().then(() => admitPush(push, account.profile, Date.now()));
   let rejected: Rejection[] = [];
-  const writing = writeAsOwner(account._id, async (write) => {
-    const checked = await checking;
-    rejected = [...checked.rejected, ...(await storeChanges(checked.admitted, write))];
+  const receipt = await writeAsOwner(account._id, async (write) => {
+    // The database looks the records up while this process checks them.
+    const [stored, checked] = await Promise.all([
+      recordsOf(write, keysNamedBy(push)),
+      setImmediate().then(() => admitPush(push, account.profile, Date.now())),
+    ]);
+    rejected = [...checked.rejected, ...(await storeChanges(checked.admitted, stored, write))];
   });
-  const [receipt] = await Promise.all([writing, checking]);
   return { rejected, receipt };
 }
 

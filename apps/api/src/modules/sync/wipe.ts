@@ -4,7 +4,7 @@ import { ApiError } from '../../utils/ApiError';
 import { removeImage } from '../media/media.service';
 import { writeAsOwner, type OwnerWrite } from './ownerWrite';
 import { findLogs, records } from './records';
-import { storeChanges } from './store';
+import { recordsOf, storeChanges } from './store';
 
 const RECORDS_PER_WRITE = 100;
 
@@ -35,6 +35,7 @@ async function wipeSome(
   );
   await storeChanges(
     changes.map(wipe).map((sent) => ({ sent, corrected: sent })),
+    await recordsOf(write),
     write,
   );
   const images = [...changes.map(({ record }) => record), ...logs].flatMap(imagesNamedBy);
