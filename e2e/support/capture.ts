@@ -34,7 +34,7 @@ export const jpegFile = (bytes: Uint8Array, name = 'photo.jpg'): PhotoFile => ({
 export async function pickPhotos(
   page: Page,
   files: PhotoFile[] | string[],
-  buttonName = 'Choose photos',
+  buttonName: string | RegExp = 'Choose photos',
 ): Promise<void> {
   const chooser = page.waitForEvent('filechooser');
   await button(page, buttonName).click();

@@ -63,9 +63,19 @@ test('corrections to different parts of a reflection both stay, and a lost one i
   await apart(
     b,
     () =>
-      correctReflection(a.journal, 'log', { ...reflection, whyMissed: 'A', correctMethod: 'By A' }),
+      correctReflection(
+        a.journal,
+        'log',
+        { ...reflection, whyMissed: 'A', correctMethod: 'By A' },
+        reflection,
+      ),
     () =>
-      correctReflection(b.journal, 'log', { ...reflection, concept: 'B', correctMethod: 'By B' }),
+      correctReflection(
+        b.journal,
+        'log',
+        { ...reflection, concept: 'B', correctMethod: 'By B' },
+        reflection,
+      ),
   );
   const [log] = a.journal.logsOf(id);
   expect(log).toMatchObject({ whyMissed: 'A', concept: 'B', correctMethod: 'By B' });
@@ -120,10 +130,13 @@ test('twin notebooks and marks become one with both sets, late additions include
     twin.id,
     [third],
   );
+  const exam = { id: 'exam', createdAt: 0, date: '2030-06-01', scope: { notebookId: twin.id } };
+  await b.journal.transact((change) => change.save('exams', exam));
   await pass(MINUTE);
   for (const one of [a, b]) {
     const [notebookIds, markIds] = [live(one, 'notebooks'), live(one, 'marks')];
     expect([notebookIds.length, markIds.length]).toEqual([1, 1]);
+    expect(one.journal.entry('exams', 'exam').record.scope).toEqual({ notebookId: notebookIds[0] });
     expect([id, second, third].map((each) => one.question(each))).toMatchObject([
       { notebookIds, markIds },
       { notebookIds, markIds },

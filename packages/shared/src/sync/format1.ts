@@ -1,9 +1,9 @@
 // Reads what format 1 stored, or a format-1 app sends: whole records, each with a line of edits.
 import { z } from 'zod';
-import { isStamped, keptVersionsSchema, stampsSchema } from '../records/stamps';
+import { isStamped, keptVersionsSchema, stampsSchema, type Stamps } from '../records/stamps';
 import { baseOf, INSTANT, type Mergeable, type Parts } from './parts';
 import { isEmpty } from './values';
-import { withVersions } from './versions';
+import { versionOf, withVersions } from './versions';
 
 /** The layout of stored records: on devices, on the server and in backups. */
 export const STORED_FORMAT = 2;
@@ -19,7 +19,7 @@ export function inFormat2<R extends Mergeable>(record: R): R {
   const isCurrent = isStamped(record) || !record.stamps;
   if (isCurrent && !record.revision && !record.otherVersions) return record;
 
-  const { revision, otherVersions, stamps: _leftBehind, ...fields } = record;
+  const { revision, otherVersions, stamps: leftBehind, ...fields } = record;
   const keep = keptVersionsSchema.safeParse(otherVersions).data ?? [];
   if (isStamped(record)) return withVersions({ ...fields, stamps: record.stamps } as R, { keep });
 
@@ -27,15 +27,22 @@ export function inFormat2<R extends Mergeable>(record: R): R {
   if (edit?.at !== record.updatedAt)
     return (keep.length ? withVersions(fields as R, { keep }) : fields) as R;
   const giveUp = edit.seen.filter((id) => !keep.some((version) => version.id === id));
+  // The stamps that it carried along unread say which copy it was made on.
+  if (leftBehind) giveUp.push(nameOfParts(leftBehind), String(leftBehind.base ?? leftBehind.at));
   const stamps = { at: edit.at, wholeEdit: edit.id };
   return withVersions({ ...fields, stamps } as R, { keep, giveUp });
 }
 
-/** Format 1 names a copy by its edit or else by its time. */
-function hasSeen(record: Mergeable, other: Mergeable, at: number): boolean {
-  const name = (at === baseOf(other) && other.stamps?.wholeEdit) || String(at);
-  const kept = record.keptVersions?.map(({ id }) => id) ?? [];
-  return [...(record.stamps?.replaced ?? []), ...kept].includes(name);
+function nameOfParts({ at, parts = {} }: Stamps): string {
+  return versionOf(parts, at).id;
+}
+
+function hasSeen(
+  { stamps, keptVersions = [] }: Mergeable,
+  ...names: (string | undefined)[]
+): boolean {
+  const seen = [...(stamps?.replaced ?? []), ...keptVersions.map(({ id }) => id)];
+  return seen.some((name) => names.includes(name));
 }
 
 function datedOneByOne({ base: own, byKey }: Parts, base: number): Parts {
@@ -57,14 +64,11 @@ export function allowForUnseenEdit(
   earlier: [Mergeable, Parts],
 ): [Parts, Parts] {
   const [[edit, edited], [other, others]] = [later, earlier];
-  if (
-    !edit.stamps?.wholeEdit ||
-    edited.base === others.base ||
-    hasSeen(edit, other, other.updatedAt)
-  ) {
-    return [edited, others];
-  }
   const { base } = others;
-  const rest = hasSeen(edit, other, base) ? others : { ...datedOneByOne(others, base), base };
-  return [datedOneByOne(edited, base), rest];
+  if (!edit.stamps?.wholeEdit || edited.base === base) return [edited, others];
+  // Format 1 names a whole write by its edit or by its time.
+  const sawBase = hasSeen(edit, other.stamps?.wholeEdit, String(base));
+  const sawAll = other.stamps?.parts ? hasSeen(edit, nameOfParts(other.stamps)) : sawBase;
+  if (sawAll) return [edited, others];
+  return [datedOneByOne(edited, base), sawBase ? others : { ...datedOneByOne(others, base), base }];
 }

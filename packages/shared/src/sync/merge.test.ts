@@ -186,6 +186,14 @@ test('a format-1 edit loses nothing of a copy that it has not seen, nor the copy
   expect(texts(merge(unaware, edit(original, 9, theirs)))).toEqual(['theirs', 'ours']);
 });
 
+test('a format-1 app may edit twice in a row, and an older edit that arrives between is kept', () => {
+  const first = inFormat2(inFormat1(original, 5, 'e1', { text: 'first' }));
+  expect(texts(merge(first, inFormat1(first, 6, 'e2', { text: 'second' })))).toEqual(['second']);
+  const pulled = edit(original, 5, { important: true });
+  const stored = merge(pulled, edit(original, 1, { answer: 'late' }));
+  expect(merge(stored, inFormat1(pulled, 6, 'e1', { subject: 'Maths' })).answer).toBe('late');
+});
+
 test('the versions that format 1 kept are still offered, and their images kept', () => {
   const otherVersions = [
     { id: 'e1', updatedAt: 1, content: { text: 'lost', imagePaths: ['lost.jpg'] } },

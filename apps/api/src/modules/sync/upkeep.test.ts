@@ -1,6 +1,6 @@
 // The migration, the 30-day wipe and the cap, on a real database.
 import { readFileSync } from 'node:fs';
-import { DAY, LIMITS, replayLogs } from '@mistake-journal/shared';
+import { DAY, groupChanges, LIMITS, listChanges, replayLogs } from '@mistake-journal/shared';
 import { aLog, aNotebook, aQuestion } from '@mistake-journal/shared/testing';
 import mongoose from 'mongoose';
 import sharp from 'sharp';
@@ -103,4 +103,22 @@ test('a format-1 account is migrated whole, and a format-1 app’s edits still m
     id: seen.id,
     tags: [],
   });
+});
+
+test('a format-2 account is served as it was stored', async () => {
+  const text = readFileSync('fixtures/format-2/server.json', 'utf8');
+  const [{ _id, identity }] = JSON.parse(text).users;
+  // The two fixtures are one account, before and after an upgrade.
+  const {
+    receipts: _receipts,
+    images: _images,
+    ...documents
+  } = JSON.parse(text.replaceAll(_id, 'two'));
+  await insertDocuments(server.mongoUri, documents);
+  const device = await server.signIn(identity.replace('pairing:', ''));
+  const pulled = listChanges((await device.get('/sync/pull')).body);
+  for (const { kind, json } of documents.records) {
+    expect(pulled).toContainEqual({ kind, record: JSON.parse(json) });
+  }
+  expect((await device.post('/sync/push', groupChanges(pulled))).body.rejected).toEqual([]);
 });

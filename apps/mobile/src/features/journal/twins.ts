@@ -16,7 +16,9 @@ export function joinTwins(journal: Journal): Promise<void> {
       const records = journal.entries(group.kind).map(({ record }): Notebook | Mark => record);
       records.sort((a, b) => (a.id < b.id ? -1 : 1));
       const heirs = deleteTwins(transaction, group, records);
-      if (heirs.size) moveQuestions(journal, transaction, group, heirs);
+      if (!heirs.size) continue;
+      moveQuestions(journal, transaction, group, heirs);
+      moveExams(journal, transaction, heirs);
     }
   });
 }
@@ -51,5 +53,12 @@ function moveQuestions(
     if (!record[list].some((id) => heirs.has(id))) continue;
     const moved = record[list].map((id) => heirs.get(id) ?? id);
     transaction.derive('questions', { id: record.id, [list]: moved });
+  }
+}
+
+function moveExams(journal: Journal, transaction: Transaction, heirs: Map<string, string>): void {
+  for (const { id, scope } of journal.entries('exams').map(({ record }) => record)) {
+    const notebookId = 'notebookId' in scope && heirs.get(scope.notebookId);
+    if (notebookId) transaction.derive('exams', { id, scope: { notebookId } });
   }
 }
