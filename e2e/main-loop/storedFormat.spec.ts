@@ -42,7 +42,7 @@ async function expectWholeJournal(page: Page): Promise<void> {
   await button(page, /^(?!Review).*Typed with no signal/)
     .last()
     .waitFor();
-  await button(page, /^(?!Review).*page 1/)
+  await button(page, /^(?!Review).*(page 1|A parabola)/)
     .last()
     .click();
   const image = button(page, 'Zoom into question image 1');

@@ -1,7 +1,7 @@
 // Reads what format 1 stored, or a format-1 app sends: whole records, each with a line of edits.
 import { z } from 'zod';
 import { isStamped, keptVersionsSchema, stampsSchema, type Stamps } from '../records/stamps';
-import { baseOf, INSTANT, type Mergeable, type Parts } from './parts';
+import { INSTANT, type Mergeable, type Parts } from './parts';
 import { isEmpty } from './values';
 import { versionOf, withVersions } from './versions';
 

@@ -27,8 +27,8 @@ export const openAccount =
       dispatch(recordsChanged({ ...records, histories }));
     };
     journal.subscribe(show);
-    const kinds = SYNC_KINDS.filter((kind) => kind !== 'reviewLogs');
-    show(perKind(kinds, (kind) => journal.entries(kind).map(({ record }) => record)) as Changes);
+    // The logs are among them only if a migration has loaded them already.
+    show(perKind(SYNC_KINDS, (kind) => journal.entries(kind).map(({ record }) => record)) as Changes);
     return slot.opened;
   };
 
