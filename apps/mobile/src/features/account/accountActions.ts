@@ -28,7 +28,9 @@ export const openAccount =
     };
     journal.subscribe(show);
     // The logs are among them only if a migration has loaded them already.
-    show(perKind(SYNC_KINDS, (kind) => journal.entries(kind).map(({ record }) => record)) as Changes);
+    show(
+      perKind(SYNC_KINDS, (kind) => journal.entries(kind).map(({ record }) => record)) as Changes,
+    );
     return slot.opened;
   };
 
