@@ -121,8 +121,7 @@ test('offline and without answers, covers are in the pixels and answer photos ar
   type Image = (typeof without.images)[number];
   const redAt = ({ data, width, height, channels }: Image, down: number) =>
     data[(Math.floor(height * down) * width + Math.floor(width / 2)) * channels];
-  const shapes = (images: Image[]) =>
-    images.map(({ width, height }) => width / height);
+  const shapes = (images: Image[]) => images.map(({ width, height }) => width / height);
   expect(shapes(withAnswers.images)).toEqual([0.75, 4].map((ratio) => expect.closeTo(ratio, 1)));
   expect(redAt(withAnswers.images[0], 0.75)).toBeLessThan(8);
   expect(shapes(without.images)).toEqual([expect.closeTo(0.75, 1)]);

@@ -30,6 +30,8 @@ export async function inHermes(module: URL, input: unknown): Promise<unknown> {
     write: false,
     // This Hermes is older than a phone's, and has no async functions.
     target: 'es2016',
+    // Left for Babel to spell out, as it does for a phone.
+    supported: { 'regexp-unicode-property-escapes': true, 'regexp-named-capture-groups': true },
   });
   const { code } = forPhones(outputFiles[0].text, 'bundle.js', {
     unstable_transformProfile: 'default',
