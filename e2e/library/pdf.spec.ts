@@ -126,9 +126,9 @@ test('offline and without answers, covers are in the pixels and answer photos ar
   expect(redAt(withAnswers.images[0], 0.75)).toBeLessThan(8);
   expect(shapes(without.images)).toEqual([expect.closeTo(0.75, 1)]);
   expect(redAt(without.images[0], 0.25)).toBeLessThan(8);
-  const coverRed = parseInt(fixedColours.cover.slice(1, 3), 16);
-  expect(redAt(without.images[0], 0.75)).toBeCloseTo(coverRed, -1);
-  expect(redAt(without.images[0], 0.1)).toBeCloseTo(coverRed, -1);
+  const paperRed = parseInt(fixedColours.paper.slice(1, 3), 16);
+  expect(redAt(without.images[0], 0.75)).toBeCloseTo(paperRed, -1);
+  expect(redAt(without.images[0], 0.1)).toBeCloseTo(paperRed, -1);
 });
 
 test('an image that has not arrived is named as missing, and can be tried again', async ({

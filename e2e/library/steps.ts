@@ -22,7 +22,9 @@ export const titlesInOrder = (page: Page): Promise<string[]> =>
 
 /** Waits for the account's records to arrive first. */
 export async function openTab(page: Page, name: string): Promise<void> {
-  await page.getByText('Synced').waitFor({ state: 'attached', timeout: 600_000 });
+  await page
+    .getByText(/Synced|^Waiting for \d+ photo/)
+    .waitFor({ state: 'attached', timeout: 600_000 });
   await page.getByRole('tab', { name }).click();
 }
 

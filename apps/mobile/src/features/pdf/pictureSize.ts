@@ -8,7 +8,7 @@ const PAGE_AT_PRINT_SIZE = { short: 680, long: 962 };
 /** The page reader's lines measure 0.6 to 0.8 of their type's size, in Latin, Chinese and Korean. */
 const LINE_HEIGHT_EM = 0.73;
 /** Guards a diagram whose only words are a large heading. */
-const LEAST_SHARE_OF_GUESS = 1 / 3;
+const LEAST_SHARE_OF_GUESS = 1 / 5;
 /** A photo may give up this much, which leaves 8 pt, to keep to its page. */
 export const LEAST_SHRINK = 0.89;
 /** Two lines, so that a line that one piece cuts is whole in the next. */
