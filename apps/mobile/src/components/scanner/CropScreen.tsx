@@ -151,6 +151,7 @@ export function CropScreen({
     {
       icon: Maximize,
       label: 'Whole photo',
+      caption: 'Whole',
       onPress: () => reframe({ ...WHOLE_PHOTO, mesh: null }),
     },
     { icon: ScrollText, label: 'Flatten', isOn: recipe.mesh !== null, onPress: switchFlattening },
