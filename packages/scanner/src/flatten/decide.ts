@@ -22,7 +22,7 @@ const NOTICEABLE_BOW = 0.012;
 
 /** The share of all strokes that must come level, and the least weight of them. */
 const LEAST_GAIN = 0.12;
-const FEWEST_GAINED = 6;
+const FEWEST_GAINED = 8;
 /** In radians, as a root mean square. Nobody sees less, and a flatbed scanner leaves as much. */
 const NOTICEABLE_SLOPE = 0.016;
 
