@@ -33,6 +33,10 @@ test('check 11: a question made on A is on B within 10 s, with its image and cov
   await button(page, 'Add').click();
   await field(page, 'Question').fill('Find the area of the sector.');
   await pickPhotos(page, [jpegFile(await noise(800, 600).jpeg().toBuffer())]);
+  // With hiding on, the question arrives as soon but its picture follows the model.
+  await button(page, 'Hidden writing').click();
+  await page.getByRole('switch', { name: 'Hide handwriting' }).click();
+  await button(page, 'Done').click();
   await button(page, 'Cover').click();
   await button(page, 'Add a cover').click();
   await button(page, 'Done').click();
