@@ -3,8 +3,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { themedStyles } from '../theme/useTheme';
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, untouchable: { pointerEvents: 'none' } });
-export const { fill, untouchable } = styles;
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  untouchable: { pointerEvents: 'none' },
+  // Laid out all the same. Only browsers know `visibility`, which also keeps the Tab key out.
+  unseen: { opacity: 0, pointerEvents: 'none', ...{ visibility: 'hidden' } },
+});
+export const { fill, untouchable, unseen } = styles;
 
 interface Props extends ViewProps {
   gap?: 'xs' | 'sm' | 'md';

@@ -93,7 +93,7 @@ test('causes are ranked by recent misses, in any spelling, and a bare miss keeps
     ['Chain rule', 2, 1],
     ['Units', 1, 0],
   ]);
-  expect(report.concepts.map(({ questions }) => questions.size)).toEqual([2, 0]);
+  expect(report.concepts.map(({ questions }) => questions.length)).toEqual([2, 0]);
   expect(counts(report.mistakeTypes)).toEqual([
     ['Concept', 1, 1],
     ['Time', 1, 0],

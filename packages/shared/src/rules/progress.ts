@@ -1,6 +1,6 @@
 // What the reviews and reflections add up to: success by week, the load ahead, and what keeps
 // going wrong.
-import { MISTAKE_TYPE_LABELS, type Question } from '../records/question';
+import { MISTAKE_TYPE_LABELS, type MistakeType, type Question } from '../records/question';
 import type { ReviewLog } from '../records/reviewLog';
 import { dayOf, startOfStudyDay, studyDay, type Moment } from './localDay';
 import { isFirstReflection } from './practice';
@@ -37,7 +37,7 @@ export interface Cause {
   recent: number;
   before: number;
   /** The questions behind the misses of both periods, unless retired. */
-  questions: Set<Question>;
+  questions: Question[];
 }
 
 export interface ProgressReport extends Record<CauseKind, Cause[]> {
@@ -65,6 +65,8 @@ export function successOf({ tries, passes }: Omit<Week, 'lastDay'>): number | un
 /** Takes questions one at a time, so that a large journal can be read between frames. */
 export class ProgressTally {
   private readonly today: number;
+  /** Today's first. */
+  private readonly dayStarts: number[];
   private readonly since: number;
   private readonly weeks: Week[];
   private readonly load: number[] = Array<number>(DAYS_AHEAD).fill(0);
@@ -78,7 +80,10 @@ export class ProgressTally {
 
   constructor(private readonly moment: Moment) {
     this.today = dayOf(moment).day;
-    this.since = startOfStudyDay(this.today - WEEKS_SHOWN * WEEK + 1, moment.timezone);
+    this.dayStarts = Array.from({ length: WEEKS_SHOWN * WEEK }, (_, age) =>
+      startOfStudyDay(this.today - age, moment.timezone),
+    );
+    this.since = Math.min(...this.dayStarts);
     this.weeks = Array.from({ length: WEEKS_SHOWN }, (_, index) => ({
       lastDay: this.today - (WEEKS_SHOWN - 1 - index) * WEEK,
       tries: 0,
@@ -89,19 +94,22 @@ export class ProgressTally {
   /** `logs` are the question's live ones, oldest first. */
   add(question: Question, logs: readonly ReviewLog[]): void {
     this.addLoad(question);
-    const byAge = new Map<number, ReviewLog[]>();
-    for (const log of logs) {
-      if (log.at < this.since) continue;
-      const age = Math.max(0, this.today - studyDay(log.at, this.moment.timezone));
-      byAge.set(age, [...(byAge.get(age) ?? []), log]);
-    }
-    // A second try on the same day says little, so each day counts once.
-    byAge.forEach((ofDay, age) => {
-      const firstTry = ofDay.find((log) => !isFirstReflection(log, logs));
+    // From the latest back, a day at a time: a second try on the same day says little.
+    let last = logs.length - 1;
+    while (last >= 0 && logs[last].at >= this.since) {
+      const age = this.ageOf(logs[last]);
+      let firstTry: ReviewLog | undefined;
+      let wasMissed = false;
+      let index = last;
+      do {
+        if (!isFirstReflection(logs[index], logs)) firstTry = logs[index];
+        wasMissed ||= logs[index].grade === 'again';
+        index -= 1;
+      } while (index >= 0 && logs[index].at >= this.dayStarts[age]);
       if (firstTry) this.addTry(firstTry, age);
-      if (age < 2 * RECENT_DAYS && ofDay.some(({ grade }) => grade === 'again'))
-        this.addMiss(question, logs, ofDay.at(-1)!, age);
-    });
+      if (wasMissed && age < 2 * RECENT_DAYS) this.addMiss(question, logs, last, age);
+      last = index;
+    }
   }
 
   report(): ProgressReport {
@@ -138,29 +146,42 @@ export class ProgressTally {
   }
 
   /** A miss that names no concept or type has the one that the question was last given. */
-  private addMiss(
-    question: Question,
-    logs: readonly ReviewLog[],
-    lastOfDay: ReviewLog,
-    age: number,
-  ): void {
-    const known = logs.slice(0, logs.indexOf(lastOfDay) + 1);
-    const concept = known.findLast((log) => log.concept)?.concept;
-    const type = known.findLast((log) => log.mistakeType)?.mistakeType ?? question.mistakeType;
-    const count = (kind: CauseKind, name?: string, subject?: string): void => {
-      if (!name || !this.keyOf(name)) return;
-      const key = `${this.keyOf(subject)}\n${this.keyOf(name)}`;
-      let cause = this.causes[kind].get(key);
-      if (!cause) {
-        const counts = { recent: 0, before: 0, questions: new Set<Question>() };
-        cause = { key, name: tidySpacing(name), subject, ...counts };
-        this.causes[kind].set(key, cause);
-      }
-      cause[age < RECENT_DAYS ? 'recent' : 'before'] += 1;
-      if (isInPlay(question)) cause.questions.add(question);
-    };
-    count('concepts', concept);
-    count('mistakeTypes', type && MISTAKE_TYPE_LABELS[type]);
-    count('chapters', question.chapter, question.subject);
+  private addMiss(question: Question, logs: readonly ReviewLog[], last: number, age: number): void {
+    let concept = '';
+    let type: MistakeType | undefined;
+    for (let index = last; index >= 0 && !(concept && type); index -= 1) {
+      concept ||= logs[index].concept;
+      type ??= logs[index].mistakeType;
+    }
+    type ??= question.mistakeType;
+    for (const cause of [
+      this.causeNamed('concepts', concept),
+      this.causeNamed('mistakeTypes', type && MISTAKE_TYPE_LABELS[type]),
+      this.causeNamed('chapters', question.chapter, question.subject),
+    ]) {
+      if (!cause) continue;
+      if (age < RECENT_DAYS) cause.recent += 1;
+      else cause.before += 1;
+      if (isInPlay(question) && cause.questions.at(-1) !== question) cause.questions.push(question);
+    }
+  }
+
+  private causeNamed(kind: CauseKind, name?: string, subject?: string): Cause | undefined {
+    const own = name && this.keyOf(name);
+    if (!own) return undefined;
+    const key = subject ? `${this.keyOf(subject)}\n${own}` : own;
+    let cause = this.causes[kind].get(key);
+    if (!cause) {
+      cause = { key, name: tidySpacing(name), subject, recent: 0, before: 0, questions: [] };
+      this.causes[kind].set(key, cause);
+    }
+    return cause;
+  }
+
+  /** In study days. */
+  private ageOf({ at }: ReviewLog): number {
+    let age = 0;
+    while (at < this.dayStarts[age]) age += 1;
+    return age;
   }
 }

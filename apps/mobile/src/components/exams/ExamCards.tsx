@@ -1,5 +1,11 @@
 // Today's exams: each counts down, offers its weakest questions near the day, and then to retire them.
-import { counted, daysUntil, RUN_UP_DAYS, type Moment } from '@mistake-journal/shared';
+import {
+  counted,
+  daysUntil,
+  RUN_UP_DAYS,
+  type Moment,
+  type Question,
+} from '@mistake-journal/shared';
 import { router } from 'expo-router';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
@@ -14,7 +20,7 @@ import {
   weakestWords,
 } from '../../features/exams/examWords';
 import { selectExams, type NamedExam } from '../../features/exams/selectors';
-import { useExamPlan } from '../../features/exams/useExamPlan';
+import { useExamPlan, useExamRanking } from '../../features/exams/useExamPlan';
 import { selectAreLogsLoaded, selectQuestions } from '../../features/journal/selectors';
 import { useAppSelector, useFocusedSelector } from '../../store/hooks';
 import { themedStyles } from '../../theme/useTheme';
@@ -25,6 +31,8 @@ import { ProgressTrack } from '../ProgressTrack';
 import { RaisedButton } from '../RaisedButton';
 import { Hint } from '../Text';
 import { TextButton } from '../TextButton';
+
+const NO_QUESTIONS: Question[] = [];
 
 interface Props {
   exam: NamedExam;
@@ -37,6 +45,8 @@ function ComingExam({ exam, moment }: Props): ReactNode {
   const areLogsLoaded = useAppSelector(selectAreLogsLoaded);
   const { questions, daysLeft, notYetSeen, sittingSize } = plan;
   const isNear = daysLeft <= RUN_UP_DAYS;
+  // The memory model reads each history once, so doing it now spares the tap a wait.
+  useExamRanking(exam, isNear ? questions : NO_QUESTIONS, moment);
   return (
     <Card role="group" aria-label={`${exam.name} exam`} style={styles.card}>
       <ListRow

@@ -1,11 +1,11 @@
 // One exam: its countdown, and its questions in the order in which they will be offered.
-import type { Question, Readiness, Tone } from '@mistake-journal/shared';
+import type { Readiness, Tone } from '@mistake-journal/shared';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Target from 'lucide-react-native/icons/target';
 import Trash from 'lucide-react-native/icons/trash';
-import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { memo, useDeferredValue, useState, type ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
 import { useAccount } from '../../features/account/useAccount';
 import { useMoment } from '../../features/clock/useMoment';
 import { removeExam } from '../../features/exams/examActions';
@@ -16,20 +16,21 @@ import {
   weakestWords,
 } from '../../features/exams/examWords';
 import { selectExam, type NamedExam } from '../../features/exams/selectors';
-import { rankForExam, useExamPlan } from '../../features/exams/useExamPlan';
-import { useStudied, type Study } from '../../features/progress/useStudied';
+import { useExamPlan, useExamRanking } from '../../features/exams/useExamPlan';
 import { useAppSelector } from '../../store/hooks';
 import { useTheme } from '../../theme/useTheme';
 import { Badge } from '../Chip';
 import { EmptyState } from '../EmptyState';
 import { IconButton } from '../IconButton';
-import { QuestionList } from '../library/QuestionList';
 import { QuestionCard } from '../question/QuestionCard';
 import { RaisedButton } from '../RaisedButton';
 import { goBack, Screen } from '../Screen';
 import { Hint, Text } from '../Text';
+import { TextButton } from '../TextButton';
 import { ExamSheet } from './ExamSheet';
 
+const FIRST_SCREENFUL = 6;
+const PAGE = 20;
 const SEEN_WORDS = { inRunUp: 'Seen', today: 'Seen today' };
 
 function toneOf(missChance: number): Tone {
@@ -37,7 +38,7 @@ function toneOf(missChance: number): Tone {
   return missChance >= 0.1 ? 'amber' : 'emerald';
 }
 
-function rowFor({ question, seen, missChance }: Readiness): ReactElement {
+const RankedCard = memo(function RankedCard({ question, seen, missChance }: Readiness): ReactNode {
   return (
     <QuestionCard question={question}>
       <Badge
@@ -46,6 +47,22 @@ function rowFor({ question, seen, missChance }: Readiness): ReactElement {
       />
       {seen !== 'notYet' && <Badge label={SEEN_WORDS[seen]} />}
     </QuestionCard>
+  );
+});
+
+function Ranking({ ranked }: { ranked: Readiness[] }): ReactNode {
+  const { spacing } = useTheme();
+  const [wanted, setWanted] = useState(PAGE);
+  const count = useDeferredValue(wanted, FIRST_SCREENFUL);
+  return (
+    <View testID="questions" style={{ gap: spacing.md }}>
+      {ranked.slice(0, count).map((readiness) => (
+        <RankedCard key={readiness.question.id} {...readiness} />
+      ))}
+      {ranked.length > wanted && (
+        <TextButton label="Show more" onPress={() => setWanted(wanted + PAGE)} />
+      )}
+    </View>
   );
 }
 
@@ -70,18 +87,7 @@ function Preparation({ exam }: { exam: NamedExam }): ReactNode {
   const plan = useExamPlan(exam, moment);
   const { questions, daysLeft, sittingSize } = plan;
   const [isEditing, setEditing] = useState(false);
-  const study: Study<Readiness[]> = useCallback(
-    (...how) => rankForExam(exam, questions, ...how),
-    [exam, questions],
-  );
-  const ranked = useStudied(study, moment);
-  const list = useMemo(() => {
-    const readiness = new Map(ranked?.map((each) => [each.question, each]));
-    return {
-      questions: [...readiness.keys()],
-      renderRow: (question: Question) => rowFor(readiness.get(question)!),
-    };
-  }, [ranked]);
+  const ranked = useExamRanking(exam, questions, moment);
 
   const noQuestions = (
     <EmptyState
@@ -94,7 +100,6 @@ function Preparation({ exam }: { exam: NamedExam }): ReactNode {
     <Screen
       title={`${exam.name} exam`}
       leave="back"
-      layout="fixed"
       actions={
         <>
           <IconButton icon={Pencil} label="Change this exam" onPress={() => setEditing(true)} />
@@ -119,16 +124,8 @@ function Preparation({ exam }: { exam: NamedExam }): ReactNode {
       {questions.length > 0 && (
         <Hint>{`${paceWords(plan)} The chances are estimates for the day, from your reviews.`}</Hint>
       )}
-      <QuestionList
-        {...list}
-        empty={
-          ranked ? (
-            noQuestions
-          ) : (
-            <ActivityIndicator aria-label="Ranking the questions" color={colours.accent} />
-          )
-        }
-      />
+      {!ranked && <ActivityIndicator aria-label="Ranking the questions" color={colours.accent} />}
+      {ranked && (ranked.length ? <Ranking ranked={ranked} /> : noQuestions)}
       {isEditing && <ExamSheet exam={exam} onClose={() => setEditing(false)} />}
     </Screen>
   );

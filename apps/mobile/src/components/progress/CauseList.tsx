@@ -70,7 +70,7 @@ function CauseRow({ cause, most, trend }: { cause: Cause; most: number; trend: T
       <View style={[styles.bar, { width: `${(100 * cause.recent) / most}%` }]} />
       <PillRow style={styles.ends}>
         <Badge {...trendLook(trend, cause.before)} />
-        {cause.questions.size > 0 && (
+        {cause.questions.length > 0 && (
           <TextButton
             label="Practise these"
             aria-label={`Practise these: ${name}`}

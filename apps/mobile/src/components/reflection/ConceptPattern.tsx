@@ -3,7 +3,7 @@ import { counted, tidySpacing } from '@mistake-journal/shared';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Repeat from 'lucide-react-native/icons/repeat-2';
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
 import { selectOthersWithConcept } from '../../features/reflection/concepts';
 import { useAppSelector } from '../../store/hooks';
@@ -14,6 +14,7 @@ import { Sheet } from '../Sheet';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
 import { TextButton } from '../TextButton';
+import { MayHint } from './MayHint';
 
 const PAGE = 20;
 
@@ -21,8 +22,9 @@ export function ConceptPattern(props: { concept: string; questionId: string }): 
   const { concept, questionId } = props;
   const { ink } = useTheme().colours.tones.amber;
   const styles = useStyles();
+  const mayHint = use(MayHint);
   const others = useAppSelector(
-    (state) => selectOthersWithConcept(state, concept, questionId),
+    (state) => (mayHint ? selectOthersWithConcept(state, concept, questionId) : []),
     shallowEqual,
   );
   const [listed, setListed] = useState(0);

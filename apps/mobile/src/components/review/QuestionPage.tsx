@@ -1,18 +1,13 @@
 // The question with its scratch pad, and after the reveal its answer and the reflection: in one
 // column on a phone, and side by side on a tablet.
-import { imagesOf, isPassed, withWriting, type Question } from '@mistake-journal/shared';
-import Archive from 'lucide-react-native/icons/archive';
+import { imagesOf, withWriting, type Question } from '@mistake-journal/shared';
 import Maximize from 'lucide-react-native/icons/maximize-2';
-import SkipForward from 'lucide-react-native/icons/skip-forward';
-import { memo, useDeferredValue, useRef, useState, type ReactNode } from 'react';
+import { memo, useCallback, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useAccount } from '../../features/account/useAccount';
-import { retireWithUndo } from '../../features/review/retire';
 import { useIsTablet } from '../../theme/useTheme';
 import { HidingBar } from '../hiding/HidingBar';
 import { fill, Row } from '../layout';
 import { hasAnswer } from '../question/AnswerCard';
-import { TextButton } from '../TextButton';
 import { Figure } from './Figure';
 import { FullScreen } from './FullScreen';
 import { InkTools } from './InkTools';
@@ -25,14 +20,15 @@ import { ScratchPad, YourWorking } from './ScratchPad';
 interface Props {
   question: Question;
   isRevealed: boolean;
+  /** Whether it has been on screen for a moment, so that there is time to build what follows. */
+  isBeingRead: boolean;
   /** Given the question's id while one of its fields is being typed in. */
   onTyping: (questionId?: string) => void;
   onSkip: () => void;
 }
 
 export const QuestionPage = memo(function QuestionPage(props: Props): ReactNode {
-  const { question, isRevealed, onTyping, onSkip } = props;
-  const { journal } = useAccount();
+  const { question, isRevealed, isBeingRead, onTyping, onSkip } = props;
   const isTablet = useIsTablet();
   const pane = useRef<PaneHandle>(null);
   const answer = useRef<View>(null);
@@ -40,8 +36,6 @@ export const QuestionPage = memo(function QuestionPage(props: Props): ReactNode 
   const [isPenOnImages, setPenOnImages] = useState(false);
   const [isOriginal, setOriginal] = useState(false);
   const [viewed, setViewed] = useState<number>();
-  // The answer is painted first. The form under it takes longer to build, and follows.
-  const isReflecting = useDeferredValue(isRevealed);
   const { id } = question;
   const images = imagesOf(question, 'question');
   // On a phone the finger is needed for scrolling once the reflection is there.
@@ -56,13 +50,14 @@ export const QuestionPage = memo(function QuestionPage(props: Props): ReactNode 
     wasAnswerShown.current = true;
   }
 
-  function follow(part: View | null): void {
-    pane.current?.follow(part);
-    onTyping(part ? id : undefined);
-  }
-
-  const openPad = (): void => setViewed(0);
-  const retire = (): Promise<void> => retireWithUndo(journal, [id]).then(onSkip);
+  const follow = useCallback(
+    (part: View | null): void => {
+      pane.current?.follow(part);
+      onTyping(part ? id : undefined);
+    },
+    [onTyping, id],
+  );
+  const openPad = useCallback(() => setViewed(0), []);
 
   const face = (
     <>
@@ -93,20 +88,20 @@ export const QuestionPage = memo(function QuestionPage(props: Props): ReactNode 
   );
   const afterReveal = (
     <>
-      <View ref={answer} collapsable={false} onLayout={showAnswer}>
-        <RevealedAnswer question={question} onTyping={follow} />
-      </View>
-      {!isTablet && <YourWorking questionId={id} onPress={openPad} />}
-      {isReflecting && (
-        <>
-          <ReflectionPanel question={question} onTyping={follow} onOpenPad={openPad} />
-          <Row gap="md" style={centred}>
-            <TextButton label="Skip" icon={SkipForward} tone="plain" onPress={onSkip} />
-            {isPassed(question.srs) && !question.retired && (
-              <TextButton label="Retire" icon={Archive} tone="plain" onPress={retire} />
-            )}
-          </Row>
-        </>
+      {isRevealed && (
+        <View ref={answer} collapsable={false} onLayout={showAnswer}>
+          <RevealedAnswer question={question} onTyping={follow} />
+        </View>
+      )}
+      {isRevealed && !isTablet && <YourWorking questionId={id} onPress={openPad} />}
+      {(isRevealed || isBeingRead) && (
+        <ReflectionPanel
+          question={question}
+          isRevealed={isRevealed}
+          onTyping={follow}
+          onOpenPad={openPad}
+          onSkip={onSkip}
+        />
       )}
     </>
   );
@@ -118,14 +113,15 @@ export const QuestionPage = memo(function QuestionPage(props: Props): ReactNode 
           <Pane label="Question" hasArrows={isPadUnderQuestion} ref={isTablet ? undefined : pane}>
             {face}
             {isPadUnderQuestion && pad}
-            {!isTablet && isRevealed && afterReveal}
+            {!isTablet && afterReveal}
           </Pane>
           {isPadUnderQuestion && tools}
         </View>
         {isTablet && (
           <View style={fill}>
             <Pane label="Your work" hasArrows={!isRevealed} ref={pane}>
-              {isRevealed ? afterReveal : pad}
+              {!isRevealed && pad}
+              {afterReveal}
             </Pane>
             {!isRevealed && tools}
           </View>
@@ -144,5 +140,3 @@ export const QuestionPage = memo(function QuestionPage(props: Props): ReactNode 
     </>
   );
 });
-
-const centred = { justifyContent: 'center' } as const;

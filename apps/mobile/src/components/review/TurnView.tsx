@@ -10,7 +10,7 @@ import type { Turn } from '../../features/review/sitting';
 import { logged } from '../../lib/log';
 import { useAppSelector } from '../../store/hooks';
 import { themedStyles, useIsTablet } from '../../theme/useTheme';
-import { fill } from '../layout';
+import { fill, unseen } from '../layout';
 import { ProgressTrack } from '../ProgressTrack';
 import { GlancePanel, GlanceStrip } from './Glance';
 import { IMAGES_AHEAD, LoadAhead } from './LoadAhead';
@@ -76,11 +76,12 @@ export function TurnView({ turn, question, moment, onSkip }: Props): ReactNode {
           <View
             key={`${number + ahead} ${shown.id}`}
             aria-hidden={ahead > 0}
-            style={[StyleSheet.absoluteFill, ahead > 0 && styles.unseen]}
+            style={[StyleSheet.absoluteFill, ahead > 0 && unseen]}
           >
             <QuestionPage
               question={shown}
               isRevealed={!ahead && Boolean(turn.isRevealed)}
+              isBeingRead={!ahead && readId === logId}
               onTyping={onTyping}
               onSkip={onSkip}
             />
@@ -96,6 +97,4 @@ export function TurnView({ turn, question, moment, onSkip }: Props): ReactNode {
 
 const useStyles = themedStyles(({ spacing }) => ({
   status: { marginTop: -spacing.sm, paddingHorizontal: spacing.gutter },
-  // Laid out all the same. Only browsers know `visibility`, which also keeps the Tab key out.
-  unseen: { opacity: 0, pointerEvents: 'none', ...{ visibility: 'hidden' } },
 }));

@@ -2,7 +2,7 @@
 import { isNew, SITTING_SIZES, type TodayList } from '@mistake-journal/shared';
 import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAccount } from '../../features/account/useAccount';
 import type { Unfinished } from '../../features/review/remaining';
@@ -49,7 +49,12 @@ function MainButton({ label, onPress }: { label: string; onPress: () => void }):
   );
 }
 
-export function DueCard(props: { today: Today; onSubject: (subject?: string) => void }): ReactNode {
+interface Props {
+  today: Today;
+  onSubject: (subject?: string) => void;
+}
+
+export const DueCard = memo(function DueCard(props: Props): ReactNode {
   const { subjects, subject, chosen, sitting } = props.today;
   const styles = useStyles();
   const { journal } = useAccount();
@@ -99,7 +104,7 @@ export function DueCard(props: { today: Today; onSubject: (subject?: string) => 
       />
     </HeroCard>
   );
-}
+});
 
 export function UnfinishedCard({
   today,

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { themedStyles } from '../../theme/useTheme';
 import { Card } from '../Card';
 import { ExamSheet } from '../exams/ExamSheet';
@@ -19,7 +19,7 @@ function Shortcut(props: { label: string; icon: LucideIcon; onPress: () => void 
   );
 }
 
-export function Shortcuts(): ReactNode {
+export const Shortcuts = memo(function Shortcuts(): ReactNode {
   const [isAdding, setAdding] = useState(false);
   return (
     <Row gap="md" stretch>
@@ -28,7 +28,7 @@ export function Shortcuts(): ReactNode {
       {isAdding && <ExamSheet onClose={() => setAdding(false)} />}
     </Row>
   );
-}
+});
 
 const useStyles = themedStyles(({ radii }) => ({
   card: { flex: 1, padding: 0, borderRadius: radii.md },

@@ -1,9 +1,9 @@
 // The questions worth reviewing now, each with its reasons.
-import { questionTitle, type Moment, type Suggestion, type Tone } from '@mistake-journal/shared';
+import { questionTitle, type Moment, type Question, type Tone } from '@mistake-journal/shared';
 import Play from 'lucide-react-native/icons/play';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { selectQuestion } from '../../features/journal/selectors';
+import { rowOf } from '../../features/journal/table';
 import { useStartReview } from '../../features/review/useStartReview';
 import { useSuggestions } from '../../features/suggestions/useSuggestions';
 import { useFocusedSelector } from '../../store/hooks';
@@ -20,11 +20,14 @@ function toneOf(reason: string): Tone {
   return reason === 'Important' ? 'amber' : 'violet';
 }
 
-function SuggestedCard({ suggestion }: { suggestion: Suggestion }): ReactNode {
+/** Drawn again only when it changes, and not each time that Today is left. */
+const SuggestedCard = memo(function SuggestedCard(props: {
+  question: Question;
+  reasons: string[];
+}): ReactNode {
+  const { question, reasons } = props;
   const styles = useStyles();
-  const question = useFocusedSelector((state) => selectQuestion(state, suggestion.questionId));
   const startReview = useStartReview();
-  if (!question) return null;
   return (
     <View role="listitem">
       <QuestionCard
@@ -40,17 +43,18 @@ function SuggestedCard({ suggestion }: { suggestion: Suggestion }): ReactNode {
           />
         }
       >
-        {suggestion.reasons.slice(0, REASONS_SHOWN).map((reason) => (
+        {reasons.slice(0, REASONS_SHOWN).map((reason) => (
           <Badge key={reason} label={reason} tone={toneOf(reason)} />
         ))}
       </QuestionCard>
     </View>
   );
-}
+});
 
 export function SuggestedList({ moment }: { moment: Moment }): ReactNode {
   const styles = useStyles();
   const { suggestions, listProps } = useSuggestions(moment);
+  const questions = useFocusedSelector((state) => state.journal.questions);
   if (!suggestions.length) return null;
   return (
     <>
@@ -58,9 +62,12 @@ export function SuggestedList({ moment }: { moment: Moment }): ReactNode {
         Suggested
       </Text>
       <View role="list" aria-label="Suggested" style={styles.list} {...listProps}>
-        {suggestions.map((suggestion) => (
-          <SuggestedCard key={suggestion.questionId} suggestion={suggestion} />
-        ))}
+        {suggestions.map(({ questionId, reasons }) => {
+          const question = rowOf(questions, questionId);
+          return (
+            question && <SuggestedCard key={questionId} question={question} reasons={reasons} />
+          );
+        })}
       </View>
     </>
   );

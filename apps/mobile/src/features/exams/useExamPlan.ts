@@ -2,16 +2,17 @@
 import { dailyPace, daysUntil, examQuestions, examSittingSize } from '@mistake-journal/shared';
 import { inExamOrder, readinessFor, seenBefore } from '@mistake-journal/shared';
 import type { Exam, LogsOf, Moment, Question, Readiness } from '@mistake-journal/shared';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { deviceMoment } from '../../lib/deviceTime';
 import { inSlices } from '../../lib/inSlices';
 import { useAppSelector, useAppStore, useFocusedSelector } from '../../store/hooks';
 import { useAccount } from '../account/useAccount';
 import { selectLogsOf, selectQuestions } from '../journal/selectors';
+import { useStudied, type Study } from '../progress/useStudied';
 import { useStartReview } from '../review/useStartReview';
 import { selectSittingSize } from '../today/useToday';
 
-export async function rankForExam(
+async function rankForExam(
   exam: Exam,
   questions: readonly Question[],
   logsOf: LogsOf,
@@ -22,6 +23,19 @@ export async function rankForExam(
   const ranked: Readiness[] = [];
   await inSlices(questions, (each) => ranked.push(readinessOf(each, logsOf(each.id))), signal);
   return ranked.sort(inExamOrder);
+}
+
+/** Undefined until it has been worked out. */
+export function useExamRanking(
+  exam: Exam,
+  questions: readonly Question[],
+  moment: Moment,
+): Readiness[] | undefined {
+  const study: Study<Readiness[]> = useCallback(
+    (...how) => rankForExam(exam, questions, ...how),
+    [exam, questions],
+  );
+  return useStudied(study, moment);
 }
 
 export interface ExamPlan {

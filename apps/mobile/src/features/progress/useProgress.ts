@@ -39,7 +39,7 @@ export function usePractise(): (cause: Cause) => Promise<void> {
     const moment = deviceMoment();
     const { start } = dayOf(moment);
     const ranked: { id: string; need: number }[] = [];
-    await inSlices([...questions], (question) => {
+    await inSlices(questions, (question) => {
       const logs = selectLogs(state, question.id);
       const { missChance } = assess(question, logs, moment.now);
       ranked.push({ id: question.id, need: missChance + Number(lastTriedAt(logs) < start) });

@@ -1,6 +1,7 @@
 // Which questions each concept was forgotten on. Spellings that differ only in case or spacing are
 // one concept.
 import { nameKey, tidySpacing } from '@mistake-journal/shared';
+import { inSlices } from '../../lib/inSlices';
 import type { History } from '../journal/journalSlice';
 
 export interface Concept {
@@ -9,6 +10,8 @@ export interface Concept {
   name: string;
   questionIds: Set<string>;
 }
+
+const HISTORIES_AT_ONCE = 128;
 
 const conceptsOf = (history?: History): string | undefined =>
   history && `${history.id} ${history.logs.flatMap((log) => log.concept || []).join('\0')}`;
@@ -32,6 +35,15 @@ export class ConceptIndex {
     changed.forEach((index) => histories[index] && this.learn(histories[index]));
     this.version += changed.length;
     this.histories = histories;
+    return this;
+  }
+
+  /** The same, between frames, for the first reading of a large journal. */
+  async catchUp(histories: readonly History[]): Promise<this> {
+    await inSlices(histories, (_history, index) => {
+      const isDue = index % HISTORIES_AT_ONCE === 0 && index > this.histories.length;
+      if (isDue) this.update(histories.slice(0, index));
+    });
     return this;
   }
 

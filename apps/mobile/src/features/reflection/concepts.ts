@@ -1,5 +1,6 @@
 // The learner's own concepts: the ones to suggest, and the questions that share one.
-import { nameKey, type Question } from '@mistake-journal/shared';
+import { inSubject, nameKey, type Question } from '@mistake-journal/shared';
+import { inSlices } from '../../lib/inSlices';
 import type { State } from '../../store/hooks';
 import { selectHistories, selectQuestion } from '../journal/selectors';
 import { ConceptIndex, type Concept } from './ConceptIndex';
@@ -10,33 +11,33 @@ const index = new ConceptIndex();
 const conceptsIn = (state: State): Map<string, Concept> =>
   index.update(selectHistories(state)).concepts;
 
-let rankings = { version: -1, bySubject: new Map<string, Concept[]>() };
+let rankings = { version: -1, bySubject: new Map<string, Promise<Concept[]>>() };
 
 /** This subject's concepts first, and among equals those missed on the most questions. */
-export function rankConcepts(state: State, subject = ''): Concept[] {
-  const { version } = index.update(selectHistories(state));
+export async function rankConcepts(getState: () => State, subject = ''): Promise<Concept[]> {
+  await index.catchUp(selectHistories(getState()));
+  const { version } = index.update(selectHistories(getState()));
   // Ranking reads every use of every concept, so it is kept until a concept is written.
   if (rankings.version !== version) rankings = { version, bySubject: new Map() };
-  const ranked = rankings.bySubject.get(subject) ?? rank(state, nameKey(subject));
+  const ranked = rankings.bySubject.get(subject) ?? rank(getState(), subject);
   rankings.bySubject.set(subject, ranked);
   return ranked;
 }
 
-function rank(state: State, subjectKey: string): Concept[] {
-  const verdicts = new Map<string, boolean>();
-  const isThisSubject = (name = ''): boolean => {
-    if (!verdicts.has(name)) verdicts.set(name, nameKey(name) === subjectKey);
-    return verdicts.get(name) === true;
-  };
-  const tallies = Array.from(conceptsIn(state).values(), (concept) => {
-    const tally = { concept, here: 0, anywhere: 0 };
-    for (const id of concept.questionIds) {
+async function rank(state: State, subject: string): Promise<Concept[]> {
+  const isThisSubject = inSubject(subject);
+  const tallies = Array.from(conceptsIn(state).values(), (concept) => ({
+    concept,
+    here: 0,
+    anywhere: 0,
+  }));
+  await inSlices(tallies, (tally) => {
+    for (const id of tally.concept.questionIds) {
       const question = selectQuestion(state, id);
       if (!question) continue;
       tally.anywhere += 1;
-      if (isThisSubject(question.subject)) tally.here += 1;
+      if (isThisSubject(question)) tally.here += 1;
     }
-    return tally;
   });
   return tallies
     .filter((tally) => tally.anywhere > 0)

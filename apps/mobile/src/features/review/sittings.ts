@@ -127,7 +127,14 @@ export const restoreSitting = (): Thunk<Promise<void>> => async (dispatch, getSt
   const { journal, drafts } = slot.account;
   journal.subscribe(({ reviewLogs, questions, users }) => {
     if (reviewLogs) dispatch(followLogs());
-    if ((questions || users) && getState().review.isOpen) dispatch(refreshSitting());
+    const { isOpen, progress } = getState().review;
+    // Going through a long plan is too slow to do for the sitting's own grades and views.
+    const own = new Set(progress?.steps.map(({ logId }) => logId));
+    const isNews =
+      users ||
+      reviewLogs?.some(({ id, deleted }) => !deleted && !own.has(id)) ||
+      questions?.some(({ retired }) => retired);
+    if (isOpen && isNews) dispatch(refreshSitting());
   });
   try {
     const [stored] = await Promise.all([readReview(drafts), journal.loadLogs()]);
