@@ -4,7 +4,7 @@ import { isPassed, type Question, type Reflection } from '@mistake-journal/share
 import Archive from 'lucide-react-native/icons/archive';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Sprout from 'lucide-react-native/icons/sprout';
-import { memo, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAccount } from '../../features/account/useAccount';
 import { selectLogs } from '../../features/journal/selectors';
@@ -43,12 +43,14 @@ export function ReflectionPanel({
   const isHeldBack = useAppSelector(
     (state) => !isRevealed && hasReflection(selectAttempt(state, question.id).reflection),
   );
+  // The concept's suggestions lie further down, and follow a frame later.
+  const hasSettled = useDeferredValue(isRevealed);
   if (isHeldBack) return null;
   return (
     <>
       {isRevealed && <Earlier question={question} />}
       <View aria-hidden={!isRevealed} style={[styles.form, !isRevealed && [unseen, styles.aside]]}>
-        <MayHint value={isRevealed}>
+        <MayHint value={isRevealed && hasSettled}>
           <Form {...form} />
         </MayHint>
       </View>

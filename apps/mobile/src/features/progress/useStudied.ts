@@ -21,10 +21,16 @@ export function useStudied<Result>(study: Study<Result>, moment: Moment): Result
   useEffect(() => {
     if (!areLogsLoaded) return undefined;
     const work = new AbortController();
-    study(logsOf, momentNow(), work.signal).then((found) => {
+    const begin = async (): Promise<void> => {
+      const found = await study(logsOf, momentNow(), work.signal);
       if (!work.signal.aborted) startTransition(() => setResult(found));
-    }, showProblem);
-    return () => work.abort();
+    };
+    // Not in the frame that opens the screen.
+    const timer = setTimeout(() => begin().catch(showProblem));
+    return () => {
+      clearTimeout(timer);
+      work.abort();
+    };
   }, [study, areLogsLoaded, logsOf, start]);
   return result;
 }
