@@ -138,6 +138,8 @@ test('Edit keeps the answer hidden until it has been revealed', async ({ page, s
   expect(await page.content()).not.toContain('x = 42°');
   await field(page, 'Question').fill('Find x');
   await button(page, 'Save').click();
+  // The form has a Show answer of its own.
+  await expect(button(page, 'Save')).toBeHidden();
 
   await button(page, 'Show answer').click();
   await expect(shown(page, 'x = 42°')).toBeVisible();
