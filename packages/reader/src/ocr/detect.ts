@@ -73,7 +73,7 @@ function shapeOf(core: number[], width: number): LineShape {
 export async function detectLines(run: RunModel, page: Pixels, area = AREA): Promise<LineShape[]> {
   const scale = Math.min(
     1.5,
-    Math.sqrt(area / (page.width * page.height)),
+    Math.sqrt(Math.min(area, AREA) / (page.width * page.height)),
     LONG_EDGE / Math.max(page.width, page.height),
   );
   const onGrid = (length: number): number =>

@@ -30,7 +30,8 @@ export function findParagraphs(sheet: Sheet): Start[][] {
     return above ? row.y - above.y : Infinity;
   });
   const leading = Math.min(2.4 * size, Math.max(1.6 * size, quantileBy(drops, 0.25, Number)));
-  const isMidway = opensMidway(sheet);
+  const margin = quantileBy(printed, 0.3, ({ left }) => left, widthOf);
+const isMidway = opensMidway(sheet);
 
   const columns: Start[][] = [];
   let partsAt = Infinity;
@@ -39,7 +40,8 @@ export function findParagraphs(sheet: Sheet): Start[][] {
     const isSetIn = start.x > (columns[0]?.at(-1)?.x ?? -Infinity) + 0.8 * size;
     if (isPart(row) && isSetIn) partsAt = Math.min(partsAt, start.x);
     if (columns.length === 0) {
-      if (isText(row, size, 7) || isPart(row)) columns.push([start]);
+      const isCentred = row.left > margin + 6 * size;
+if ((isText(row, size, 7) && !isCentred) || isPart(row)) columns.push([start]);
       return;
     }
     // What is set in as far as the sub-parts goes on with one of them.

@@ -32,6 +32,7 @@ export interface TextJobs {
 
 /** A scanner's stamp or a page number is not the page's text. */
 const FEWEST_TYPESET = 40;
+const SMALL_WIDTH = 800;
 
 function isWithin(line: LineShape, { x, y, width, height }: Rect, page: Size): boolean {
   const [across, down] = alongLine(line, lengthOf(line) / 2);
@@ -51,11 +52,9 @@ export function createTextJobs(engines: Networks & Readers): TextJobs {
   const { run } = engines;
 
   async function printOn(page: Pixels, covers: Cover[]): Promise<TextLine[]> {
-    const lines = await readAnyScript(
-      page,
-      (await detectLines(run, page)).filter(runsAcross),
-      engines,
-    );
+    // Lines come out too thin from an enlarged image, so only a small one is enlarged.
+const area = page.width < SMALL_WIDTH ? Infinity : page.width * page.height;
+const lines = await readAnyScript(page, (await detectLines(run, page, area)).filter(runsAcross), engines);
     return lines.length > 0 ? shownPrint(lines, (await findWriting(run, page)).mask, covers) : [];
   }
 

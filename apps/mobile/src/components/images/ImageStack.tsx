@@ -1,6 +1,7 @@
 // A question's images one under another; a tap opens one in the viewer.
-import type { QuestionImage } from '@mistake-journal/shared';
-import { useState, type ReactNode } from 'react';
+import { printedTextOf, type QuestionImage } from '@mistake-journal/shared';
+import { useId, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { themedStyles } from '../../theme/useTheme';
 import { Tappable } from '../Tappable';
 import { CoveredImage, sizeOf } from './CoveredImage';
@@ -20,6 +21,7 @@ function widestFor(image: QuestionImage, tallest?: number): number | undefined {
 
 export function ImageStack({ images, isCovered, tallest }: Props): ReactNode {
   const styles = useStyles();
+  const id = useId();
   const [viewed, setViewed] = useState<number>();
   return (
     <>
@@ -27,6 +29,8 @@ export function ImageStack({ images, isCovered, tallest }: Props): ReactNode {
         <Tappable
           key={image.path}
           aria-label={`Zoom into ${image.role} image ${index + 1}`}
+          accessibilityHint={printedTextOf(image)}
+          aria-describedby={`${id}-${index}`}
           onPress={() => setViewed(index)}
           style={styles.frame}
         >
@@ -35,6 +39,8 @@ export function ImageStack({ images, isCovered, tallest }: Props): ReactNode {
             isCovered={isCovered}
             style={{ maxWidth: widestFor(image, tallest) }}
           />
+          {/* Browsers have no hints, and take a description from another element. */}
+          <View id={`${id}-${index}`} aria-label={printedTextOf(image)} style={styles.unseen} />
         </Tappable>
       ))}
       {viewed !== undefined && (
@@ -50,6 +56,7 @@ export function ImageStack({ images, isCovered, tallest }: Props): ReactNode {
 }
 
 const useStyles = themedStyles(({ centred, colours, outlined, spacing, touchTarget }) => ({
+  unseen: { display: 'none' },
   frame: {
     ...centred,
     ...outlined,
