@@ -31,7 +31,7 @@ export function findParagraphs(sheet: Sheet): Start[][] {
   });
   const leading = Math.min(2.4 * size, Math.max(1.6 * size, quantileBy(drops, 0.25, Number)));
   const margin = quantileBy(printed, 0.3, ({ left }) => left, widthOf);
-const isMidway = opensMidway(sheet);
+  const isMidway = opensMidway(sheet);
 
   const columns: Start[][] = [];
   let partsAt = Infinity;
@@ -41,7 +41,7 @@ const isMidway = opensMidway(sheet);
     if (isPart(row) && isSetIn) partsAt = Math.min(partsAt, start.x);
     if (columns.length === 0) {
       const isCentred = row.left > margin + 6 * size;
-if ((isText(row, size, 7) && !isCentred) || isPart(row)) columns.push([start]);
+      if ((isText(row, size, 7) && !isCentred) || isPart(row)) columns.push([start]);
       return;
     }
     // What is set in as far as the sub-parts goes on with one of them.

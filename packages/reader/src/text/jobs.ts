@@ -53,8 +53,12 @@ export function createTextJobs(engines: Networks & Readers): TextJobs {
 
   async function printOn(page: Pixels, covers: Cover[]): Promise<TextLine[]> {
     // Lines come out too thin from an enlarged image, so only a small one is enlarged.
-const area = page.width < SMALL_WIDTH ? Infinity : page.width * page.height;
-const lines = await readAnyScript(page, (await detectLines(run, page, area)).filter(runsAcross), engines);
+    const area = page.width < SMALL_WIDTH ? Infinity : page.width * page.height;
+    const lines = await readAnyScript(
+      page,
+      (await detectLines(run, page, area)).filter(runsAcross),
+      engines,
+    );
     return lines.length > 0 ? shownPrint(lines, (await findWriting(run, page)).mask, covers) : [];
   }
 
