@@ -48,8 +48,10 @@ describe('labelOf', () => {
 describe('openingWords', () => {
   it.each([
     ['7. A tank fills', 'A tank fills'],
-    ['7.最接近实际的是（A）。', '最接近实际的是'],
-    ['（ B ）7. We went to the ____ park', 'We went to the'],
+    ['7.最接近实际的是（A）。', '最接近实际的是…'],
+    ['7. 体积是（785…', '体积是…'],
+    ['7. Solve 3(x − 4) = 2x + 5', 'Solve 3(x − 4) = 2x + 5'],
+    ['（ B ）7. We went to the ____ park', 'We went to the…'],
     ['7 (a) (i) Define power.', 'Define power.'],
     ['Problem 7 Does f(x) pass through (2, 8)?', 'Does f(x) pass through (2, 8)?'],
   ])('titles “%s” without its number or an answer', (text, words) => {

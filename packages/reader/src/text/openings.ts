@@ -16,8 +16,9 @@ const NUMBER_ZONE = 2;
 const BAND = 2;
 /** Brackets before the words that hold an answer or the marks, and a first sub-part's label. */
 const LEADING_BRACKETS = /^(?:[(（][^()（）]{0,8}[)）] ?|[^()（）]{0,3}[)）] ?)+/u;
-/** A function's brackets and a point's are no blank. */
-const BLANK = /(?<![a-zA-Z])[(（](?! ?-?\d+ ?[,，])|_|\.{4}|…{2}/u;
+/** Brackets that hold little and no formula, or that never close, and ruled blanks. */
+const BLANK =
+  /(?<![a-zA-Z])[(（](?: ?[^()（）\s,，+−×-]){0,3} ?[)）]|[(（][^)）]{0,3}…?$|_|\.{4}|…/u;
 
 /** A row up to its first letter that is handwritten or unsure. */
 export async function printedStart(run: RunModel, page: Pixels, line: TextLine): Promise<TextLine> {
@@ -35,7 +36,8 @@ export async function printedStart(run: RunModel, page: Pixels, line: TextLine):
     const isWritten = isHandwritten(letter, inBand, mask);
     const isUnsure = letter.confidence < UNSURE && /[\p{L}\p{N}]/u.test(letter.text);
     if (!isWritten && !isUnsure) letters.push(letter);
-    else if (letter.at > NUMBER_ZONE * line.height && (isWritten || !isKorean)) break;
+    else if (letter.at > NUMBER_ZONE * line.height && (isWritten || !isKorean))
+      return { ...line, letters: [...letters, { ...letter, text: '…' }] };
   }
   return { ...line, letters };
 }
@@ -50,7 +52,9 @@ export function openingWords(rows: TextLine[], number: string | null): string {
     LEADING_BRACKETS,
     '',
   );
-  const start = words.split(BLANK)[0].replace(/^[.,，、．\s]+|[\s,，]+$/gu, '');
+  const [beforeBlank, ...rest] = words.split(BLANK);
+  const start = beforeBlank.replace(/^[.,，、．\s]+|[\s,，]+$/gu, '');
   // A stray letter is all that comes of a script that cannot be read.
-  return start.length > 1 ? start : '';
+  if (start.length <= 1) return '';
+  return rest.length > 0 && !/[.。?？]$/u.test(start) ? `${start}…` : start;
 }
