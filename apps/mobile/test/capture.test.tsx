@@ -5,6 +5,7 @@ import { File } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
+import { runReader } from '../src/lib/reader';
 import { appJournal, launchApp, startApp } from './launchApp';
 import { cached, deskPhoto } from './photos';
 import { press } from './press';
@@ -131,4 +132,28 @@ test('a pick during which the system ended the app returns to its form', async (
   await press('Save');
   await screen.findByRole('button', { name: 'Show answer' });
   expect(savedImages()).toHaveLength(1);
+});
+
+test('Files brings a ticked page of a PDF in as it is, though the reader is restarted meanwhile', async () => {
+  answerPermission(Camera, { granted: true });
+  const { uri } = cached('Mock 2.pdf', '%PDF');
+  jest.spyOn(File, 'pickFileAsync').mockResolvedValue({ result: [new File(uri)] });
+  let open;
+  const jobs = {
+    openPdf: (id) => ((open = id), { pages: 2 }),
+    drawPdfPage: (id) => (id === open ? { bytes: deskPhoto(), width: 300, height: 400 } : null),
+    readPdfPage: (id) => (id === open ? { width: 300, height: 400, runs: [] } : null),
+  };
+  const missing = runReader.getMockImplementation();
+  runReader.mockImplementation(async (job, args) => (jobs[job] ?? missing)(...args));
+  await launchApp();
+  for (const name of ['Photograph questions', 'Files']) await press(name);
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Page 2' }));
+  open = undefined;
+  for (const name of ['Add 1 page', 'Save page as 1 question']) await press(name);
+
+  expect(await screen.findByText('Mock 2 · page 2')).toBeVisible();
+  expect(savedImages()).toMatchObject([{ recipe: { corners: null, filter: 'original' } }]);
+  expect(new File(uri).exists).toBe(false);
+  runReader.mockImplementation(missing);
 });

@@ -136,7 +136,6 @@ export function ShapeOutline(props: Props): ReactNode {
     >
       {badge ? <View style={[styles.fill, styles.tint, { backgroundColor: colour }]} /> : null}
       {badge || isSelected ? <OutlineLine {...{ zoom, tone }} /> : null}
-      {badge ? <NumberBadge text={badge} {...{ zoom, tone }} /> : null}
       {isSelected &&
         [styles.start, styles.end].map((corner, index) => (
           <View
@@ -144,6 +143,7 @@ export function ShapeOutline(props: Props): ReactNode {
             style={[styles.handle, corner, { borderColor: colour }, unzoomed(zoom)]}
           />
         ))}
+      {badge ? <NumberBadge text={badge} {...{ zoom, tone }} /> : null}
     </Pressable>
   );
 }

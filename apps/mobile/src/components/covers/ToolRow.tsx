@@ -14,10 +14,13 @@ const DRAWING_TOOLS = {
   brush: { icon: Brush, label: 'Brush' },
 };
 
+/** More tools than this need the screen's margins too. */
+const ROOMY = 6;
+
 export function Tools({ buttons }: { buttons: IconButtonProps[] }): ReactNode {
   const styles = useStyles();
   return (
-    <Row stretch>
+    <Row stretch style={buttons.length > ROOMY && styles.crowded}>
       <IconButtons
         buttons={buttons.map((tool) => ({ ...tool, style: [styles.tool, tool.isOn && styles.on] }))}
       />
@@ -38,7 +41,8 @@ export function drawingTools(
   }));
 }
 
-const useStyles = themedStyles(({ colours }) => ({
+const useStyles = themedStyles(({ colours, spacing }) => ({
+  crowded: { marginHorizontal: -spacing.md },
   tool: { flex: 1, minHeight: 50 },
   on: { backgroundColor: colours.tones.violet.wash },
 }));
