@@ -6,6 +6,7 @@ import * as ImagePicker from 'expo-image-picker';
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 import { runReader } from '../src/lib/reader';
+import { inImageQueue } from '../src/lib/scanner/jobs';
 import { appJournal, launchApp, startApp } from './launchApp';
 import { cached, deskPhoto } from './photos';
 import { press } from './press';
@@ -45,7 +46,15 @@ const savedImages = () =>
     .entries('questions')
     .flatMap(({ record }) => record.imageInfo);
 
+/** A restart throws away the fake timers, and a scan that was waiting on one would block the queue. */
+async function finishScans() {
+  const idle = jest.fn();
+  void inImageQueue(idle);
+  await waitFor(() => expect(idle).toHaveBeenCalled());
+}
+
 beforeEach(() => jest.clearAllMocks());
+afterEach(finishScans);
 
 test('with the camera denied, a library photo is scanned and saved', async () => {
   const pick = picked('page.jpg');
@@ -93,6 +102,7 @@ test('the main loop: photo, scan, save, Today, review, reflection, and detail af
   await screen.findByText('Nothing due — add a question');
   const [{ record }] = appJournal().entries('questions');
   screen.unmount();
+  await finishScans();
 
   await startApp(`/question/${record.id}`);
   expect(await screen.findByText('Due tomorrow')).toBeVisible();
@@ -125,6 +135,7 @@ test('a pick during which the system ended the app returns to its form', async (
     expect(JSON.parse(await appJournal().readNoteText(name)).draft.picking).toBeDefined();
   });
   screen.unmount();
+  await finishScans();
 
   ImagePicker.getPendingResultAsync.mockResolvedValueOnce(picked('late.jpg'));
   await startApp();

@@ -97,6 +97,8 @@ export function PageMenu({ draft, picking, opened, onOpen, onScheme }: Props): R
             tone={run === picking.removePage ? 'rose' : 'plain'}
             disabled={isOff}
             onPress={() => {
+              // iOS cannot open its file picker over a sheet that is closing.
+              if (run === onScheme) return onScheme().then(close);
               close();
               void run();
             }}
