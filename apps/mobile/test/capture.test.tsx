@@ -107,6 +107,7 @@ test('the main loop: photo, scan, save, Today, review, reflection, and detail af
   await startApp(`/question/${record.id}`);
   expect(await screen.findByText('Due tomorrow')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Zoom into question image 1' })).toBeVisible();
+  await press('Show answer');
   for (const part of parts) expect(await screen.findByText(`My words: ${part}`)).toBeVisible();
 });
 

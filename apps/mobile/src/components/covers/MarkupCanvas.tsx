@@ -5,7 +5,7 @@ import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
 import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
 import Hand from 'lucide-react-native/icons/hand';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -28,6 +28,8 @@ import { useFullWidth } from './useFullWidth';
 /** Room around the image for the handles of a box at its edge. */
 const MARGIN = 12;
 const LEVEL_STEP = 0.125;
+/** A browser scrolls a `hidden` view to whatever gets the focus, and taps would then land askew. */
+const CLIPPED = (Platform.OS === 'web' ? 'clip' : 'hidden') as 'hidden';
 const UNMEASURED: Size = { width: 100, height: 100 };
 
 interface Props {
@@ -173,7 +175,7 @@ export function MarkupCanvas(props: Props): ReactNode {
 
 const useStyles = themedStyles(
   ({ centred, colours, column, outlined, radii, row, spacing, touchTarget }) => ({
-    viewport: { ...centred, flex: 1, overflow: 'hidden' },
+    viewport: { ...centred, flex: 1, overflow: CLIPPED },
     sheet: { borderRadius: radii.sm, boxShadow: '0 1px 8px rgba(46,16,101,0.2)' },
     paper: { borderRadius: radii.sm },
     bar: { ...column(720), ...row, paddingHorizontal: spacing.sm },
