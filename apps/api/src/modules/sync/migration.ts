@@ -2,20 +2,21 @@
 import { changeOf, inFormat2, replayLogs, STORED_FORMAT } from '@mistake-journal/shared';
 import type { Change, SyncRecord } from '@mistake-journal/shared';
 import { UserModel } from '../../models/user.model';
+import { forEachOwner } from './forEachOwner';
 import { writeAsOwner, type OwnerWrite } from './ownerWrite';
 import { findLogs, findStamped, records, toDocument, writeDocuments } from './records';
 
 const RECORDS_PER_WRITE = 500;
 
 export async function migrateAccounts(): Promise<void> {
-  for (const ownerId of await UserModel.distinct('_id', { format: null })) {
+  await forEachOwner(await UserModel.distinct('_id', { format: null }), async (ownerId) => {
     let after: number | undefined = 0;
     while (after !== undefined) {
       const from: number = after;
       await writeAsOwner(ownerId, async (write) => void (after = await migratePage(from, write)));
     }
     await writeAsOwner(ownerId, finish);
-  }
+  });
 }
 
 /** Records keep their stamps: devices migrate their own copies. Resolves with the last, if any. */

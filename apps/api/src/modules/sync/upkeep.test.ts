@@ -7,7 +7,6 @@ import sharp from 'sharp';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { insertDocuments, startTestServer, type TestServer } from '../../../testing';
 import { UserModel } from '../../models/user.model';
-import { storeImage } from '../media/media.service';
 import { migrateAccounts } from './migration';
 import { records } from './records';
 import { wipeOldTombstones } from './wipe';
@@ -31,7 +30,8 @@ test('after 30 days a deleted question, its reflections and their images are wip
   const jpeg = await sharp({ create: { width: 8, height: 8, channels: 3, background: '#fff' } })
     .jpeg()
     .toBuffer();
-  await storeImage(device.user.id, jpeg, 'secret.jpg');
+  await device.upload(jpeg, 'secret.jpg');
+  expect((await device.get('/media/secret.jpg')).status).toBe(200);
   await device.post('/sync/push', {
     questions: [question, aQuestion({ text: 'Stays' })],
     reviewLogs: [log('a')],

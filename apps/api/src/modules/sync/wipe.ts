@@ -2,6 +2,7 @@
 import { changeOf, imagesNamedBy, wipe } from '@mistake-journal/shared';
 import { ApiError } from '../../utils/ApiError';
 import { removeImage } from '../media/media.service';
+import { forEachOwner } from './forEachOwner';
 import { writeAsOwner, type OwnerWrite } from './ownerWrite';
 import { findLogs, records } from './records';
 import { recordsOf, storeChanges } from './store';
@@ -9,13 +10,14 @@ import { recordsOf, storeChanges } from './store';
 const RECORDS_PER_WRITE = 100;
 
 export async function wipeOldTombstones(now = Date.now()): Promise<void> {
-  for (const ownerId of await records().distinct('ownerId', { wipeAt: { $lte: now } })) {
+  const owners = await records().distinct('ownerId', { wipeAt: { $lte: now } });
+  await forEachOwner(owners, async (ownerId) => {
     let outcome = { count: RECORDS_PER_WRITE, images: [] as string[] };
     while (outcome.count === RECORDS_PER_WRITE) {
       await writeAsOwner(ownerId, async (write) => void (outcome = await wipeSome(now, write)));
       for (const path of outcome.images) await removeIfUnused(ownerId, path);
     }
-  }
+  });
 }
 
 async function wipeSome(
