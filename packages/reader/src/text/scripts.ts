@@ -39,7 +39,9 @@ const most = (lines: TextLine[], measure: (line: TextLine) => number): TextLine[
   [...lines].sort((a, b) => measure(b) - measure(a)).slice(0, PROBES);
 
 async function isKorean(page: Pixels, lines: TextLine[], { readWords }: Readers): Promise<boolean> {
-  if (count(lines.map(({ letters }) => sureText(letters)).join(''), HAN) > 4 * lines.length)
+  if (
+    count(lines.map(({ letters }) => sureText(letters)).join(''), HAN) > Math.max(8, lines.length)
+  )
     return false;
   let syllables = 0;
   for (const line of most(lines, unreadOf).filter((line) => unreadOf(line) > 3)) {
@@ -95,7 +97,10 @@ function overlaid(
 }
 
 const isBetterHangul = (word: Word, own: Letter[]): boolean =>
-  count(word.text, HANGUL) > 0 && word.confidence > 0.4 && count(sureText(own), LATIN) < 3;
+  count(word.text, HANGUL) > 0 &&
+  word.confidence > 0.4 &&
+  count(sureText(own), LATIN) < 3 &&
+  count(sureText(own), HAN) < 2;
 
 const isBetterLatin = (word: Word, own: Letter[]): boolean =>
   word.confidence > (ACCENTED.test(word.text) ? 0.6 : 0.9) &&
