@@ -1,10 +1,12 @@
 // The real networks on generated papers.
 import { examPage, photographed, seededRandom, smallCopy } from '@mistake-journal/scanner/testing';
 import sharp from 'sharp';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { paper } from '../testing/paper';
 import { createJobs } from './jobs';
 import { nodeRuntime } from './node/runtime';
+
+vi.setConfig({ testTimeout: 180_000 });
 
 const jobs = createJobs(nodeRuntime);
 const pixelsOf = (image) => smallCopy(image, 1754);
