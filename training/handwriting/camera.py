@@ -51,6 +51,15 @@ def worn(ink: Tensor, dice: Dice, share: float) -> Tensor:
     return torch.lerp(ink, hard, dice.maybe(share, 0.5, 1))
 
 
+def photocopied(ink: Tensor, dice: Dice, share: float, hardest: float) -> Tensor:
+    """A copy of a copy: blotted, ragged, without its hairlines, and black or white."""
+    side = ink.shape[-1]
+    soft = torch.lerp(blurred(ink), blurred(ink, 5), dice.between(0, 1))
+    soft = soft * (1 + dice.noise(side, 3.5) * dice.between(0.05, 0.35) + dice.noise(side, 150) * 0.08)
+    hard = ((soft - dice.between(0.18, hardest)) * 7 + 0.5).clamp(0, 1)
+    return torch.lerp(ink, hard, dice.sometimes(share))
+
+
 def pen_of(dice: Dice, shares: tuple[float, float, float]) -> tuple[Tensor, Tensor]:
     """How much red, green and blue each page's pen takes, and how grainy it is."""
     kind = dice.between(0, 1)
@@ -68,14 +77,14 @@ def pen_of(dice: Dice, shares: tuple[float, float, float]) -> tuple[Tensor, Tens
 def inked(layers: Tensor) -> Tensor:
     """Five planes: the light that the page gives back, and where handwriting and print are."""
     dice, side = Dice(layers), layers.shape[-1]
-    printed = worn(1 - layers[:, :3], dice, 0.5)
+    printed = photocopied(worn(1 - layers[:, :3], dice, 0.45), dice, 0.16, 0.46)
     print_cover = 0.35 * printed[:, :1] + 0.55 * printed[:, 1:2] + 0.1 * printed[:, 2:]
     patchy = dice.noise(side, 2) * dice.maybe(0.4, 0, 0.15) + dice.noise(side, 300) * dice.between(0, 0.1)
     light = 1 - printed * (1.03 - dice.maybe(0.6, 0, 0.35) + patchy).clamp(0.3, 1)
     inks = layers[:, 3:].clone()
     # Another page's writing now and then, which crosses the print anywhere.
     inks[:, 1:2] = torch.maximum(inks[:, 1:2], inks[:, :1].roll(1, 0) * dice.sometimes(0.07))
-    inks = worn(inks, dice, 0.45) * dice.sometimes(0.94)
+    inks = photocopied(worn(inks, dice, 0.45), dice, 0.1, 0.32) * dice.sometimes(0.94)
     grain, fading = dice.noise(side, 2.2), 1 + dice.noise(side, 24) * dice.maybe(0.6, 0, 0.18)
     for index, shares in enumerate(PENS):
         colour, graininess = pen_of(dice, shares)

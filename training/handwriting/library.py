@@ -26,7 +26,7 @@ SERIF_FACES = [
 ]  # fmt: skip
 SANS_FACES = [
     "LiberationSans-Regular", "texgyreheros-regular", "Carlito-Regular", "DejaVuSans", "cmunss",
-    "texgyreadventor-regular", "LiberationSansNarrow-Regular", "cmunbmr",
+    "texgyreadventor-regular", "texgyreheroscn-regular", "cmunbmr",
 ]  # fmt: skip
 BOLD_FACES = ["LiberationSans-Bold", "LiberationSerif-Bold", "Carlito-Bold", "cmunbx", "texgyreschola-bold"]
 CODE_FACES = ["LiberationMono-Regular", "texgyrecursor-regular", "texgyrecursor-bold", "cmuntt"]

@@ -55,7 +55,7 @@ def export(network: nn.Module, path: Path) -> None:
     axes = {2: "height", 3: "width"}
     torch.onnx.export(
         nn.Sequential(network, nn.Sigmoid()).eval(),
-        torch.ones(1, 3, 64, 64, device=next(network.parameters()).device),
+        torch.ones(1, 3, 64, 64),
         path,
         input_names=["image"],
         output_names=["hand_print"],

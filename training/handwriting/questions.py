@@ -34,7 +34,7 @@ def blank(sheet: Sheet, x: float, y: float) -> float:
         sheet.stroke((CIRCLE / 2 + 0.5 if kind == "ring" else SQUARE) * width + corner)
         for ends in [[(0, 0.5), (1, 0.5)], [(0.5, 0), (0.5, 1)]] * (kind == "square"):
             sheet.stroke(np.array(ends) * width + corner, 0.6, em * 0.2)
-    if sheet.writes(1):
+    if sheet.writes(0.9):
         start, baseline = x + uniform(-0.05, 0.35) * width, y + em * gauss(0.03, 0.13)
         for _ in range(choices([1, 2], [9, 1])[0]):  # sometimes gone over again
             sheet.hand().write(answer(sheet.language), start, baseline, x + width * uniform(0.6, 1))
@@ -56,7 +56,9 @@ def choose(sheet: Sheet, x: float, y: float) -> None:
 def oddity(sheet: Sheet) -> list[Token]:
     """Print that is easily taken for an answer."""
     syllable = choice([*"bpmdtlgjxwy", "sh", "zh"]) + choice(PINYIN) + choice(["", "n", "ng"])
+    marks = {"zh": "分", "ko": "점", "en": " marks"}[sheet.language]
     return choice([
+        ["(", str(randint(1, 12)), marks, ")"], ["(", words(sheet.language, randint(1, 3)), number(), ")"],
         [fraction()], [fraction()], ["".join(choices(CIRCLED, k=randint(1, 3)))], [choice(SIGNS)],
         [choice(SIGNS), choice("ABCx2")], [choice("○□△☆▲●") * randint(1, 3)], [choice("<>?|{}[]/")],
         [choice("aijnx"), ("sup", choice(["ij", "k", "2"]))], [f"({syllable}  {syllable})"], ["...... "],

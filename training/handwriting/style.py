@@ -71,7 +71,7 @@ def neat_style(em: float) -> Style:
     return replace(
         ordinary_style(em),
         size=size,
-        pen_width=max(1.8, size * uniform(0.06, 0.165)),
+        pen_width=max(1.8, size * uniform(0.06, 0.17)),
         jitter=uniform(0.35, 1.2),
         slant=gauss(0, choice([0.02, 0.06])),
         rise=gauss(0.02, 0.05),

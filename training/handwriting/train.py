@@ -88,7 +88,7 @@ class Optimiser:
     def __init__(self, network: nn.Module) -> None:
         self.momenta = {p: torch.zeros_like(p) for p in network.parameters() if p.shape[2:] == (3, 3)}
         others = [p for p in network.parameters() if p not in self.momenta]
-        self.adam = torch.optim.AdamW(others, betas=(0.9, 0.99), fused=True)
+        self.adam = torch.optim.AdamW(others, betas=(0.9, 0.99))
 
     def step(self, rate: float) -> None:
         self.adam.param_groups[0]["lr"] = 3e-3 * rate
@@ -136,7 +136,9 @@ def main() -> None:
     torch.backends.cudnn.benchmark = True
     LIBRARY.load(options.library)
     pool = Pool(options.pool, options.workers, "cuda" if torch.cuda.device_count() else "cpu")
-    export(train(pool, options.minutes, options.batch), options.out)
+    network = train(pool, options.minutes, options.batch).cpu()
+    torch.save(network.state_dict(), options.out.with_suffix(".pt"))
+    export(network, options.out)
 
 
 if __name__ == "__main__":

@@ -40,7 +40,7 @@ export function createJobs(runtime: Runtime): ReaderJobs {
   return {
     findLines,
     readLines,
-    findWriting: (page) => findWriting(run, page),
+    findWriting: (page) => findWriting({ run, recognise }, page),
 
     findQuestions: (page) => readPage(page, { run, recognise }),
     findRotation: async (page) =>

@@ -3,7 +3,7 @@ import { mkdtempSync, readFileSync, readdirSync, rmSync, writeFileSync } from 'n
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { photographed, testSheet } from '@mistake-journal/scanner/testing';
+import { examPage, photographed, testSheet } from '@mistake-journal/scanner/testing';
 import sharp from 'sharp';
 import { paper } from '../../testing/paper';
 
@@ -72,6 +72,21 @@ test('--questions gives the turn, and each question with its outline in the phot
   });
   const { width, height } = await sharp(join(out, 'sideways.jpg')).metadata();
   expect(height).toBeGreaterThan(width);
+}, 180_000);
+
+test('--hide-writing leaves plain paper where the answer was, and the print', async () => {
+  const { png, width, height, questions } = await examPage({ seed: 3, width: 1000, questions: 1 });
+  const written = join(folder, 'written.png');
+  writeFileSync(written, png);
+  expect(scan('--whole', '--hide-writing', '--out', out, written).status).toBe(0);
+  const greys = await sharp(join(out, 'written.jpg')).greyscale().raw().toBuffer();
+  const inkIn = (rect) =>
+    greys.filter((grey, at) => {
+      const [x, y] = [(at % width) / width - rect.x, at / width / height - rect.y];
+      return grey < 205 && x > 0 && x < rect.width && y > 0 && y < rect.height;
+    }).length;
+  expect(inkIn(questions[0].answer)).toBeLessThan(10);
+  expect(inkIn(questions[0].printed)).toBeGreaterThan(2000);
 }, 180_000);
 
 test('an unknown filter is refused with the list of filters', () => {

@@ -13,6 +13,7 @@ const USAGE = `Usage: npm run -s scan -- [OPTION…] PHOTO…
   --whole        keep the whole photo: no detection, levelling, turning or flattening
   --detect-only  print the corners and write nothing
   --questions    also print the turn that makes the page upright, and its questions
+  --hide-writing write the page as review shows it before the answer
   --out DIR      where DIR/<photo's base name>.jpg goes (default: scans)`;
 
 const messageOf = (error: unknown) => (error instanceof Error ? error.message : String(error));
@@ -26,10 +27,12 @@ function readArguments() {
         whole: { type: 'boolean', default: false },
         'detect-only': { type: 'boolean', default: false },
         questions: { type: 'boolean', default: false },
+        'hide-writing': { type: 'boolean', default: false },
         out: { type: 'string', default: 'scans' },
       },
     });
     const filter = SCAN_FILTERS.find((known) => known === values.filter);
+    if (values.filter === 'no-pen') throw new Error('Use --hide-writing in place of “no-pen”.');
     if (!filter) throw new Error(`There is no filter “${values.filter}”.`);
     if (files.length === 0) throw new Error('Name at least one photo.');
     return {
@@ -38,6 +41,7 @@ function readArguments() {
       whole: values.whole,
       detectOnly: values['detect-only'],
       questions: values.questions,
+      hideWriting: values['hide-writing'],
       out: values.out,
     };
   } catch (error) {

@@ -1,16 +1,23 @@
 // Scans one photo file the way the app does.
 import { mkdir, realpath, writeFile } from 'node:fs/promises';
 import { basename, join, parse } from 'node:path';
-import { suggestedFraming, WHOLE_PHOTO, type Finding } from '@mistake-journal/scanner';
+import {
+  suggestedFraming,
+  WHOLE_PHOTO,
+  type Finding,
+  type Framing,
+} from '@mistake-journal/scanner';
 import type { Point, ScanFilter } from '@mistake-journal/shared';
 import { flattened } from './flattened';
 import { pageToRead, readPhoto, readSlices, type PhotoReading, type Tools } from './questions';
+import { withoutWriting } from './withoutWriting';
 
 export interface ScanOptions {
   filter: ScanFilter;
   whole: boolean;
   detectOnly: boolean;
   questions: boolean;
+  hideWriting: boolean;
   out: string;
   /** The real paths of files that a result must not replace: the photos, and earlier results. */
   taken: Set<string>;
@@ -64,8 +71,17 @@ export async function scanFile(
     framing.rotation =
       reading?.rotation ?? (await reader.findRotation(await pageToRead(scanner, input, framing)));
 
+  async function finish(uri: string, shape: Framing): Promise<Uint8Array> {
+    const [source, recipe] = [
+      { ...input, uri },
+      { ...shape, filter },
+    ];
+    if (options.hideWriting) return withoutWriting(tools, source, recipe);
+    return (await scanner.render(source, recipe)).bytes;
+  }
+
   if (!detectOnly && slices.length === 0) {
-    const { bytes } = await scanner.render(input, { ...framing, filter });
+    const bytes = await finish(file, framing);
     await writeFile(await claim(file, options), bytes);
   } else if (!detectOnly) {
     const parts = [];
@@ -73,8 +89,7 @@ export async function scanFile(
     for (const part of parts) {
       const uri = await claim(file, options);
       await writeFile(uri, part.bytes);
-      const { bytes } = await scanner.render({ ...input, uri }, { ...WHOLE_PHOTO, filter });
-      await writeFile(uri, bytes);
+      await writeFile(uri, await finish(uri, WHOLE_PHOTO));
     }
   }
 

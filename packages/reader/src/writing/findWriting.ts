@@ -2,6 +2,14 @@
 import type { Pixels } from '@mistake-journal/scanner';
 import type { OptionMark } from '@mistake-journal/shared';
 import type { RunModel } from '../models';
+import { detectLines } from '../ocr/detect';
+import type { Recognise } from '../ocr/recognise';
+import type { Networks } from '../questions/readPage';
+import type { LineShape } from '../reading';
+import { withoutConfidentText } from './guard';
+import { emptyMask } from './masks';
+import { findOptionMarks } from './optionMarks';
+import { paintOver } from './paint';
 import { predict } from './predict';
 import { prepare } from './prepare';
 import { isAllWritten, maskOf, strokesOf, type WritingMask } from './strokes';
@@ -15,15 +23,33 @@ export interface FoundWriting {
   optionMarks?: OptionMark[];
 }
 
-export async function findWriting(run: RunModel, picture: Pixels): Promise<FoundWriting> {
-  const { width, height } = picture;
-  const page = Math.min(width, height) > 1 && prepare(picture);
-  if (!page)
-    return { mask: { width, height, data: new Uint8Array(width * height) }, isHandwritten: false };
+/** The guard's lines are asked for only where there is both writing and print. */
+export async function findMask(
+  run: RunModel,
+  picture: Pixels,
+  guard?: { recognise: Recognise; linesOf(): Promise<LineShape[]> },
+): Promise<FoundWriting> {
+  const page = Math.min(picture.width, picture.height) > 1 && prepare(picture);
+  if (!page) return { mask: emptyMask(picture), isHandwritten: false };
   const chances = await predict(run, page);
-  const strokes = strokesOf(page, chances);
-  return {
-    mask: maskOf(picture, page, chances, strokes),
-    isHandwritten: isAllWritten(page, chances, strokes),
-  };
+  let strokes = strokesOf(page, chances);
+  const isHandwritten = isAllWritten(page, chances, strokes);
+  if (guard && strokes.length > 0 && !isHandwritten) {
+    const evidence = { picture, page, chances, lines: await guard.linesOf() };
+    strokes = await withoutConfidentText(guard.recognise, evidence, strokes);
+  }
+  return { mask: maskOf(picture, page, chances, strokes), isHandwritten };
+}
+
+export async function findWriting(
+  { run, recognise }: Networks,
+  picture: Pixels,
+): Promise<FoundWriting> {
+  let lines: LineShape[] = [];
+  const linesOf = async () => (lines = await detectLines(run, picture));
+  const found = await findMask(run, picture, { recognise, linesOf });
+  if (lines.length === 0) return found;
+  const blank = paintOver(picture, found.mask);
+  const optionMarks = await findOptionMarks(recognise, blank, found.mask, lines);
+  return optionMarks.length > 0 ? { ...found, optionMarks } : found;
 }

@@ -8,6 +8,8 @@ const CELL = 8;
 const GRAIN = 28;
 /** A cell this much darker than the lightest near it is thick print, not paper. */
 const DARKEST_SHARE = 0.6;
+/** The most that JPEG darkens the paper beside a stroke. */
+const RIPPLE = 16;
 /** How far from a stroke, in pixels, the print that it crossed can carry its colour. */
 const CROSSING = 4;
 
@@ -32,7 +34,8 @@ function barePaperIn(picture: Pixels, mask: WritingMask, left: number, top: numb
   let lightest = 0;
   for (let row = top; row < bottom; row++)
     for (let at = row * mask.width + left; at < row * mask.width + right; at++) {
-      if (mask.data[at]) continue;
+      // JPEG spreads a stroke's ripples over its whole cell.
+      if (mask.data[at]) return [];
       open.push(at);
       lightest = Math.max(lightest, greyAt(picture, at));
     }
@@ -91,10 +94,16 @@ export function paintOver(
   paper: Paper = paperUnder(picture, mask),
 ): Pixels {
   const { width, height } = picture;
-  const data = picture.data.slice();
+  const data = new Uint8Array(picture.data);
+  const cellAt = (x: number, y: number): number =>
+    Math.floor(y / CELL) * paper[0].width + Math.floor(x / CELL);
+  const isWritten = new Uint8Array(paper[0].data.length);
+  mask.data.forEach((isOn, at) => isOn && (isWritten[cellAt(at % width, at / width)] = 1));
+  const isRipple = (x: number, y: number, at: number): boolean =>
+    isWritten[cellAt(x, y)] === 1 && greyAt(picture, at) > paperAt(paper[1], x, y) - RIPPLE;
   for (let y = 0, at = 0; y < height; y++)
     for (let x = 0; x < width; x++, at++) {
-      if (mask.data[at]) {
+      if (mask.data[at] || isRipple(x, y, at)) {
         for (let channel = 0; channel < 3; channel++)
           data[at * 4 + channel] = Math.round(paperAt(paper[channel], x, y));
       } else if (isColouredAt(picture, at) && isBeside(mask, x, y)) {

@@ -1,15 +1,13 @@
 // Pictures with one number a pixel, and the little that finding handwriting does with them.
-import type { Size } from '@mistake-journal/shared';
+import type { Rect, Size } from '@mistake-journal/shared';
 
 export interface Plane<Data = Float32Array> extends Size {
   data: Data;
 }
 
-export interface Patch {
+export interface Patch extends Rect {
   /** Indices into the plane. */
   pixels: number[];
-  width: number;
-  height: number;
 }
 
 /** The groups of pixels that are on and touch, at a corner too. `seeds` limits them to those there. */
@@ -40,11 +38,8 @@ export function patchesOf(
           pixels.push(next);
         }
     }
-    patches.push({
-      pixels,
-      width: right - left + 1,
-      height: bottom - Math.floor(first / width) + 1,
-    });
+    const top = Math.floor(first / width);
+    patches.push({ pixels, x: left, y: top, width: right - left + 1, height: bottom - top + 1 });
   }
   return patches;
 }

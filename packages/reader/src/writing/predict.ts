@@ -1,6 +1,7 @@
 // Runs the network over a page in overlapping tiles, so that its memory does not grow with the page.
 import type { RunModel } from '../models';
-import type { EvenPage } from './prepare';
+import { valueAt } from './planes';
+import type { Colours, EvenPage } from './prepare';
 
 /** How likely each pixel is to be handwriting, and to be print. Where they cross, it is both. */
 export interface Chances {
@@ -12,6 +13,7 @@ const GRID = 32;
 const LONGEST_SIDE = 896;
 /** What the network sees around the part of a tile that is used. */
 const MARGIN = 64;
+const SECOND_SCALE = 0.74;
 
 interface Span {
   /** The part that is used. */
@@ -34,7 +36,7 @@ function spansOf(length: number): Span[] {
   });
 }
 
-function tileOf({ colours, width, height }: EvenPage, across: Span, down: Span): Float32Array {
+function tileOf({ colours, width, height }: Colours, across: Span, down: Span): Float32Array {
   const tile = new Float32Array(3 * across.length * down.length).fill(1);
   const columns = Math.min(across.length, width - across.start);
   for (let channel = 0; channel < 3; channel++)
@@ -48,7 +50,7 @@ function tileOf({ colours, width, height }: EvenPage, across: Span, down: Span):
   return tile;
 }
 
-export async function predict(run: RunModel, page: EvenPage): Promise<Chances> {
+export async function inTiles(run: RunModel, page: Colours): Promise<Chances> {
   const [hand, print] = [0, 1].map(() => new Float32Array(page.width * page.height));
   for (const down of spansOf(page.height))
     for (const across of spansOf(page.width)) {
@@ -65,4 +67,20 @@ export async function predict(run: RunModel, page: EvenPage): Promise<Chances> {
       });
     }
   return { hand, print };
+}
+
+/** The mean of two looks at different sizes, which seldom make the same mistake. */
+export async function predict(run: RunModel, page: EvenPage): Promise<Chances> {
+  const chances = await inTiles(run, page);
+  const small = page.rescaled(SECOND_SCALE);
+  const second = await inTiles(run, small);
+  const [scaleX, scaleY] = [small.width / page.width, small.height / page.height];
+  for (const kind of ['hand', 'print'] as const) {
+    const [mean, other] = [chances[kind], { ...small, data: second[kind] }];
+    for (let y = 0, at = 0; y < page.height; y++)
+      for (let x = 0; x < page.width; x++, at++)
+        mean[at] =
+          (mean[at] + valueAt(other, (x + 0.5) * scaleX - 0.5, (y + 0.5) * scaleY - 0.5)) / 2;
+  }
+  return chances;
 }

@@ -4,15 +4,20 @@ import type { Size } from '@mistake-journal/shared';
 import { samplePage } from '../ocr/sampling';
 import { patchesOf, type Plane } from './planes';
 
-export interface EvenPage extends Size {
+export interface Colours extends Size {
   /** Red, green and blue planes, as shares of the paper's colour. */
   colours: Float32Array;
+}
+
+export interface EvenPage extends Colours {
   /** From 0 on paper to 1, in the colour that the ink takes most of. */
   darkness: Float32Array;
   characterHeight: number;
+  /** The same page at another scale. */
+  rescaled(by: number): Colours;
 }
 
-const CHARACTER_HEIGHT = 18;
+const CHARACTER_HEIGHT = 19;
 const LIGHT_AREA = 400 * 300;
 const SURVEY_AREA = 1300 * 1000;
 /** Bounds the time that a page of tiny print takes. */
@@ -39,7 +44,7 @@ function smallCopy(page: Pixels): Pixels {
   return { ...size, data: bytes };
 }
 
-function evened(page: Pixels, paper: Pixels, scale: number): Omit<EvenPage, 'characterHeight'> {
+function evened(page: Pixels, paper: Pixels, scale: number): Colours & Pick<EvenPage, 'darkness'> {
   const size = scaled(page, scale);
   const area = size.width * size.height;
   const seen = samplePage(page, size).data;
@@ -72,5 +77,9 @@ export function prepare(page: Pixels): EvenPage | null {
   const surveyed = characterHeightOf({ ...survey, data: survey.darkness }) ?? CHARACTER_HEIGHT;
   const height = surveyed / surveyScale;
   const scale = Math.min(CHARACTER_HEIGHT / height, MOST_ZOOM, scaleFor(page, LARGEST_AREA));
-  return { ...evened(page, paper, scale), characterHeight: height * scale };
+  return {
+    ...evened(page, paper, scale),
+    characterHeight: height * scale,
+    rescaled: (by) => evened(page, paper, scale * by),
+  };
 }

@@ -3,6 +3,7 @@ import type { Size } from '@mistake-journal/shared';
 import { grown, meanOver, patchesOf, valueAt, type Patch, type Plane } from './planes';
 import type { Chances } from './predict';
 import type { EvenPage } from './prepare';
+import { isRuled } from './ruled';
 
 /** 255 where paper is to be painted, and 0 elsewhere. */
 export type WritingMask = Plane<Uint8Array>;
@@ -12,7 +13,7 @@ const VISIBLE = 0.1;
 const POSSIBLE = 0.3;
 const LIKELY = 0.6;
 /** A page has handwriting if a stroke this sure covers this share of a character's square. */
-const SURE = 0.9;
+const SURE = 0.85;
 const SURE_AREA = 0.1;
 const PRINT = 0.4;
 /** The pale rim that blur and JPEG leave around a stroke, in the network's pixels. */
@@ -21,10 +22,13 @@ const HALO = 3;
 const FEWEST_PRINTED = 4;
 const LEAST_PRINTED_SHARE = 0.04;
 
-export function strokesOf(page: EvenPage, { hand, print }: Chances): Patch[] {
+export function strokesOf(page: EvenPage, chances: Chances): Patch[] {
+  const { hand, print } = chances;
   const isWritten = (at: number) =>
     hand[at] > POSSIBLE && print[at] < PRINT && page.darkness[at] > VISIBLE;
-  const strokes = patchesOf(page, isWritten).filter((patch) => meanOver(patch, hand) > LIKELY);
+  const strokes = patchesOf(page, isWritten).filter(
+    (patch) => meanOver(patch, hand) > LIKELY && !isRuled(page, chances, patch),
+  );
   const isSure = (stroke: Patch) =>
     stroke.pixels.length > SURE_AREA * page.characterHeight ** 2 && meanOver(stroke, hand) > SURE;
   return strokes.some(isSure) ? strokes : [];

@@ -41,7 +41,7 @@ function sampled({ pixels }: Packed, valueAt: (at: number) => number): Float32Ar
 }
 
 /** A dark-mode screenshot or a blackboard: dark, with marks that are lighter than their ground. */
-function isLightOnDark(page: Packed): boolean {
+export function isLightOnDark(page: Packed): boolean {
   const sumAt = (at: number) => sumOf(page.pixels[at % page.pixels.length]);
   if (median(sampled(page, sumAt)) > DARK_PAGE) return false;
   const gap = (CLOSING_RADIUS + 1) * page.width;
