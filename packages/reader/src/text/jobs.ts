@@ -13,7 +13,7 @@ import {
 } from '../questions/readPage';
 import { runsAcross } from '../questions/sheet';
 import type { LineShape, PageReading, Print, TextLine, TextRun } from '../reading';
-import { findWriting } from '../writing/findWriting';
+import { findMask } from '../writing/findWriting';
 import { openingWords, printedStart } from './openings';
 import { setAsText, shownPrint } from './print';
 import { readAnyScript, type Readers } from './scripts';
@@ -59,7 +59,7 @@ export function createTextJobs(engines: Networks & Readers): TextJobs {
       (await detectLines(run, page, area)).filter(runsAcross),
       engines,
     );
-    return lines.length > 0 ? shownPrint(lines, (await findWriting(run, page)).mask, covers) : [];
+    return lines.length > 0 ? shownPrint(lines, (await findMask(run, page)).mask, covers) : [];
   }
 
   async function readOpenings(page: Pixels, reading: PageReading): Promise<string[]> {

@@ -6,7 +6,7 @@ import type { RunModel } from '../models';
 import { textOf } from '../ocr/recognise';
 import { withoutNumber } from '../questions/labels';
 import type { TextLine } from '../reading';
-import { findWriting } from '../writing/findWriting';
+import { findMask } from '../writing/findWriting';
 import { isHandwritten } from './print';
 
 const UNSURE = 0.6;
@@ -26,7 +26,7 @@ export async function printedStart(run: RunModel, page: Pixels, line: TextLine):
   const top = Math.max(0, Math.floor(Math.min(...heights) - BAND * line.height));
   const bottom = Math.min(page.height, Math.ceil(Math.max(...heights) + BAND * line.height));
   const data = page.data.subarray(top * page.width * 4, bottom * page.width * 4);
-  const { mask } = await findWriting(run, { width: page.width, height: bottom - top, data });
+  const { mask } = await findMask(run, { width: page.width, height: bottom - top, data });
   const inBand = { ...line, spine: line.spine.map(([x, y]): Point => [x, y - top]) };
   // Formulas among Hangul are read badly throughout, and only leave gaps.
   const isKorean = /\p{Script=Hangul}/u.test(textOf(line.letters));
