@@ -1,4 +1,7 @@
 // Bytes as text, in a way that Hermes, browsers and Node all have.
+declare function btoa(binary: string): string;
+declare function atob(text: string): string;
+
 const ARGUMENTS_PER_CALL = 8192;
 
 export function toBase64(bytes: Uint8Array): string {

@@ -1,9 +1,9 @@
 // What the reader needs to paint an image's hidden handwriting: its mask, and its pictures.
 import { READING_LONG_EDGE, type HidingPlan, type PageWriting } from '@mistake-journal/reader';
 import type { PictureAt } from '@mistake-journal/reader/messages';
-import type { ImageInfo, OptionMark, Rect } from '@mistake-journal/shared';
+import type { ImageInfo, OptionMark, Recipe, Rect } from '@mistake-journal/shared';
 import { runReader } from '../../lib/reader';
-import { previewScan } from '../../lib/scanner';
+import { previewScan, type StoredPhoto } from '../../lib/scanner';
 import type { JobOptions } from '../../lib/scanner/queue';
 import type { AccountImages } from '../account/AccountImages';
 import { centreOf, holds } from '../covers/rects';
@@ -21,7 +21,10 @@ export interface Groundwork {
   pictures: [image: PictureAt, blank: PictureAt | undefined, colour: PictureAt | undefined];
 }
 
-export async function sourceOf({ files }: AccountImages, { source, recipe }: ImageInfo) {
+export async function sourceOf(
+  { files }: AccountImages,
+  { source, recipe }: ImageInfo,
+): Promise<{ stored: StoredPhoto; recipe: Recipe } | undefined> {
   const isHere = source && recipe && (await files.uri('sources', source));
   return isHere ? { stored: { path: source, name: 'This image' }, recipe } : undefined;
 }
