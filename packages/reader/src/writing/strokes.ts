@@ -13,7 +13,7 @@ const VISIBLE = 0.1;
 const POSSIBLE = 0.3;
 const LIKELY = 0.6;
 /** A page has handwriting if a stroke this sure covers this share of a character's square. */
-const SURE = 0.85;
+const SURE = 0.95;
 const SURE_AREA = 0.1;
 const PRINT = 0.4;
 /** The pale rim that blur and JPEG leave around a stroke, in the network's pixels. */
