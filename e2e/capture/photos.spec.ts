@@ -230,6 +230,7 @@ test('Back from the crop editor keeps the shot, and cancels a running "Use scan"
   await button(page, 'Scan').click();
   await button(page, 'Take photo').click();
   await expect(button(page, 'Use scan')).toBeVisible({ timeout: 60_000 });
+  await expect(page.getByRole('dialog').last()).toBeVisible();
   await page.keyboard.press('Escape');
   await expect(button(page, 'Retake')).toBeVisible();
   await button(page.getByRole('dialog'), 'Crop').click();

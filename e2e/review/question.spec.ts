@@ -1,4 +1,5 @@
 import { button, expect, expectAccessible, field, touch } from '../support';
+import { afterLastTap } from '../support/capture';
 import { boxOf, drag, expectReflection, gradeButton, logOf, NOW, photoQuestion } from './session';
 import { questionsNamed, reflect, review, shown, stored, test, TEXTS } from './session';
 
@@ -47,6 +48,7 @@ test.describe('by touch', () => {
           { x: x + gap, y, id: 1 },
         ],
       });
+    await afterLastTap(page);
     await fingers('touchStart', 20);
     for (let gap = 30; gap <= 120; gap += 10) await fingers('touchMove', gap);
     await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });

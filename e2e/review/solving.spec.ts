@@ -162,6 +162,8 @@ test('a half-written correction outlives a reload, and no key acts while composi
   };
   await correct();
   const why = field(page, 'Why I missed it');
+  // A sheet takes keys only once it has faded in.
+  await expect(page.getByRole('dialog')).toBeVisible();
   await why.focus();
   const devtools = await page.context().newCDPSession(page);
   for (const key of ['Escape', 'Enter']) {

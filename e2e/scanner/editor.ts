@@ -4,6 +4,7 @@ import { pictureOf, type Picture } from '@mistake-journal/scanner/testing';
 import type { ImageInfo, Point } from '@mistake-journal/shared';
 import type { Locator, Page } from '@playwright/test';
 import { button, expect, jpegFile, pickPhotos, saveForm } from '../support';
+import { afterLastTap } from '../support/capture';
 
 export const CORNERS = ['Top left', 'Top right', 'Bottom right', 'Bottom left'].map(
   (name) => `${name} corner`,
@@ -46,6 +47,7 @@ export async function holdWithMouse(page: Page, name: string, to: Point): Promis
   const photo = await boxOf(page.getByTestId('crop-photo'));
   const onScreen = ([x, y]: Point) =>
     [photo.x + x * photo.width, photo.y + y * photo.height] as const;
+  await afterLastTap(page);
   await page.mouse.move(...onScreen(await placeOf(page, name)));
   await page.mouse.down();
   await page.mouse.move(...onScreen(to), { steps: 5 });

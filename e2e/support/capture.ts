@@ -43,10 +43,15 @@ export async function pickPhotos(
 
 type Fractions = readonly [x: number, y: number];
 
+/** Raw touches and mouse moves, unlike a locator's, do not wait out the guard against double taps. */
+export const afterLastTap = (page: Page): Promise<void> =>
+  expect(page.getByTestId('tap-shield')).toHaveCount(0);
+
 /** Touches an element with one finger: a tap for one point, a drag for more. */
 export async function touch(target: Locator, ...points: Fractions[]): Promise<void> {
   const STEPS = 4;
   await expect(target).toBeVisible();
+  await afterLastTap(target.page());
   const box = await target.boundingBox();
   if (!box) throw new Error('The element is not on the screen.');
   const devtools = await target.page().context().newCDPSession(target.page());

@@ -37,8 +37,8 @@ export default async function test(names: string[]): Promise<void> {
   mkdirSync(REPORTS, { recursive: true });
   await mongodProgram();
 
-  async function lane(): Promise<void> {
-    for (let step = waiting.shift(); step; step = waiting.shift()) {
+  async function lane(steps: Step[]): Promise<void> {
+    for (let step = steps.shift(); step; step = steps.shift()) {
       running.add(step.name);
       const { passed, failed } = await runStep(step);
       running.delete(step.name);
@@ -48,7 +48,11 @@ export default async function test(names: string[]): Promise<void> {
     }
   }
 
-  const lanes = Promise.all(Array.from({ length: LANES }, lane));
+  const alone = waiting.filter(({ runsAlone }) => runsAlone);
+  const others = waiting.filter(({ runsAlone }) => !runsAlone);
+  const lanes = Promise.all(Array.from({ length: LANES }, () => lane(others))).then(() =>
+    lane(alone),
+  );
   await withHeartbeat(() => [...running].join(', '), lanes);
   if (failedSteps.length) console.log(`\nTo repeat: npm test -- ${failedSteps.join(' ')}`);
   console.log(`\n${total.passed} passed, ${total.failed} failed`);

@@ -33,6 +33,8 @@ export interface Outcome extends Counts {
 
 export interface Step {
   name: string;
+  /** After the others, for a step that needs the machine to itself. */
+  runsAlone?: boolean;
   run(): Promise<Outcome>;
 }
 
@@ -114,7 +116,8 @@ async function phoneBundles(): Promise<Outcome> {
 const tsc = (project: string): string[] => [commandOf('typescript', 'tsc'), '-p', project];
 
 export const STEPS: Step[] = [
-  { name: 'browser', run: browserSuites },
+  // It runs the real models, and times sync against its promise.
+  { name: 'browser', run: browserSuites, runsAlone: true },
   { name: 'jest', run: jest },
   { name: 'vitest', run: vitest },
   { name: 'bundles', run: phoneBundles },

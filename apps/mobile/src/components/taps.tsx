@@ -79,6 +79,7 @@ export function TapShield(): ReactNode {
   return (
     <View style={[StyleSheet.absoluteFill, styles.layer]}>
       <View
+        testID="tap-shield"
         onStartShouldSetResponder={() => true}
         onResponderGrant={(event) => remember(tapOf(event))}
         style={[styles.shield, { left: tap.x - REACH, top: tap.y - REACH }]}

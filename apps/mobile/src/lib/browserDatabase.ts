@@ -11,21 +11,32 @@ interface Stores extends DBSchema {
 export const databaseEvents = new EventTarget();
 
 let opening: Promise<IDBPDatabase<Stores>> | undefined;
+let wasOpen = false;
+
+const sayLost = (): void => void databaseEvents.dispatchEvent(new Event('lost'));
 
 export function browserDatabase(): Promise<IDBPDatabase<Stores>> {
   opening ??= openDB<Stores>('mistake-journal', 1, {
     upgrade(database) {
       database.createObjectStore('values');
       database.createObjectStore('files');
+      // Whoever heard of the closing may have read too early to see it empty.
+      if (wasOpen) sayLost();
     },
     terminated() {
       opening = undefined;
-      databaseEvents.dispatchEvent(new Event('lost'));
+      sayLost();
     },
-  }).catch((error: unknown) => {
-    opening = undefined;
-    throw error;
-  });
+  }).then(
+    (database) => {
+      wasOpen = true;
+      return database;
+    },
+    (error: unknown) => {
+      opening = undefined;
+      throw error;
+    },
+  );
   return opening;
 }
 

@@ -5,8 +5,8 @@ import type { QuestionImage, Size } from '@mistake-journal/shared';
 const PRINT_SIZE = 12;
 /** A paper's 10.5 pt comes to 9 pt when its A4 page is this large. */
 const PAGE_AT_PRINT_SIZE = { short: 680, long: 962 };
-/** The page reader's lines measure 0.8 to 1 of their type's size, in Latin, Chinese and Korean. */
-const LINE_HEIGHT_EM = 0.9;
+/** The page reader's lines measure 0.7 to 1 of their type's size, in Latin, Chinese and Korean. */
+const LINE_HEIGHT_EM = 0.86;
 /** Guards a diagram whose only words are a large heading. */
 const LEAST_SHARE_OF_GUESS = 1 / 5;
 /** A photo may give up this much, which leaves 8 pt, to keep to its page. */

@@ -12,7 +12,12 @@ const ranked = (ids, generatedAt = A_MORNING - HOUR) =>
 
 function shown(questions, ranking) {
   const questionOf = (id) => questions.find((each) => each.id === id);
-  const list = applyRanking(localSuggestions(questions, moment, 30), ranking, questionOf, moment);
+  const list = applyRanking(
+    localSuggestions(questions, () => [], moment, 30),
+    ranking,
+    questionOf,
+    moment,
+  );
   return list.map(({ questionId, reasons }) => `${questionId}: ${reasons[0]}`);
 }
 
