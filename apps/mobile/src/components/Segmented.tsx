@@ -2,44 +2,27 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '../theme/useTheme';
-import { Tappable } from './Tappable';
+import { Radios, type ChoiceProps } from './Radios';
 import { Text } from './Text';
 
-interface Props<Value> {
-  label: string;
-  options: readonly { value: Value; label: string }[];
-  value: Value;
-  onChange: (value: Value) => void;
-}
-
-export function Segmented<Value>({ label, options, value, onChange }: Props<Value>): ReactNode {
+export function Segmented<Value>(props: ChoiceProps<Value>): ReactNode {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
-      {options.map((option) => {
-        const isOn = option.value === value;
-        return (
-          <Tappable
-            key={option.label}
-            role="radio"
-            aria-label={option.label}
-            aria-checked={isOn}
-            onPress={() => onChange(option.value)}
-            style={styles.target}
-          >
-            <View style={[styles.segment, isOn && styles.chosen]}>
-              <Text
-                look="smallStrong"
-                centred
-                maxFontSizeMultiplier={1.3}
-                style={isOn && styles.chosenLabel}
-              >
-                {option.label}
-              </Text>
-            </View>
-          </Tappable>
-        );
-      })}
+    <View role="radiogroup" aria-label={props.label} style={styles.track}>
+      <Radios {...props} style={styles.target}>
+        {(label, isOn) => (
+          <View style={[styles.segment, isOn && styles.chosen]}>
+            <Text
+              look="smallStrong"
+              centred
+              maxFontSizeMultiplier={1.3}
+              style={isOn && styles.chosenLabel}
+            >
+              {label}
+            </Text>
+          </View>
+        )}
+      </Radios>
     </View>
   );
 }

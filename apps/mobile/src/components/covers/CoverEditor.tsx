@@ -14,12 +14,12 @@ import {
 import type { Tool } from '../../features/covers/touches';
 import { useMeasured } from '../../features/images/useMeasured';
 import { useUndoable } from '../../features/undo/useUndo';
-import { ConfirmSheet } from '../ConfirmSheet';
 import { Overlay } from '../Overlay';
 import { PhotoScreen } from '../PhotoScreen';
 import { TaskButton } from '../TaskButton';
 import { Hint } from '../Text';
 import { UndoButton } from '../UndoButton';
+import { useDiscardGuard } from '../useDiscardGuard';
 import { MarkupCanvas } from './MarkupCanvas';
 import { drawingTools, Tools } from './ToolRow';
 
@@ -38,7 +38,6 @@ export function CoverEditor({ image: given, onSave, onClose }: Props): ReactNode
   const { value: covers, ...history } = useUndoable(opened.covers);
   const [selected, setSelected] = useState<Target>();
   const [tool, setTool] = useState<Tool>('cover');
-  const [isAsking, setAsking] = useState(false);
   const markup = { covers, frames: [] };
   const isChanged = covers !== opened.covers;
 
@@ -67,7 +66,8 @@ export function CoverEditor({ image: given, onSave, onClose }: Props): ReactNode
 
   const remove = (): void => selected && change(without(markup, selected));
   const isFull = covers.length >= LIMITS.coversPerImage;
-  const leave = isChanged ? () => setAsking(true) : onClose;
+  const message = 'The image keeps the covers that it had before.';
+  const guard = useDiscardGuard({ isChanged, message, onClose });
   const footer = (
     <>
       <Tools
@@ -81,11 +81,11 @@ export function CoverEditor({ image: given, onSave, onClose }: Props): ReactNode
     </>
   );
   return (
-    <Overlay label={TITLE} onClose={leave}>
+    <Overlay label={TITLE} onClose={guard.leave}>
       <PhotoScreen
         title={TITLE}
         leave="close"
-        onLeave={leave}
+        onLeave={guard.leave}
         actions={<UndoButton disabled={!history.canUndo} onPress={undo} />}
         footer={footer}
       >
@@ -108,16 +108,7 @@ export function CoverEditor({ image: given, onSave, onClose }: Props): ReactNode
           />
         )}
       </PhotoScreen>
-      {isAsking && (
-        <ConfirmSheet
-          title="Discard these covers?"
-          message="The image keeps the covers that it had before."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          onConfirm={onClose}
-          onCancel={() => setAsking(false)}
-        />
-      )}
+      {guard.question}
     </Overlay>
   );
 }

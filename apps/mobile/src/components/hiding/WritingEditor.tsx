@@ -14,7 +14,6 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCorrecting, type Correcting } from '../../features/hiding/useCorrecting';
 import { useMeasured } from '../../features/images/useMeasured';
-import { ConfirmSheet } from '../ConfirmSheet';
 import { MarkupCanvas } from '../covers/MarkupCanvas';
 import { Tools } from '../covers/ToolRow';
 import type { IconButtonProps } from '../IconButton';
@@ -24,6 +23,7 @@ import { TaskButton } from '../TaskButton';
 import { Hint } from '../Text';
 import { ToggleRow } from '../ToggleRow';
 import { UndoButton } from '../UndoButton';
+import { useDiscardGuard } from '../useDiscardGuard';
 import { WritingLayer } from './WritingLayer';
 
 const TITLE = 'Handwriting';
@@ -54,11 +54,11 @@ export function WritingEditor(props: Props): ReactNode {
 function Editor({ image, scope, onSave, onClose }: Props & { image: ImageInfo }): ReactNode {
   const [hides, setHides] = useState(true);
   const [isPreviewing, setPreviewing] = useState(false);
-  const [isAsking, setAsking] = useState(false);
   const correcting = useCorrecting(image, isPreviewing ? 'blank' : 'tint');
   const { hiding, isOn, picture, canUndo } = correcting;
   const disabled = !isOn || !picture.groundwork;
-  const leave = canUndo ? () => setAsking(true) : onClose;
+  const message = 'The handwriting stays hidden as it was before.';
+  const guard = useDiscardGuard({ isChanged: canUndo, message, onClose });
 
   async function save(): Promise<void> {
     const finished = await correcting.finished();
@@ -107,11 +107,11 @@ function Editor({ image, scope, onSave, onClose }: Props & { image: ImageInfo })
   );
 
   return (
-    <Overlay label={TITLE} onClose={leave}>
+    <Overlay label={TITLE} onClose={guard.leave}>
       <PhotoScreen
         title={TITLE}
         leave="close"
-        onLeave={leave}
+        onLeave={guard.leave}
         actions={<UndoButton disabled={!canUndo} onPress={correcting.undo} />}
         footer={footer}
       >
@@ -131,16 +131,7 @@ function Editor({ image, scope, onSave, onClose }: Props & { image: ImageInfo })
           }
         />
       </PhotoScreen>
-      {isAsking && (
-        <ConfirmSheet
-          title="Discard these corrections?"
-          message="The handwriting stays hidden as it was before."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          onConfirm={onClose}
-          onCancel={() => setAsking(false)}
-        />
-      )}
+      {guard.question}
     </Overlay>
   );
 }

@@ -8,11 +8,11 @@ import { selectQuestions } from '../../features/journal/selectors';
 import { changeDetails, sharedDetails } from '../../features/library/sharedDetails';
 import { showToast } from '../../lib/toast';
 import { useAppSelector } from '../../store/hooks';
-import { ConfirmSheet } from '../ConfirmSheet';
 import { DetailInputs } from '../form/DetailInputs';
 import { Sheet } from '../Sheet';
 import { TaskButton } from '../TaskButton';
 import { Hint } from '../Text';
+import { useDiscardGuard } from '../useDiscardGuard';
 
 interface Props {
   questions: readonly Question[];
@@ -25,9 +25,10 @@ export function EditDetailsSheet({ questions, onSaved, onClose }: Props): ReactN
   const known = useAppSelector(selectQuestions);
   const [opened] = useState(() => sharedDetails(questions));
   const [typed, setTyped] = useState(opened);
-  const [isLeaving, setLeaving] = useState(false);
   const problems = problemsOfDetails(typed);
   const isChanged = !shallowEqual(opened, typed);
+  const message = 'The details will stay as they were.';
+  const guard = useDiscardGuard({ isChanged, message, onClose });
 
   async function save(): Promise<void> {
     const [problem] = Object.values(problems);
@@ -41,7 +42,7 @@ export function EditDetailsSheet({ questions, onSaved, onClose }: Props): ReactN
   return (
     <Sheet
       title="Edit details"
-      onClose={isChanged ? () => setLeaving(true) : onClose}
+      onClose={guard.leave}
       footer={<TaskButton label="Save" disabled={!isChanged} onPress={save} />}
     >
       {questions.length > 1 && (
@@ -52,16 +53,7 @@ export function EditDetailsSheet({ questions, onSaved, onClose }: Props): ReactN
         problems={problems}
         onChange={(changed) => setTyped((before) => ({ ...before, ...changed }))}
       />
-      {isLeaving && (
-        <ConfirmSheet
-          title="Discard your changes?"
-          message="The details will stay as they were."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          onConfirm={onClose}
-          onCancel={() => setLeaving(false)}
-        />
-      )}
+      {guard.question}
     </Sheet>
   );
 }

@@ -1,10 +1,10 @@
 // Rewrites one log's reflection. Its grade and the schedule stay as they are.
 import type { ReviewLog } from '@mistake-journal/shared';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useCorrection } from '../../features/reflection/useCorrection';
-import { ConfirmSheet } from '../ConfirmSheet';
 import { Sheet } from '../Sheet';
 import { TaskButton } from '../TaskButton';
+import { useDiscardGuard } from '../useDiscardGuard';
 import { MethodAttachments } from './MethodAttachments';
 import { ReflectionFields } from './ReflectionFields';
 
@@ -18,11 +18,13 @@ interface Props {
 export function CorrectionSheet(props: Props): ReactNode {
   const { log, subject, title = 'Correct this reflection', onClose } = props;
   const { reflection, isChanged, change, save, discard } = useCorrection(log);
-  const [isLeaving, setLeaving] = useState(false);
+  const message = 'The reflection will stay as it was.';
+  const onDiscard = () => discard().then(onClose);
+  const guard = useDiscardGuard({ isChanged, message, onClose, onDiscard });
   return (
     <Sheet
       title={title}
-      onClose={isChanged ? () => setLeaving(true) : onClose}
+      onClose={guard.leave}
       footer={<TaskButton label="Save" onPress={() => save().then(onClose)} />}
     >
       <ReflectionFields
@@ -31,16 +33,7 @@ export function CorrectionSheet(props: Props): ReactNode {
         subject={subject}
         methodNote={<MethodAttachments value={reflection} onChange={change} />}
       />
-      {isLeaving && (
-        <ConfirmSheet
-          title="Discard your changes?"
-          message="The reflection will stay as it was."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          onConfirm={() => discard().then(onClose)}
-          onCancel={() => setLeaving(false)}
-        />
-      )}
+      {guard.question}
     </Sheet>
   );
 }

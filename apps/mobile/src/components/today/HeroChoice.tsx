@@ -3,46 +3,29 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '../../theme/useTheme';
 import { ChipLine } from '../Chip';
-import { Tappable } from '../Tappable';
+import { Radios, type ChoiceProps } from '../Radios';
 import { Text } from '../Text';
 
-interface Props<Value> {
-  label: string;
-  options: readonly { value: Value; label: string }[];
-  value: Value;
-  onChange: (value: Value) => void;
-}
-
-export function HeroChoice<Value>({ label, options, value, onChange }: Props<Value>): ReactNode {
+export function HeroChoice<Value>(props: ChoiceProps<Value>): ReactNode {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View role="radiogroup" aria-label={props.label} style={styles.group}>
       <ChipLine>
-        {options.map((option) => {
-          const isOn = option.value === value;
-          return (
-            <Tappable
-              key={option.label}
-              role="radio"
-              aria-label={option.label}
-              aria-checked={isOn}
-              onPress={() => onChange(option.value)}
-              style={styles.target}
-            >
-              <View style={[styles.pill, isOn && styles.chosen]}>
-                <Text
-                  look="smallStrong"
-                  tone="onAccent"
-                  numberOfLines={1}
-                  maxFontSizeMultiplier={1.4}
-                  style={isOn && styles.chosenLabel}
-                >
-                  {option.label}
-                </Text>
-              </View>
-            </Tappable>
-          );
-        })}
+        <Radios {...props} style={styles.target}>
+          {(label, isOn) => (
+            <View style={[styles.pill, isOn && styles.chosen]}>
+              <Text
+                look="smallStrong"
+                tone="onAccent"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.4}
+                style={isOn && styles.chosenLabel}
+              >
+                {label}
+              </Text>
+            </View>
+          )}
+        </Radios>
       </ChipLine>
     </View>
   );
