@@ -1,4 +1,5 @@
-import { button, expect, expectAccessible, test, touch } from '../support';
+import { ringedOption } from '../../packages/reader/testing/ringedOption';
+import { button, expect, expectAccessible, pickPhotos, saveForm, test, touch } from '../support';
 import {
   examPhoto,
   middleOf,
@@ -152,4 +153,32 @@ test('one switch leaves a batch as it is, and a selection hides it later', async
   await button(page, /^Hide handwriting/).click();
   await preparedImage(account);
   await expectUnwritten(thumbnail, places);
+});
+
+test('where a ring touched an option, review offers to redraw all their marks alike', async ({
+  page,
+  account,
+}) => {
+  const { png, marks } = await ringedOption();
+  await button(page, 'Add').click();
+  await pickPhotos(page, [{ name: 'options.png', mimeType: 'image/png', buffer: png }]);
+  await saveForm(page);
+  await button(page, 'Review now').click();
+  await expect(button(page, 'Skip')).toBeVisible();
+  const offer = button(page, 'Redraw the option marks alike');
+  await expect(offer).toBeVisible(MODEL);
+  const inks = () => Promise.all(marks.map(async (mark) => (await inkOf(figure(page), mark)).dark));
+  const printed = await inks();
+
+  await offer.click();
+  await preparedImage(account, ({ hidden }) => hidden?.isRedrawn);
+  await expect(offer).toBeHidden();
+  await expect.poll(inks).not.toEqual(printed);
+  const redrawn = await inks();
+  for (const [row, ink] of redrawn.entries()) {
+    expect(ink).not.toBe(printed[row]);
+    expect(ink).toBeGreaterThan(0.6 * Math.max(...redrawn));
+  }
+  expect(redrawn[1]).toBeGreaterThan(0.1);
+  expect((await inkOf(figure(page), { x: 0, y: 0, width: 1, height: 1 })).red).toBe(0);
 });

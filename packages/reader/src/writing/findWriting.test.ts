@@ -1,12 +1,7 @@
-import {
-  examPage,
-  handwrite,
-  photographed,
-  print,
-  seededRandom,
-} from '@mistake-journal/scanner/testing';
+import { examPage, photographed } from '@mistake-journal/scanner/testing';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
+import { ringedOption } from '../../testing/ringedOption';
 import { pixelsOf } from '../cli/questions';
 import { createJobs } from '../jobs';
 import { nodeRuntime } from '../node/runtime';
@@ -49,20 +44,13 @@ describe('with the shipped network', { timeout: 240_000 }, () => {
   });
 
   test('a ringed option gives the marks of all its fellows', async () => {
-    const drawings = [
-      print('4. How fast does the train leave the station?', 40, 90, 34),
-      ...[...'ABCD'].map((letter, row) =>
-        print(`${letter}. ${12 * row + 7} metres in a second`, 80, 190 + 70 * row, 34),
-      ),
-      handwrite('O', 62, 272, 76, '#d22', seededRandom(1)),
-      handwrite('38 / 2 = 19', 520, 300, 50, '#1f3fa8', seededRandom(1)),
-    ];
-    const svg = `<svg width="1000" height="460"><rect width="1000" height="460" fill="white"/>${drawings.map((drawing) => drawing.svg).join('')}</svg>`;
-    const { optionMarks } = await findWriting(await decoded(Buffer.from(svg)));
+    const { png, marks } = await ringedOption();
+    const { optionMarks } = await findWriting(await decoded(png));
     expect(optionMarks.map(({ label }) => label)).toEqual(['A.', 'B.', 'C.', 'D.']);
     optionMarks.forEach(({ rect }, row) => {
-      expect(Math.abs(rect.x * 1000 - 80)).toBeLessThan(8);
-      expect(Math.abs((rect.y + rect.height / 2) * 460 - 178 - 70 * row)).toBeLessThan(8);
+      const { x, y, height } = marks[row];
+      expect(Math.abs(rect.x - x)).toBeLessThan(0.008);
+      expect(Math.abs(rect.y + rect.height / 2 - y - height / 2)).toBeLessThan(height / 4);
     });
   });
 
