@@ -1,22 +1,15 @@
 """Tables, geometry and pictures. Each fills the box at (x, y), and may be written on."""
 
-import io
 from random import choice, gauss, randint, random, uniform
 
-import cv2
 import numpy as np
 from PIL import Image, ImageDraw
 
-from library import LIBRARY, font
+from library import font
+from pictures import picture
 from shapes import spline
 from sheet import CIRCLE, SIDE, SQUARE, Sheet, tint
 from wording import UNITS, answer, number, words
-
-
-def noise(side: int, blob: float) -> np.ndarray:
-    """Smooth noise whose blobs are about so many pixels wide."""
-    small = np.random.randn(int(side / blob) + 2, int(side / blob) + 2).astype(np.float32)
-    return cv2.resize(small, (side, side), interpolation=cv2.INTER_CUBIC)
 
 
 def turn(angle: float) -> np.ndarray:
@@ -64,12 +57,12 @@ def table(sheet: Sheet, x: float, y: float, width: float, height: float) -> None
         left, baseline = x + column * across + em * 0.4, y + (row + 0.5) * down + em * 0.35
         if column and row and sheet.writes(0.5):
             sheet.student.write(answer(sheet.language), left, baseline, left + across * 0.6)
-        elif random() < 0.06:
+        elif random() < 0.1:
             picture(sheet, left, y + (row + 0.1) * down, across * 0.7, down * 0.8)
         elif random() < 0.85:
             wording = words(sheet.language, 2)[: int(across / em - 0.5) * (1 + (sheet.language == "en"))]
             sign = choice("一二三四五六七八九十甲乙丙" if sheet.language == "zh" else "ABCDxy")
-            sheet.text([choice([number(), wording, sign])], left, baseline, 0.9)
+            sheet.text([choice([number(), wording, sign, sign])], left, baseline, 0.9)
 
 
 def outlines(aspect: float) -> tuple[list[np.ndarray], np.ndarray]:
@@ -146,34 +139,29 @@ def cards(sheet: Sheet, x: float, y: float, width: float, height: float) -> None
         sheet.image.paste(sheet.colour, corner, card.rotate(gauss(0, 20), Image.Resampling.BILINEAR))
 
 
-def picture(sheet: Sheet, x: float, y: float, width: float, height: float) -> None:
-    """Clip art in colour, in grey, as line art, or over a texture like a photo's."""
-    is_drawing = random() < 0.45
-    source = Image.open(io.BytesIO(choice(LIBRARY.drawings if is_drawing else LIBRARY.clip_art)))
-    scale = min(width / source.width, height / source.height)
-    art = np.array(
-        source.convert("RGB").resize((int(source.width * scale) + 2, int(source.height * scale) + 2))
-    )
-    grey, style = cv2.cvtColor(art, cv2.COLOR_RGB2GRAY), 1 if is_drawing else random()
-    if style < 0.45:
-        edges = cv2.Canny(cv2.GaussianBlur(grey, (0, 0), 1), 25, 70)
-        ground = choice([(grey > 50) * 255, grey // 2 + 128, np.full_like(grey, 255)])
-        grey = np.minimum(255 - cv2.dilate(edges, np.ones((choice([1, 2, 2, 3]),) * 2)), ground)
-    elif style < 0.6:
-        texture = np.sum([noise(max(grey.shape), blob) * blob**0.4 for blob in (3, 9, 30, 80)], 0)
-        grey = np.clip(grey * uniform(0.3, 0.7) + texture[: grey.shape[0], : grey.shape[1]] * 9, 0, 255)
-    if is_drawing and random() < 0.4:
-        art = cv2.erode(art, np.ones((randint(2, 3),) * 2))
-    image = Image.fromarray((grey if style < 0.8 else art).astype(np.uint8)).convert("RGB")
-    sheet.image.paste(image, (int(x), int(y)), image.convert("L").point(lambda value: 255 * (value < 245)))
-    if height > sheet.em * 2.6 and random() < 0.4:  # a label on a leader line
+def illustration(sheet: Sheet, x: float, y: float, width: float, height: float) -> None:
+    """One picture or a scene of several, sometimes framed, sometimes labelled on a leader line."""
+    count = choice([1, 1, 2, randint(3, 9)])
+    for _ in range(count):
+        share = uniform(0.5, 1) if count == 1 else uniform(0.3, 0.7)
+        left, top = x + uniform(0, 1 - share) * width, y + uniform(0, 1 - share) * height
+        picture(sheet, left, top, width * share, height * share)
+    if random() < 0.15:
+        sheet.stroke(SQUARE * (width, height) + (x, y))
+    if random() < 0.4:
         tip = np.array([x + width * uniform(0.7, 1), y + height * uniform(0, 0.3)])
         sheet.stroke([(x + width / 2, y + height / 2), tuple(tip)])
         label(sheet, tip + (sheet.em * 0.4, 0))
 
 
-def scene(sheet: Sheet, x: float, y: float, width: float, height: float) -> None:
-    for _ in range(randint(3, 7)):
-        share = uniform(0.3, 0.6)
-        left, top = x + uniform(0, 1 - share) * width, y + uniform(0, 1 - share) * height
-        picture(sheet, left, top, width * share, height * share)
+def squared(sheet: Sheet, x: float, y: float, width: float, height: float) -> None:
+    """Squared paper with a printed shape, and one that the student draws and hatches."""
+    cell = sheet.em * uniform(0.7, 1.3)
+    count = max(2, int(width / cell)), max(2, int(height / cell))
+    grid(sheet, x, y, (cell, cell), count, uniform(0.6, 1.1))
+    shapes = [np.random.randint(0, np.add(count, 1), (3, 2))[[0, 1, 2, 0]] * cell + (x, y) for _ in range(2)]
+    sheet.stroke(shapes[0], uniform(1, 2))
+    if sheet.writes(0.8):
+        sheet.student.line(shapes[1])
+        for share in np.linspace(0.15, 0.9, choice([0, randint(4, 9)])):
+            sheet.student.line(shapes[1][0] + (shapes[1][1:3] - shapes[1][0]) * share)

@@ -10,8 +10,8 @@ from onnx import helper, numpy_helper
 from torch import Tensor, nn
 
 # Channels at a half, a quarter, and so on down to a thirty-second of the image's size.
-WIDTHS = [24, 40, 72, 112, 128]
-BLOCKS = [0, 1, 1, 2, 2]
+WIDTHS = [16, 32, 64, 96, 96]
+BLOCKS = [0, 1, 1, 2, 1]
 
 
 def conv(inputs: int, outputs: int, kernel: int = 3, stride: int = 1) -> nn.Module:

@@ -1,6 +1,5 @@
 """Lays out one generated page, as layers that camera.py prints, inks and photographs."""
 
-import random as chance
 from random import choice, choices, gauss, randint, random, uniform
 
 import numpy as np
@@ -9,19 +8,21 @@ from PIL import Image, ImageChops, ImageDraw
 import figures
 import questions
 import science
+from grain import noise
 from library import font
 from sheet import ACCENTS, CIRCLE, SIDE, Sheet, tint
 from wording import formula, number, words
 
 FIGURES = {
-    figures.table: 2, figures.geometry: 3, figures.cubes: 0.4, figures.cards: 0.4, figures.picture: 2.5,
-    figures.scene: 0.8, science.graph: 2.5, science.circuit: 1.3, science.apparatus: 2.2, science.forces: 1.3,
+    figures.table: 2, figures.geometry: 3, figures.cubes: 0.4, figures.cards: 0.5, figures.squared: 0.6,
+    figures.illustration: 7, science.graph: 2.8, science.circuit: 1.2, science.apparatus: 2.6,
+    science.forces: 1.3,
 }  # fmt: skip
 
 
 def figure_row(sheet: Sheet, left: float, y: float) -> float:
     em = sheet.em
-    height = em * choice([uniform(3, 6), uniform(4, 11)])
+    height = em * choice([uniform(2.6, 4.5), uniform(3, 6), uniform(4, 11)])
     while left < SIDE * 0.85:
         draw = choices(list(FIGURES), list(FIGURES.values()))[0]
         width = height * (uniform(1.5, 4) if draw is figures.table else uniform(0.9, 1.8))
@@ -29,7 +30,7 @@ def figure_row(sheet: Sheet, left: float, y: float) -> float:
             sheet.hand().write(formula(3), left, y + height / 2, left + width)
         else:
             draw(sheet, left, y + em * 0.5, width, height)
-        left += width + em * choice([uniform(0.3, 2), uniform(1, 7)])
+        left += width + em * choice([uniform(0.3, 2), uniform(1, 4)])
     return y + height + em * 0.8
 
 
@@ -42,9 +43,9 @@ def gap(sheet: Sheet, left: float, y: float) -> float:
 
 
 ROWS = {
-    questions.prose: 4.5, questions.sums: 1.2, questions.options: 2, questions.working: 4.5, figure_row: 2.6,
-    questions.column_sums: 0.3, questions.listing: 0.15, questions.heading: 0.6, questions.matching: 0.25,
-    gap: 0.6,
+    questions.prose: 4.5, questions.sums: 1.2, questions.options: 2.4, questions.working: 4.5,
+    figure_row: 3.4, questions.column_sums: 0.3, questions.listing: 0.15, questions.heading: 0.6,
+    questions.matching: 0.25, gap: 0.4,
 }  # fmt: skip
 
 
@@ -86,7 +87,7 @@ def backdrop(sheet: Sheet) -> None:
 def desk(sheet: Sheet) -> None:
     """The edge of the page, and what lies beyond it."""
     width = randint(10, 200)
-    grain = np.sum([figures.noise(224, blob) * uniform(0, 20) for blob in (2, 8, 40)], 0)
+    grain = np.sum([noise(224, blob) * uniform(0, 20) for blob in (2, 8, 40)], 0)
     colours = grain[..., None] + uniform(30, 230) + np.random.randn(3) * 20
     surface = Image.fromarray(colours.clip(0, 255).astype(np.uint8))
     box = choice([(0, 0, width, SIDE), (SIDE - width, 0, SIDE, SIDE), (0, SIDE - width, SIDE, SIDE)])
@@ -106,10 +107,8 @@ def marking(sheet: Sheet) -> None:
         hand.mark(mark, x, y, size * uniform(1, 1.6), size * 0.8)
 
 
-def make_page(seed: int) -> np.ndarray:
-    """Six planes of bytes: the print's red, green and blue, and the ink of three writers."""
-    chance.seed(seed)
-    np.random.seed(seed)
+def make_page() -> tuple[np.ndarray, list[np.ndarray]]:
+    """The print in colour, and the ink of three writers."""
     sheet = Sheet()
     only = choices([None, questions.working, figure_row], [17, 1.5, 1.5])[0]
     y = uniform(-1, 0.5) * sheet.em
@@ -124,4 +123,4 @@ def make_page(seed: int) -> np.ndarray:
     for _ in range(round(randint(0, 5) * sheet.busy)):
         marking(sheet)
     inks = [hand.ink(SIDE) for hand in (sheet.student, sheet.second, sheet.teacher)]
-    return np.stack([*map(np.array, sheet.image.split()), *inks])
+    return np.array(sheet.image), inks

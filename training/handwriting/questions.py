@@ -9,18 +9,19 @@ import numpy as np
 
 import library
 from library import PINYIN, SIGNS
+from pictures import picture
 from sheet import ACCENTS, CIRCLE, CIRCLED, SIDE, SQUARE, Sheet, tint
 from wording import UNITS, Token, answer, code, formula, fraction, number, sentence, words
 
 SMALL_MARKS = ["tick", "tick", "tick", "ring", "ring", "slash", "cross"]
-LONG_MARKS = ["ring", "under", "under", "under", "strike", "scribble", "wave", "dashes"]
+LONG_MARKS = ["ring", "under", "under", "under", "strike", "scribble", "wave", "dashes", "dashes"]
 
 
 def blank(sheet: Sheet, x: float, y: float) -> float:
     """Brackets, a line, a box or a character's square, usually filled in. Returns the next x."""
     em, kind = (
         sheet.em,
-        choices(["()", "_", "...", "box", "ring", "square", "none"], [5, 3, 1, 1, 1, 1, 1])[0],
+        choices(["()", "_", "...", "box", "ring", "square", "none"], [8, 3, 1, 1, 1, 1, 1])[0],
     )
     width = em * {"box": 1.2, "ring": 1.3, "square": 2}.get(kind, choice([uniform(1.2, 2.6), uniform(2, 5)]))
     if kind == "()":
@@ -34,8 +35,8 @@ def blank(sheet: Sheet, x: float, y: float) -> float:
         sheet.stroke((CIRCLE / 2 + 0.5 if kind == "ring" else SQUARE) * width + corner)
         for ends in [[(0, 0.5), (1, 0.5)], [(0.5, 0), (0.5, 1)]] * (kind == "square"):
             sheet.stroke(np.array(ends) * width + corner, 0.6, em * 0.2)
-    if sheet.writes(0.9):
-        start, baseline = x + uniform(-0.05, 0.35) * width, y + em * gauss(0.03, 0.13)
+    if sheet.writes(0.85):
+        start, baseline = x + uniform(-0.12, 0.35) * width, y + em * gauss(0.03, 0.13)
         for _ in range(choices([1, 2], [9, 1])[0]):  # sometimes gone over again
             sheet.hand().write(answer(sheet.language), start, baseline, x + width * uniform(0.6, 1))
     elif random() < 0.15:
@@ -63,12 +64,14 @@ def oddity(sheet: Sheet) -> list[Token]:
         [choice(SIGNS), choice("ABCx2")], [choice("○□△☆▲●") * randint(1, 3)], [choice("<>?|{}[]/")],
         [choice("aijnx"), ("sup", choice(["ij", "k", "2"]))], [f"({syllable}  {syllable})"], ["...... "],
         [f"[{randint(1, 6)}]"], [words("en", 2)], [number(), " ", choice(UNITS)], [choice("ABCD")],
+        [str(randint(1, 10**4) * 10 ** randint(1, 4))], [f"({syllable}  ", syllable[::-1], ")"],
     ])  # fmt: skip
 
 
 def phrase(sheet: Sheet, x: float, y: float) -> float:
     em, start = sheet.em, x
-    x = sheet.text([words(sheet.language, randint(2, 9))], x, y)
+    wording = words(sheet.language, randint(2, 9))
+    x = sheet.bold(wording, x, y) if random() < 0.08 else sheet.text([wording], x, y)
     if sheet.language == "zh" and random() < 0.6:
         x = sheet.text([choice([choice("，，，。。。、、？：；《》！“”一二七八九十甲乙"), number()])], x, y)
     decoration, along = random(), np.linspace(start, x, 120)
@@ -89,7 +92,7 @@ def line(sheet: Sheet, x: float, y: float, right: float, maths: float) -> None:
             choose(sheet, x, y)
         x = sheet.bold(label, x, y) if random() < 0.5 else sheet.text([label], x, y)
     is_drill = maths < 0.5 and random() < 0.15
-    blanks = choice([0, 0.1, 0.2])
+    blanks = choice([0, 0.15, 0.28])
     while x < right:
         start, kind = x, random()
         if is_drill:
@@ -107,9 +110,17 @@ def line(sheet: Sheet, x: float, y: float, right: float, maths: float) -> None:
                 x += em * uniform(0.5, 4)
         elif kind < blanks + maths + 0.15:
             x = sheet.text(oddity(sheet), x + em * choice([0, uniform(0, 2)]), y)
+        elif kind > 0.97:
+            size = em * uniform(1, 1.8)
+            picture(sheet, x, y - size * 0.8, size, size)
+            x += size * 1.2
         else:
             x = phrase(sheet, x, y)
-        if sheet.writes(0.08):
+        if sheet.writes(0.04):  # a note or a correction, across the print
+            notes: list[list[Token]] = [[words(sheet.language, randint(1, 5))], formula(randint(1, 2))]
+            note = choice(notes)
+            choice([sheet.student, sheet.second, sheet.teacher]).write(note, start, y + em * gauss(0, 0.5))
+        if sheet.writes(0.1):
             is_long = random() < 0.65
             half = min(x - start, em * 6) / 2 + 1 if is_long else em * uniform(0.5, 0.9)
             mark = choice(LONG_MARKS if is_long else SMALL_MARKS)
@@ -133,7 +144,7 @@ def sums(sheet: Sheet, left: float, y: float) -> float:
 def options(sheet: Sheet, left: float, y: float) -> float:
     em = sheet.em
     letters = [[f"{letter}{end}" for letter in "ABCD"] for end in (". ", ". ", "   ")]
-    labels = choice([*letters, list(CIRCLED), [f"({letter}) " for letter in choice(["abcd", "ABCD"])]])
+    labels = choice([*letters, *[list(CIRCLED)] * 2, [f"({letter}) " for letter in choice(["abcd", "ABCD"])]])
     labels = list(CIRCLED) if sheet.language == "ko" else labels
     across, is_bold, kind = choice([1, 2, 5, 5]), random() < 0.3, choice(["words", "number", "fraction"])
     for index, label in enumerate(labels):
@@ -151,10 +162,13 @@ def options(sheet: Sheet, left: float, y: float) -> float:
 
 
 def working(sheet: Sheet, left: float, y: float) -> float:
-    """Written lines, sometimes on printed rules. On an unwritten page it is print set as loosely."""
+    """Written lines, sometimes on printed rules. Some are print that is set as loosely."""
     em, hand, maths = sheet.em, sheet.hand(), choice([0.1, 0.4, 0.85])
     size, is_ruled, dots = hand.style.size, random() < 0.3, choice([0, 0, em * 0.2])
     left, y = left + uniform(0, 0.35) * SIDE, y - em * uniform(0, 0.4)
+    if random() < 0.12:
+        side = em * uniform(1.8, 3.5)
+        picture(sheet, left - side * 1.1, y, side, side)
     for _ in range(randint(1, 3)):
         tokens = formula(randint(2, 7)) if random() < maths else sentence(sheet.language)
         tokens = [code()] if sheet.language == "en" and random() < 0.15 else tokens
@@ -163,8 +177,8 @@ def working(sheet: Sheet, left: float, y: float) -> float:
         if is_ruled:
             sheet.stroke([(0, y + em * 0.15), (SIDE, y + em * 0.15)], 1, dots)
         x = left + gauss(0, em * 0.5)
-        if not sheet.busy and random() < 0.4:
-            sheet.text(tokens, x, y)
+        if random() < (0.08 if sheet.busy else 0.6):
+            x = sheet.text(tokens, x, y) + em
         while x < SIDE * 0.85 and sheet.writes(1.5):
             end = hand.write(tokens, x, y + em * gauss(0, 0.1), SIDE)
             if random() < 0.18:

@@ -7,6 +7,7 @@ from numpy.typing import ArrayLike
 from PIL import Image, ImageDraw
 
 import library
+from grain import maybe
 from hand import Hand, distances, resampled
 from library import WIDE_SIGNS, font
 from style import any_style, ordinary_style
@@ -27,27 +28,28 @@ def tint(colour: Colour, strength: float) -> Colour:
 
 class Sheet:
     def __init__(self) -> None:
-        self.em = em = 2 * round(choice([uniform(13, 32), uniform(16, 25)]))
+        self.em = em = 2 * round(choice([uniform(13, 30), uniform(15, 23)]))
         self.image = Image.new("RGB", (SIDE, SIDE), "white")
         self.draw = ImageDraw.Draw(self.image)
         self.language = choices(["zh", "en", "ko"], [6, 3, 1])[0]
         self.black: Colour = (choice([0, randint(0, 50), randint(20, 80)]),) * 3
         self.accent: Colour = choice([*ACCENTS, (110, 110, 110), self.black, self.black])
-        self.rule = em * uniform(0.03, 0.08)
+        self.rule = em * uniform(0.03, 0.075)
         self.leading = uniform(1.15, 2.1)
         self.tracking = choice([0, uniform(-0.05, 0.1), uniform(0, 0.25)])
         self.air_around_signs = choice([0, 0, uniform(0.05, 0.25)])
         self.student, self.second = Hand(any_style(em)), Hand(any_style(em))
         self.teacher = Hand(ordinary_style(em))
         # How much has been filled in.
-        self.busy = choices([0, 0.3, 1], [2, 2.5, 7])[0]
+        self.busy = choices([0, 0.3, 1], [1.3, 2.2, 7])[0]
         self.restyle()
 
     def restyle(self) -> None:
         chinese = choices(list(library.CHINESE_FACES), list(library.CHINESE_FACES.values()))[0]
         self.wide_face = choice(library.KOREAN_FACES) if self.language == "ko" else chinese
-        usual = library.SANS_FACES[:3] * 3 if self.language == "en" else [self.wide_face] * 12
-        self.face = choice(library.LATIN_FACES + library.SERIF_FACES[:4] * 4 + usual)
+        usual = library.SANS_FACES[:3] * 6 if self.language == "en" else [self.wide_face] * 12
+        self.face = choice(library.LATIN_FACES + library.SERIF_FACES[:6] * 5 + usual)
+        self.thickening = maybe(0.1, 0.004, 0.015) * self.em
         self.italic = choice(library.ITALIC_FACES)
         self.colour = self.accent if random() < 0.1 else self.black
 
@@ -92,7 +94,9 @@ class Sheet:
                 if character in CIRCLED and self.em % 4:
                     self.circled(str(CIRCLED.index(character) + 1), x, y, em)
                 else:
-                    self.draw.text((x, y), character, self.colour, face, anchor="ls")
+                    self.draw.text(
+                        (x, y), character, self.colour, face, anchor="ls", stroke_width=self.thickening
+                    )
                 x += em * (0.35 if character == " " else 1 + self.tracking)
             return x
         is_sign = text in "+-×÷=<>≈"

@@ -64,9 +64,9 @@ def code() -> str:
 
 def answer(language: str) -> list[Token]:
     kind = random()
-    if kind < 0.75:
+    if kind < 0.62:
         return [choice([number(), number(), choice("ABCD"), choice("ABCD"), choice("ABCDEFT×√<>=")])]
-    return formula(1) if kind < 0.85 else [words(language, randint(1, 4))]
+    return formula(1) if kind < 0.73 else [words(language, randint(1, 4))]
 
 
 def sentence(language: str) -> list[Token]:
