@@ -99,3 +99,15 @@ def take(colours: np.ndarray, inks: list[np.ndarray]) -> np.ndarray:
         light = 1 - ((uniform(0.85, 0.95) - light) * uniform(1.3, 2.2)).clip(0, 1)
     image = light if is_screenshot else photographed(light)
     return np.dstack([bytes_of(planes) for planes in (image, hand_cover, print_cover)])
+
+
+def render(colours: np.ndarray, inks: list[np.ndarray]) -> np.ndarray:
+    """The same for a PDF's page, which met neither a press nor a camera, and is written on with a stylus."""
+    light, *covers = (
+        shares_of(cv2.resize(plane, (TILE, TILE), interpolation=cv2.INTER_AREA)) for plane in (colours, *inks)
+    )
+    print_cover = 1 - grey_of(light)
+    for cover, shares in zip(covers, ink.PEN_SHARES):
+        light = light * ink.through_pen(cover, shares)
+    light += (light - blurred(light, 0.8)) * uniform(-0.3, 0.5)
+    return np.dstack([bytes_of(planes) for planes in (light, np.max(covers, 0), print_cover)])

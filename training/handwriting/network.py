@@ -72,3 +72,22 @@ def export(network: nn.Module, path: Path) -> None:
                 0, helper.make_node("Cast", [weights.name], [name], to=onnx.TensorProto.FLOAT)
             )
     onnx.save(model, path)
+
+
+def load(path: Path) -> Network:
+    """An exported network, whose batch norms are folded into its convolutions."""
+    graph, network = onnx.load(path).graph, Network()
+    stored = {
+        weights.name.removesuffix(".half"): numpy_helper.to_array(weights) for weights in graph.initializer
+    }
+    for block in network.modules():
+        if isinstance(block, nn.Sequential) and isinstance(block[0], nn.Conv2d):
+            del block[1]
+    decoder = [part for pair in zip(network.narrow, network.up) for part in pair]
+    in_order = nn.ModuleList([network.down, *decoder, network.head]).modules()
+    layers = [layer for layer in in_order if isinstance(layer, nn.Conv2d)]
+    for layer, node in zip(layers, [node for node in graph.node if node.op_type == "Conv"], strict=True):
+        layer.weight, layer.bias = (
+            nn.Parameter(torch.tensor(stored[name]).float()) for name in node.input[1:]
+        )
+    return network

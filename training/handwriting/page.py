@@ -13,6 +13,9 @@ from library import font
 from sheet import ACCENTS, CIRCLE, SIDE, Sheet, tint
 from wording import formula, number, words
 
+# The print in colour, and the ink of three writers.
+Page = tuple[np.ndarray, list[np.ndarray]]
+
 FIGURES = {
     figures.table: 2, figures.geometry: 3, figures.cubes: 0.4, figures.cards: 0.5, figures.squared: 0.6,
     figures.illustration: 7, science.graph: 2.8, science.circuit: 1.2, science.apparatus: 2.6,
@@ -107,8 +110,7 @@ def marking(sheet: Sheet) -> None:
         hand.mark(mark, x, y, size * uniform(1, 1.6), size * 0.8)
 
 
-def make_page() -> tuple[np.ndarray, list[np.ndarray]]:
-    """The print in colour, and the ink of three writers."""
+def make_page() -> Page:
     sheet = Sheet()
     only = choices([None, questions.working, figure_row], [17, 1.5, 1.5])[0]
     y = uniform(-1, 0.5) * sheet.em
@@ -117,6 +119,10 @@ def make_page() -> tuple[np.ndarray, list[np.ndarray]]:
             sheet.restyle()
         row = only or choices(list(ROWS), list(ROWS.values()))[0]
         y = row(sheet, uniform(-2, 4) * sheet.em, y)
+    return finished(sheet)
+
+
+def finished(sheet: Sheet) -> Page:
     for extra, share in ((margin, 0.2), (backdrop, 0.2), (desk, 0.1)):
         if random() < share:
             extra(sheet)

@@ -5,28 +5,35 @@ the same page again learns the colour of its pen, and not the shape of its writi
 """
 
 from collections import deque
-from random import choice, gauss, randint, uniform
+from random import choice, choices, gauss, randint, uniform
 
 import cv2
 import numpy as np
 
-from camera import TILE, take
+from camera import TILE, render, take
+from drills import make_drill
 from page import make_page
+from scanner_app import scan
+from typeset import make_typeset
 
 FIRST_STOCK = 150
 LARGEST_STOCK = 1500
-PHOTOS_OF_A_PAGE = 2
 USES_OF_A_PHOTO = 3
 LEVELS = np.linspace(0, 1, 256)
 
 
-def new_tiles() -> list[np.ndarray]:
+# Each kind of page, and the two ways in which it is pictured.
+KINDS = [(make_page, take, take), (make_drill, take, scan), (make_typeset, take, render)]
+
+
+def new_tiles(shares: list[int]) -> list[np.ndarray]:
+    make, *picturings = choices(KINDS, shares)[0]
     try:
-        page = make_page()
+        page = make()
     except (ValueError, IndexError, cv2.error) as error:  # chance gave a shape with no size
         print(f"Page skipped: {error!r}", flush=True)
         return []
-    return [take(*page) for _ in range(PHOTOS_OF_A_PAGE)]
+    return [picture(*page) for picture in picturings]
 
 
 def retouched(crop: np.ndarray) -> np.ndarray:
@@ -39,7 +46,8 @@ def retouched(crop: np.ndarray) -> np.ndarray:
 
 
 class Tiles:
-    def __init__(self) -> None:
+    def __init__(self, shares: list[int]) -> None:
+        self.shares = shares
         self.stock: deque[np.ndarray] = deque(maxlen=LARGEST_STOCK)
         self.owed = float(FIRST_STOCK)
 
@@ -53,8 +61,8 @@ class Tiles:
         """Favours parts that hold both writing and print."""
         self.owed += (side / TILE) ** 2 / USES_OF_A_PHOTO
         while self.owed > 0:
-            self.stock.extend(new_tiles())
-            self.owed -= PHOTOS_OF_A_PAGE
+            self.stock.extend(tiles := new_tiles(self.shares))
+            self.owed -= len(tiles)
         parts = [self.any_part(side) for _ in range(choice([1, 2, 2]))]
         part = max(parts, key=lambda part: np.sqrt(part[::6, ::6, 3:].sum((0, 1))).sum())
         return retouched(cv2.resize(part, (side, side), interpolation=cv2.INTER_CUBIC))

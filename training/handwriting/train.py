@@ -1,4 +1,4 @@
-"""Trains the network from scratch for a given time, and exports it: train.py LIBRARY OUT.onnx MINUTES
+"""Runs one stage of training: train.py LIBRARY STAGE MINUTES OUT.onnx [--after EARLIER.onnx]
 
 One process for each core makes pages and finds gradients, and none waits for another.
 The first process adds those up and changes the weights, which all of them share.
@@ -8,6 +8,7 @@ import argparse
 import os
 import random
 import time
+from dataclasses import dataclass
 from multiprocessing.queues import Queue
 from pathlib import Path
 
@@ -18,17 +19,33 @@ import torch.nn.functional as F
 from torch import nn
 
 from library import LIBRARY
-from network import Network, export
+from network import Network, export, load
 from optimiser import Optimiser
 from tiles import Tiles
 
 BATCHES_A_STEP = 4
-# Shares of the time. Batch norm is soon fixed, as it is in use, and crops grow to show more of the page.
-FIX_NORMS_AT = 0.1
-WIDEN_CROPS_AT = 0.6
 # Taking print for handwriting is the worse error.
 PRINT_WEIGHT = 1.3
 CROSSING_WEIGHT = 1.2
+
+
+@dataclass
+class Stage:
+    crops_a_batch: int
+    crop_side: int
+    # Of ordinary, drill and typeset pages.
+    page_shares: list[int]
+    # The share of the time after which batch norm is fixed, as it is in use.
+    norms_fixed_at: float
+    # The learning rate at shares of the time.
+    rates: dict[float, float]
+
+
+STAGES = {
+    "pages": Stage(5, 192, [100, 0, 0], norms_fixed_at=0.17, rates={0.26: 1, 1: 0.5}),
+    "drills": Stage(4, 224, [35, 65, 0], norms_fixed_at=0, rates={0: 0.36, 1: 0}),
+    "papers": Stage(4, 224, [22, 45, 33], norms_fixed_at=0, rates={0: 0.2, 1: 0}),
+}
 
 
 class Clock:
@@ -52,27 +69,29 @@ def lesson_of(crop: np.ndarray) -> np.ndarray:
     return cv2.merge([*colours, is_hand, is_print, hand_weight, print_weight])
 
 
-def find_gradients(seed: int, network: nn.Module, clock: Clock, found: Queue) -> None:
+def find_gradients(seed: int, network: nn.Module, stage: Stage, clock: Clock, found: Queue) -> None:
     for set_seed in (random.seed, np.random.seed, cv2.setRNGSeed):
         set_seed(seed)
-    tiles = Tiles()
+    tiles = Tiles(stage.page_shares)
     while True:
-        network.train(clock.share_gone() < FIX_NORMS_AT)
-        count, side = (5, 192) if clock.share_gone() < WIDEN_CROPS_AT else (3, 288)
-        batch = torch.from_numpy(np.stack([lesson_of(tiles.crop(side)) for _ in range(count)]))
+        network.train(clock.share_gone() < stage.norms_fixed_at)
+        crops = [tiles.crop(stage.crop_side) for _ in range(stage.crops_a_batch)]
+        batch = torch.from_numpy(np.stack(list(map(lesson_of, crops))))
         image, targets, weights = batch.permute(0, 3, 1, 2).split([3, 2, 2], 1)
         loss = F.binary_cross_entropy_with_logits(network(image), targets, weights) * 10
         gradients = torch.autograd.grad(loss, list(network.parameters()))
         found.put((loss.item(), torch.cat([gradient.flatten() for gradient in gradients])))
 
 
-def train(minutes: float, cores: int, out: Path) -> None:
-    network = Network().to(memory_format=torch.channels_last).share_memory()
+def train(network: nn.Module, stage: Stage, minutes: float, cores: int, out: Path) -> None:
+    network.to(memory_format=torch.channels_last).share_memory()
     parameters, optimiser, clock = list(network.parameters()), Optimiser(network), Clock(minutes)
     processes = torch.multiprocessing.get_context("fork")
     found = processes.Queue(cores)
     for seed in range(1, cores + 1):
-        processes.Process(target=find_gradients, args=(seed, network, clock, found), daemon=True).start()
+        processes.Process(
+            target=find_gradients, args=(seed, network, stage, clock, found), daemon=True
+        ).start()
     losses: list[float] = []
     while (gone := clock.share_gone()) < 1:
         batch_losses, gradients = zip(*[found.get(timeout=300) for _ in range(BATCHES_A_STEP)])
@@ -81,7 +100,8 @@ def train(minutes: float, cores: int, out: Path) -> None:
         for parameter, gradient in zip(parameters, mean.split([p.numel() for p in parameters])):
             parameter.grad = gradient.view(parameter.shape)
         nn.utils.clip_grad_norm_(parameters, 1)
-        optimiser.step(min(len(losses) / 50, 1, (1 - gone) / 0.85))
+        rate = np.interp(gone, list(stage.rates), list(stage.rates.values()))
+        optimiser.step(min(len(losses) / 50, 1) * float(rate))
         if len(losses) % 500 == 0:
             print(f"{gone:4.0%}  step {len(losses)}  loss {np.mean(losses[-500:]):.4f}", flush=True)
             export(network, out)
@@ -91,16 +111,19 @@ def train(minutes: float, cores: int, out: Path) -> None:
 def main() -> None:
     parser = argparse.ArgumentParser()
     parser.add_argument("library", type=Path)
-    parser.add_argument("out", type=Path)
+    parser.add_argument("stage", choices=STAGES)
     parser.add_argument("minutes", type=float)
+    parser.add_argument("out", type=Path)
     parser.add_argument("--cores", type=int, default=os.cpu_count())
+    parser.add_argument("--after", type=Path, help="the result of the stage before")
     options = parser.parse_args()
     cv2.setNumThreads(0)
     torch.set_num_threads(1)
     torch.set_flush_denormal(True)
     torch.manual_seed(0)
     LIBRARY.load(options.library)
-    train(options.minutes, options.cores, options.out)
+    network = load(options.after) if options.after else Network()
+    train(network, STAGES[options.stage], options.minutes, options.cores, options.out)
 
 
 if __name__ == "__main__":
