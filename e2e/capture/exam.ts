@@ -130,6 +130,11 @@ export async function captureExam(page: Page, { questions }: ExamPhoto): Promise
     });
     for (const mistake of mistakes) await tapQuestion(page, questions[mistake]);
   }
+  await saveExam(page);
+}
+
+/** Gives the 14 picked questions a subject and an exam range. */
+export async function saveExam(page: Page): Promise<void> {
   await button(page, 'Details for all…').click();
   for (const [name, text] of Object.entries({ Subject: 'Maths', 'Exam range': 'Mock 2' })) {
     await field(page, name).click();
