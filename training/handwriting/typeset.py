@@ -14,7 +14,7 @@ from drills import line_graphs
 from library import ITALIC_FACES, SANS_FACES
 from page import Page, backdrop, figure_row, finished
 from sheet import SIDE, SQUARE, Sheet
-from wording import UNITS, number, words
+from wording import UNITS, number
 
 
 class TypesetSheet(Sheet):
